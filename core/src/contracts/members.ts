@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { normalizeInviteCode } from '../rules/inviteCode';
+import { groupParams, idSchema, okSchema, pageSchema, textSchema, timestampSchema } from './common';
+import { defineEndpoint } from './endpoint';
+import { groupSchema, partNameSchema, roleSchema } from './groups';
+
+export const MEMBERSHIP_STATUSES = ['active', 'removed'] as const;
+
+const membershipSchema = z.object({
+  id: idSchema,
+  groupId: idSchema,
+  userId: idSchema,
+  displayName: z.string(),
+  role: roleSchema,
+  part: z.string().nullable(),
+  status: z.enum(MEMBERSHIP_STATUSES),
+  isGuest: z.boolean(),
+  joinedAt: timestampSchema,
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+const inviteCodeSchema = textSchema(100).overwrite(normalizeInviteCode);
+
+const joinSchema = z.object({
+  code: inviteCodeSchema,
+  /** Omitted: the part that matches the profile. Null: no part yet. */
+  part: partNameSchema.nullish(),
+});
+export type JoinInput = z.infer<typeof joinSchema>;
+
+const invitationSchema = groupSchema
+  .pick({ name: true, type: true, region: true, parts: true })
+  .extend({ suggestedPart: z.string().nullable() });
+export type Invitation = z.infer<typeof invitationSchema>;
+
+const memberParams = groupParams.extend({ userId: idSchema });
+
+export const memberEndpoints = {
+  previewInvitation: defineEndpoint({
+    method: 'POST',
+    path: '/invitation-previews',
+    summary: 'Read the group and parts behind an invite code, without joining',
+    access: 'user',
+    topic: 'members',
+    body: z.object({ code: inviteCodeSchema }),
+    response: invitationSchema,
+  }),
+  joinGroup: defineEndpoint({
+    method: 'POST',
+    path: '/memberships',
+    summary: 'Join a group with its invite code',
+    access: 'user',
+    topic: 'members',
+    body: joinSchema,
+    response: membershipSchema,
+    invalidates: ['groups', 'members', 'events', 'applications'],
+  }),
+  listMembers: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId/members',
+    summary: 'List the active members of a group',
+    access: 'member',
+    topic: 'members',
+    params: groupParams,
+    response: pageSchema(membershipSchema),
+  }),
+  removeMember: defineEndpoint({
+    method: 'DELETE',
+    path: '/groups/:groupId/members/:userId',
+    summary: 'Leave a group or, as a manager, remove a member',
+    access: 'member',
+    topic: 'members',
+    params: memberParams,
+    response: okSchema,
+    invalidates: ['groups', 'members', 'events'],
+  }),
+};

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { idSchema } from './common';
+import { API_PREFIX } from './endpoint';
+import { rsvpAnswerSchema, rsvpCountsSchema } from './events';
+import { inboxItemSchema } from './inbox';
+import { topicSchema } from './topics';
+
+export const SOCKET_PATH = `${API_PREFIX}/socket`;
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+/** The close code for a session token that is unknown, expired or revoked. */
+export const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+export const clientMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+
+export const serverMessageSchema = z.discriminatedUnion('type', [
+  // Delivery starts or resumes here. Earlier messages may be lost, so the app refetches.
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('pong') }),
+  z.object({ type: z.literal('invalidate'), topics: z.array(topicSchema) }),
+  z.object({ type: z.literal('rsvpCounts'), eventId: idSchema, rsvpCounts: rsvpCountsSchema }),
+  z.object({
+    type: z.literal('myAnswer'),
+    eventId: idSchema,
+    myAnswer: rsvpAnswerSchema.nullable(),
+  }),
+  z.object({ type: z.literal('inboxItem'), item: inboxItemSchema }),
+]);
+export type ServerMessage = z.infer<typeof serverMessageSchema>;

@@ -1,0 +1,1 @@
+export { endpoints } from './contracts/index';

@@ -1,0 +1,58 @@
+import type { Part } from '../contracts/groups';
+import { foldText } from '../rules/text';
+import { findInstrumentByName, getInstrument, type InstrumentCategory } from './instruments';
+
+const NUMBER_SPELLINGS = [
+  ['1', 'i', '1st', 'first'],
+  ['2', 'ii', '2nd', 'second'],
+  ['3', 'iii', '3rd', 'third'],
+  ['4', 'iv', '4th', 'fourth'],
+];
+
+/** The number in a part name such as "Violin II" or "2nd cornet"; null when it has none. */
+export function getPartNumber(partName: string): number | null {
+  const words = foldText(partName).split(/[\s.]+/);
+  const index = NUMBER_SPELLINGS.findIndex((spellings) =>
+    spellings.some((spelling) => words.includes(spelling)),
+  );
+  return index === -1 ? null : index + 1;
+}
+
+/** Chooses the part of a group that fits a user's profile; null when none does. */
+export function suggestPart(
+  parts: Part[],
+  profile: { instrument: string; part: string },
+): string | null {
+  const exactMatch = parts.find((part) => foldText(part.name) === foldText(profile.part));
+  if (exactMatch) return exactMatch.name;
+
+  const instrument = findInstrumentByName(profile.part) ?? findInstrumentByName(profile.instrument);
+  const candidates = parts.filter((part) => part.instrument === instrument?.id);
+  const partNumber = getPartNumber(profile.part);
+  const match = candidates.find((part) => getPartNumber(part.name) === partNumber) ?? candidates[0];
+  return match?.name ?? null;
+}
+
+export function getPartCategory(parts: Part[], partName: string | null): InstrumentCategory {
+  const part = parts.find(({ name }) => name === partName);
+  return getInstrument(part?.instrument ?? null)?.category ?? 'other';
+}
+
+export interface PartSection<Item> {
+  part: string | null;
+  items: Item[];
+}
+
+/** Groups `items` in the order of `parts`, omitting empty parts. Items with no part come last. */
+export function groupByPart<Item extends { part: string | null }>(
+  parts: Part[],
+  items: Item[],
+): PartSection<Item>[] {
+  const itemsByPart = new Map<string | null, Item[]>(parts.map(({ name }) => [name, []]));
+  const unassignedItems: Item[] = [];
+  itemsByPart.set(null, unassignedItems);
+  for (const item of items) (itemsByPart.get(item.part) ?? unassignedItems).push(item);
+  return Array.from(itemsByPart, ([part, partItems]) => ({ part, items: partItems })).filter(
+    (section) => section.items.length > 0,
+  );
+}

@@ -1,0 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+export const ATTENDANCE_EDIT_DAYS = 14;
+
+export function isRsvpLocked(startsAt: Date | string, now: Date): boolean {
+  return now >= new Date(startsAt);
+}
+
+export function isAttendanceLocked(endsAt: Date | string, now: Date): boolean {
+  return now.getTime() > new Date(endsAt).getTime() + ATTENDANCE_EDIT_DAYS * millisecondsInDay;
+}
