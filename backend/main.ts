@@ -1,0 +1,19 @@
+import { createHttpSmsSender } from './adapters/httpSmsSender';
+import { readSenderSettings } from './adapters/senderSettings';
+import { createSmtpMailSender } from './adapters/smtpMailSender';
+import { systemClock } from './src/ports/clock';
+import { buildServer } from './src/server';
+import { readSettings } from './src/settings';
+
+const settings = readSettings(process.env);
+const { mail, sms } = readSenderSettings(process.env);
+
+const server = await buildServer({
+  settings,
+  clock: systemClock,
+  mailSender: createSmtpMailSender(mail),
+  smsSender: sms && createHttpSmsSender(sms),
+});
+await server.start();
+
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.app.close());

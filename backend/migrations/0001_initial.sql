@@ -1,0 +1,252 @@
+CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'late', 'absent', 'excused');--> statement-breakpoint
+CREATE TYPE "public"."event_audience" AS ENUM('everyone', 'parts', 'people');--> statement-breakpoint
+CREATE TYPE "public"."event_type" AS ENUM('rehearsal', 'performance');--> statement-breakpoint
+CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
+CREATE TYPE "public"."group_type" AS ENUM('orchestra', 'choir', 'ensemble');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('announcement', 'event', 'reminder', 'score', 'alert', 'application', 'decision', 'membership', 'dues', 'post', 'comment');--> statement-breakpoint
+CREATE TYPE "public"."member_role" AS ENUM('member', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."repertoire_status" AS ENUM('considering', 'rehearsing', 'performed');--> statement-breakpoint
+CREATE TYPE "public"."work_scope" AS ENUM('catalogue', 'group', 'history');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"hit_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"instrument" text DEFAULT '' NOT NULL,
+	"part" text DEFAULT '' NOT NULL,
+	"region" text DEFAULT '' NOT NULL,
+	"is_name_public" boolean DEFAULT true NOT NULL,
+	"push_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "attendance" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mark" "attendance_mark",
+	"recorded_by" uuid,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "attendance_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "event_parts" (
+	"event_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	CONSTRAINT "event_parts_event_id_part_pk" PRIMARY KEY("event_id","part")
+);
+--> statement-breakpoint
+CREATE TABLE "event_people" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "event_people_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"type" "event_type" NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"call_at" timestamp (3) with time zone,
+	"venue" text NOT NULL,
+	"dress" text DEFAULT '' NOT NULL,
+	"performance_id" uuid,
+	"audience" "event_audience" DEFAULT 'everyone' NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"called_count" integer DEFAULT 0 NOT NULL,
+	"yes_count" integer DEFAULT 0 NOT NULL,
+	"maybe_count" integer DEFAULT 0 NOT NULL,
+	"no_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "events_end_after_start" CHECK ("events"."ends_at" > "events"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "rsvps" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"answer" "rsvp_answer" NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "rsvps_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"type" "group_type" NOT NULL,
+	"region" text NOT NULL,
+	"intro" text NOT NULL,
+	"is_public" boolean NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"invite_code" text NOT NULL,
+	"code_expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "groups_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "parts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"instrument" text,
+	"position" integer NOT NULL,
+	CONSTRAINT "parts_name_unique" UNIQUE("group_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_items" (
+	"notification_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "inbox_items_notification_id_user_id_pk" PRIMARY KEY("notification_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"group_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "member_role" NOT NULL,
+	"part" text,
+	"status" "membership_status" NOT NULL,
+	"is_guest" boolean DEFAULT false NOT NULL,
+	"guest_performance_id" uuid,
+	"blocked_invite_code" text,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_user_unique" UNIQUE("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "client_operations" (
+	"user_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "client_operations_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chairs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"program_item_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	"position" integer NOT NULL,
+	"user_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "performances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"date" timestamp (3) with time zone NOT NULL,
+	"venue" text NOT NULL,
+	"region" text NOT NULL,
+	"conductor" text DEFAULT '' NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"ticket_url" text DEFAULT '' NOT NULL,
+	"is_public" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "program_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"performance_id" uuid NOT NULL,
+	"work_id" uuid,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "repertoire" (
+	"group_id" uuid NOT NULL,
+	"work_id" uuid NOT NULL,
+	"status" "repertoire_status" DEFAULT 'rehearsing' NOT NULL,
+	"duration_minutes" integer,
+	"movements" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"instrumentation" text DEFAULT '' NOT NULL,
+	"edition" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	CONSTRAINT "repertoire_group_id_work_id_pk" PRIMARY KEY("group_id","work_id")
+);
+--> statement-breakpoint
+CREATE TABLE "works" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"composer" text NOT NULL,
+	"catalog_no" text,
+	"scope" "work_scope" NOT NULL,
+	"owner_group_id" uuid,
+	"duration_minutes" integer,
+	"instrumentation" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_parts" ADD CONSTRAINT "event_parts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_parts" ADD CONSTRAINT "event_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "event_people" ADD CONSTRAINT "event_people_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_people" ADD CONSTRAINT "event_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parts" ADD CONSTRAINT "parts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_guest_performance_id_performances_id_fk" FOREIGN KEY ("guest_performance_id") REFERENCES "public"."performances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "client_operations" ADD CONSTRAINT "client_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chairs" ADD CONSTRAINT "chairs_program_item_id_program_items_id_fk" FOREIGN KEY ("program_item_id") REFERENCES "public"."program_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chairs" ADD CONSTRAINT "chairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chairs" ADD CONSTRAINT "chairs_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "performances" ADD CONSTRAINT "performances_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_items" ADD CONSTRAINT "program_items_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_items" ADD CONSTRAINT "program_items_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "works" ADD CONSTRAINT "works_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_group_id_starts_at_id_index" ON "events" USING btree ("group_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_group_id_ends_at_index" ON "events" USING btree ("group_id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_performance_id_index" ON "events" USING btree ("performance_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "events_performance_unique" ON "events" USING btree ("performance_id") WHERE "events"."type" = 'performance';--> statement-breakpoint
+CREATE INDEX "rsvps_user_id_index" ON "rsvps" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "inbox_items_user_id_created_at_notification_id_index" ON "inbox_items" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chairs_program_item_id_index" ON "chairs" USING btree ("program_item_id");--> statement-breakpoint
+CREATE INDEX "chairs_user_id_index" ON "chairs" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "performances_group_id_date_index" ON "performances" USING btree ("group_id","date");--> statement-breakpoint
+CREATE INDEX "program_items_performance_id_position_index" ON "program_items" USING btree ("performance_id","position");--> statement-breakpoint
+CREATE INDEX "program_items_work_id_index" ON "program_items" USING btree ("work_id");

@@ -1,0 +1,32 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from './database';
+
+/** Builds a hot query's SQL once per database handle instead of once per request. */
+export function definePreparedQuery<Query>(
+  prepare: (db: Database) => Query,
+): (db: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return (db) => {
+    const query = queries.get(db) ?? prepare(db);
+    queries.set(db, query);
+    return query;
+  };
+}
+
+/** For statements that always return a row, such as `insert … returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected the statement to return 1 row, received 0');
+  return row;
+}
+
+/** Like `inArray`, but with one array parameter however many `values` there are. */
+export function equalsAny(column: SQLWrapper, values: string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The `setWhere` of a last-write-wins upsert: the later `editedAt` wins, then `clientId`. */
+export function isLaterEdit(table: { editedAt: AnyPgColumn; clientId: AnyPgColumn }): SQL {
+  return sql`(excluded.edited_at, excluded.client_id collate "C") > (${table.editedAt}, ${table.clientId})`;
+}

@@ -1,0 +1,39 @@
+import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, parentColumn } from '../columns';
+
+export const users = pgTable('users', {
+  id: idColumn(),
+  /** Null for the anonymous identities that inherit a deleted account's records. */
+  authSubject: text().unique('users_auth_subject_unique'),
+  displayName: text().notNull().default(''),
+  instrument: text().notNull().default(''),
+  part: text().notNull().default(''),
+  region: text().notNull().default(''),
+  isNamePublic: boolean().notNull().default(true),
+  pushToken: text(),
+  createdAt: instantColumn().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: parentColumn(() => users.id),
+    lastUsedAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  addressHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: instantColumn().notNull(),
+});
+
+/** Fixed-window counters, shared by all server processes. */
+export const throttles = pgTable('throttles', {
+  keyHash: text().primaryKey(),
+  hitCount: integer().notNull(),
+  expiresAt: instantColumn().notNull(),
+});

@@ -1,0 +1,87 @@
+import { EVENT_AUDIENCES, EVENT_TYPES, RSVP_ANSWERS } from '@ripieno/core/contracts/events';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, parentColumn } from '../columns';
+import { users } from './accounts';
+import { groups, referencePart } from './groups';
+import { performances } from './performances';
+
+export const eventType = pgEnum('event_type', EVENT_TYPES);
+export const eventAudience = pgEnum('event_audience', EVENT_AUDIENCES);
+export const rsvpAnswer = pgEnum('rsvp_answer', RSVP_ANSWERS);
+
+export const events = pgTable(
+  'events',
+  {
+    id: idColumn(),
+    groupId: parentColumn(() => groups.id),
+    type: eventType().notNull(),
+    title: text().notNull(),
+    startsAt: instantColumn().notNull(),
+    endsAt: instantColumn().notNull(),
+    callAt: instantColumn(),
+    venue: text().notNull(),
+    dress: text().notNull().default(''),
+    performanceId: uuid().references(() => performances.id, { onDelete: 'set null' }),
+    audience: eventAudience().notNull().default('everyone'),
+    isCancelled: boolean().notNull().default(false),
+    // Denormalized by refreshRsvpCounts, so that reading a schedule aggregates nothing.
+    calledCount: integer().notNull().default(0),
+    yesCount: integer().notNull().default(0),
+    maybeCount: integer().notNull().default(0),
+    noCount: integer().notNull().default(0),
+  },
+  (table) => [
+    index().on(table.groupId, table.startsAt, table.id),
+    index().on(table.groupId, table.endsAt),
+    index().on(table.performanceId),
+    uniqueIndex('events_performance_unique')
+      .on(table.performanceId)
+      .where(sql`${table.type} = 'performance'`),
+    check('events_end_after_start', sql`${table.endsAt} > ${table.startsAt}`),
+  ],
+);
+
+/** The parts called to an event whose audience is `parts`. */
+export const eventParts = pgTable(
+  'event_parts',
+  {
+    eventId: parentColumn(() => events.id),
+    groupId: uuid().notNull(),
+    part: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.eventId, table.part] }),
+    referencePart(table).onDelete('cascade'),
+  ],
+);
+
+/** The people called to an event whose audience is `people`. */
+export const eventPeople = pgTable(
+  'event_people',
+  { eventId: parentColumn(() => events.id), userId: parentColumn(() => users.id) },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] })],
+);
+
+export const rsvps = pgTable(
+  'rsvps',
+  {
+    eventId: parentColumn(() => events.id),
+    userId: parentColumn(() => users.id),
+    answer: rsvpAnswer().notNull(),
+    editedAt: instantColumn().notNull(),
+    clientId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
+);

@@ -1,0 +1,4 @@
+import { deleteExpiredCredentialsJob } from '../services/accounts/expiredCredentials';
+import type { Job } from './job';
+
+export const jobs: Job[] = [deleteExpiredCredentialsJob];

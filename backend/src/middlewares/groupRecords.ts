@@ -1,0 +1,18 @@
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { events } from '../db/schema/events';
+import { groups } from '../db/schema/groups';
+import { performances } from '../db/schema/performances';
+
+export interface GroupRecord {
+  /** A user's word for the record, for the 404 message. */
+  name: string;
+  id: AnyPgColumn;
+  groupId: AnyPgColumn;
+}
+
+/** Maps a path parameter to the table in which its owning group is found. */
+export const GROUP_RECORDS: Record<string, GroupRecord> = {
+  eventId: { name: 'event', id: events.id, groupId: events.groupId },
+  groupId: { name: 'group', id: groups.id, groupId: groups.id },
+  performanceId: { name: 'performance', id: performances.id, groupId: performances.groupId },
+};

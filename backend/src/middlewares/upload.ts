@@ -1,0 +1,48 @@
+import type { Multipart, MultipartFields } from '@fastify/multipart';
+import { sanitizeText } from '@ripieno/core/rules/text';
+import type { FastifyRequest } from 'fastify';
+import { FieldError, TooLargeError } from '../errors';
+import type { UploadedFile } from '../media/transfer';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+// Allows for multipart boundaries and text fields in Content-Length.
+const ENVELOPE_BYTES = 64 * 1024;
+
+/** A field that is sent once becomes a string, and a repeated one an array. */
+function readTextFields(fields: MultipartFields): Record<string, unknown> {
+  const readValue = (part?: Multipart): unknown =>
+    part?.type === 'field' ? part.value : undefined;
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, field]) => [
+      name,
+      Array.isArray(field) ? field.map(readValue) : readValue(field),
+    ]),
+  );
+}
+
+/** Streams the request's file to a temporary path, which is deleted after the response. */
+export async function receiveUpload(
+  request: FastifyRequest,
+  maxMegabytes: number,
+): Promise<{ file: UploadedFile; fields: Record<string, unknown> }> {
+  const fileSize = maxMegabytes * BYTES_PER_MEGABYTE;
+  const tooLargeError = new TooLargeError(`This file is over the limit of ${maxMegabytes} MB.`);
+  if (Number(request.headers['content-length']) > fileSize + ENVELOPE_BYTES) throw tooLargeError;
+
+  const { files } = await request
+    .saveRequestFiles({ limits: { fileSize, files: 1, fields: 200, fieldSize: 10_000 } })
+    .catch((error: unknown) => {
+      const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+      throw isTooLarge ? tooLargeError : error;
+    });
+  const [savedFile] = files;
+  if (!savedFile) throw new FieldError('file', 'Choose a file.');
+  return {
+    file: {
+      path: savedFile.filepath,
+      fileName: sanitizeText(savedFile.filename).slice(0, 255),
+      byteCount: savedFile.file.bytesRead,
+    },
+    fields: readTextFields(savedFile.fields),
+  };
+}

@@ -1,0 +1,45 @@
+import pg from 'pg';
+import type { Context } from '../context';
+import { type Broadcast, BROADCAST_CHANNEL } from './broadcast';
+
+const RECONNECT_DELAY_MS = 1000;
+
+interface ListenerCallbacks {
+  onBroadcast: (broadcast: Broadcast) => void;
+  /** Also called after a reconnect, when broadcasts may have been missed. */
+  onListening: () => void;
+}
+
+/** Holds a LISTEN connection and restores it when it drops. Resolves to a stop function. */
+export async function listenForBroadcasts(
+  { settings, log }: Context,
+  { onBroadcast, onListening }: ListenerCallbacks,
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  async function connect(): Promise<void> {
+    client = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+    client.on('notification', ({ payload = '' }) => onBroadcast(JSON.parse(payload) as Broadcast));
+    client.on('error', (error) => log.warn(`LISTEN connection lost: ${error.message}`));
+    client.once('end', () => {
+      if (!isStopped) reconnectTimer = setTimeout(() => void connect(), RECONNECT_DELAY_MS);
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${BROADCAST_CHANNEL}`);
+      onListening();
+    } catch (error) {
+      log.warn({ err: error }, 'LISTEN failed');
+      await client.end();
+    }
+  }
+
+  await connect();
+  return () => {
+    isStopped = true;
+    clearTimeout(reconnectTimer);
+    return client.end();
+  };
+}

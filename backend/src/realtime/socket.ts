@@ -1,0 +1,78 @@
+import websocket from '@fastify/websocket';
+import {
+  clientMessageSchema,
+  HEARTBEAT_INTERVAL_MS,
+  type ServerMessage,
+  SOCKET_PATH,
+  UNAUTHORIZED_CLOSE_CODE,
+} from '@ripieno/core/contracts/socket';
+import { parseJson } from '@ripieno/core/rules/json';
+import type { FastifyInstance } from 'fastify';
+import type { WebSocket } from 'ws';
+import type { Context } from '../context';
+import { UnauthorizedError } from '../errors';
+import { authenticateToken } from '../services/accounts/sessions';
+import { ConnectionRegistry } from './connections';
+import { deliverBroadcast } from './delivery';
+import { listenForBroadcasts } from './listener';
+
+const MAX_MESSAGE_BYTES = 1024;
+const IDLE_TIMEOUT_MS = 3 * HEARTBEAT_INTERVAL_MS;
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
+const INTERNAL_ERROR_CLOSE_CODE = 1011;
+
+function handleConnection(
+  context: Context,
+  connections: ConnectionRegistry,
+  socket: WebSocket,
+): void {
+  const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
+  const sendMessage = (message: ServerMessage): void => socket.send(JSON.stringify(message));
+  let hasSentToken = false;
+
+  async function authenticateSocket(token: string): Promise<void> {
+    try {
+      const caller = await authenticateToken(context, token);
+      if (socket.readyState !== socket.OPEN) return;
+      connections.addSocket(socket, caller);
+      sendMessage({ type: 'ready' });
+    } catch (error) {
+      const isUnauthorized = error instanceof UnauthorizedError;
+      socket.close(isUnauthorized ? UNAUTHORIZED_CLOSE_CODE : INTERNAL_ERROR_CLOSE_CODE);
+    }
+  }
+
+  socket.on('close', () => clearTimeout(idleTimer));
+  socket.on('message', (data: Buffer) => {
+    idleTimer.refresh();
+    const message = parseJson(clientMessageSchema, data.toString());
+    if (message?.type === 'authenticate' && !hasSentToken) {
+      hasSentToken = true;
+      void authenticateSocket(message.token);
+    } else if (message?.type === 'ping' && hasSentToken) {
+      sendMessage({ type: 'pong' });
+    } else {
+      socket.close(POLICY_VIOLATION_CLOSE_CODE);
+    }
+  });
+}
+
+export async function mountSocket(app: FastifyInstance, context: Context): Promise<void> {
+  const connections = new ConnectionRegistry();
+  // Deliveries are chained, so that devices receive messages in commit order.
+  let lastDelivery = Promise.resolve();
+  const stopListening = await listenForBroadcasts(context, {
+    onListening: () => connections.sendToAll({ type: 'ready' }),
+    onBroadcast(broadcast) {
+      lastDelivery = lastDelivery
+        .then(() => deliverBroadcast(context, connections, broadcast))
+        .catch((error: unknown) => context.log.error({ err: error }, 'Broadcast delivery failed'));
+    },
+  });
+  app.addHook('preClose', stopListening);
+
+  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
+    handleConnection(context, connections, socket),
+  );
+}

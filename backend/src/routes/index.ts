@@ -1,0 +1,14 @@
+import { accountRoutes } from './accounts';
+import { eventRoutes } from './events';
+import { groupRoutes } from './groups';
+import { inboxRoutes } from './inbox';
+import { memberRoutes } from './members';
+import type { Route } from './route';
+
+export const routes: Route[] = [
+  ...accountRoutes,
+  ...eventRoutes,
+  ...groupRoutes,
+  ...inboxRoutes,
+  ...memberRoutes,
+];

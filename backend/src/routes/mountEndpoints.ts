@@ -1,0 +1,80 @@
+import { errorBodySchema } from '@ripieno/core/contracts/common';
+import { API_PREFIX, type Endpoint } from '@ripieno/core/contracts/endpoint';
+import contentDisposition from 'content-disposition';
+import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Download } from '../media/transfer';
+import { type ApiRequest, createAuthorizer } from '../middlewares/authorization';
+import { receiveUpload } from '../middlewares/upload';
+import { parseInput } from '../middlewares/validation';
+import type { Route } from './route';
+
+function describeEndpoint(endpoint: Endpoint): FastifySchema {
+  const { params, query, body, upload } = endpoint;
+  const uploadNote = upload ? ` Send the file, up to ${upload.maxMegabytes} MB, as \`file\`.` : '';
+  return {
+    summary: endpoint.summary,
+    description: `Access: ${endpoint.access}.${uploadNote}`,
+    tags: [endpoint.topic],
+    security: endpoint.access === 'public' ? [] : [{ bearerAuth: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(upload && { consumes: ['multipart/form-data'] }),
+    response: { ...('response' in endpoint && { 200: endpoint.response }), '4xx': errorBodySchema },
+  };
+}
+
+/** Parsing strips undeclared fields. Compilation waits for the first use to keep startup light. */
+function createSerializer({ schema }: { schema: z.ZodType }): (data: unknown) => string {
+  let compiledSchema: z.ZodType | undefined;
+  return (data) => {
+    compiledSchema ??= z.compile(schema);
+    return JSON.stringify(compiledSchema.parse(data));
+  };
+}
+
+function sendDownload(reply: FastifyReply, mediaType: string, download: Download): FastifyReply {
+  return reply
+    .headers({
+      'content-type': mediaType,
+      'content-disposition': contentDisposition(download.fileName),
+      'x-content-type-options': 'nosniff',
+      ...download.headers,
+    })
+    .send(download.content);
+}
+
+export function mountEndpoints(app: FastifyInstance, context: Context, routes: Route[]): void {
+  // The handler validates input itself: after authorization, and for multipart fields too.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(createSerializer);
+
+  for (const route of routes) {
+    const { endpoint } = route;
+    const authorize = createAuthorizer(context, endpoint);
+    app.route({
+      method: endpoint.method,
+      url: `${API_PREFIX}${endpoint.path}`,
+      schema: describeEndpoint(endpoint),
+      async handler(request: ApiRequest, reply) {
+        reply.header('cache-control', 'no-store');
+        const caller = await authorize(request);
+        const upload =
+          endpoint.upload && (await receiveUpload(request, endpoint.upload.maxMegabytes));
+        const result = await route.handle({
+          context,
+          caller,
+          params: endpoint.params && parseInput(endpoint.params, request.params),
+          query: endpoint.query && parseInput(endpoint.query, request.query),
+          body: endpoint.body && parseInput(endpoint.body, upload?.fields ?? request.body ?? {}),
+          file: upload?.file,
+        });
+        if ('download' in endpoint)
+          return sendDownload(reply, endpoint.download, result as Download);
+        return result ?? { ok: true };
+      },
+    });
+  }
+}

@@ -1,0 +1,61 @@
+import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Context, ServerDependencies } from './context';
+import { createDatabase, createPool } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { startJobRunner } from './jobs/runner';
+import { handleError } from './middlewares/errorHandler';
+import { mountSocket } from './realtime/socket';
+import { routes } from './routes/index';
+import { mountEndpoints } from './routes/mountEndpoints';
+import { mountOpenApi } from './routes/mountOpenApi';
+import { mountWebApp } from './routes/mountWebApp';
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  /** Starts the job runner and listens. Resolves to the server's URL. */
+  start(): Promise<string>;
+}
+
+/** Migrates the database and assembles the server. Production, dev and tests all call this. */
+export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
+  const { settings, clock } = dependencies;
+  const app = Fastify({ logger: { level: settings.logLevel }, frameworkErrors: handleError });
+  const pool = createPool(settings.databaseUrl, app.log);
+  app.addHook('onClose', () => pool.end());
+  await migrateDatabase(pool, app.log);
+  const context: Context = { ...dependencies, db: createDatabase(pool), log: app.log };
+
+  app.setErrorHandler(handleError);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    // Devices correct their edit times by this header.
+    reply.header('x-server-time', clock.now().getTime());
+    done();
+  });
+  // Any origin is safe, because credentials are bearer tokens and never cookies.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-server-time'],
+    maxAge: 7200,
+  });
+  await app.register(multipart);
+  await mountOpenApi(app);
+  await mountSocket(app, context);
+  await mountWebApp(app, settings.webDirectory);
+  mountEndpoints(app, context, routes);
+  app.get('/health', { schema: { hide: true } }, async () => {
+    await context.db.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
+
+  async function start(): Promise<string> {
+    const jobRunner = await startJobRunner(context, pool);
+    app.addHook('preClose', () => jobRunner.stop());
+    return app.listen({ host: settings.host, port: settings.port });
+  }
+
+  return { app, context, start };
+}

@@ -1,0 +1,43 @@
+import type { RsvpCounts } from '@ripieno/core/contracts/events';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { equalsAny } from '../../db/queries';
+import { events, rsvps } from '../../db/schema/events';
+import { memberships } from '../../db/schema/memberships';
+import { isCalledToEvent } from './audience';
+
+export function toRsvpCounts(event: typeof events.$inferSelect): RsvpCounts {
+  const { calledCount, yesCount: yes, maybeCount: maybe, noCount: no } = event;
+  return { yes, maybe, no, noReply: calledCount - yes - maybe - no };
+}
+
+/** The caller must already hold the events' row locks, so that this statement sees every answer. */
+export async function refreshRsvpCounts(transaction: Context, eventIds: string[]): Promise<void> {
+  await transaction.db.execute(sql`
+    update ${events} set (called_count, yes_count, maybe_count, no_count) = (
+      select count(*),
+        count(*) filter (where ${rsvps.answer} = 'yes'),
+        count(*) filter (where ${rsvps.answer} = 'maybe'),
+        count(*) filter (where ${rsvps.answer} = 'no')
+      from ${memberships}
+      left join ${rsvps} on ${rsvps.eventId} = ${events.id} and ${rsvps.userId} = ${memberships.userId}
+      where ${isCalledToEvent})
+    where ${equalsAny(events.id, eventIds)}`);
+}
+
+/** Events that have started keep their counts, so a roster change alters no past total. */
+export async function refreshUpcomingRsvpCounts(
+  transaction: Context,
+  groupId: string,
+): Promise<void> {
+  const lockedEvents = await transaction.db
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.groupId, groupId), gt(events.startsAt, transaction.clock.now())))
+    .orderBy(events.id)
+    .for('no key update');
+  await refreshRsvpCounts(
+    transaction,
+    lockedEvents.map((event) => event.id),
+  );
+}

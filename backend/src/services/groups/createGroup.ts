@@ -1,0 +1,46 @@
+import type { Group, GroupInput } from '@ripieno/core/contracts/groups';
+import { findInstrumentByName } from '@ripieno/core/music/instruments';
+import { suggestPart } from '@ripieno/core/music/parts';
+import { DEFAULT_PART_TEMPLATES, listTemplateParts } from '@ripieno/core/music/partTemplates';
+import { type Context, runTransaction } from '../../context';
+import { getOnlyRow } from '../../db/queries';
+import { groups, parts } from '../../db/schema/groups';
+import { getUser } from '../accounts/profile';
+import { activateMembership } from '../members/membership';
+import { generateInviteCode } from './inviteCodes';
+import { assertCurrency, assertTimeZone } from './locale';
+import { getMyGroup } from './myGroups';
+
+export async function createGroup(
+  context: Context,
+  userId: string,
+  input: GroupInput,
+): Promise<Group> {
+  const { partTemplate = DEFAULT_PART_TEMPLATES[input.type], isPublic = true, ...fields } = input;
+  assertTimeZone(fields.timeZone);
+  assertCurrency(fields.currency);
+  const createdAt = context.clock.now();
+
+  return runTransaction(context, async (transaction) => {
+    const { id: groupId } = getOnlyRow(
+      await transaction.db
+        .insert(groups)
+        .values({ ...fields, ...generateInviteCode(createdAt), isPublic, createdAt })
+        .returning({ id: groups.id }),
+    );
+    const groupParts = await transaction.db
+      .insert(parts)
+      .values(
+        listTemplateParts(partTemplate).map((name, position) => ({
+          groupId,
+          name,
+          position,
+          instrument: findInstrumentByName(name)?.id,
+        })),
+      )
+      .returning();
+    const part = suggestPart(groupParts, await getUser(transaction, userId));
+    await activateMembership(transaction, { groupId, userId, part, role: 'manager' });
+    return getMyGroup(transaction, userId, groupId);
+  });
+}

@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { getOnlyRow } from '../../db/queries';
+import { inboxItems, notifications } from '../../db/schema/inbox';
+import { broadcast } from '../../realtime/broadcast';
+
+/**
+ * Stores one inbox item for each of `userIds` and delivers it on commit. Call it in the
+ * transaction of the change that it reports. The statement count is independent of `userIds`.
+ */
+export async function notifyUsers(
+  transaction: Context,
+  userIds: string[],
+  content: typeof notifications.$inferInsert,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const { db, clock } = transaction;
+  const { id } = getOnlyRow(
+    await db.insert(notifications).values(content).returning({ id: notifications.id }),
+  );
+  await db.execute(sql`
+    insert into ${inboxItems} (notification_id, user_id, created_at)
+    select distinct ${id}::uuid, user_id, ${clock.now().toISOString()}::timestamptz
+    from unnest(${sql.param(userIds)}::uuid[]) as user_id`);
+  await broadcast(transaction, { kind: 'notification', notificationId: id });
+}

@@ -1,0 +1,115 @@
+import { endpoints } from '@ripieno/core';
+import { createEvent, createGroup, createMember } from '@ripieno/test/support/factories';
+import { openSocket } from '@ripieno/test/support/socketClient';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { server } from './server';
+
+let group, member;
+beforeEach(async () => {
+  group = await createGroup(server);
+  member = await createMember(server, group);
+});
+
+const updateEvent = (event, body, user = group.manager) =>
+  user.call(endpoints.updateEvent, { params: { eventId: event.id }, body });
+const listEvents = (query) => member.call(endpoints.listEvents, { params: group.params, query });
+const listInbox = async () => (await member.call(endpoints.listInbox, { query: {} })).items;
+
+describe('event times', () => {
+  test('a time without an offset is the group’s wall clock', async () => {
+    const event = await createEvent(server, group, {
+      startsAt: '2027-07-06T19:30',
+      endsAt: '2027-07-06T20:00:00Z',
+    });
+    expect(event).toMatchObject({
+      startsAt: '2027-07-06T19:30:00+01:00',
+      endsAt: '2027-07-06T21:00:00+01:00',
+    });
+  });
+
+  test('a time that the clock change skips is refused', async () => {
+    const times = { startsAt: '2027-03-28T01:30', endsAt: '2027-03-28T04:00' };
+    await expect(createEvent(server, group, times)).rejects.toMatchObject({
+      fields: { startsAt: expect.stringContaining('There is no 01:30') },
+    });
+  });
+
+  test('a time that occurs twice is its first occurrence', async () => {
+    const event = await createEvent(server, group, {
+      startsAt: '2027-10-31T01:30',
+      endsAt: '2027-10-31T04:00',
+    });
+    expect(event.startsAt).toBe('2027-10-31T01:30:00+01:00');
+  });
+
+  test('an update cannot move the start past the end', async () => {
+    const event = await createEvent(server, group);
+    await expect(updateEvent(event, { startsAt: '2027-02-01T10:00' })).rejects.toMatchObject({
+      fields: { endsAt: 'The end must be after the start.' },
+    });
+  });
+});
+
+describe('the schedule', () => {
+  test('pages continue without gaps when events share a start', async () => {
+    const events = await Promise.all([1, 2, 3].map(() => createEvent(server, group)));
+    const firstPage = await listEvents({ limit: 2 });
+    const secondPage = await listEvents({ limit: 2, cursor: firstPage.nextCursor });
+    const listedIds = [...firstPage.items, ...secondPage.items].map((event) => event.id);
+    expect(listedIds).toEqual(events.map((event) => event.id).sort());
+    expect(secondPage.nextCursor).toBeNull();
+  });
+
+  test('an event is upcoming until it ends', async () => {
+    await createEvent(server, group, { title: 'Running', hoursFromNow: -1 });
+    await createEvent(server, group, { title: 'Ended', hoursFromNow: -3 });
+    expect((await listEvents({ period: 'upcoming' })).items).toMatchObject([{ title: 'Running' }]);
+    expect((await listEvents({ period: 'past' })).items).toMatchObject([{ title: 'Ended' }]);
+  });
+
+  test('a member cannot edit an event', async () => {
+    const event = await createEvent(server, group);
+    await expect(updateEvent(event, { title: 'Pub' }, member)).rejects.toMatchObject({
+      status: 403,
+    });
+  });
+
+  test('a rehearsal cannot belong to another group’s performance', async () => {
+    const { performanceId } = await createEvent(server, await createGroup(server), {
+      type: 'performance',
+    });
+    await expect(createEvent(server, group, { performanceId })).rejects.toMatchObject({
+      status: 422,
+    });
+  });
+});
+
+describe('change notifications', () => {
+  test('a cancellation is stored in the inbox and sent over the socket', async () => {
+    const event = await createEvent(server, group);
+    const socket = await openSocket(server.url, member.token);
+    await updateEvent(event, { isCancelled: true });
+    const [item] = await listInbox();
+    expect(item).toMatchObject({
+      title: 'Cancelled: Tutti rehearsal',
+      link: `/events/${event.id}`,
+      isRead: false,
+    });
+    await expect
+      .poll(() => socket.messages)
+      .toContainEqual(expect.objectContaining({ type: 'inboxItem', item }));
+  });
+
+  test('a new title notifies nobody', async () => {
+    await updateEvent(await createEvent(server, group), { title: 'Tutti' });
+    expect(await listInbox()).toEqual([]);
+  });
+
+  test('an item can be marked as read', async () => {
+    await updateEvent(await createEvent(server, group), { venue: 'Town Hall' });
+    await member.call(endpoints.markInboxRead, { body: {} });
+    expect(await listInbox()).toMatchObject([
+      { title: 'New venue: Tutti rehearsal', isRead: true },
+    ]);
+  });
+});

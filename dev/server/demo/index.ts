@@ -1,0 +1,17 @@
+import { type Context, runTransaction } from '@ripieno/backend/context';
+import { users } from '@ripieno/backend/db/schema/accounts';
+import { sql } from 'drizzle-orm';
+import { seedSeasons } from './events';
+import { seedGroups } from './groups';
+
+/** Seeds an empty database, dated from the context's clock. Other databases are left alone. */
+export function seedDemoOnce(context: Context): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    // Serializes dev servers that start together on one database.
+    await transaction.db.execute(sql`lock table ${users} in share row exclusive mode`);
+    if ((await transaction.db.$count(users)) > 0) return;
+
+    const groups = await seedGroups(transaction);
+    await seedSeasons(transaction, groups);
+  });
+}
