@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type TextVariant } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle?: string;
+  subtitleLineLimit?: number;
+  leading?: ReactNode;
+  /** Static content at the end of the row. It replaces the chevron. */
+  trailing?: ReactNode;
+  /** A control of its own, outside the row's touch target. */
+  accessory?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'strong',
+  subtitle,
+  subtitleLineLimit,
+  leading,
+  trailing,
+  accessory,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <Column gap="none" fills>
+        <Text variant={titleVariant}>{title}</Text>
+        {subtitle ? (
+          <Text variant="detail" color="secondary" numberOfLines={subtitleLineLimit}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing ??
+        (onPress && !accessory && <Icon name="chevron-forward" size={18} color="secondary" />)}
+    </>
+  );
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {accessory}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+});

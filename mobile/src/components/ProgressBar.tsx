@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, type Tone } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+interface ProgressBarProps {
+  label: string;
+  total: number;
+  segments: { value: number; tone: Tone }[];
+}
+
+export function ProgressBar({ label, total, segments }: ProgressBarProps): ReactNode {
+  const { colors, tones, isDark } = useTheme();
+  const filledSegments = segments.filter(({ value }) => value > 0);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(
+        filledSegments.reduce((sum, { value }) => sum + (100 * value) / total, 0),
+      )}
+      style={[styles.track, { backgroundColor: colors.divider }]}
+    >
+      {filledSegments.map(({ value, tone }) => (
+        <View
+          key={tone}
+          style={{
+            width: `${(100 * value) / total}%`,
+            backgroundColor: tones[tone][isDark ? 'text' : 'solid'],
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radii.pill, overflow: 'hidden' },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { type TextVariant, textVariants } from '../theme/tokens';
+import { type ContentColor, useContentColor } from '../theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ContentColor;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colorStyle = { color: useContentColor(color) };
+  return (
+    <NativeText
+      style={[
+        styles.base,
+        variantStyles[variant],
+        colorStyle,
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(textVariants);
+const styles = StyleSheet.create({ base: { flexShrink: 1 }, centered: { textAlign: 'center' } });

@@ -1,0 +1,10 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+/** Turns `{ yes: 'Yes' }` into `[{ value: 'yes', label: 'Yes' }]`. */
+export function toOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useBottomClearance, useGutter } from '../../hooks/useLayout';
+import { spacing } from '../../theme/tokens';
+import { type FrameProps, ScreenFrame } from './ScreenFrame';
+
+interface ScrollFrameProps extends FrameProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A scrolling, centred column with a gap between its children. */
+export function ScrollFrame({ onRefresh, children, ...frameProps }: ScrollFrameProps): ReactNode {
+  const refresh = useAction(onRefresh);
+  const contentStyle = {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: useGutter(frameProps.isWide),
+    paddingBottom: useBottomClearance(),
+  };
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          onRefresh && <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} />
+        }
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

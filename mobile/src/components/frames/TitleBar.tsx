@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { goBack } from '../../navigation/rootNavigationRef';
+import { RoundButton } from '../RoundButton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+interface TitleBarProps {
+  title: string;
+  subtitle?: string;
+  /** Sets the title in the serif face, for the name of a work, concert or group. */
+  isName?: boolean;
+  /** Round buttons or a badge at the right. */
+  children?: ReactNode;
+}
+
+/** The header of every screen above the tabs. */
+export function TitleBar({ title, subtitle, isName, children }: TitleBarProps): ReactNode {
+  return (
+    <Row>
+      <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
+      <Column gap="none" fills>
+        <Text variant={isName ? 'name' : 'subtitle'} role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {children}
+    </Row>
+  );
+}
