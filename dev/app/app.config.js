@@ -1,0 +1,3 @@
+const createAppConfig = require('@ripieno/mobile/app.config');
+
+module.exports = () => createAppConfig({ assetDirectory: '../../mobile/assets' });

@@ -1,0 +1,23 @@
+// Packages that are published as ES modules or Flow, which Jest must compile.
+const COMPILED_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify',
+  'country-',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./tests/support/nativeModules.ts'],
+  testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    `/node_modules/(?!${COMPILED_PACKAGE_PREFIXES.join('|')})`,
+    '/@react-native/babel-preset/',
+  ],
+  // Jest has no XMLHttpRequest, so axios uses its Node transport to reach the stand-in server.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+};

@@ -1,0 +1,35 @@
+import { type ReactNode, useEffect } from 'react';
+import { invalidateTopics } from '../offline/queryClient';
+import { usePushGateway } from '../ports/pushGateway';
+import { useEvents } from '../services/events';
+import { useMyGroups } from '../services/groups';
+import { useMembers } from '../services/members';
+import { registerInstallation } from '../services/profile';
+import { startRealtime } from '../services/realtime';
+import { closeAccount } from '../services/session';
+import { useSessionStore } from '../stores/session';
+import { useOpenNotification } from './useOpenNotification';
+
+/** Observes what must open offline, so that it is stored before its screen has been visited. */
+function GroupOfflineData({ groupId }: { groupId: string }): null {
+  useEvents(groupId, 'upcoming');
+  useMembers(groupId);
+  return null;
+}
+
+/** Mounted while a user is signed in. Runs the socket, notifications and offline prefetching. */
+export function AccountSync({ token }: { token: string }): ReactNode {
+  const pushGateway = usePushGateway();
+  const openNotification = useOpenNotification();
+  const isExpired = useSessionStore((state) => state.isExpired);
+
+  useEffect(() => startRealtime(token, pushGateway), [token, pushGateway]);
+  useEffect(() => void registerInstallation(pushGateway), [pushGateway]);
+  useEffect(() => pushGateway.onOpen(openNotification), [pushGateway, openNotification]);
+  useEffect(() => pushGateway.onReceive(() => void invalidateTopics(['inbox'])), [pushGateway]);
+  useEffect(() => {
+    if (isExpired) void closeAccount();
+  }, [isExpired]);
+
+  return useMyGroups().data?.map(({ id }) => <GroupOfflineData key={id} groupId={id} />);
+}

@@ -1,0 +1,27 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { type RootRoutes, stackScreens } from './routes';
+
+const stackPaths = Object.entries(stackScreens).map(([name, { path }]): [string, string] => [
+  name,
+  path,
+]);
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Schedule: 'schedule',
+          Scores: 'scores',
+          Browse: 'browse',
+          Community: 'community',
+        },
+      },
+      ...Object.fromEntries(stackPaths),
+    },
+  },
+};

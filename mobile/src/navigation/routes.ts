@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { type AccountRoutes, accountScreens } from '../screens/account/routes';
+import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
+import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
+import { type ScheduleRoutes, scheduleScreens } from '../screens/schedule/routes';
+import type { ScreenTable } from './screenTable';
+
+export type TabRoutes = {
+  Home: undefined;
+  Schedule: undefined;
+  Scores: undefined;
+  Browse: undefined;
+  Community: undefined;
+};
+
+// prettier-ignore
+type StackRoutes =
+  & AccountRoutes
+  & GroupRoutes
+  & InboxRoutes
+  & ScheduleRoutes;
+
+export const stackScreens: ScreenTable<StackRoutes> = {
+  ...accountScreens,
+  ...groupScreens,
+  ...inboxScreens,
+  ...scheduleScreens,
+};
+
+export type RootRoutes = StackRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merged by declaration.
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,40 @@
+import { deviceStorage } from './deviceStorage';
+
+export interface AccountStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  entries(): Promise<[key: string, value: string][]>;
+  clear(): Promise<void>;
+}
+
+/** Sign-out clears `cache` and everything below it. `queue` waits for its author's return. */
+type Namespace = 'queue' | 'cache' | `cache/${string}`;
+
+/** The part of device storage that belongs to one account and one `namespace`. */
+export function createAccountStorage(userId: string, namespace: Namespace): AccountStorage {
+  const prefix = `account/${userId}/${namespace}/`;
+  const getItem = (key: string): Promise<string | null> => deviceStorage.getItem(prefix + key);
+  const removeItem = (key: string): Promise<void> => deviceStorage.removeItem(prefix + key);
+
+  async function listKeys(): Promise<string[]> {
+    const allKeys = await deviceStorage.getAllKeys();
+    return allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  return {
+    getItem,
+    removeItem,
+    setItem: (key, value) => deviceStorage.setItem(prefix + key, value),
+    async entries() {
+      const keys = await listKeys();
+      const values = await Promise.all(keys.map(getItem));
+      return keys.flatMap((key, index): [string, string][] =>
+        values[index] ? [[key, values[index]]] : [],
+      );
+    },
+    async clear() {
+      await Promise.all((await listKeys()).map(removeItem));
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  type EndpointResponse,
+  getEndpointKey,
+  type JsonEndpoint,
+} from '@ripieno/core/contracts/endpoint';
+import type { Topic } from '@ripieno/core/contracts/topics';
+import {
+  type InfiniteData,
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
+
+/** The only element of every query key. Filters match it partially. */
+export interface QueryDescriptor {
+  topic: Topic;
+  endpointKey: string;
+  input: unknown;
+  isPaged: boolean;
+  isStored: boolean;
+}
+
+export function getQueryDescriptor(queryKey: QueryKey): QueryDescriptor {
+  return queryKey[0] as QueryDescriptor;
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The socket's `ready` message refetches after an outage, so queries need no retry of their own.
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      refetchOnWindowFocus: false,
+      staleTime: 10_000,
+      gcTime: Infinity,
+    },
+  },
+});
+
+/** Refetches what is on screen and marks the rest as stale. Without `topics`, affects everything. */
+export async function invalidateTopics(topics?: readonly Topic[]): Promise<void> {
+  const filters: QueryFilters = {
+    predicate: ({ queryKey }) => !topics || topics.includes(getQueryDescriptor(queryKey).topic),
+  };
+  // invalidateQueries alone would reuse a first fetch that started before the change.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/**
+ * Applies `update` to each cached response, or page, of `endpoint` whose path parameters include
+ * `params`. `update` must be idempotent: it runs again on the result of a fetch that is in flight,
+ * which may predate the change.
+ */
+export function updateCachedResponses<E extends JsonEndpoint>(
+  endpoint: E,
+  params: Record<string, string | number>,
+  update: (response: EndpointResponse<E>) => EndpointResponse<E>,
+): void {
+  const input = Object.keys(params).length > 0 ? { params } : {};
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [{ endpointKey: getEndpointKey(endpoint), input }] });
+  for (const query of queries) {
+    const applyUpdate = (): void => {
+      const { data } = query.state;
+      if (data === undefined) return;
+      const pagedData = data as InfiniteData<EndpointResponse<E>>;
+      // Unlike setQueryData, setState leaves a stale query stale.
+      query.setState({
+        data: getQueryDescriptor(query.queryKey).isPaged
+          ? { ...pagedData, pages: pagedData.pages.map(update) }
+          : update(data as EndpointResponse<E>),
+      });
+    };
+    applyUpdate();
+    if (query.state.fetchStatus === 'fetching') query.promise?.then(applyUpdate, () => undefined);
+  }
+}
+
+/** Every cached response, or page, of `endpoint`. */
+export function listCachedResponses<E extends JsonEndpoint>(endpoint: E): EndpointResponse<E>[] {
+  return queryClient
+    .getQueriesData({ queryKey: [{ endpointKey: getEndpointKey(endpoint) }] })
+    .flatMap(([queryKey, data]) => {
+      if (data === undefined) return [];
+      const responses = getQueryDescriptor(queryKey).isPaged
+        ? (data as InfiniteData<unknown>).pages
+        : [data];
+      return responses as EndpointResponse<E>[];
+    });
+}

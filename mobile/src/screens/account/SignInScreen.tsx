@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Session, SignInAddress } from '@ripieno/core/contracts/accounts';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { BrandMark } from '../../components/BrandMark';
+import { Card } from '../../components/Card';
+import { ScrollFrame } from '../../components/frames/ScrollFrame';
+import { RoundButton } from '../../components/RoundButton';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { goBack } from '../../navigation/rootNavigationRef';
+import { useSessionStore } from '../../stores/session';
+import { spacing } from '../../theme/tokens';
+import { AddressStep } from './AddressStep';
+import { FirstProfileStep } from './FirstProfileStep';
+import { VerificationStep } from './VerificationStep';
+
+function SignInSteps(): ReactNode {
+  const [address, setAddress] = useState<SignInAddress | null>(null);
+  const [newSession, setNewSession] = useState<Session | null>(null);
+  if (newSession) return <FirstProfileStep session={newSession} />;
+  if (!address) return <AddressStep onCodeSent={setAddress} />;
+  return (
+    <VerificationStep address={address} onNewUser={setNewSession} onBack={() => setAddress(null)} />
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const navigation = useNavigation();
+  const isExpired = useSessionStore((state) => state.isExpired);
+  return (
+    <ScrollFrame
+      header={
+        navigation.canGoBack() && <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
+      }
+    >
+      <Column gap="lg" justify="center" style={styles.column}>
+        <Column gap="xs" align="center" style={styles.brand}>
+          <BrandMark width={132} />
+          <Text variant="display" role="heading" style={styles.name}>
+            Ripieno
+          </Text>
+          <Text variant="field" color="secondary" isCentered>
+            Rehearsals, parts and concerts,{'\n'}for everyone in the ensemble.
+          </Text>
+        </Column>
+        {isExpired && (
+          <Banner
+            icon="time-outline"
+            message="You’ve been signed out. Sign in again, and anything unsent will go through."
+          />
+        )}
+        <Card style={styles.card}>
+          <SignInSteps />
+        </Card>
+      </Column>
+    </ScrollFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center' },
+  brand: { marginBottom: spacing.lg },
+  name: { fontSize: 46, lineHeight: 58 },
+  card: { padding: spacing.xl - 2 },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group } from '@ripieno/core/contracts/groups';
+import { Fragment, type ReactNode } from 'react';
+import { ListCard } from '../../components/Card';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { HeroCard } from '../../components/HeroCard';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { openTab } from '../../navigation/rootNavigationRef';
+import { TabHeader } from '../../navigation/TabHeader';
+import { useActiveGroup } from '../../services/groups';
+
+function VisitorActions(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <>
+      <HeroCard>
+        <Text variant="display" color="onSolid" role="heading">
+          Find your seat
+        </Text>
+        <Text color="onSolid">
+          Once you’re in a group, its rehearsals, your parts and its concerts are all here.
+        </Text>
+      </HeroCard>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="key-outline" />}
+          title="Enter code"
+          subtitle="Join with an invitation"
+          onPress={() => navigation.navigate('JoinGroup')}
+        />
+        <ListRow
+          leading={<IconTile icon="add" tone="woodwind" />}
+          title="Create group"
+          subtitle="An orchestra, choir or ensemble"
+          onPress={() => navigation.navigate('CreateGroup')}
+        />
+        <ListRow
+          leading={<IconTile icon="compass-outline" tone="warning" />}
+          title="Browse"
+          subtitle="Groups and concerts near you"
+          onPress={() => openTab('Browse')}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+/** For a tab that needs a group. A user who has none gets the ways to find one. */
+export function ActiveGroupGate({
+  title,
+  children,
+}: {
+  title: string;
+  children: (group: Group) => ReactNode;
+}): ReactNode {
+  const group = useActiveGroup();
+  if (group.data) return <Fragment key={group.data.id}>{children(group.data)}</Fragment>;
+  return (
+    <DetailFrame header={<TabHeader title={title} />} resource={group}>
+      {() => <VisitorActions />}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { GroupEvent } from '@ripieno/core/contracts/events';
+import type { Group } from '@ripieno/core/contracts/groups';
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
+import { HeroCard } from '../../components/HeroCard';
+import { IconText } from '../../components/IconText';
+import { Column, Row } from '../../components/Stack';
+import { Placeholder } from '../../components/states/Placeholder';
+import { ResourceView } from '../../components/states/ResourceView';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { useEvents } from '../../services/events';
+import { describeCountdown, describeEventTime, EVENT_TYPE_LABELS } from './labels';
+import { RsvpButtons } from './RsvpButtons';
+import { useEmptySchedule } from './useEmptySchedule';
+
+function EventHero({
+  event,
+  group,
+  now,
+}: {
+  event: GroupEvent;
+  group: Group;
+  now: Date;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <HeroCard>
+      <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
+        <Column gap="xs">
+          <Row justify="space-between">
+            <Text variant="overline" color="onSolid">
+              Next {EVENT_TYPE_LABELS[event.type]}
+            </Text>
+            <Badge tone="onSolid" label={describeCountdown(event.startsAt, now)} />
+          </Row>
+          <Text variant="display" color="onSolid">
+            {event.title}
+          </Text>
+          <IconText
+            icon="time-outline"
+            color="onSolid"
+            text={describeEventTime(event, group.timeZone)}
+          />
+          <IconText icon="location-outline" color="onSolid" text={event.venue} />
+        </Column>
+      </Touchable>
+      <RsvpButtons event={event} isOnHero />
+    </HeroCard>
+  );
+}
+
+export function NextEventCard({ group }: { group: Group }): ReactNode {
+  const now = useNow();
+  const emptySchedule = useEmptySchedule(group);
+  return (
+    <ResourceView resource={useEvents(group.id, 'upcoming')} skeletonCardCount={1}>
+      {(events) => {
+        // A schedule that was cached some days ago starts with events that have since ended.
+        const event = events.find(
+          ({ isCancelled, endsAt }) => !isCancelled && new Date(endsAt) > now,
+        );
+        return event ? (
+          <EventHero event={event} group={group} now={now} />
+        ) : (
+          <Placeholder {...emptySchedule} />
+        );
+      }}
+    </ResourceView>
+  );
+}

@@ -1,0 +1,83 @@
+import { type GroupEvent, RSVP_ANSWERS } from '@ripieno/core/contracts/events';
+import { isRsvpLocked } from '@ripieno/core/rules/locks';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { saveRsvp } from '../../services/events';
+import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
+import { type ContentColor, useTheme } from '../../theme/useTheme';
+
+const ANSWER_STYLES = {
+  yes: { label: 'Yes', icon: 'checkmark', tone: 'positive' },
+  maybe: { label: 'Maybe', icon: 'help', tone: 'warning' },
+  no: { label: 'No', icon: 'close', tone: 'negative' },
+} as const;
+
+export function RsvpButtons({
+  event,
+  isOnHero,
+}: {
+  event: GroupEvent;
+  isOnHero?: boolean;
+}): ReactNode {
+  const { colors, tones } = useTheme();
+  const now = useNow();
+  if (event.isCancelled) return null;
+  if (isRsvpLocked(event.startsAt, now)) {
+    const text = `Answers are closed. ${event.myAnswer ? `You said ${event.myAnswer}.` : 'You didn’t reply.'}`;
+    return (
+      <IconText icon="lock-closed-outline" text={text} color={isOnHero ? 'onSolid' : 'secondary'} />
+    );
+  }
+
+  function getColors(
+    tone: keyof typeof tones,
+    isSelected: boolean,
+  ): [background: string, content: ContentColor] {
+    if (isOnHero) return isSelected ? [colors.onSolid, tone] : [colors.heroControl, 'onSolid'];
+    return isSelected ? [tones[tone].solid, 'onSolid'] : [colors.control, 'primary'];
+  }
+
+  return (
+    <Row role="radiogroup" aria-label={`Your answer for ${event.title}`} wraps>
+      {RSVP_ANSWERS.map((answer) => {
+        const { label, icon, tone } = ANSWER_STYLES[answer];
+        const isSelected = answer === event.myAnswer;
+        const [backgroundColor, color] = getColors(tone, isSelected);
+        return (
+          <Touchable
+            key={answer}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => saveRsvp(event, answer)}
+            style={[styles.button, { backgroundColor }]}
+          >
+            <Icon name={icon} size={16} color={color} />
+            <Text variant="strong" color={color}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minWidth: '30%',
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+  },
+});

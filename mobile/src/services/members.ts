@@ -1,0 +1,23 @@
+import { endpoints } from '@ripieno/core';
+import type { Invitation, JoinInput, Membership } from '@ripieno/core/contracts/members';
+import { callApi } from '../api/client';
+import { sendWrite } from '../offline/directWrites';
+import { type Resource, useApiPages } from '../offline/queries';
+import { setActiveGroupId } from '../stores/preferences';
+
+export function useMembers(groupId: string): Resource<Membership[]> {
+  return useApiPages(endpoints.listMembers, { params: { groupId } }, { isStored: true });
+}
+
+export function previewInvitation(code: string): Promise<Invitation> {
+  return callApi(endpoints.previewInvitation, { body: { code } });
+}
+
+export async function joinGroup(body: JoinInput): Promise<void> {
+  const { groupId } = await sendWrite(endpoints.joinGroup, { body });
+  setActiveGroupId(groupId);
+}
+
+export async function removeMember(groupId: string, userId: string): Promise<void> {
+  await sendWrite(endpoints.removeMember, { params: { groupId, userId } });
+}

@@ -1,0 +1,67 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { ServerMessage } from '@ripieno/core/contracts/socket';
+import { AppState, Platform } from 'react-native';
+import { getServerUrl } from '../api/serverUrl';
+import { createSocket } from '../api/socket';
+import { invalidateTopics } from '../offline/queryClient';
+import { flushQueue } from '../offline/writeQueue';
+import type { PushGateway } from '../ports/pushGateway';
+import { setOnline } from '../stores/connection';
+import { patchCachedEvent } from './events';
+
+function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
+  switch (message.type) {
+    case 'ready':
+      setOnline(true);
+      void flushQueue();
+      void invalidateTopics();
+      return;
+    case 'pong':
+      return;
+    case 'invalidate':
+      void invalidateTopics(message.topics);
+      return;
+    case 'rsvpCounts':
+      patchCachedEvent(message.eventId, { rsvpCounts: message.rsvpCounts });
+      void invalidateTopics(['rsvps']);
+      return;
+    case 'myAnswer':
+      patchCachedEvent(message.eventId, { myAnswer: message.myAnswer });
+      return;
+    case 'inboxItem':
+      void invalidateTopics(['inbox']);
+      void pushGateway.deliver(message.item);
+      return;
+  }
+}
+
+/** Keeps the socket open while the app is active and has a network. Returns a stop function. */
+export function startRealtime(token: string, pushGateway: PushGateway): () => void {
+  const socket = createSocket(token, (message) => handleMessage(message, pushGateway));
+  socket.connect();
+
+  // NetInfo would otherwise probe a third party's host.
+  NetInfo.configure({
+    reachabilityUrl: `${getServerUrl()}/health`,
+    reachabilityTest: (response) => Promise.resolve(response.ok),
+  });
+  let hadNetwork = true;
+  const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) => {
+    const hasNetwork = isConnected !== false;
+    if (hasNetwork && !hadNetwork) socket.connect();
+    if (!hasNetwork && hadNetwork) setOnline(false);
+    hadNetwork = hasNetwork;
+  });
+
+  // A phone suspends timers in the background, so the heartbeat would stop. A browser tab runs on.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') socket.connect();
+    if (state === 'background' && Platform.OS !== 'web') socket.disconnect();
+  });
+
+  return () => {
+    removeNetworkListener();
+    appStateSubscription.remove();
+    socket.disconnect();
+  };
+}
