@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { endpoints } from '@ripieno/core';
+import { StandInServer } from '@ripieno/test/standInServer';
+import { cleanup, configure, render } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { credentialStorage } from '../../src/offline/credentialStorage';
+import { closeAccount } from '../../src/services/session';
+import { useConnectionStore } from '../../src/stores/connection';
+import { buildPage, event, group, user } from './records';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** By default it answers for one manager with one group and one event. */
+export const standIn = new StandInServer();
+
+export const pushGateway = {
+  register: jest.fn(async () => {}),
+  permissionState: jest.fn(async () => 'granted'),
+  requestPermission: jest.fn(async () => {}),
+  deliver: jest.fn(async () => {}),
+  onReceive: jest.fn(() => () => {}),
+  onOpen: jest.fn(() => () => {}),
+};
+
+beforeAll(async () => {
+  process.env.EXPO_PUBLIC_API_URL = await standIn.start();
+});
+
+beforeEach(() => {
+  // Responses arrive over a real connection at any moment, so updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  standIn.reset();
+  standIn.setResponse(endpoints.getUser, user);
+  standIn.setResponse(endpoints.updateUser, user);
+  standIn.setResponse(endpoints.listMyGroups, buildPage(group));
+  standIn.setResponse(endpoints.listEvents, buildPage(event));
+  useConnectionStore.setState({ isOnline: true });
+});
+
+afterEach(async () => {
+  cleanup();
+  await closeAccount();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
+
+afterAll(() => standIn.stop());
+
+export async function launchApp({ isSignedIn = true } = {}) {
+  if (isSignedIn)
+    await credentialStorage.write(JSON.stringify({ token: 'token', userId: user.id }));
+  render(<App pushGateway={pushGateway} />);
+}
+
+/** Discards everything in memory and launches again from what the device has stored. */
+export async function restartApp() {
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  cleanup();
+  await closeAccount();
+  await AsyncStorage.multiSet(storedEntries);
+  await launchApp();
+}

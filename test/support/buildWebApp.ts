@@ -1,0 +1,10 @@
+import { join } from 'node:path';
+import { ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
+
+export const WEB_DIRECTORY = join(ROOT_DIRECTORY, 'dev/app/dist');
+
+/** Exports the dev entry for the web. `REUSE_WEB_BUILD=1` keeps the previous export. */
+export default function buildWebApp(): void {
+  if (process.env.REUSE_WEB_BUILD) return;
+  runExpo('dev/app', ['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: undefined });
+}

@@ -1,0 +1,70 @@
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { type Device, type DeviceOptions, openDevice } from './browser';
+import { WEB_DIRECTORY } from './buildWebApp';
+import { readSignInCode } from './factories';
+import { startTestServer, type TestServer } from './testServer';
+
+export { expect };
+
+interface JourneyFixtures {
+  openDevice: (options?: DeviceOptions) => Promise<Device>;
+  server: TestServer;
+}
+
+/** Each journey has its own server and database, and fails on an uncaught error in the app. */
+export const test = baseTest.extend<JourneyFixtures>({
+  async server({}, use) {
+    const server = await startTestServer({ WEB_DIR: WEB_DIRECTORY });
+    await use(server);
+    await server.stop();
+  },
+
+  async openDevice({ browser, server }, use, testInfo) {
+    const devices: Device[] = [];
+    const pageErrors: Error[] = [];
+    await use(async (options) => {
+      const device = await openDevice(browser, server.url, options);
+      pageErrors.push(...(await device.pageErrors()));
+      device.on('pageerror', (error) => pageErrors.push(error));
+      devices.push(device);
+      return device;
+    });
+    for (const [index, device] of devices.entries()) {
+      if (testInfo.status !== 'passed' && !device.isClosed()) {
+        await device.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
+      }
+      await device.context().close();
+    }
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+/** A string `name` must match the whole accessible name. */
+export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export function selectTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export function selectOption(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
+export function fillField(scope: Page | Locator, label: string, value: string): Promise<void> {
+  return scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+}
+
+/** Ignores the screens that stay mounted, but hidden, below the current one. */
+export function findText(scope: Page | Locator, text: string | RegExp): Locator {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+/** Completes the sign-in screen with the code that the server mails to `email`. */
+export async function signInByCode(page: Page, server: TestServer, email: string): Promise<void> {
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send code');
+  await expect(page.getByLabel('Sign-in code')).toBeAttached();
+  await fillField(page, 'Sign-in code', readSignInCode(server, email));
+}
