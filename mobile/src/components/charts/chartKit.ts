@@ -1,0 +1,1 @@
+export { BarChart, DonutChart, LineChart } from 'react-native-chart-kit/v2';
