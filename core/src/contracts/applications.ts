@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { groupParams, idSchema, okSchema, pageSchema, textSchema, timestampSchema } from './common';
+import { defineEndpoint } from './endpoint';
+import { partNameSchema } from './groups';
+import { invitationSchema } from './members';
+import { NOTICE_KINDS } from './notices';
+
+export const APPLICATION_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const;
+
+const applicationSchema = z.object({
+  id: idSchema,
+  groupId: idSchema,
+  groupName: z.string(),
+  noticeId: idSchema.nullable(),
+  kind: z.enum(NOTICE_KINDS),
+  userId: idSchema,
+  displayName: z.string(),
+  instrument: z.string(),
+  part: z.string().nullable(),
+  message: z.string(),
+  status: z.enum(APPLICATION_STATUSES),
+  reply: z.string(),
+  createdAt: timestampSchema,
+});
+export type Application = z.infer<typeof applicationSchema>;
+
+export const applicationInputSchema = z.object({
+  noticeId: idSchema.nullish(),
+  part: partNameSchema.nullish(),
+  message: textSchema(2000),
+});
+export type ApplicationInput = z.infer<typeof applicationInputSchema>;
+
+export const decisionSchema = z.object({
+  status: z.enum(['accepted', 'declined']),
+  /** Omitted: the part that the applicant asked for. */
+  part: partNameSchema.nullish(),
+  reply: textSchema(2000).optional(),
+});
+export type Decision = z.infer<typeof decisionSchema>;
+
+const applicationParams = z.object({ applicationId: idSchema });
+
+export const applicationEndpoints = {
+  getApplicationOptions: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId/application-options',
+    summary: 'Read the parts for which I can apply to a listed group',
+    access: 'user',
+    topic: 'applications',
+    params: groupParams,
+    response: invitationSchema,
+  }),
+  createApplication: defineEndpoint({
+    method: 'POST',
+    path: '/groups/:groupId/applications',
+    summary: 'Apply to a listed group, or to one of its notices',
+    access: 'user',
+    topic: 'applications',
+    params: groupParams,
+    body: applicationInputSchema,
+    response: applicationSchema,
+    invalidates: ['applications'],
+  }),
+  listMyApplications: defineEndpoint({
+    method: 'GET',
+    path: '/me/applications',
+    summary: 'List my applications',
+    access: 'user',
+    topic: 'applications',
+    response: pageSchema(applicationSchema),
+  }),
+  withdrawApplication: defineEndpoint({
+    method: 'DELETE',
+    path: '/me/applications/:applicationId',
+    summary: 'Withdraw my pending application',
+    access: 'user',
+    topic: 'applications',
+    params: applicationParams,
+    response: okSchema,
+    invalidates: ['applications'],
+  }),
+  listPendingApplications: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId/applications',
+    summary: 'List a group’s pending applications',
+    access: 'manager',
+    topic: 'applications',
+    params: groupParams,
+    response: pageSchema(applicationSchema),
+  }),
+  decideApplication: defineEndpoint({
+    method: 'PATCH',
+    path: '/applications/:applicationId',
+    summary: 'Accept or decline an application',
+    access: 'manager',
+    topic: 'applications',
+    params: applicationParams,
+    body: decisionSchema,
+    response: applicationSchema,
+    invalidates: ['applications', 'members', 'groups'],
+  }),
+};
