@@ -6,6 +6,9 @@ CREATE TYPE "public"."group_type" AS ENUM('orchestra', 'choir', 'ensemble');--> 
 CREATE TYPE "public"."notification_kind" AS ENUM('announcement', 'event', 'reminder', 'score', 'alert', 'application', 'decision', 'membership', 'dues', 'post', 'comment');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."application_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."notice_kind" AS ENUM('member', 'guest');--> statement-breakpoint
+CREATE TYPE "public"."notice_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."repertoire_status" AS ENUM('considering', 'rehearsing', 'performed');--> statement-breakpoint
 CREATE TYPE "public"."work_scope" AS ENUM('catalogue', 'group', 'history');--> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -36,6 +39,8 @@ CREATE TABLE "users" (
 	"region" text DEFAULT '' NOT NULL,
 	"is_name_public" boolean DEFAULT true NOT NULL,
 	"push_token" text,
+	"muted_kinds" text[] DEFAULT '{}' NOT NULL,
+	"is_mail_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
@@ -121,7 +126,9 @@ CREATE TABLE "inbox_items" (
 	"notification_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_muted" boolean DEFAULT false NOT NULL,
 	"read_at" timestamp (3) with time zone,
+	"mailed_at" timestamp (3) with time zone,
 	CONSTRAINT "inbox_items_notification_id_user_id_pk" PRIMARY KEY("notification_id","user_id")
 );
 --> statement-breakpoint
@@ -129,6 +136,7 @@ CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "notification_kind" NOT NULL,
 	"group_id" uuid,
+	"subject_user_id" uuid,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"link" text NOT NULL
@@ -143,6 +151,7 @@ CREATE TABLE "memberships" (
 	"status" "membership_status" NOT NULL,
 	"is_guest" boolean DEFAULT false NOT NULL,
 	"guest_performance_id" uuid,
+	"is_guest_review_due" boolean DEFAULT false NOT NULL,
 	"blocked_invite_code" text,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_user_unique" UNIQUE("group_id","user_id")
@@ -181,6 +190,36 @@ CREATE TABLE "program_items" (
 	"performance_id" uuid NOT NULL,
 	"work_id" uuid,
 	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"notice_id" uuid,
+	"user_id" uuid NOT NULL,
+	"part_id" uuid,
+	"message" text NOT NULL,
+	"status" "application_status" DEFAULT 'pending' NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notice_parts" (
+	"notice_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	CONSTRAINT "notice_parts_notice_id_part_pk" PRIMARY KEY("notice_id","part")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"kind" "notice_kind" NOT NULL,
+	"event_id" uuid,
+	"deadline" date NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"description" text NOT NULL,
+	"status" "notice_status" DEFAULT 'open' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "repertoire" (
@@ -222,6 +261,7 @@ ALTER TABLE "parts" ADD CONSTRAINT "parts_group_id_groups_id_fk" FOREIGN KEY ("g
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_guest_performance_id_performances_id_fk" FOREIGN KEY ("guest_performance_id") REFERENCES "public"."performances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -233,6 +273,14 @@ ALTER TABLE "chairs" ADD CONSTRAINT "chairs_group_id_part_parts_group_id_name_fk
 ALTER TABLE "performances" ADD CONSTRAINT "performances_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_items" ADD CONSTRAINT "program_items_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_items" ADD CONSTRAINT "program_items_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_parts" ADD CONSTRAINT "notice_parts_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_parts" ADD CONSTRAINT "notice_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "works" ADD CONSTRAINT "works_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,4 +297,9 @@ CREATE INDEX "chairs_program_item_id_index" ON "chairs" USING btree ("program_it
 CREATE INDEX "chairs_user_id_index" ON "chairs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "performances_group_id_date_index" ON "performances" USING btree ("group_id","date");--> statement-breakpoint
 CREATE INDEX "program_items_performance_id_position_index" ON "program_items" USING btree ("performance_id","position");--> statement-breakpoint
-CREATE INDEX "program_items_work_id_index" ON "program_items" USING btree ("work_id");
+CREATE INDEX "program_items_work_id_index" ON "program_items" USING btree ("work_id");--> statement-breakpoint
+CREATE INDEX "applications_group_id_status_index" ON "applications" USING btree ("group_id","status");--> statement-breakpoint
+CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "applications_pending_unique" ON "applications" USING btree ("user_id",coalesce("notice_id", "group_id")) WHERE "applications"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "notices_group_id_index" ON "notices" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "notices_closes_at_index" ON "notices" USING btree ("closes_at");

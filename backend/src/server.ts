@@ -42,6 +42,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     maxAge: 7200,
   });
   await app.register(multipart);
+  // A mail client's one-click unsubscribe posts a form whose content is irrelevant.
+  app.addContentTypeParser('application/x-www-form-urlencoded', (_request, _payload, done) =>
+    done(null),
+  );
   await mountOpenApi(app);
   await mountSocket(app, context);
   await mountWebApp(app, settings.webDirectory);

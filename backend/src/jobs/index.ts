@@ -1,4 +1,10 @@
 import { deleteExpiredCredentialsJob } from '../services/accounts/expiredCredentials';
+import { mailUnreadItemsJob } from '../services/inbox/unreadMail';
+import { requestGuestReviewsJob } from '../services/members/guestReview';
 import type { Job } from './job';
 
-export const jobs: Job[] = [deleteExpiredCredentialsJob];
+export const jobs: Job[] = [
+  mailUnreadItemsJob,
+  requestGuestReviewsJob,
+  deleteExpiredCredentialsJob,
+];

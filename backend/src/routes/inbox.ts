@@ -1,5 +1,10 @@
 import { endpoints } from '@ripieno/core';
 import { listInbox, markInboxRead } from '../services/inbox/inbox';
+import {
+  getNotificationSettings,
+  saveNotificationSettings,
+  unsubscribeFromMail,
+} from '../services/inbox/settings';
 import { bindEndpoint, type Route } from './route';
 
 export const inboxRoutes: Route[] = [
@@ -8,5 +13,14 @@ export const inboxRoutes: Route[] = [
   ),
   bindEndpoint(endpoints.markInboxRead, ({ context, caller, body }) =>
     markInboxRead(context, caller.userId, body.ids),
+  ),
+  bindEndpoint(endpoints.getNotificationSettings, ({ context, caller }) =>
+    getNotificationSettings(context, caller.userId),
+  ),
+  bindEndpoint(endpoints.saveNotificationSettings, ({ context, caller, body }) =>
+    saveNotificationSettings(context, caller.userId, body),
+  ),
+  bindEndpoint(endpoints.unsubscribeFromMail, ({ context, params }) =>
+    unsubscribeFromMail(context, params.token),
   ),
 ];

@@ -21,14 +21,23 @@ export const inboxItemSchema = z.object({
   id: idSchema,
   kind: z.enum(NOTIFICATION_KINDS),
   groupId: idSchema.nullable(),
+  groupName: z.string().nullable(),
   title: z.string(),
   body: z.string(),
   /** The app path of the record that the item is about, for example `/events/<id>`. */
   link: z.string(),
   createdAt: timestampSchema,
   isRead: z.boolean(),
+  /** The user had turned this kind off, so it gives no notification or mail. */
+  isMuted: z.boolean(),
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
+
+const notificationSettingsSchema = z.object({
+  mutedKinds: z.array(z.enum(NOTIFICATION_KINDS)).max(NOTIFICATION_KINDS.length),
+  isMailEnabled: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export const inboxEndpoints = {
   listInbox: defineEndpoint({
@@ -49,5 +58,33 @@ export const inboxEndpoints = {
     body: z.object({ ids: z.array(idSchema).max(500).optional() }),
     response: okSchema,
     invalidates: ['inbox'],
+  }),
+  getNotificationSettings: defineEndpoint({
+    method: 'GET',
+    path: '/me/notification-settings',
+    summary: 'Read my notification settings',
+    access: 'user',
+    topic: 'account',
+    response: notificationSettingsSchema,
+  }),
+  saveNotificationSettings: defineEndpoint({
+    method: 'PUT',
+    path: '/me/notification-settings',
+    summary: 'Replace my notification settings',
+    access: 'user',
+    topic: 'account',
+    body: notificationSettingsSchema,
+    response: notificationSettingsSchema,
+    invalidates: ['account'],
+  }),
+  unsubscribeFromMail: defineEndpoint({
+    method: 'POST',
+    path: '/mail-unsubscriptions/:token',
+    summary: 'Turn mail off with the token from a mail',
+    access: 'public',
+    topic: 'account',
+    params: z.object({ token: z.string() }),
+    response: okSchema,
+    invalidates: ['account'],
   }),
 };

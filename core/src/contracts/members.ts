@@ -15,6 +15,8 @@ const membershipSchema = z.object({
   part: z.string().nullable(),
   status: z.enum(MEMBERSHIP_STATUSES),
   isGuest: z.boolean(),
+  /** The guest's concert is over, so a manager should keep or release them. */
+  isGuestReviewDue: z.boolean(),
   joinedAt: timestampSchema,
 });
 export type Membership = z.infer<typeof membershipSchema>;
@@ -28,10 +30,18 @@ const joinSchema = z.object({
 });
 export type JoinInput = z.infer<typeof joinSchema>;
 
-const invitationSchema = groupSchema
+export const invitationSchema = groupSchema
   .pick({ name: true, type: true, region: true, parts: true })
   .extend({ suggestedPart: z.string().nullable() });
 export type Invitation = z.infer<typeof invitationSchema>;
+
+const memberUpdateSchema = z.object({
+  role: roleSchema.optional(),
+  part: partNameSchema.nullish(),
+  /** Keeps a guest as a full member. */
+  isGuest: z.literal(false).optional(),
+});
+export type MemberUpdate = z.infer<typeof memberUpdateSchema>;
 
 const memberParams = groupParams.extend({ userId: idSchema });
 
@@ -63,6 +73,28 @@ export const memberEndpoints = {
     topic: 'members',
     params: groupParams,
     response: pageSchema(membershipSchema),
+  }),
+  updateMember: defineEndpoint({
+    method: 'PATCH',
+    path: '/groups/:groupId/members/:userId',
+    summary: 'Change my own part or, as a manager, a member’s role or part',
+    access: 'member',
+    topic: 'members',
+    params: memberParams,
+    body: memberUpdateSchema,
+    response: membershipSchema,
+    invalidates: ['groups', 'members'],
+  }),
+  handOverGroup: defineEndpoint({
+    method: 'POST',
+    path: '/groups/:groupId/handovers',
+    summary: 'Make another member a manager in my place',
+    access: 'manager',
+    topic: 'members',
+    params: groupParams,
+    body: z.object({ userId: idSchema }),
+    response: okSchema,
+    invalidates: ['groups', 'members'],
   }),
   removeMember: defineEndpoint({
     method: 'DELETE',

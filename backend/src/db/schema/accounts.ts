@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@ripieno/core/contracts/inbox';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, parentColumn } from '../columns';
 
@@ -11,6 +12,8 @@ export const users = pgTable('users', {
   region: text().notNull().default(''),
   isNamePublic: boolean().notNull().default(true),
   pushToken: text(),
+  mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
+  isMailEnabled: boolean().notNull().default(true),
   createdAt: instantColumn().notNull(),
 });
 

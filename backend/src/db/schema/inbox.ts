@@ -1,5 +1,5 @@
 import { NOTIFICATION_KINDS } from '@ripieno/core/contracts/inbox';
-import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, parentColumn } from '../columns';
 import { users } from './accounts';
 import { groups } from './groups';
@@ -11,6 +11,8 @@ export const notifications = pgTable('notifications', {
   id: idColumn(),
   kind: notificationKind().notNull(),
   groupId: uuid().references(() => groups.id, { onDelete: 'cascade' }),
+  /** The user whom the text names or quotes. The notification is deleted with their account. */
+  subjectUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
   title: text().notNull(),
   body: text().notNull(),
   link: text().notNull(),
@@ -22,7 +24,9 @@ export const inboxItems = pgTable(
     notificationId: parentColumn(() => notifications.id),
     userId: parentColumn(() => users.id),
     createdAt: instantColumn().notNull(),
+    isMuted: boolean().notNull().default(false),
     readAt: instantColumn(),
+    mailedAt: instantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.notificationId, table.userId] }),

@@ -21,6 +21,7 @@ export const memberships = pgTable(
     isGuest: boolean().notNull().default(false),
     /** When set, the member sees only this performance's events and scores. */
     guestPerformanceId: uuid().references(() => performances.id),
+    isGuestReviewDue: boolean().notNull().default(false),
     /** The invite code that was current when a manager removed this member. */
     blockedInviteCode: text(),
     joinedAt: instantColumn().notNull(),

@@ -3,6 +3,7 @@ import type { InboxItem } from '@ripieno/core/contracts/inbox';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { type Context, runTransaction } from '../../context';
 import { definePreparedQuery, equalsAny } from '../../db/queries';
+import { groups } from '../../db/schema/groups';
 import { inboxItems, notifications } from '../../db/schema/inbox';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
@@ -12,15 +13,17 @@ const DEFAULT_PAGE_SIZE = 50;
 interface InboxRow {
   item: typeof inboxItems.$inferSelect;
   notification: typeof notifications.$inferSelect;
+  groupName: string | null;
 }
 
-const inboxColumns = { item: inboxItems, notification: notifications };
+const inboxColumns = { item: inboxItems, notification: notifications, groupName: groups.name };
 
 const getInboxQuery = definePreparedQuery((db) =>
   db
     .select(inboxColumns)
     .from(inboxItems)
     .innerJoin(notifications, eq(notifications.id, inboxItems.notificationId))
+    .leftJoin(groups, eq(groups.id, notifications.groupId))
     .where(
       and(
         eq(inboxItems.userId, sql.placeholder('userId')),
@@ -32,8 +35,14 @@ const getInboxQuery = definePreparedQuery((db) =>
     .prepare('list_inbox'),
 );
 
-function toInboxItem({ item, notification }: InboxRow): InboxItem {
-  return { ...notification, createdAt: item.createdAt.toISOString(), isRead: item.readAt !== null };
+function toInboxItem({ item, notification, groupName }: InboxRow): InboxItem {
+  return {
+    ...notification,
+    groupName,
+    isMuted: item.isMuted,
+    createdAt: item.createdAt.toISOString(),
+    isRead: item.readAt !== null,
+  };
 }
 
 export async function listInbox(
@@ -63,6 +72,7 @@ export async function listDeliveries(
     .select(inboxColumns)
     .from(inboxItems)
     .innerJoin(notifications, eq(notifications.id, inboxItems.notificationId))
+    .leftJoin(groups, eq(groups.id, notifications.groupId))
     .where(eq(notifications.id, notificationId));
   return rows.map((row) => ({ userId: row.item.userId, item: toInboxItem(row) }));
 }

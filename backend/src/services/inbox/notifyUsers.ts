@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { getOnlyRow } from '../../db/queries';
+import { equalsAny, getOnlyRow } from '../../db/queries';
+import { users } from '../../db/schema/accounts';
 import { inboxItems, notifications } from '../../db/schema/inbox';
 import { broadcast } from '../../realtime/broadcast';
+import { scheduleUnreadMail } from './unreadMail';
 
 /**
  * Stores one inbox item for each of `userIds` and delivers it on commit. Call it in the
@@ -19,8 +21,10 @@ export async function notifyUsers(
     await db.insert(notifications).values(content).returning({ id: notifications.id }),
   );
   await db.execute(sql`
-    insert into ${inboxItems} (notification_id, user_id, created_at)
-    select distinct ${id}::uuid, user_id, ${clock.now().toISOString()}::timestamptz
-    from unnest(${sql.param(userIds)}::uuid[]) as user_id`);
+    insert into ${inboxItems} (notification_id, user_id, created_at, is_muted)
+    select ${id}::uuid, ${users.id}, ${clock.now().toISOString()}::timestamptz,
+      ${content.kind} = any(${users.mutedKinds})
+    from ${users} where ${equalsAny(users.id, userIds)}`);
+  await scheduleUnreadMail(transaction, id, content.kind);
   await broadcast(transaction, { kind: 'notification', notificationId: id });
 }

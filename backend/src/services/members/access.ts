@@ -28,6 +28,11 @@ export function listActiveMembers({ db }: Context, groupId: string): Promise<Act
   return getActiveMembersQuery(db).execute({ groupId });
 }
 
+export async function listManagerIds(context: Context, groupId: string): Promise<string[]> {
+  const members = await listActiveMembers(context, groupId);
+  return members.filter(({ role }) => role === 'manager').map(({ userId }) => userId);
+}
+
 export function assertManager(member: Member): void {
   if (member.role !== 'manager') throw new ForbiddenError('Only a manager can do this.');
 }

@@ -1,10 +1,17 @@
 import type { Role } from '@ripieno/core/contracts/groups';
-import { eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { memberships } from '../../db/schema/memberships';
+import { applications } from '../../db/schema/recruitment';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { refreshUpcomingRsvpCounts } from '../events/rsvpCounts';
 import { lockGroup } from '../groups/lockGroup';
+
+export const FULL_MEMBER_FIELDS = {
+  isGuest: false,
+  guestPerformanceId: null,
+  isGuestReviewDue: false,
+};
 
 interface NewMembership {
   groupId: string;
@@ -21,6 +28,7 @@ export async function propagateRosterChange(transaction: Context, groupId: strin
   await broadcastInvalidation(transaction, { groupId }, [
     'groups',
     'members',
+    'applications',
     'events',
     'rsvps',
     'attendance',
@@ -30,15 +38,17 @@ export async function propagateRosterChange(transaction: Context, groupId: strin
   ]);
 }
 
-/** Creates a membership or revives an ended one. An active membership is left as it is. */
+/**
+ * Creates a membership, or replaces an ended one or a guest's; a full member is left as they are.
+ * The user's pending applications to the group are settled.
+ */
 export async function activateMembership(
   transaction: Context,
   membership: NewMembership,
 ): Promise<void> {
   await lockGroup(transaction, membership.groupId);
   const row = {
-    isGuest: false,
-    guestPerformanceId: null,
+    ...FULL_MEMBER_FIELDS,
     ...membership,
     status: 'active' as const,
     blockedInviteCode: null,
@@ -50,7 +60,17 @@ export async function activateMembership(
     .onConflictDoUpdate({
       target: [memberships.groupId, memberships.userId],
       set: row,
-      setWhere: eq(memberships.status, 'removed'),
+      setWhere: or(eq(memberships.status, 'removed'), memberships.isGuest),
     });
+  await transaction.db
+    .update(applications)
+    .set({ status: 'accepted' })
+    .where(
+      and(
+        eq(applications.groupId, membership.groupId),
+        eq(applications.userId, membership.userId),
+        eq(applications.status, 'pending'),
+      ),
+    );
   await propagateRosterChange(transaction, membership.groupId);
 }

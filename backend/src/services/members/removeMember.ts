@@ -1,41 +1,37 @@
 import { and, eq } from 'drizzle-orm';
-import { type Context, type Member, runTransaction } from '../../context';
+import type { Context, Member } from '../../context';
 import { memberships } from '../../db/schema/memberships';
-import { NotFoundError, RuleError } from '../../errors';
+import { NotFoundError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
-import { lockGroup } from '../groups/lockGroup';
-import { assertManager, isActiveMemberOf, listActiveMembers } from './access';
-import { propagateRosterChange } from './membership';
+import { notifyUsers } from '../inbox/notifyUsers';
+import { assertManager, isActiveMemberOf } from './access';
+import { changeRoster } from './changeRoster';
 
-/** Call after the change and under `lockGroup`; the refusal rolls the change back. */
-async function assertManagerRemains(transaction: Context, groupId: string): Promise<void> {
-  const members = await listActiveMembers(transaction, groupId);
-  if (!members.some((member) => member.role === 'manager')) {
-    throw new RuleError(
-      'last_manager',
-      'A group needs a manager. Make someone else a manager first.',
-    );
-  }
+/** Every way of leaving a group ends here. Call it under `lockGroup`. */
+export async function endMembership(
+  transaction: Context,
+  { groupId, userId }: { groupId: string; userId: string },
+  blockedInviteCode: string | null = null,
+): Promise<void> {
+  const { rowCount } = await transaction.db
+    .update(memberships)
+    .set({ status: 'removed', blockedInviteCode })
+    .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
+  if (rowCount === 0) throw new NotFoundError('member');
+  await broadcastInvalidation(transaction, { userId }, ['groups']);
 }
 
-export async function removeMember(
-  context: Context,
-  caller: Member,
-  userId: string,
-): Promise<void> {
-  const { groupId } = caller;
-  const isLeaving = userId === caller.userId;
-  if (!isLeaving) assertManager(caller);
+export function removeMember(context: Context, caller: Member, userId: string): Promise<void> {
+  return changeRoster(context, caller, async ({ transaction, group, actor }) => {
+    if (userId === actor.userId) return endMembership(transaction, actor);
 
-  await runTransaction(context, async (transaction) => {
-    const group = await lockGroup(transaction, groupId);
-    const { rowCount } = await transaction.db
-      .update(memberships)
-      .set({ status: 'removed', blockedInviteCode: isLeaving ? null : group.inviteCode })
-      .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
-    if (rowCount === 0) throw new NotFoundError('member');
-    await assertManagerRemains(transaction, groupId);
-    await propagateRosterChange(transaction, groupId);
-    await broadcastInvalidation(transaction, { userId }, ['groups']);
+    assertManager(actor);
+    await endMembership(transaction, { groupId: group.id, userId }, group.inviteCode);
+    await notifyUsers(transaction, [userId], {
+      kind: 'membership',
+      title: `You are no longer in ${group.name}`,
+      body: 'Your markings, dues record and performance history stay yours.',
+      link: '/profile',
+    });
   });
 }

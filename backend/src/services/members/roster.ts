@@ -19,6 +19,7 @@ const getRosterQuery = definePreparedQuery((db) =>
       part: memberships.part,
       status: memberships.status,
       isGuest: memberships.isGuest,
+      isGuestReviewDue: memberships.isGuestReviewDue,
       joinedAt: memberships.joinedAt,
     })
     .from(memberships)
