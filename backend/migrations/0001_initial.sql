@@ -164,12 +164,17 @@ CREATE TABLE "client_operations" (
 );
 --> statement-breakpoint
 CREATE TABLE "chairs" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"program_item_id" uuid NOT NULL,
 	"group_id" uuid NOT NULL,
 	"part" text NOT NULL,
 	"position" integer NOT NULL,
-	"user_id" uuid
+	"user_id" uuid,
+	"instrument" text,
+	"doublings" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"is_roster_sized" boolean DEFAULT false NOT NULL,
+	"division_count" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "chairs_program_item_id_part_position_pk" PRIMARY KEY("program_item_id","part","position"),
+	CONSTRAINT "chairs_player_unique" UNIQUE("user_id","program_item_id")
 );
 --> statement-breakpoint
 CREATE TABLE "performances" (
@@ -182,14 +187,28 @@ CREATE TABLE "performances" (
 	"conductor" text DEFAULT '' NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"ticket_url" text DEFAULT '' NOT NULL,
-	"is_public" boolean DEFAULT false NOT NULL
+	"is_public" boolean DEFAULT false NOT NULL,
+	"are_performers_final" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "performers" (
+	"performance_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"part" text,
+	"position" integer,
+	CONSTRAINT "performers_performance_id_user_id_pk" PRIMARY KEY("performance_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "program_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"performance_id" uuid NOT NULL,
 	"work_id" uuid,
-	"position" integer NOT NULL
+	"position" integer NOT NULL,
+	"duration_minutes" integer,
+	"movements" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"soloists" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"is_encore" boolean DEFAULT false NOT NULL,
+	"instrumentation" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "applications" (
@@ -271,6 +290,8 @@ ALTER TABLE "chairs" ADD CONSTRAINT "chairs_program_item_id_program_items_id_fk"
 ALTER TABLE "chairs" ADD CONSTRAINT "chairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chairs" ADD CONSTRAINT "chairs_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "performances" ADD CONSTRAINT "performances_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "performers" ADD CONSTRAINT "performers_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "performers" ADD CONSTRAINT "performers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_items" ADD CONSTRAINT "program_items_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_items" ADD CONSTRAINT "program_items_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -293,9 +314,8 @@ CREATE UNIQUE INDEX "events_performance_unique" ON "events" USING btree ("perfor
 CREATE INDEX "rsvps_user_id_index" ON "rsvps" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "inbox_items_user_id_created_at_notification_id_index" ON "inbox_items" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "chairs_program_item_id_index" ON "chairs" USING btree ("program_item_id");--> statement-breakpoint
-CREATE INDEX "chairs_user_id_index" ON "chairs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "performances_group_id_date_index" ON "performances" USING btree ("group_id","date");--> statement-breakpoint
+CREATE INDEX "performers_user_id_index" ON "performers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "program_items_performance_id_position_index" ON "program_items" USING btree ("performance_id","position");--> statement-breakpoint
 CREATE INDEX "program_items_work_id_index" ON "program_items" USING btree ("work_id");--> statement-breakpoint
 CREATE INDEX "applications_group_id_status_index" ON "applications" USING btree ("group_id","status");--> statement-breakpoint

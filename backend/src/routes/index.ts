@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { concertRoutes } from './concerts';
 import { eventRoutes } from './events';
 import { groupRoutes } from './groups';
 import { inboxRoutes } from './inbox';
@@ -7,6 +8,7 @@ import type { Route } from './route';
 
 export const routes: Route[] = [
   ...accountRoutes,
+  ...concertRoutes,
   ...eventRoutes,
   ...groupRoutes,
   ...inboxRoutes,

@@ -1,14 +1,18 @@
 import { accountEndpoints } from './accounts';
+import { concertEndpoints } from './concerts';
 import { eventEndpoints } from './events';
 import { groupEndpoints } from './groups';
 import { inboxEndpoints } from './inbox';
 import { memberEndpoints } from './members';
+import { performerEndpoints } from './performers';
 
 /** The endpoint table: every route of the API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...concertEndpoints,
   ...eventEndpoints,
   ...groupEndpoints,
   ...inboxEndpoints,
   ...memberEndpoints,
+  ...performerEndpoints,
 };

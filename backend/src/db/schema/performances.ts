@@ -1,4 +1,15 @@
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Soloist } from '@ripieno/core/contracts/programmes';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, parentColumn } from '../columns';
 import { users } from './accounts';
 import { groups, referencePart } from './groups';
@@ -19,6 +30,8 @@ export const performances = pgTable(
     ticketUrl: text().notNull().default(''),
     /** Published. It is visible outside the group only while the group is listed too. */
     isPublic: boolean().notNull().default(false),
+    /** Once true, `performers` is the record and no longer follows marks, chairs or answers. */
+    arePerformersFinal: boolean().notNull().default(false),
   },
   (table) => [index().on(table.groupId, table.date)],
 );
@@ -31,21 +44,58 @@ export const programItems = pgTable(
     /** Null for an interval. */
     workId: uuid().references(() => works.id),
     position: integer().notNull(),
+    /** Overrides the length that follows from the repertoire entry. */
+    durationMinutes: integer(),
+    /** The titles of the chosen movements; empty for the whole work. */
+    movements: jsonb().$type<string[]>().notNull().default([]),
+    soloists: jsonb().$type<Soloist[]>().notNull().default([]),
+    isEncore: boolean().notNull().default(false),
+    /** The shorthand or note that the chairs were made from. */
+    instrumentation: text().notNull().default(''),
   },
   (table) => [index().on(table.performanceId, table.position), index().on(table.workId)],
 );
 
-/** One player needed for one programme item; `userId` is null while the chair is empty. */
+/**
+ * One player needed for one programme item; `userId` is null while the chair is empty. A holder who
+ * says no keeps the chair, which counts as a gap until the answer or the holder changes.
+ */
 export const chairs = pgTable(
   'chairs',
   {
-    id: idColumn(),
     programItemId: parentColumn(() => programItems.id),
     groupId: uuid().notNull(),
     part: text().notNull(),
     /** The rank within the part, from 1 for the principal. */
     position: integer().notNull(),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Set when it differs from the part's own instrument, for example "Piccolo" in Flute. */
+    instrument: text(),
+    doublings: jsonb().$type<string[]>().notNull().default([]),
+    // These two describe the section. Its chairs are always written together, so they agree.
+    isRosterSized: boolean().notNull().default(false),
+    divisionCount: integer().notNull().default(1),
   },
-  (table) => [index().on(table.programItemId), index().on(table.userId), referencePart(table)],
+  (table) => [
+    primaryKey({ columns: [table.programItemId, table.part, table.position] }),
+    unique('chairs_player_unique').on(table.userId, table.programItemId),
+    referencePart(table),
+  ],
+);
+
+/** Who took part in a past performance. Read it through `services/concerts/performers.ts`. */
+export const performers = pgTable(
+  'performers',
+  {
+    performanceId: parentColumn(() => performances.id),
+    userId: parentColumn(() => users.id),
+    /** The part's name at the time. It has no foreign key, so that it outlives the part. */
+    part: text(),
+    /** The rank within the part; null for a performer who held no chair. */
+    position: integer(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.performanceId, table.userId] }),
+    index().on(table.userId),
+  ],
 );

@@ -1,0 +1,71 @@
+import type { Player } from '@ripieno/core/contracts/chairs';
+import type { Concert } from '@ripieno/core/contracts/concerts';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import type { Context, Member } from '../../context';
+import { users } from '../../db/schema/accounts';
+import { events, rsvps } from '../../db/schema/events';
+import { memberships } from '../../db/schema/memberships';
+import { chairs, performances, programItems } from '../../db/schema/performances';
+import { NotFoundError } from '../../errors';
+import { listParts } from '../groups/parts';
+import { canSeePerformance, isActiveMemberOf } from '../members/access';
+import { formatGroupTime } from '../shared/groupTime';
+import { listConcertItems } from './readProgramme';
+
+/** The join condition between `performances` and their own `events`, as opposed to rehearsals. */
+export const isPerformanceEvent: SQL = sql`(${events.performanceId} = ${performances.id} and ${events.type} = 'performance')`;
+
+/** The join condition between `performances` and the `memberships` that may see them. */
+export const isPerformanceMember: SQL<boolean> = sql`(
+  ${isActiveMemberOf(performances.groupId)}
+  and coalesce(${memberships.guestPerformanceId} = ${performances.id}, true))`;
+
+/** Ordered by seniority with guests last, which is the order in which chairs are filled. */
+export function listPlayers({ db }: Context, performanceId: string): Promise<Player[]> {
+  const holdsChair = sql`exists (
+    select from ${chairs} join ${programItems} on ${programItems.id} = ${chairs.programItemId}
+    where ${programItems.performanceId} = ${performances.id} and ${chairs.userId} = ${users.id})`;
+  return db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      part: memberships.part,
+      answer: rsvps.answer,
+      isGuest: memberships.isGuest,
+      isActive: isPerformanceMember,
+    })
+    .from(performances)
+    .innerJoin(memberships, eq(memberships.groupId, performances.groupId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(events, isPerformanceEvent)
+    .leftJoin(rsvps, and(eq(rsvps.eventId, events.id), eq(rsvps.userId, users.id)))
+    .where(and(eq(performances.id, performanceId), or(isPerformanceMember, holdsChair)))
+    .orderBy(memberships.isGuest, memberships.joinedAt, users.displayName, users.id);
+}
+
+export async function getConcert(
+  context: Context,
+  caller: Member,
+  performanceId: string,
+): Promise<Concert> {
+  const [row] = await context.db
+    .select({ performance: performances, event: events })
+    .from(performances)
+    .leftJoin(events, isPerformanceEvent)
+    .where(and(eq(performances.id, performanceId), eq(performances.groupId, caller.groupId)));
+  if (!row || !canSeePerformance(caller, performanceId)) throw new NotFoundError('concert');
+
+  const { performance, event } = row;
+  return {
+    ...performance,
+    eventId: event?.id ?? null,
+    startsAt: formatGroupTime(performance.date, caller.timeZone),
+    endsAt: formatGroupTime(event?.endsAt ?? performance.date, caller.timeZone),
+    callAt: event?.callAt ? formatGroupTime(event.callAt, caller.timeZone) : null,
+    dress: event?.dress ?? '',
+    isCancelled: event?.isCancelled ?? false,
+    parts: await listParts(context, caller.groupId),
+    programme: await listConcertItems(context, performanceId),
+    players: await listPlayers(context, performanceId),
+  };
+}

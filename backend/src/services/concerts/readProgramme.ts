@@ -1,0 +1,112 @@
+import type { ConcertItem } from '@ripieno/core/contracts/concerts';
+import type { ProgrammeItem } from '@ripieno/core/contracts/programmes';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { equalsAny } from '../../db/queries';
+import { performances, programItems } from '../../db/schema/performances';
+import { repertoire, works } from '../../db/schema/works';
+import { listSectionsByItem } from './chairStorage';
+
+type Movements = ConcertItem['availableMovements'];
+
+interface ItemRow {
+  item: typeof programItems.$inferSelect;
+  work: ProgrammeItem['work'];
+  catalogue: { instrumentation: string; durationMinutes: number | null } | null;
+  entry: { instrumentation: string; durationMinutes: number | null; movements: Movements } | null;
+}
+
+function listItemRows({ db }: Context, performanceIds: string[]): Promise<ItemRow[]> {
+  return db
+    .select({
+      item: programItems,
+      work: {
+        id: works.id,
+        title: works.title,
+        composer: works.composer,
+        catalogNo: works.catalogNo,
+      },
+      catalogue: { instrumentation: works.instrumentation, durationMinutes: works.durationMinutes },
+      entry: {
+        instrumentation: repertoire.instrumentation,
+        durationMinutes: repertoire.durationMinutes,
+        movements: repertoire.movements,
+      },
+    })
+    .from(programItems)
+    .innerJoin(performances, eq(performances.id, programItems.performanceId))
+    .leftJoin(works, eq(works.id, programItems.workId))
+    .leftJoin(
+      repertoire,
+      and(eq(repertoire.groupId, performances.groupId), eq(repertoire.workId, works.id)),
+    )
+    .where(equalsAny(programItems.performanceId, performanceIds))
+    .orderBy(programItems.position);
+}
+
+/** Null when the length is unknown, which it is if any chosen movement has none. */
+function getDurationMinutes({ item, entry, catalogue }: ItemRow): number | null {
+  if (item.durationMinutes !== null) return item.durationMinutes;
+  if (item.movements.length === 0)
+    return entry?.durationMinutes ?? catalogue?.durationMinutes ?? null;
+
+  let totalMinutes = 0;
+  for (const title of item.movements) {
+    const minutes = entry?.movements.find((movement) => movement.title === title)?.durationMinutes;
+    if (!minutes) return null;
+    totalMinutes += minutes;
+  }
+  return totalMinutes;
+}
+
+function toProgrammeItem(row: ItemRow): ProgrammeItem {
+  const { id, movements, soloists, isEncore } = row.item;
+  return {
+    id,
+    work: row.work,
+    durationMinutes: getDurationMinutes(row),
+    movements,
+    soloists,
+    isEncore,
+  };
+}
+
+/** The programmes of several performances by performance id, read in one query. */
+export async function listProgrammes(
+  context: Context,
+  performanceIds: string[],
+): Promise<Map<string, ProgrammeItem[]>> {
+  const programmes = new Map<string, ProgrammeItem[]>(performanceIds.map((id) => [id, []]));
+  for (const row of await listItemRows(context, performanceIds)) {
+    programmes.get(row.item.performanceId)?.push(toProgrammeItem(row));
+  }
+  return programmes;
+}
+
+export async function listProgramme(
+  context: Context,
+  performanceId: string,
+): Promise<ProgrammeItem[]> {
+  return (await listItemRows(context, [performanceId])).map(toProgrammeItem);
+}
+
+/** The programme with its chairs, which only the group may see. */
+export async function listConcertItems(
+  context: Context,
+  performanceId: string,
+): Promise<ConcertItem[]> {
+  const rows = await listItemRows(context, [performanceId]);
+  const sectionsByItem = await listSectionsByItem(context, performanceId);
+  return rows.map((row) => {
+    const { item, entry, catalogue } = row;
+    const sections = sectionsByItem.get(item.id) ?? [];
+    const sources = sections.length > 0 ? [item] : [item, entry, catalogue];
+    return {
+      ...toProgrammeItem(row),
+      customDurationMinutes: item.durationMinutes,
+      availableMovements: entry?.movements ?? [],
+      instrumentation: sources.find((source) => source?.instrumentation)?.instrumentation ?? '',
+      sections,
+    };
+  });
+}
