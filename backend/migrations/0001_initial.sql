@@ -9,7 +9,9 @@ CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statem
 CREATE TYPE "public"."application_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('member', 'guest');--> statement-breakpoint
 CREATE TYPE "public"."notice_status" AS ENUM('open', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."composer_period" AS ENUM('medieval', 'renaissance', 'baroque', 'classical', 'romantic', 'modern', 'contemporary');--> statement-breakpoint
 CREATE TYPE "public"."repertoire_status" AS ENUM('considering', 'rehearsing', 'performed');--> statement-breakpoint
+CREATE TYPE "public"."work_genre" AS ENUM('orchestral', 'vocal', 'band', 'chamber', 'stage', 'keyboard');--> statement-breakpoint
 CREATE TYPE "public"."work_scope" AS ENUM('catalogue', 'group', 'history');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
@@ -241,6 +243,30 @@ CREATE TABLE "notices" (
 	"status" "notice_status" DEFAULT 'open' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sent_work_alerts" (
+	"performance_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "sent_work_alerts_performance_id_user_id_pk" PRIMARY KEY("performance_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "work_alerts" (
+	"user_id" uuid NOT NULL,
+	"work_id" uuid NOT NULL,
+	CONSTRAINT "work_alerts_user_id_work_id_pk" PRIMARY KEY("user_id","work_id")
+);
+--> statement-breakpoint
+CREATE TABLE "composers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"surname" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"birth_year" integer,
+	"death_year" integer,
+	"period" "composer_period",
+	"sort_key" text NOT NULL,
+	CONSTRAINT "composers_sort_key_unique" UNIQUE("sort_key")
+);
+--> statement-breakpoint
 CREATE TABLE "repertoire" (
 	"group_id" uuid NOT NULL,
 	"work_id" uuid NOT NULL,
@@ -253,15 +279,29 @@ CREATE TABLE "repertoire" (
 	CONSTRAINT "repertoire_group_id_work_id_pk" PRIMARY KEY("group_id","work_id")
 );
 --> statement-breakpoint
+CREATE TABLE "starter_catalogue_versions" (
+	"checksum" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "works" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
-	"composer" text NOT NULL,
+	"subtitle" text DEFAULT '' NOT NULL,
+	"other_titles" text[] DEFAULT '{}' NOT NULL,
 	"catalog_no" text,
+	"composer" text NOT NULL,
+	"composer_surname" text NOT NULL,
+	"composer_id" uuid,
 	"scope" "work_scope" NOT NULL,
 	"owner_group_id" uuid,
+	"genre" "work_genre",
 	"duration_minutes" integer,
-	"instrumentation" text DEFAULT '' NOT NULL
+	"instrumentation" text DEFAULT '' NOT NULL,
+	"movements" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"search_rank" integer NOT NULL,
+	"identity_key" text NOT NULL,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -302,8 +342,13 @@ ALTER TABLE "notice_parts" ADD CONSTRAINT "notice_parts_notice_id_notices_id_fk"
 ALTER TABLE "notice_parts" ADD CONSTRAINT "notice_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_alerts" ADD CONSTRAINT "work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_alerts" ADD CONSTRAINT "work_alerts_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "works" ADD CONSTRAINT "works_composer_id_composers_id_fk" FOREIGN KEY ("composer_id") REFERENCES "public"."composers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "works" ADD CONSTRAINT "works_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
@@ -322,4 +367,10 @@ CREATE INDEX "applications_group_id_status_index" ON "applications" USING btree 
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_pending_unique" ON "applications" USING btree ("user_id",coalesce("notice_id", "group_id")) WHERE "applications"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "notices_group_id_index" ON "notices" USING btree ("group_id");--> statement-breakpoint
-CREATE INDEX "notices_closes_at_index" ON "notices" USING btree ("closes_at");
+CREATE INDEX "notices_closes_at_index" ON "notices" USING btree ("closes_at");--> statement-breakpoint
+CREATE INDEX "sent_work_alerts_user_id_index" ON "sent_work_alerts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "work_alerts_work_id_index" ON "work_alerts" USING btree ("work_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "works_catalogue_identity_unique" ON "works" USING btree ("identity_key") WHERE "works"."scope" = 'catalogue';--> statement-breakpoint
+CREATE INDEX "works_identity_key_index" ON "works" USING btree ("identity_key");--> statement-breakpoint
+CREATE INDEX "works_composer_id_sort_key_index" ON "works" USING btree ("composer_id","sort_key");--> statement-breakpoint
+CREATE INDEX "works_owner_group_id_index" ON "works" USING btree ("owner_group_id");

@@ -12,6 +12,7 @@ import { routes } from './routes/index';
 import { mountEndpoints } from './routes/mountEndpoints';
 import { mountOpenApi } from './routes/mountOpenApi';
 import { mountWebApp } from './routes/mountWebApp';
+import { loadStarterCatalogue } from './services/catalogue/starterCatalogue';
 
 export interface Server {
   app: FastifyInstance;
@@ -28,6 +29,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   app.addHook('onClose', () => pool.end());
   await migrateDatabase(pool, app.log);
   const context: Context = { ...dependencies, db: createDatabase(pool), log: app.log };
+  await loadStarterCatalogue(context);
 
   app.setErrorHandler(handleError);
   app.addHook('onSend', (_request, reply, _payload, done) => {

@@ -5,6 +5,7 @@ import { groupRoutes } from './groups';
 import { inboxRoutes } from './inbox';
 import { memberRoutes } from './members';
 import type { Route } from './route';
+import { workRoutes } from './works';
 
 export const routes: Route[] = [
   ...accountRoutes,
@@ -13,4 +14,5 @@ export const routes: Route[] = [
   ...groupRoutes,
   ...inboxRoutes,
   ...memberRoutes,
+  ...workRoutes,
 ];

@@ -5,6 +5,8 @@ import { groupEndpoints } from './groups';
 import { inboxEndpoints } from './inbox';
 import { memberEndpoints } from './members';
 import { performerEndpoints } from './performers';
+import { repertoireEndpoints } from './repertoire';
+import { workEndpoints } from './works';
 
 /** The endpoint table: every route of the API, by operation name. */
 export const endpoints = {
@@ -15,4 +17,6 @@ export const endpoints = {
   ...inboxEndpoints,
   ...memberEndpoints,
   ...performerEndpoints,
+  ...repertoireEndpoints,
+  ...workEndpoints,
 };

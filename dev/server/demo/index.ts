@@ -3,6 +3,7 @@ import { users } from '@ripieno/backend/db/schema/accounts';
 import { sql } from 'drizzle-orm';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
+import { seedRepertoire } from './works';
 
 /** Seeds an empty database, dated from the context's clock. Other databases are left alone. */
 export function seedDemoOnce(context: Context): Promise<void> {
@@ -12,6 +13,7 @@ export function seedDemoOnce(context: Context): Promise<void> {
     if ((await transaction.db.$count(users)) > 0) return;
 
     const groups = await seedGroups(transaction);
+    await seedRepertoire(transaction, groups);
     await seedSeasons(transaction, groups);
   });
 }
