@@ -57,6 +57,24 @@ CREATE TABLE "attendance" (
 	CONSTRAINT "attendance_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "absences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"group_id" uuid,
+	"starts_on" date NOT NULL,
+	"ends_on" date NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "absences_end_after_start" CHECK ("absences"."ends_on" >= "absences"."starts_on")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"nonce" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "event_parts" (
 	"event_id" uuid NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -73,16 +91,27 @@ CREATE TABLE "event_people" (
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
+	"series_id" uuid,
 	"type" "event_type" NOT NULL,
 	"title" text NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"call_at" timestamp (3) with time zone,
+	"reply_by" date,
 	"venue" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
 	"dress" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"plan" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"performance_id" uuid,
 	"audience" "event_audience" DEFAULT 'everyone' NOT NULL,
 	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"cancel_reason" text DEFAULT '' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"client_id" text,
+	"remind_at" timestamp (3) with time zone,
+	"is_reminded" boolean DEFAULT false NOT NULL,
+	"nudged_at" timestamp (3) with time zone,
 	"called_count" integer DEFAULT 0 NOT NULL,
 	"yes_count" integer DEFAULT 0 NOT NULL,
 	"maybe_count" integer DEFAULT 0 NOT NULL,
@@ -94,6 +123,8 @@ CREATE TABLE "rsvps" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"answer" "rsvp_answer" NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"is_away" boolean DEFAULT false NOT NULL,
 	"edited_at" timestamp (3) with time zone NOT NULL,
 	"client_id" text NOT NULL,
 	CONSTRAINT "rsvps_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
@@ -308,6 +339,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_parts" ADD CONSTRAINT "event_parts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_parts" ADD CONSTRAINT "event_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "event_people" ADD CONSTRAINT "event_people_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -352,6 +386,7 @@ ALTER TABLE "works" ADD CONSTRAINT "works_composer_id_composers_id_fk" FOREIGN K
 ALTER TABLE "works" ADD CONSTRAINT "works_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "absences_user_id_index" ON "absences" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_starts_at_id_index" ON "events" USING btree ("group_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_group_id_ends_at_index" ON "events" USING btree ("group_id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_performance_id_index" ON "events" USING btree ("performance_id");--> statement-breakpoint

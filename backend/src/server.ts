@@ -6,6 +6,7 @@ import type { Context, ServerDependencies } from './context';
 import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { startJobRunner } from './jobs/runner';
+import { getLoggerOptions } from './logging';
 import { handleError } from './middlewares/errorHandler';
 import { mountSocket } from './realtime/socket';
 import { routes } from './routes/index';
@@ -24,7 +25,10 @@ export interface Server {
 /** Migrates the database and assembles the server. Production, dev and tests all call this. */
 export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
   const { settings, clock } = dependencies;
-  const app = Fastify({ logger: { level: settings.logLevel }, frameworkErrors: handleError });
+  const app = Fastify({
+    logger: getLoggerOptions(settings.logLevel),
+    frameworkErrors: handleError,
+  });
   const pool = createPool(settings.databaseUrl, app.log);
   app.addHook('onClose', () => pool.end());
   await migrateDatabase(pool, app.log);

@@ -1,4 +1,5 @@
 import { deleteExpiredCredentialsJob } from '../services/accounts/expiredCredentials';
+import { sendRsvpRemindersJob } from '../services/events/reminders';
 import { mailUnreadItemsJob } from '../services/inbox/unreadMail';
 import { requestGuestReviewsJob } from '../services/members/guestReview';
 import type { Job } from './job';
@@ -6,5 +7,6 @@ import type { Job } from './job';
 export const jobs: Job[] = [
   mailUnreadItemsJob,
   requestGuestReviewsJob,
+  sendRsvpRemindersJob,
   deleteExpiredCredentialsJob,
 ];

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import {
+  clientIdSchema,
+  dateSchema,
   editStampSchema,
   eventParams,
   groupParams,
   groupTimeSchema,
   idSchema,
+  okSchema,
   pageQuerySchema,
   pageSchema,
   requiredTextSchema,
@@ -12,11 +15,16 @@ import {
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
+import { partNameSchema } from './groups';
 
 export const EVENT_TYPES = ['rehearsal', 'performance'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export const EVENT_AUDIENCES = ['everyone', 'parts', 'people'] as const;
+export type EventAudience = (typeof EVENT_AUDIENCES)[number];
+
+export const MAX_EVENT_DAYS = 14;
+export const MAX_PLAN_ITEMS = 20;
 
 export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const;
 export const rsvpAnswerSchema = z.enum(RSVP_ANSWERS, 'Answer yes, maybe or no.');
@@ -31,23 +39,53 @@ export const rsvpCountsSchema = z.object({
 });
 export type RsvpCounts = z.infer<typeof rsvpCountsSchema>;
 
+const planItemSchema = z.object({
+  /** `HH:mm` on the group's wall clock. */
+  time: z.string().nullable(),
+  /** Null for an item that is not a work, such as a break. */
+  workId: idSchema.nullable(),
+  title: z.string(),
+  note: z.string(),
+});
+export type PlanItem = z.infer<typeof planItemSchema>;
+
 export const eventSchema = z.object({
   id: idSchema,
   groupId: idSchema,
+  /** Shared by the events that were created as one series. */
+  seriesId: idSchema.nullable(),
   type: z.enum(EVENT_TYPES),
   title: z.string(),
   startsAt: timestampSchema,
   endsAt: timestampSchema,
   callAt: timestampSchema.nullable(),
+  /** The date by which managers ask for answers. Answers stay open until the start. */
+  replyBy: z.string().meta({ format: 'date' }).nullable(),
   venue: z.string(),
+  address: z.string(),
   dress: z.string(),
+  notes: z.string(),
+  plan: z.array(planItemSchema),
+  audience: z.enum(EVENT_AUDIENCES),
+  audienceParts: z.array(z.string()),
   /** The performance that this event is or, for a rehearsal, prepares. */
   performanceId: idSchema.nullable(),
   isCancelled: z.boolean(),
+  cancelReason: z.string(),
   rsvpCounts: rsvpCountsSchema,
+  /** Whether the caller is in the event's audience. */
+  isCalled: z.boolean(),
   myAnswer: rsvpAnswerSchema.nullable(),
+  myReason: z.string(),
 });
 export type GroupEvent = z.infer<typeof eventSchema>;
+
+export const planItemInputSchema = z.object({
+  time: z.iso.time({ precision: -1, error: 'Choose a time.' }).nullable().default(null),
+  workId: idSchema.nullable().default(null),
+  title: requiredTextSchema(200, 'Choose a work, or say what happens.'),
+  note: textSchema(200).default(''),
+});
 
 export const eventInputSchema = z.object({
   type: z.enum(EVENT_TYPES, 'Choose rehearsal or performance.'),
@@ -55,16 +93,51 @@ export const eventInputSchema = z.object({
   startsAt: groupTimeSchema,
   endsAt: groupTimeSchema,
   callAt: groupTimeSchema.nullish(),
+  replyBy: dateSchema.nullish(),
   venue: textSchema(160),
+  address: textSchema(200).optional(),
   dress: textSchema(200).optional(),
+  notes: textSchema(2000).optional(),
+  plan: z
+    .array(planItemInputSchema)
+    .max(MAX_PLAN_ITEMS, `A plan holds at most ${MAX_PLAN_ITEMS} items.`)
+    .optional(),
+  /** `parts` needs `audienceParts`, and `people` needs `audienceUserIds`. */
+  audience: z.enum(EVENT_AUDIENCES, 'Choose who is called.').optional(),
+  audienceParts: z.array(partNameSchema).max(200, 'Choose at most 200 parts.').optional(),
+  audienceUserIds: z.array(idSchema).max(1000, 'Choose at most 1,000 people.').optional(),
   /** For a rehearsal: the performance that it prepares. */
   performanceId: idSchema.nullish(),
+  /** Tells those called about the new event. */
+  isAnnounced: z.boolean().optional(),
+  /** A retry with the same value returns what the first request created. */
+  clientId: clientIdSchema.optional(),
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-const eventUpdateSchema = eventInputSchema
-  .omit({ type: true })
-  .extend({ isCancelled: z.boolean() })
+const INTERVAL_MESSAGE = 'Repeat every 1 to 4 weeks.';
+
+const eventSeriesInputSchema = eventInputSchema.extend({
+  everyWeeks: z.int(INTERVAL_MESSAGE).min(1, INTERVAL_MESSAGE).max(4, INTERVAL_MESSAGE),
+  /** Inclusive. */
+  until: dateSchema,
+  skippedDates: z.array(dateSchema).max(200, 'Leave out at most 200 dates.').optional(),
+});
+export type EventSeriesInput = z.infer<typeof eventSeriesInputSchema>;
+
+/** `following` extends a change to the later events of the same series. */
+const eventScopeSchema = z.enum(['event', 'following']);
+export type EventScope = z.infer<typeof eventScopeSchema>;
+
+export const eventUpdateSchema = eventInputSchema
+  .omit({ type: true, isAnnounced: true, clientId: true })
+  .extend({
+    isCancelled: z.boolean(),
+    cancelReason: textSchema(200),
+    scope: eventScopeSchema,
+    /** Overrides the server's guess at whether the venue has changed or was only respelled. */
+    isNewVenue: z.boolean(),
+  })
   .partial();
 export type EventUpdate = z.infer<typeof eventUpdateSchema>;
 
@@ -74,11 +147,29 @@ const eventQuerySchema = pageQuerySchema.extend({
 });
 export type EventQuery = z.infer<typeof eventQuerySchema>;
 
-const rsvpInputSchema = editStampSchema.extend({ answer: rsvpAnswerSchema });
+const venueSchema = eventSchema.pick({ venue: true, address: true });
+export type Venue = z.infer<typeof venueSchema>;
+
+export const rsvpReasonSchema = textSchema(200);
+
+const rsvpInputSchema = editStampSchema.extend({
+  answer: rsvpAnswerSchema,
+  /** Kept with `maybe` and `no`. Only managers can read it. */
+  reason: rsvpReasonSchema.optional(),
+});
 export type RsvpInput = z.infer<typeof rsvpInputSchema>;
 
-const rsvpResultSchema = eventSchema.pick({ myAnswer: true, rsvpCounts: true });
+const rsvpResultSchema = eventSchema.pick({ myAnswer: true, myReason: true, rsvpCounts: true });
 export type RsvpResult = z.infer<typeof rsvpResultSchema>;
+
+/** The reads that any change to an event can affect. */
+export const EVENT_CHANGE_TOPICS = [
+  'events',
+  'rsvps',
+  'performances',
+  'attendance',
+  'scores',
+] as const;
 
 export const eventEndpoints = {
   listEvents: defineEndpoint({
@@ -91,6 +182,24 @@ export const eventEndpoints = {
     query: eventQuerySchema,
     response: pageSchema(eventSchema),
   }),
+  listMyEvents: defineEndpoint({
+    method: 'GET',
+    path: '/me/events',
+    summary: 'List the events of all my groups',
+    access: 'user',
+    topic: 'events',
+    query: eventQuerySchema,
+    response: pageSchema(eventSchema),
+  }),
+  listVenues: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId/venues',
+    summary: 'List the venues of a group’s events, most used first',
+    access: 'manager',
+    topic: 'events',
+    params: groupParams,
+    response: pageSchema(venueSchema),
+  }),
   createEvent: defineEndpoint({
     method: 'POST',
     path: '/groups/:groupId/events',
@@ -100,7 +209,18 @@ export const eventEndpoints = {
     params: groupParams,
     body: eventInputSchema,
     response: eventSchema,
-    invalidates: ['events', 'performances'],
+    invalidates: EVENT_CHANGE_TOPICS,
+  }),
+  createEventSeries: defineEndpoint({
+    method: 'POST',
+    path: '/groups/:groupId/event-series',
+    summary: 'Add an event that repeats until a date',
+    access: 'manager',
+    topic: 'events',
+    params: groupParams,
+    body: eventSeriesInputSchema,
+    response: pageSchema(eventSchema),
+    invalidates: EVENT_CHANGE_TOPICS,
   }),
   getEvent: defineEndpoint({
     method: 'GET',
@@ -120,7 +240,18 @@ export const eventEndpoints = {
     params: eventParams,
     body: eventUpdateSchema,
     response: eventSchema,
-    invalidates: ['events', 'performances', 'attendance'],
+    invalidates: EVENT_CHANGE_TOPICS,
+  }),
+  deleteEvent: defineEndpoint({
+    method: 'DELETE',
+    path: '/events/:eventId',
+    summary: 'Remove a cancelled rehearsal from the schedule',
+    access: 'manager',
+    topic: 'events',
+    params: eventParams,
+    query: z.object({ scope: eventScopeSchema.default('event') }),
+    response: okSchema,
+    invalidates: EVENT_CHANGE_TOPICS,
   }),
   saveRsvp: defineEndpoint({
     method: 'PUT',

@@ -26,6 +26,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('myAnswer'),
     eventId: idSchema,
     myAnswer: rsvpAnswerSchema.nullable(),
+    myReason: z.string(),
   }),
   z.object({ type: z.literal('inboxItem'), item: inboxItemSchema }),
 ]);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -22,6 +23,17 @@ export function getOffsetMinutes(isoText: string): number {
 /** The `YYYY-MM-DD` of `instant` at a UTC offset. */
 export function getDateAtOffset(instant: Date, offsetMinutes: number): string {
   return getWallDate(new Date(instant.getTime() + offsetMinutes * 60_000).toISOString());
+}
+
+/** Moves an ISO date, or a time without an offset, by whole days. The time of day is kept. */
+export function shiftDate(isoText: string, dayCount: number): string {
+  const shiftedMs = Date.parse(getWallDate(isoText)) + dayCount * millisecondsInDay;
+  return getWallDate(new Date(shiftedMs).toISOString()) + isoText.slice(10);
+}
+
+/** The calendar days from one ISO date or time to another; negative when `to` is earlier. */
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(getWallDate(to)) - Date.parse(getWallDate(from))) / millisecondsInDay;
 }
 
 /** Formats the date of an ISO date or time with a date-fns `pattern`; by default "Tue 12 Jan". */

@@ -26,7 +26,7 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
       void invalidateTopics(['rsvps']);
       return;
     case 'myAnswer':
-      patchCachedEvent(message.eventId, { myAnswer: message.myAnswer });
+      patchCachedEvent(message.eventId, { myAnswer: message.myAnswer, myReason: message.myReason });
       return;
     case 'inboxItem':
       void invalidateTopics(['inbox']);

@@ -45,11 +45,21 @@ export const event = {
   endsAt: formatHoursFromNow(26),
   callAt: null,
   venue: 'St Anne’s Hall',
+  address: '',
   dress: '',
+  notes: '',
+  plan: [],
+  replyBy: null,
+  audience: 'everyone',
+  audienceParts: [],
+  seriesId: null,
   performanceId: null,
   isCancelled: false,
+  cancelReason: '',
   rsvpCounts: { yes: 0, maybe: 0, no: 0, noReply: 3 },
+  isCalled: true,
   myAnswer: null,
+  myReason: '',
 };
 
 export const buildPage = (...items) => ({ items, nextCursor: null });

@@ -1,10 +1,17 @@
-import { EVENT_AUDIENCES, EVENT_TYPES, RSVP_ANSWERS } from '@ripieno/core/contracts/events';
+import {
+  EVENT_AUDIENCES,
+  EVENT_TYPES,
+  type PlanItem,
+  RSVP_ANSWERS,
+} from '@ripieno/core/contracts/events';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -26,16 +33,30 @@ export const events = pgTable(
   {
     id: idColumn(),
     groupId: parentColumn(() => groups.id),
+    seriesId: uuid(),
     type: eventType().notNull(),
     title: text().notNull(),
     startsAt: instantColumn().notNull(),
     endsAt: instantColumn().notNull(),
     callAt: instantColumn(),
+    replyBy: date(),
     venue: text().notNull(),
+    address: text().notNull().default(''),
     dress: text().notNull().default(''),
+    notes: text().notNull().default(''),
+    plan: jsonb().$type<PlanItem[]>().notNull().default([]),
     performanceId: uuid().references(() => performances.id, { onDelete: 'set null' }),
     audience: eventAudience().notNull().default('everyone'),
     isCancelled: boolean().notNull().default(false),
+    cancelReason: text().notNull().default(''),
+    /** Counts edits; calendar feeds publish it as SEQUENCE. */
+    revision: integer().notNull().default(0),
+    /** The clientId of the request that created the event. */
+    clientId: text(),
+    /** When the automatic reminder to answer is due. */
+    remindAt: instantColumn(),
+    isReminded: boolean().notNull().default(false),
+    nudgedAt: instantColumn(),
     // Denormalized by refreshRsvpCounts, so that reading a schedule aggregates nothing.
     calledCount: integer().notNull().default(0),
     yesCount: integer().notNull().default(0),
@@ -52,6 +73,8 @@ export const events = pgTable(
     check('events_end_after_start', sql`${table.endsAt} > ${table.startsAt}`),
   ],
 );
+
+export type EventRow = typeof events.$inferSelect;
 
 /** The parts called to an event whose audience is `parts`. */
 export const eventParts = pgTable(
@@ -80,8 +103,36 @@ export const rsvps = pgTable(
     eventId: parentColumn(() => events.id),
     userId: parentColumn(() => users.id),
     answer: rsvpAnswer().notNull(),
+    reason: text().notNull().default(''),
+    /** Written by applyAbsences, which also withdraws it. */
+    isAway: boolean().notNull().default(false),
     editedAt: instantColumn().notNull(),
     clientId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
 );
+
+/** "I'm away": an inclusive range of dates, each read in the time zone of the event's group. */
+export const absences = pgTable(
+  'absences',
+  {
+    id: idColumn(),
+    userId: parentColumn(() => users.id),
+    /** Null applies to all of the user's groups. */
+    groupId: uuid().references(() => groups.id, { onDelete: 'cascade' }),
+    startsOn: date().notNull(),
+    endsOn: date().notNull(),
+    reason: text().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.userId),
+    check('absences_end_after_start', sql`${table.endsOn} >= ${table.startsOn}`),
+  ],
+);
+
+export const calendarFeeds = pgTable('calendar_feeds', {
+  userId: parentColumn(() => users.id).primaryKey(),
+  nonce: uuid().notNull(),
+  tokenHash: text().notNull().unique('calendar_feeds_token_unique'),
+});

@@ -1,14 +1,22 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { EventInput } from '@ripieno/core/contracts/events';
+import { and, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { eventParts, eventPeople, events } from '../../db/schema/events';
+import { equalsAny } from '../../db/queries';
+import { eventParts, eventPeople, events, rsvps } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
-import { isActiveMemberOf } from '../members/access';
+import { FieldError } from '../../errors';
+import { listParts, resolvePartName } from '../groups/parts';
+import { isActiveMemberOf, listActiveMembers } from '../members/access';
+
+/** The join condition between `events` and the `memberships` that may read them. */
+export const canSeeEvent: SQL = sql`(
+  ${isActiveMemberOf(events.groupId)}
+  and (${memberships.guestPerformanceId} is null
+    or ${memberships.guestPerformanceId} = ${events.performanceId}))`;
 
 /** The join condition between `events` and the `memberships` that are called to them. */
 export const isCalledToEvent: SQL = sql`(
-  ${isActiveMemberOf(events.groupId)}
-  and (${memberships.guestPerformanceId} is null
-    or ${memberships.guestPerformanceId} = ${events.performanceId})
+  ${canSeeEvent}
   and case ${events.audience}
     when 'everyone' then true
     when 'parts' then exists (
@@ -19,10 +27,66 @@ export const isCalledToEvent: SQL = sql`(
       where ${eventPeople.eventId} = ${events.id} and ${eventPeople.userId} = ${memberships.userId})
   end)`;
 
-export async function listCalledUserIds({ db }: Context, eventId: string): Promise<string[]> {
+/** The join condition for the row of `rsvps` that a membership has for an event. */
+export const isMemberRsvp: SQL = sql`(${rsvps.eventId} = ${events.id} and ${rsvps.userId} = ${memberships.userId})`;
+
+/** The members who are called to at least one of the events. */
+export async function listCalledUserIds({ db }: Context, ...eventIds: string[]): Promise<string[]> {
   const rows = await db
-    .select({ userId: memberships.userId })
+    .selectDistinct({ userId: memberships.userId })
     .from(events)
-    .innerJoin(memberships, and(eq(events.id, eventId), isCalledToEvent));
+    .innerJoin(memberships, and(equalsAny(events.id, eventIds), isCalledToEvent));
   return rows.map((row) => row.userId);
+}
+
+async function insertCalledParts(
+  transaction: Context,
+  groupId: string,
+  eventIds: string[],
+  names: string[],
+): Promise<void> {
+  if (names.length === 0) throw new FieldError('audienceParts', 'Choose at least one part.');
+  const groupParts = await listParts(transaction, groupId);
+  const parts = names.map((name) => resolvePartName(groupParts, name, 'audienceParts'));
+  await transaction.db.execute(sql`
+    insert into ${eventParts} (event_id, group_id, part)
+    select distinct event_id, ${groupId}::uuid, part
+    from unnest(${sql.param(eventIds)}::uuid[]) as event_id, unnest(${sql.param(parts)}::text[]) as part`);
+}
+
+async function insertCalledPeople(
+  transaction: Context,
+  groupId: string,
+  eventIds: string[],
+  userIds: string[],
+): Promise<void> {
+  if (userIds.length === 0) throw new FieldError('audienceUserIds', 'Choose at least one person.');
+  const members = await listActiveMembers(transaction, groupId);
+  const memberIds = new Set(members.map((member) => member.userId));
+  if (!userIds.every((userId) => memberIds.has(userId))) {
+    throw new FieldError('audienceUserIds', 'Choose only current members of this group.');
+  }
+  await transaction.db.execute(sql`
+    insert into ${eventPeople} (event_id, user_id)
+    select distinct event_id, user_id
+    from unnest(${sql.param(eventIds)}::uuid[]) as event_id, unnest(${sql.param(userIds)}::uuid[]) as user_id`);
+}
+
+/** Replaces the parts or people called to the events. Without `audience` it changes nothing. */
+export async function saveAudience(
+  transaction: Context,
+  groupId: string,
+  eventIds: string[],
+  { audience, audienceParts = [], audienceUserIds = [] }: Partial<EventInput>,
+): Promise<void> {
+  if (!audience) {
+    if (audienceParts.length + audienceUserIds.length === 0) return;
+    throw new FieldError('audience', 'Choose who is called.');
+  }
+  await transaction.db.delete(eventParts).where(equalsAny(eventParts.eventId, eventIds));
+  await transaction.db.delete(eventPeople).where(equalsAny(eventPeople.eventId, eventIds));
+  if (audience === 'parts') await insertCalledParts(transaction, groupId, eventIds, audienceParts);
+  if (audience === 'people') {
+    await insertCalledPeople(transaction, groupId, eventIds, audienceUserIds);
+  }
 }

@@ -1,49 +1,111 @@
-import { joinDetails } from '@ripieno/core/rules/text';
-import { formatDateTime } from '@ripieno/core/rules/wallClock';
+import { formatCount, joinDetails } from '@ripieno/core/rules/text';
+import { isSameVenue } from '@ripieno/core/rules/venues';
+import { formatDate, formatDateTime, getWallTime } from '@ripieno/core/rules/wallClock';
 import type { Context, Member } from '../../context';
-import type { events } from '../../db/schema/events';
+import type { EventRow } from '../../db/schema/events';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { formatGroupTime } from '../shared/groupTime';
 import { listCalledUserIds } from './audience';
 
-type EventRow = typeof events.$inferSelect;
+export interface EventEdit {
+  before: EventRow;
+  after: EventRow;
+}
 
-/** Null for a change that nobody needs to hear about. */
-function describeChange(before: EventRow, after: EventRow): string | null {
+/** Null for an edit that nobody needs to hear about. */
+function describeEdit(
+  { before, after }: EventEdit,
+  isNewVenue: boolean | undefined,
+): string | null {
   if (after.isCancelled) return before.isCancelled ? null : 'Cancelled';
   if (before.isCancelled) return 'Back on';
   const timeFields = ['startsAt', 'endsAt', 'callAt'] as const;
   const hasNewTime = timeFields.some(
     (field) => before[field]?.getTime() !== after[field]?.getTime(),
   );
-  const hasNewVenue = before.venue !== after.venue;
+  const hasNewVenue = isNewVenue ?? !isSameVenue(before.venue, after.venue);
   if (hasNewTime) return hasNewVenue ? 'New time and venue' : 'New time';
   return hasNewVenue ? 'New venue' : null;
 }
 
-export async function notifyEventChange(
+/** Sends one notification that describes the first of `subjects` and counts the others. */
+async function notifyAboutEvents(
   transaction: Context,
   editor: Member,
-  before: EventRow,
-  after: EventRow,
+  { headline, subjects, userIds }: { headline: string; subjects: EventRow[]; userIds: string[] },
 ): Promise<void> {
-  const change = describeChange(before, after);
-  const now = transaction.clock.now();
-  if (!change || (before.endsAt < now && after.endsAt < now)) return;
-
-  const calledUserIds = await listCalledUserIds(transaction, after.id);
+  const [first, ...others] = subjects;
+  if (!first) return;
+  const last = others.at(-1);
+  const format = (instant: Date): string => formatGroupTime(instant, editor.timeZone);
   await notifyUsers(
     transaction,
-    calledUserIds.filter((userId) => userId !== editor.userId),
+    userIds.filter((userId) => userId !== editor.userId),
     {
       kind: 'event',
-      groupId: after.groupId,
-      title: `${change}: ${after.title}`,
+      groupId: first.groupId,
+      title: `${headline}: ${first.title}`,
       body: joinDetails(
-        formatDateTime(formatGroupTime(after.startsAt, editor.timeZone)),
-        after.venue,
+        `${formatDateTime(format(first.startsAt))}–${getWallTime(format(first.endsAt))}`,
+        first.callAt && `call ${getWallTime(format(first.callAt))}`,
+        first.venue,
+        last &&
+          `and ${formatCount(others.length, 'more date')} until ${formatDate(format(last.startsAt))}`,
+        first.cancelReason,
       ),
-      link: `/events/${after.id}`,
+      link: `/events/${first.id}`,
     },
   );
+}
+
+export async function announceEvents(
+  transaction: Context,
+  editor: Member,
+  newEvents: EventRow[],
+): Promise<void> {
+  const subjects = newEvents.filter(({ endsAt }) => endsAt > transaction.clock.now());
+  await notifyAboutEvents(transaction, editor, {
+    headline: 'New in the schedule',
+    subjects,
+    userIds: await listCalledUserIds(transaction, ...subjects.map(({ id }) => id)),
+  });
+}
+
+/** Tells each affected member once, however many events `edits` holds. */
+export async function notifyEventEdits(
+  transaction: Context,
+  editor: Member,
+  edits: EventEdit[],
+  { previousUserIds, isNewVenue }: { previousUserIds: string[]; isNewVenue: boolean | undefined },
+): Promise<void> {
+  const now = transaction.clock.now();
+  const openEdits = edits.filter(({ before, after }) => before.endsAt > now || after.endsAt > now);
+  const changes = openEdits.flatMap((edit) => {
+    // The editor's verdict is about the venue that they saw, which a later event may not share.
+    const verdict = edit.before.venue === edits[0]?.before.venue ? isNewVenue : undefined;
+    const headline = describeEdit(edit, verdict);
+    return headline ? [{ headline, event: edit.after }] : [];
+  });
+
+  const calledIds = await listCalledUserIds(transaction, ...edits.map(({ after }) => after.id));
+  const addedIds = calledIds.filter((userId) => !previousUserIds.includes(userId));
+  const activeEvents = openEdits.map(({ after }) => after).filter((event) => !event.isCancelled);
+  await notifyAboutEvents(transaction, editor, {
+    headline: 'You’re now called',
+    subjects: activeEvents,
+    userIds: addedIds,
+  });
+  await notifyAboutEvents(transaction, editor, {
+    headline: 'You’re no longer needed',
+    subjects: activeEvents,
+    userIds: previousUserIds.filter((userId) => !calledIds.includes(userId)),
+  });
+
+  if (!changes[0]) return;
+  const affectedIds = await listCalledUserIds(transaction, ...changes.map(({ event }) => event.id));
+  await notifyAboutEvents(transaction, editor, {
+    headline: changes[0].headline,
+    subjects: changes.map(({ event }) => event),
+    userIds: affectedIds.filter((userId) => !addedIds.includes(userId)),
+  });
 }

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { getOnlyRow } from '../../db/queries';
+import { equalsAny } from '../../db/queries';
+import { events } from '../../db/schema/events';
 import { performances } from '../../db/schema/performances';
 import { FieldError } from '../../errors';
 
@@ -10,28 +12,36 @@ interface MirroredFields {
   venue: string;
 }
 
-/** Creates the draft performance of a new `performance` event and returns its id. */
-export async function createLinkedPerformance(
+/** Creates a draft performance for each new event, and returns the events with their link. */
+export async function createLinkedPerformances<Event extends MirroredFields>(
   transaction: Context,
   group: { id: string; region: string },
-  { title, startsAt, venue }: MirroredFields,
-): Promise<string> {
-  const rows = await transaction.db
-    .insert(performances)
-    .values({ groupId: group.id, region: group.region, title, date: startsAt, venue })
-    .returning({ id: performances.id });
-  return getOnlyRow(rows).id;
+  newEvents: Event[],
+): Promise<Event[]> {
+  const linkedEvents = newEvents.map((event) => ({ ...event, performanceId: randomUUID() }));
+  await transaction.db.insert(performances).values(
+    linkedEvents.map(({ performanceId, title, startsAt, venue }) => ({
+      id: performanceId,
+      groupId: group.id,
+      region: group.region,
+      title,
+      date: startsAt,
+      venue,
+    })),
+  );
+  return linkedEvents;
 }
 
-export async function updateLinkedPerformance(
+/** Copies the mirrored fields from `performance` events that have just been edited. */
+export async function updateLinkedPerformances(
   transaction: Context,
-  performanceId: string,
-  { title, startsAt, venue }: MirroredFields,
+  eventIds: string[],
 ): Promise<void> {
   await transaction.db
     .update(performances)
-    .set({ title, date: startsAt, venue })
-    .where(eq(performances.id, performanceId));
+    .set({ title: events.title, date: events.startsAt, venue: events.venue })
+    .from(events)
+    .where(and(equalsAny(events.id, eventIds), eq(events.performanceId, performances.id)));
 }
 
 export async function assertGroupPerformance(

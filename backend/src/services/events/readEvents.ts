@@ -1,103 +1,131 @@
 import type { Page } from '@ripieno/core/contracts/common';
-import type { EventQuery, GroupEvent, RsvpAnswer } from '@ripieno/core/contracts/events';
-import { and, asc, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import {
+  type EventQuery,
+  type GroupEvent,
+  MAX_EVENT_DAYS,
+  type RsvpAnswer,
+} from '@ripieno/core/contracts/events';
+import { subHours } from 'date-fns/subHours';
+import { and, asc, desc, eq, gt, lt, lte, type SQL, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { definePreparedQuery } from '../../db/queries';
-import { events, rsvps } from '../../db/schema/events';
+import { eventParts, type EventRow, events, rsvps } from '../../db/schema/events';
+import { groups } from '../../db/schema/groups';
+import { memberships } from '../../db/schema/memberships';
 import { NotFoundError } from '../../errors';
-import { canSeePerformance } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
+import { canSeeEvent, isCalledToEvent, isMemberRsvp } from './audience';
 import { toRsvpCounts } from './rsvpCounts';
 
 const DEFAULT_PAGE_SIZE = 200;
 
-interface EventRow {
-  event: typeof events.$inferSelect;
+interface MemberEventRow {
+  event: EventRow;
+  timeZone: string;
+  audienceParts: string[] | null;
+  isCalled: boolean;
   myAnswer: RsvpAnswer | null;
+  myReason: string | null;
 }
 
-const eventColumns = { event: events, myAnswer: rsvps.answer };
-const isMyRsvp = and(eq(rsvps.eventId, events.id), eq(rsvps.userId, sql.placeholder('userId')));
+type EventReader = (context: Context, values: Record<string, unknown>) => Promise<MemberEventRow[]>;
+
+/** Prepares a read of the events that the placeholder `userId` may see. */
+function defineEventReader(name: string, filter: SQL | undefined, order = asc): EventReader {
+  const getQuery = definePreparedQuery((db) =>
+    db
+      .select({
+        event: events,
+        timeZone: groups.timeZone,
+        audienceParts: sql<string[] | null>`case when ${events.audience} = 'parts' then array(
+          select ${eventParts.part} from ${eventParts} where ${eventParts.eventId} = ${events.id}) end`,
+        isCalled: sql<boolean>`${isCalledToEvent}`,
+        myAnswer: rsvps.answer,
+        myReason: rsvps.reason,
+      })
+      .from(events)
+      .innerJoin(memberships, and(canSeeEvent, eq(memberships.userId, sql.placeholder('userId'))))
+      .innerJoin(groups, eq(groups.id, memberships.groupId))
+      .leftJoin(rsvps, isMemberRsvp)
+      .where(filter)
+      .orderBy(order(events.startsAt), order(events.id))
+      .limit(sql.placeholder('rowLimit'))
+      .prepare(name),
+  );
+  return ({ db }, values) => getQuery(db).execute({ rowLimit: null, ...values });
+}
+
 const keyset = sql`(${events.startsAt}, ${events.id})`;
 const cursorKeyset = sql`(${sql.placeholder('cursorTime')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`;
-const guestPerformanceId = sql`${sql.placeholder('guestPerformanceId')}::uuid`;
-const isVisible = and(
-  eq(events.groupId, sql.placeholder('groupId')),
-  sql`(${guestPerformanceId} is null or ${events.performanceId} = ${guestPerformanceId})`,
+const isUpcoming = and(gt(events.endsAt, sql.placeholder('now')), gt(keyset, cursorKeyset));
+const isPast = and(lte(events.endsAt, sql.placeholder('now')), lt(keyset, cursorKeyset));
+const isInGroup = eq(events.groupId, sql.placeholder('groupId'));
+
+const groupReaders = {
+  upcoming: defineEventReader('list_upcoming_events', and(isInGroup, isUpcoming)),
+  past: defineEventReader('list_past_events', and(isInGroup, isPast), desc),
+};
+const allGroupsReaders = {
+  upcoming: defineEventReader('list_my_upcoming_events', isUpcoming),
+  past: defineEventReader('list_my_past_events', isPast, desc),
+};
+const readEventsById = defineEventReader(
+  'list_events_by_id',
+  sql`${events.id} = any(${sql.placeholder('eventIds')})`,
 );
 
-const getUpcomingQuery = definePreparedQuery((db) =>
-  db
-    .select(eventColumns)
-    .from(events)
-    .leftJoin(rsvps, isMyRsvp)
-    .where(and(isVisible, gt(events.endsAt, sql.placeholder('now')), gt(keyset, cursorKeyset)))
-    .orderBy(asc(events.startsAt), asc(events.id))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_upcoming_events'),
-);
-
-const getPastQuery = definePreparedQuery((db) =>
-  db
-    .select(eventColumns)
-    .from(events)
-    .leftJoin(rsvps, isMyRsvp)
-    .where(and(isVisible, lte(events.endsAt, sql.placeholder('now')), lt(keyset, cursorKeyset)))
-    .orderBy(desc(events.startsAt), desc(events.id))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_past_events'),
-);
-
-const getEventQuery = definePreparedQuery((db) =>
-  db
-    .select(eventColumns)
-    .from(events)
-    .leftJoin(rsvps, isMyRsvp)
-    .where(eq(events.id, sql.placeholder('eventId')))
-    .prepare('get_event'),
-);
-
-function toGroupEvent({ event, myAnswer }: EventRow, timeZone: string): GroupEvent {
+function toGroupEvent({ event, timeZone, ...row }: MemberEventRow): GroupEvent {
   return {
     ...event,
+    ...row,
     startsAt: formatGroupTime(event.startsAt, timeZone),
     endsAt: formatGroupTime(event.endsAt, timeZone),
     callAt: event.callAt && formatGroupTime(event.callAt, timeZone),
+    audienceParts: row.audienceParts ?? [],
     rsvpCounts: toRsvpCounts(event),
-    myAnswer,
+    myReason: row.myReason ?? '',
   };
 }
 
+/** Without `groupId`, merges the schedules of all of the user's groups. */
 export async function listEvents(
-  { db, clock }: Context,
-  caller: Member,
+  context: Context,
+  { userId, groupId }: { userId: string; groupId?: string },
   { period, cursor, limit = DEFAULT_PAGE_SIZE }: EventQuery,
 ): Promise<Page<GroupEvent>> {
-  const isUpcoming = period === 'upcoming';
-  const firstKeyset = [isUpcoming ? '-infinity' : 'infinity', MIN_UUID];
-  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? firstKeyset;
-  const query = isUpcoming ? getUpcomingQuery(db) : getPastQuery(db);
-  const now = clock.now();
-  const rows = await query.execute({ ...caller, now, cursorTime, cursorId, rowLimit: limit + 1 });
-  return buildPage(rows, limit, {
-    toItem: (row) => toGroupEvent(row, caller.timeZone),
+  const now = context.clock.now();
+  // No event that started earlier can still be running, so the index scan skips the history.
+  const firstTime = period === 'upcoming' ? subHours(now, 24 * MAX_EVENT_DAYS) : now;
+  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? [firstTime, MIN_UUID];
+  const readRows = (groupId ? groupReaders : allGroupsReaders)[period];
+  const values = { userId, groupId, now, cursorTime, cursorId, rowLimit: limit + 1 };
+  return buildPage(await readRows(context, values), limit, {
+    toItem: toGroupEvent,
     toKeyset: ({ event }) => [event.startsAt, event.id],
   });
 }
 
+export async function listEventsById(
+  context: Context,
+  { userId }: Member,
+  eventIds: string[],
+): Promise<GroupEvent[]> {
+  return (await readEventsById(context, { userId, eventIds })).map(toGroupEvent);
+}
+
 export async function getEvent(
-  { db }: Context,
+  context: Context,
   caller: Member,
   eventId: string,
 ): Promise<GroupEvent> {
-  const [row] = await getEventQuery(db).execute({ userId: caller.userId, eventId });
-  if (!row || !canSeePerformance(caller, row.event.performanceId)) throw new NotFoundError('event');
-  return toGroupEvent(row, caller.timeZone);
+  const [event] = await listEventsById(context, caller, [eventId]);
+  if (!event) throw new NotFoundError('event');
+  return event;
 }
 
 /** Reads an event and holds its row lock until the transaction ends. */
-export async function lockEvent(transaction: Context, eventId: string): Promise<EventRow['event']> {
+export async function lockEvent(transaction: Context, eventId: string): Promise<EventRow> {
   const [event] = await transaction.db
     .select()
     .from(events)
@@ -105,4 +133,25 @@ export async function lockEvent(transaction: Context, eventId: string): Promise<
     .for('no key update');
   if (!event) throw new NotFoundError('event');
   return event;
+}
+
+/** Locks the events that come after `event` in its series and have not started. */
+export async function lockFollowingEvents(
+  transaction: Context,
+  event: EventRow,
+): Promise<EventRow[]> {
+  if (!event.seriesId) return [];
+  return transaction.db
+    .select()
+    .from(events)
+    .where(
+      and(
+        eq(events.groupId, event.groupId),
+        eq(events.seriesId, event.seriesId),
+        gt(events.startsAt, event.startsAt),
+        gt(events.startsAt, transaction.clock.now()),
+      ),
+    )
+    .orderBy(events.startsAt)
+    .for('no key update');
 }

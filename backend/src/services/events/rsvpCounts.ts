@@ -2,11 +2,15 @@ import type { RsvpCounts } from '@ripieno/core/contracts/events';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
-import { events, rsvps } from '../../db/schema/events';
+import { type EventRow, events, rsvps } from '../../db/schema/events';
+import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
-import { isCalledToEvent } from './audience';
+import { isCalledToEvent, isMemberRsvp } from './audience';
+import { applyAbsences } from './awayAnswers';
 
-export function toRsvpCounts(event: typeof events.$inferSelect): RsvpCounts {
+export function toRsvpCounts(
+  event: Pick<EventRow, 'calledCount' | 'yesCount' | 'maybeCount' | 'noCount'>,
+): RsvpCounts {
   const { calledCount, yesCount: yes, maybeCount: maybe, noCount: no } = event;
   return { yes, maybe, no, noReply: calledCount - yes - maybe - no };
 }
@@ -20,7 +24,7 @@ export async function refreshRsvpCounts(transaction: Context, eventIds: string[]
         count(*) filter (where ${rsvps.answer} = 'maybe'),
         count(*) filter (where ${rsvps.answer} = 'no')
       from ${memberships}
-      left join ${rsvps} on ${rsvps.eventId} = ${events.id} and ${rsvps.userId} = ${memberships.userId}
+      left join ${rsvps} on ${isMemberRsvp}
       where ${isCalledToEvent})
     where ${equalsAny(events.id, eventIds)}`);
 }
@@ -28,14 +32,17 @@ export async function refreshRsvpCounts(transaction: Context, eventIds: string[]
 /** Events that have started keep their counts, so a roster change alters no past total. */
 export async function refreshUpcomingRsvpCounts(
   transaction: Context,
-  groupId: string,
+  ...groupIds: string[]
 ): Promise<void> {
   const lockedEvents = await transaction.db
-    .select({ id: events.id })
+    .select({ id: events.id, startsAt: events.startsAt, timeZone: groups.timeZone })
     .from(events)
-    .where(and(eq(events.groupId, groupId), gt(events.startsAt, transaction.clock.now())))
+    .innerJoin(groups, eq(groups.id, events.groupId))
+    .where(and(equalsAny(events.groupId, groupIds), gt(events.startsAt, transaction.clock.now())))
     .orderBy(events.id)
-    .for('no key update');
+    .for('no key update', { of: events });
+  if (lockedEvents.length === 0) return;
+  await applyAbsences(transaction, lockedEvents);
   await refreshRsvpCounts(
     transaction,
     lockedEvents.map((event) => event.id),

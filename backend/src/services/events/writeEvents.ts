@@ -1,93 +1,194 @@
-import type { EventInput, EventUpdate, GroupEvent } from '@ripieno/core/contracts/events';
-import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@ripieno/core/contracts/common';
+import {
+  EVENT_CHANGE_TOPICS,
+  type EventInput,
+  type EventSeriesInput,
+  type EventUpdate,
+  type GroupEvent,
+} from '@ripieno/core/contracts/events';
+import { findSeriesError, listSeriesDates } from '@ripieno/core/rules/eventSeries';
+import { countDaysBetween } from '@ripieno/core/rules/wallClock';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { type Context, type Member, runTransaction } from '../../context';
 import { getOnlyRow } from '../../db/queries';
-import { events } from '../../db/schema/events';
+import { type EventRow, events } from '../../db/schema/events';
 import { FieldError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { lockGroup } from '../groups/lockGroup';
-import { parseGroupTime } from '../shared/groupTime';
-import { notifyEventChange } from './changeNotifications';
+import { getGroupDate } from '../shared/groupTime';
+import { buildSinglePage } from '../shared/pagination';
+import { listCalledUserIds, saveAudience } from './audience';
+import { applyAbsences } from './awayAnswers';
+import { announceEvents, type EventEdit, notifyEventEdits } from './changeNotifications';
+import { countGroupDays, parseEventTimes, shiftEventInput, updateEventTimes } from './eventTimes';
 import {
   assertGroupPerformance,
-  createLinkedPerformance,
-  updateLinkedPerformance,
+  createLinkedPerformances,
+  updateLinkedPerformances,
 } from './linkedPerformance';
-import { getEvent, lockEvent } from './readEvents';
+import { assertPlanWorks } from './plan';
+import { getEvent, listEventsById, lockEvent, lockFollowingEvents } from './readEvents';
+import { getReminderTime, scheduleRsvpReminders } from './reminders';
 import { refreshRsvpCounts } from './rsvpCounts';
 
-function parseEventTimes(
-  input: Pick<EventInput, 'startsAt' | 'endsAt' | 'callAt'>,
-  timeZone: string,
-): { startsAt: Date; endsAt: Date; callAt: Date | null } {
-  const startsAt = parseGroupTime(input.startsAt, timeZone, 'startsAt');
-  const endsAt = parseGroupTime(input.endsAt, timeZone, 'endsAt');
-  const callAt = input.callAt ? parseGroupTime(input.callAt, timeZone, 'callAt') : null;
-  if (endsAt <= startsAt) throw new FieldError('endsAt', 'The end must be after the start.');
-  if (callAt && callAt > startsAt)
-    throw new FieldError('callAt', 'The call can’t be after the start.');
-  return { startsAt, endsAt, callAt };
-}
+/** Turns an insert of existing rows into one update with different values for each row. */
+const REPLACE_EVERY_COLUMN = Object.fromEntries(
+  Object.keys(getTableColumns(events)).map((key) => [
+    key,
+    sql`excluded.${sql.identifier(toSnakeCase(key))}`,
+  ]),
+);
 
 async function propagateEventChange(
   transaction: Context,
-  groupId: string,
-  eventId: string,
+  { groupId, timeZone }: Member,
+  recountedEvents: EventRow[],
 ): Promise<void> {
-  await refreshRsvpCounts(transaction, [eventId]);
-  await broadcastInvalidation(transaction, { groupId }, ['events', 'performances', 'attendance']);
+  await applyAbsences(
+    transaction,
+    recountedEvents.map((event) => ({ ...event, timeZone })),
+  );
+  await refreshRsvpCounts(
+    transaction,
+    recountedEvents.map(({ id }) => id),
+  );
+  await scheduleRsvpReminders(transaction, groupId);
+  await broadcastInvalidation(transaction, { groupId }, [...EVENT_CHANGE_TOPICS]);
 }
 
-export function createEvent(
+async function listCreatedEventIds(
+  { db }: Context,
+  groupId: string,
+  clientId: string | undefined,
+): Promise<string[]> {
+  if (!clientId) return [];
+  const rows = await db
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.groupId, groupId), eq(events.clientId, clientId)));
+  return rows.map(({ id }) => id);
+}
+
+/** Creates one copy of `input` for each of `dayOffsets`, or none. */
+function insertEvents(
+  context: Context,
+  caller: Member,
+  input: EventInput,
+  dayOffsets: number[],
+): Promise<GroupEvent[]> {
+  const { groupId, timeZone } = caller;
+  const seriesId = dayOffsets.length > 1 ? randomUUID() : null;
+  return runTransaction(context, async (transaction) => {
+    let rows = dayOffsets.map((dayOffset) => {
+      const times = parseEventTimes(shiftEventInput(input, dayOffset, timeZone), timeZone);
+      const remindAt = getReminderTime(context, times, timeZone);
+      return { ...input, ...times, groupId, seriesId, remindAt };
+    });
+    const group = await lockGroup(transaction, groupId);
+    const repeatedIds = await listCreatedEventIds(transaction, groupId, input.clientId);
+    if (repeatedIds.length > 0) return listEventsById(transaction, caller, repeatedIds);
+
+    await assertPlanWorks(transaction, groupId, input.plan);
+    if (input.type === 'performance') {
+      rows = await createLinkedPerformances(transaction, group, rows);
+    } else if (input.performanceId) {
+      await assertGroupPerformance(transaction, groupId, input.performanceId);
+    }
+    const newEvents = await transaction.db.insert(events).values(rows).returning();
+    const eventIds = newEvents.map(({ id }) => id);
+    await saveAudience(transaction, groupId, eventIds, input);
+    if (input.isAnnounced) await announceEvents(transaction, caller, newEvents);
+    await propagateEventChange(transaction, caller, newEvents);
+    return listEventsById(transaction, caller, eventIds);
+  });
+}
+
+export async function createEvent(
   context: Context,
   caller: Member,
   input: EventInput,
 ): Promise<GroupEvent> {
-  const { groupId } = caller;
-  return runTransaction(context, async (transaction) => {
-    const row = { ...input, ...parseEventTimes(input, caller.timeZone), groupId };
-    const group = await lockGroup(transaction, groupId);
-    if (row.type === 'performance') {
-      row.performanceId = await createLinkedPerformance(transaction, group, row);
-    } else if (row.performanceId) {
-      await assertGroupPerformance(transaction, groupId, row.performanceId);
-    }
-    const { id } = getOnlyRow(await transaction.db.insert(events).values(row).returning());
-    await propagateEventChange(transaction, groupId, id);
-    return getEvent(transaction, caller, id);
-  });
+  return getOnlyRow(await insertEvents(context, caller, input, [0]));
 }
 
+export async function createEventSeries(
+  context: Context,
+  caller: Member,
+  { everyWeeks, until, skippedDates = [], ...input }: EventSeriesInput,
+): Promise<Page<GroupEvent>> {
+  const { timeZone } = caller;
+  const firstDate = getGroupDate(parseEventTimes(input, timeZone).startsAt, timeZone);
+  const seriesError = findSeriesError({ firstDate, everyWeeks, until });
+  if (seriesError) throw new FieldError('until', seriesError);
+
+  const dayOffsets = listSeriesDates({ firstDate, everyWeeks, until })
+    .filter((date) => !skippedDates.includes(date))
+    .map((date) => countDaysBetween(firstDate, date));
+  if (dayOffsets.length === 0) throw new FieldError('skippedDates', 'Keep at least one date.');
+  return buildSinglePage(await insertEvents(context, caller, input, dayOffsets));
+}
+
+function applyUpdate(
+  context: Context,
+  event: EventRow,
+  update: EventUpdate,
+  timeZone: string,
+): EventRow {
+  const times = updateEventTimes(event, update, timeZone);
+  const edited = { ...event, ...update, ...times };
+  return {
+    ...edited,
+    // A concert cannot be unlinked from its own performance.
+    performanceId: event.type === 'performance' ? event.performanceId : edited.performanceId,
+    cancelReason: edited.isCancelled ? edited.cancelReason : '',
+    remindAt: getReminderTime(context, times, timeZone),
+    revision: event.revision + 1,
+  };
+}
+
+/** With the scope `following`, later events take only the fields that `update` names. */
 export function updateEvent(
   context: Context,
   caller: Member,
   eventId: string,
-  update: EventUpdate,
+  { scope, isNewVenue, ...fields }: EventUpdate,
 ): Promise<GroupEvent> {
-  const { groupId } = caller;
+  const { groupId, timeZone } = caller;
+  const update: EventUpdate = Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  );
   return runTransaction(context, async (transaction) => {
     await lockGroup(transaction, groupId);
-    const before = await lockEvent(transaction, eventId);
-    const currentTimes = {
-      startsAt: before.startsAt.toISOString(),
-      endsAt: before.endsAt.toISOString(),
-      callAt: before.callAt?.toISOString(),
-    };
-    const changes = {
-      ...update,
-      ...parseEventTimes({ ...currentTimes, ...update }, caller.timeZone),
-    };
-    if (before.type === 'performance' && before.performanceId) {
-      changes.performanceId = before.performanceId;
-      await updateLinkedPerformance(transaction, before.performanceId, { ...before, ...changes });
-    } else if (changes.performanceId) {
-      await assertGroupPerformance(transaction, groupId, changes.performanceId);
+    const event = await lockEvent(transaction, eventId);
+    await assertPlanWorks(transaction, groupId, update.plan, event.plan);
+    if (event.type === 'rehearsal' && update.performanceId) {
+      await assertGroupPerformance(transaction, groupId, update.performanceId);
     }
-    const after = getOnlyRow(
-      await transaction.db.update(events).set(changes).where(eq(events.id, eventId)).returning(),
-    );
-    await notifyEventChange(transaction, caller, before, after);
-    await propagateEventChange(transaction, groupId, eventId);
+
+    const laterEvents = scope === 'following' ? await lockFollowingEvents(transaction, event) : [];
+    const edits = [event, ...laterEvents].map((before): EventEdit => {
+      const dayOffset = countGroupDays(event.startsAt, before.startsAt, timeZone);
+      const shiftedUpdate = shiftEventInput(update, dayOffset, timeZone);
+      return { before, after: applyUpdate(context, before, shiftedUpdate, timeZone) };
+    });
+    const rows = edits.map(({ after }) => after);
+    const eventIds = rows.map(({ id }) => id);
+    const previousUserIds = await listCalledUserIds(transaction, ...eventIds);
+
+    await transaction.db
+      .insert(events)
+      .values(rows)
+      .onConflictDoUpdate({ target: events.id, set: REPLACE_EVERY_COLUMN });
+    if (event.type === 'performance') await updateLinkedPerformances(transaction, eventIds);
+    await saveAudience(transaction, groupId, eventIds, update);
+    await notifyEventEdits(transaction, caller, edits, { previousUserIds, isNewVenue });
+
+    // Correcting a past event must not recount it against today's roster.
+    const now = context.clock.now();
+    const recountedEvents = update.audience ? rows : rows.filter(({ startsAt }) => startsAt > now);
+    await propagateEventChange(transaction, caller, recountedEvents);
     return getEvent(transaction, caller, eventId);
   });
 }

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { getDateAtOffset, getWallTime } from '@ripieno/core/rules/wallClock';
+import { formatDate, getDateAtOffset, getWallTime } from '@ripieno/core/rules/wallClock';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { FieldError } from '../../errors';
 
@@ -14,6 +14,11 @@ export function formatGroupTime(instant: Date, timeZone: string): string {
   const wallClock = new Date(instant.getTime() + offsetMs).toISOString().slice(0, 19);
   const offset = getWallTime(new Date(Math.abs(offsetMs)).toISOString());
   return `${wallClock}${offsetMs < 0 ? '-' : '+'}${offset}`;
+}
+
+/** The wall clock of `instant` in `timeZone`, as `YYYY-MM-DDTHH:mm:ss`. */
+export function getGroupWallClock(instant: Date, timeZone: string): string {
+  return formatGroupTime(instant, timeZone).slice(0, 19);
 }
 
 /** The `YYYY-MM-DD` of `instant` in `timeZone`. */
@@ -48,7 +53,7 @@ export function parseGroupTime(text: string, timeZone: string, field: string): D
   if (/(Z|[+-]\d\d:\d\d)$/.test(text)) return new Date(text);
   const { instant, isSkipped } = resolveWallClock(text, timeZone);
   if (isSkipped) {
-    const message = `There is no ${getWallTime(text)} that night, because the clocks go forward.`;
+    const message = `There is no ${getWallTime(text)} on ${formatDate(text)}, because the clocks go forward.`;
     throw new FieldError(field, message);
   }
   return instant;

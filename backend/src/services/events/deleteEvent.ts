@@ -1,0 +1,37 @@
+import { EVENT_CHANGE_TOPICS, type EventScope } from '@ripieno/core/contracts/events';
+import { and, isNotNull } from 'drizzle-orm';
+import { type Context, type Member, runTransaction } from '../../context';
+import { equalsAny } from '../../db/queries';
+import { attendance } from '../../db/schema/attendance';
+import { events } from '../../db/schema/events';
+import { RuleError } from '../../errors';
+import { broadcastInvalidation } from '../../realtime/broadcast';
+import { lockGroup } from '../groups/lockGroup';
+import { lockEvent, lockFollowingEvents } from './readEvents';
+
+/** Only a cancelled rehearsal can be deleted, so that no event vanishes before members are told. */
+export function deleteEvent(
+  context: Context,
+  { groupId }: Member,
+  eventId: string,
+  scope: EventScope,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockGroup(transaction, groupId);
+    const event = await lockEvent(transaction, eventId);
+    if (event.type !== 'rehearsal' || !event.isCancelled) {
+      throw new RuleError('event_in_use', 'Only a cancelled rehearsal can be removed.');
+    }
+    const laterEvents = scope === 'following' ? await lockFollowingEvents(transaction, event) : [];
+    const eventIds = [event, ...laterEvents]
+      .filter(({ isCancelled }) => isCancelled)
+      .map(({ id }) => id);
+
+    const isMarked = and(equalsAny(attendance.eventId, eventIds), isNotNull(attendance.mark));
+    if ((await transaction.db.$count(attendance, isMarked)) > 0) {
+      throw new RuleError('event_in_use', 'A rehearsal with attendance marks can’t be removed.');
+    }
+    await transaction.db.delete(events).where(equalsAny(events.id, eventIds));
+    await broadcastInvalidation(transaction, { groupId }, [...EVENT_CHANGE_TOPICS]);
+  });
+}
