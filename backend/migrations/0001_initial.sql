@@ -2,6 +2,7 @@ CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'late', 'absent', 'exc
 CREATE TYPE "public"."event_audience" AS ENUM('everyone', 'parts', 'people');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('rehearsal', 'performance');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
+CREATE TYPE "public"."file_kind" AS ENUM('score');--> statement-breakpoint
 CREATE TYPE "public"."group_type" AS ENUM('orchestra', 'choir', 'ensemble');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('announcement', 'event', 'reminder', 'score', 'alert', 'application', 'decision', 'membership', 'dues', 'post', 'comment');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'manager');--> statement-breakpoint
@@ -128,6 +129,16 @@ CREATE TABLE "rsvps" (
 	"edited_at" timestamp (3) with time zone NOT NULL,
 	"client_id" text NOT NULL,
 	CONSTRAINT "rsvps_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "file_kind" NOT NULL,
+	"media_type" text NOT NULL,
+	"file_name" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "groups" (
@@ -274,6 +285,32 @@ CREATE TABLE "notices" (
 	"status" "notice_status" DEFAULT 'open' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "part_score_parts" (
+	"part_score_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	CONSTRAINT "part_score_parts_part_score_id_part_pk" PRIMARY KEY("part_score_id","part")
+);
+--> statement-breakpoint
+CREATE TABLE "part_scores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"work_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"version" integer NOT NULL,
+	"replaced_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "score_versions" (
+	"file_id" uuid PRIMARY KEY NOT NULL,
+	"part_score_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"page_count" integer NOT NULL,
+	"page_sizes" jsonb NOT NULL,
+	CONSTRAINT "score_versions_version_unique" UNIQUE("part_score_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "sent_work_alerts" (
 	"performance_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -376,6 +413,12 @@ ALTER TABLE "notice_parts" ADD CONSTRAINT "notice_parts_notice_id_notices_id_fk"
 ALTER TABLE "notice_parts" ADD CONSTRAINT "notice_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "part_score_parts" ADD CONSTRAINT "part_score_parts_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "part_score_parts" ADD CONSTRAINT "part_score_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "part_scores" ADD CONSTRAINT "part_scores_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "part_scores" ADD CONSTRAINT "part_scores_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_versions" ADD CONSTRAINT "score_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_versions" ADD CONSTRAINT "score_versions_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_alerts" ADD CONSTRAINT "work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -403,6 +446,8 @@ CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_i
 CREATE UNIQUE INDEX "applications_pending_unique" ON "applications" USING btree ("user_id",coalesce("notice_id", "group_id")) WHERE "applications"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "notices_group_id_index" ON "notices" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "notices_closes_at_index" ON "notices" USING btree ("closes_at");--> statement-breakpoint
+CREATE INDEX "part_score_parts_group_id_part_index" ON "part_score_parts" USING btree ("group_id","part");--> statement-breakpoint
+CREATE INDEX "part_scores_group_id_work_id_index" ON "part_scores" USING btree ("group_id","work_id");--> statement-breakpoint
 CREATE INDEX "sent_work_alerts_user_id_index" ON "sent_work_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "work_alerts_work_id_index" ON "work_alerts" USING btree ("work_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "works_catalogue_identity_unique" ON "works" USING btree ("identity_key") WHERE "works"."scope" = 'catalogue';--> statement-breakpoint

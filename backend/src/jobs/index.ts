@@ -1,5 +1,6 @@
 import { deleteExpiredCredentialsJob } from '../services/accounts/expiredCredentials';
 import { sendRsvpRemindersJob } from '../services/events/reminders';
+import { deleteUnusedFilesJob } from '../services/files/unusedFiles';
 import { mailUnreadItemsJob } from '../services/inbox/unreadMail';
 import { requestGuestReviewsJob } from '../services/members/guestReview';
 import type { Job } from './job';
@@ -9,4 +10,5 @@ export const jobs: Job[] = [
   requestGuestReviewsJob,
   sendRsvpRemindersJob,
   deleteExpiredCredentialsJob,
+  deleteUnusedFilesJob,
 ];

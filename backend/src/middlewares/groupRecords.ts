@@ -2,6 +2,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { events } from '../db/schema/events';
 import { groups } from '../db/schema/groups';
 import { performances } from '../db/schema/performances';
+import { partScores } from '../db/schema/scores';
 
 export interface GroupRecord {
   /** A user's word for the record, for the 404 message. */
@@ -14,5 +15,6 @@ export interface GroupRecord {
 export const GROUP_RECORDS: Record<string, GroupRecord> = {
   eventId: { name: 'event', id: events.id, groupId: events.groupId },
   groupId: { name: 'group', id: groups.id, groupId: groups.id },
+  partScoreId: { name: 'score', id: partScores.id, groupId: partScores.groupId },
   performanceId: { name: 'performance', id: performances.id, groupId: performances.groupId },
 };

@@ -1,18 +1,22 @@
 import { accountRoutes } from './accounts';
 import { concertRoutes } from './concerts';
 import { eventRoutes } from './events';
+import { fileRoutes } from './files';
 import { groupRoutes } from './groups';
 import { inboxRoutes } from './inbox';
 import { memberRoutes } from './members';
 import type { Route } from './route';
+import { scoreRoutes } from './scores';
 import { workRoutes } from './works';
 
 export const routes: Route[] = [
   ...accountRoutes,
   ...concertRoutes,
   ...eventRoutes,
+  ...fileRoutes,
   ...groupRoutes,
   ...inboxRoutes,
   ...memberRoutes,
+  ...scoreRoutes,
   ...workRoutes,
 ];

@@ -2,12 +2,14 @@ import { accountEndpoints } from './accounts';
 import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
 import { eventEndpoints } from './events';
+import { fileEndpoints } from './files';
 import { groupEndpoints } from './groups';
 import { inboxEndpoints } from './inbox';
 import { memberEndpoints } from './members';
 import { performerEndpoints } from './performers';
 import { repertoireEndpoints } from './repertoire';
 import { replyEndpoints } from './replies';
+import { scoreEndpoints } from './scores';
 import { workEndpoints } from './works';
 
 /** The endpoint table: every route of the API, by operation name. */
@@ -16,11 +18,13 @@ export const endpoints = {
   ...calendarFeedEndpoints,
   ...concertEndpoints,
   ...eventEndpoints,
+  ...fileEndpoints,
   ...groupEndpoints,
   ...inboxEndpoints,
   ...memberEndpoints,
   ...performerEndpoints,
   ...repertoireEndpoints,
   ...replyEndpoints,
+  ...scoreEndpoints,
   ...workEndpoints,
 };

@@ -9,6 +9,7 @@ import { parseJson } from '@ripieno/core/rules/json';
 import { callApi } from '../api/client';
 import { createAccountStorage } from '../offline/accountStorage';
 import { credentialStorage } from '../offline/credentialStorage';
+import { clearFileCache, startFileCache } from '../offline/fileCache';
 import { useApiQuery } from '../offline/queries';
 import { queryClient } from '../offline/queryClient';
 import { startQueryStorage } from '../offline/storedQueries';
@@ -25,6 +26,7 @@ async function openAccount(credentials: Credentials): Promise<void> {
     await startQueryStorage(credentials.userId),
     await startWriteQueue(credentials, writeHandlers),
   ];
+  await startFileCache(credentials.userId);
   useSessionStore.setState({ credentials, isExpired: false });
 }
 
@@ -36,7 +38,7 @@ export async function closeAccount(): Promise<void> {
   useSessionStore.setState({ credentials: null });
   setActiveGroupId(null);
   queryClient.clear();
-  await credentialStorage.remove();
+  await Promise.all([credentialStorage.remove(), clearFileCache()]);
   await createAccountStorage(credentials.userId, 'cache').clear();
 }
 

@@ -32,4 +32,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void values.delete(key),
   };
 });
-jest.mock('react-native-blob-util', () => ({ fs: { dirs: { CacheDir: '/cache' } } }));
+jest.mock('react-native-blob-util', () => jest.requireActual('./blobUtil').blobUtil);

@@ -1,0 +1,16 @@
+import { integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../columns';
+
+export const fileKind = pgEnum('file_kind', ['score']);
+
+/** An immutable file of the media store. `id` is the API's `fileRef`. */
+export const files = pgTable('files', {
+  id: idColumn(),
+  kind: fileKind().notNull(),
+  mediaType: text().notNull(),
+  fileName: text().notNull(),
+  byteCount: integer().notNull(),
+  sha256: text().notNull(),
+  createdAt: instantColumn().notNull(),
+});
+export type StoredFile = typeof files.$inferSelect;

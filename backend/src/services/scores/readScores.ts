@@ -1,0 +1,136 @@
+import type { Page } from '@ripieno/core/contracts/common';
+import type { PartScore, PartScoreSummary } from '@ripieno/core/contracts/scores';
+import { formatScoreName } from '@ripieno/core/music/scoreAssignments';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { Context, Member } from '../../context';
+import { getOnlyRow } from '../../db/queries';
+import { files } from '../../db/schema/files';
+import { parts } from '../../db/schema/groups';
+import { partScoreParts, partScores, scoreVersions } from '../../db/schema/scores';
+import { works } from '../../db/schema/works';
+import { NotFoundError } from '../../errors';
+import { assertManager } from '../members/access';
+import { formatGroupTime } from '../shared/groupTime';
+import { isScoreVisibleTo } from './scoreAccess';
+
+const fileColumns = {
+  fileRef: files.id,
+  fileName: files.fileName,
+  byteCount: files.byteCount,
+  uploadedAt: files.createdAt,
+  pageCount: scoreVersions.pageCount,
+};
+
+/** The scores that meet `condition`, by work and then in score order. */
+export async function selectScores(
+  { db }: Context,
+  timeZone: string,
+  condition: SQL | undefined,
+): Promise<PartScoreSummary[]> {
+  const assignedParts = db
+    .select({
+      names: sql<string[] | null>`array_agg(${parts.name} order by ${parts.position})`.as('names'),
+      firstPosition: sql<number | null>`min(${parts.position})`.as('first_position'),
+    })
+    .from(partScoreParts)
+    .innerJoin(
+      parts,
+      and(eq(parts.groupId, partScoreParts.groupId), eq(parts.name, partScoreParts.part)),
+    )
+    .where(eq(partScoreParts.partScoreId, partScores.id))
+    .as('assigned_parts');
+  const rows = await db
+    .select({
+      ...fileColumns,
+      score: partScores,
+      workTitle: works.title,
+      composer: works.composer,
+      partNames: assignedParts.names,
+    })
+    .from(partScores)
+    .innerJoin(works, eq(works.id, partScores.workId))
+    .innerJoin(
+      scoreVersions,
+      and(
+        eq(scoreVersions.partScoreId, partScores.id),
+        eq(scoreVersions.version, partScores.version),
+      ),
+    )
+    .innerJoin(files, eq(files.id, scoreVersions.fileId))
+    .crossJoinLateral(assignedParts)
+    .where(condition)
+    .orderBy(works.composer, works.title, works.id, assignedParts.firstPosition, partScores.label);
+
+  return rows.map(({ score, partNames, uploadedAt, ...row }) => {
+    const assignment = { parts: partNames ?? [], label: score.label };
+    return {
+      ...row,
+      ...assignment,
+      id: score.id,
+      groupId: score.groupId,
+      workId: score.workId,
+      part: assignment.parts[0] ?? '',
+      name: formatScoreName(assignment),
+      uploadedAt: formatGroupTime(uploadedAt, timeZone),
+      replacedAt: score.replacedAt && formatGroupTime(score.replacedAt, timeZone),
+      isRemoved: score.removedAt !== null,
+    };
+  });
+}
+
+export async function listPartScores(
+  context: Context,
+  caller: Member,
+  { workId, status }: { workId?: string; status?: 'current' | 'all' },
+): Promise<Page<PartScoreSummary>> {
+  const includesRemoved = status === 'all';
+  if (includesRemoved) assertManager(caller);
+  const condition = and(
+    isScoreVisibleTo(caller, { includesRemoved }),
+    workId ? eq(partScores.workId, workId) : undefined,
+  );
+  return { items: await selectScores(context, caller.timeZone, condition), nextCursor: null };
+}
+
+export async function getPartScore(
+  context: Context,
+  caller: Member,
+  partScoreId: string,
+  { includesRemoved = false } = {},
+): Promise<PartScore> {
+  const [summary] = await selectScores(
+    context,
+    caller.timeZone,
+    and(eq(partScores.id, partScoreId), isScoreVisibleTo(caller, { includesRemoved })),
+  );
+  if (!summary) throw new NotFoundError('score');
+
+  const rows = await context.db
+    .select({ ...fileColumns, pageSizes: scoreVersions.pageSizes })
+    .from(scoreVersions)
+    .innerJoin(files, eq(files.id, scoreVersions.fileId))
+    .where(eq(scoreVersions.partScoreId, partScoreId))
+    .orderBy(desc(scoreVersions.version));
+  const scoreFiles = rows.map((row) => ({
+    ...row,
+    uploadedAt: formatGroupTime(row.uploadedAt, caller.timeZone),
+  }));
+  return { ...summary, ...getOnlyRow(scoreFiles), earlierFiles: scoreFiles.slice(1) };
+}
+
+/** Maps each work id to the names of the parts that have a file for it. */
+export async function listPartsWithFiles(
+  { db }: Context,
+  groupId: string,
+): Promise<Map<string, string[]>> {
+  const rows = await db
+    .select({
+      workId: partScores.workId,
+      partNames: sql<string[]>`array_agg(distinct ${partScoreParts.part})`,
+    })
+    .from(partScores)
+    .innerJoin(partScoreParts, eq(partScoreParts.partScoreId, partScores.id))
+    .where(isScoreVisibleTo({ groupId, guestPerformanceId: null }))
+    .groupBy(partScores.workId);
+  return new Map(rows.map(({ workId, partNames }) => [workId, partNames]));
+}

@@ -1,0 +1,48 @@
+import { endpoints } from '@ripieno/core';
+import type { GroupEvent } from '@ripieno/core/contracts/events';
+import type { MyScores, MyWork, PartScore, PartScoreSummary } from '@ripieno/core/contracts/scores';
+import { useMemo } from 'react';
+import { type Resource, useApiQuery } from '../offline/queries';
+
+/** What is played on one occasion: the listed works or, without any, a whole programme. */
+export interface MusicSelection {
+  performanceId?: string | null;
+  workIds?: string[];
+}
+
+export function useMyScores(groupId: string | undefined): Resource<MyScores> {
+  return useApiQuery(endpoints.getMyScores, groupId ? { params: { groupId } } : null, {
+    isStored: true,
+  });
+}
+
+export function usePartScore(partScoreId: string): Resource<PartScore> {
+  return useApiQuery(endpoints.getPartScore, { params: { partScoreId } }, { isStored: true });
+}
+
+/** In playing order. Within a programme, the member's chair takes precedence over their part. */
+export function selectMyWorks(
+  { works, programmes }: MyScores,
+  { performanceId, workIds = [] }: MusicSelection,
+): MyWork[] {
+  const programmeWorks =
+    programmes.find((programme) => programme.performanceId === performanceId)?.works ?? [];
+  const candidates = [...programmeWorks, ...works];
+  const selectedIds = new Set(workIds.length > 0 ? workIds : programmeWorks.map(({ id }) => id));
+  return [...selectedIds].flatMap((workId) => candidates.find(({ id }) => id === workId) ?? []);
+}
+
+export function selectEventWorks(myScores: MyScores, event: GroupEvent): MyWork[] {
+  const workIds = event.plan.flatMap(({ workId }) => workId ?? []);
+  return selectMyWorks(myScores, { performanceId: event.performanceId, workIds });
+}
+
+/** The member's scores for `event`, in playing order; empty until they have loaded. */
+export function useEventScores(event: GroupEvent | undefined): PartScoreSummary[] {
+  const myScores = useMyScores(event?.groupId).data;
+  return useMemo(
+    () =>
+      (myScores && event ? selectEventWorks(myScores, event) : []).flatMap(({ scores }) => scores),
+    [myScores, event],
+  );
+}
