@@ -1,1 +1,2 @@
 export { endpoints } from './contracts/index';
+export { parseInstrumentation } from './music/shorthand/parseInstrumentation';

@@ -1,0 +1,46 @@
+import { readNamedChairs, readPercussion } from './namedInstruments';
+import { normalizeShorthand, usesColonSeparators } from './normalize';
+import { readStrings } from './strings';
+import { tokenizeShorthand } from './tokenize';
+import type { ParsedInstrumentation, Token } from './types';
+import { extractVoices } from './voices';
+import { readWindFigures } from './windFigures';
+
+/** A lone 0 stands for an absent group, such as the timpani. */
+function isUnread(token: Token): boolean {
+  return token.kind !== 'instrument' && token.text !== '0';
+}
+
+/**
+ * Reads publishers' instrumentation shorthand, a spelled-out list or a choir's voicing. Each step
+ * takes what it understands and passes the rest on; whatever is left at the end becomes a warning.
+ */
+export function parseInstrumentation(text: string): ParsedInstrumentation {
+  const warnings = new Set<string>();
+  const warn = (message: string): void => void warnings.add(message);
+
+  const normalizedText = normalizeShorthand(text, warn);
+  const { choirs, soloists, remainingText } = extractVoices(normalizedText, warn);
+  const winds = readWindFigures(tokenizeShorthand(remainingText), warn);
+  const percussion = readPercussion(winds.remainingTokens, warn);
+  const strings = readStrings(
+    percussion.remainingTokens,
+    usesColonSeparators(normalizedText),
+    warn,
+  );
+  const otherChairs = strings.remainingTokens.flatMap((token) =>
+    token.kind === 'instrument' ? readNamedChairs(token, warn) : [],
+  );
+
+  const unreadTexts = strings.remainingTokens.filter(isUnread).map((token) => token.text);
+  if (unreadTexts.length > 0)
+    warn(`Couldn’t read “${unreadTexts.join(' ')}”, so it makes no chairs.`);
+
+  return {
+    chairs: [...winds.chairs, ...percussion.chairs, ...otherChairs, ...strings.chairs],
+    strings: strings.strings,
+    choirs,
+    soloists,
+    warnings: Array.from(warnings),
+  };
+}
