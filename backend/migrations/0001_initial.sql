@@ -52,6 +52,7 @@ CREATE TABLE "attendance" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"mark" "attendance_mark",
+	"part_id" uuid,
 	"recorded_by" uuid,
 	"edited_at" timestamp (3) with time zone NOT NULL,
 	"client_id" text NOT NULL,
@@ -375,6 +376,7 @@ CREATE TABLE "works" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -429,6 +431,8 @@ ALTER TABLE "works" ADD CONSTRAINT "works_composer_id_composers_id_fk" FOREIGN K
 ALTER TABLE "works" ADD CONSTRAINT "works_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "attendance_part_id_index" ON "attendance" USING btree ("part_id");--> statement-breakpoint
+CREATE INDEX "attendance_recorded_by_index" ON "attendance" USING btree ("recorded_by");--> statement-breakpoint
 CREATE INDEX "absences_user_id_index" ON "absences" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_starts_at_id_index" ON "events" USING btree ("group_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_group_id_ends_at_index" ON "events" USING btree ("group_id","ends_at");--> statement-breakpoint

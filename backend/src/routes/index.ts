@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { attendanceRoutes } from './attendance';
 import { concertRoutes } from './concerts';
 import { eventRoutes } from './events';
 import { fileRoutes } from './files';
@@ -11,6 +12,7 @@ import { workRoutes } from './works';
 
 export const routes: Route[] = [
   ...accountRoutes,
+  ...attendanceRoutes,
   ...concertRoutes,
   ...eventRoutes,
   ...fileRoutes,

@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { attendanceEndpoints } from './attendance';
 import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
 import { eventEndpoints } from './events';
@@ -15,6 +16,7 @@ import { workEndpoints } from './works';
 /** The endpoint table: every route of the API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...attendanceEndpoints,
   ...calendarFeedEndpoints,
   ...concertEndpoints,
   ...eventEndpoints,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { markEditSchema } from './attendance';
 import { idSchema } from './common';
 import { API_PREFIX } from './endpoint';
 import { rsvpAnswerSchema, rsvpCountsSchema } from './events';
@@ -28,6 +29,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     myAnswer: rsvpAnswerSchema.nullable(),
     myReason: z.string(),
   }),
+  z.object({ type: z.literal('marks'), eventId: idSchema, marks: z.array(markEditSchema) }),
   z.object({ type: z.literal('inboxItem'), item: inboxItemSchema }),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;

@@ -1,6 +1,7 @@
 import { type Context, runTransaction } from '@ripieno/backend/context';
 import { users } from '@ripieno/backend/db/schema/accounts';
 import { sql } from 'drizzle-orm';
+import { seedAttendance } from './attendance';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
 import { seedRepertoire } from './works';
@@ -14,6 +15,7 @@ export function seedDemoOnce(context: Context): Promise<void> {
 
     const groups = await seedGroups(transaction);
     await seedRepertoire(transaction, groups);
-    await seedSeasons(transaction, groups);
+    const seasons = await seedSeasons(transaction, groups);
+    await seedAttendance(transaction, groups, seasons);
   });
 }

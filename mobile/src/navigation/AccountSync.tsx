@@ -1,6 +1,8 @@
+import type { Group } from '@ripieno/core/contracts/groups';
 import { type ReactNode, useEffect } from 'react';
 import { invalidateTopics } from '../offline/queryClient';
 import { usePushGateway } from '../ports/pushGateway';
+import { RollCallPrefetch } from '../screens/attendance/RollCallPrefetch';
 import { useEvents } from '../services/events';
 import { useMyGroups } from '../services/groups';
 import { useMembers } from '../services/members';
@@ -11,10 +13,10 @@ import { useSessionStore } from '../stores/session';
 import { useOpenNotification } from './useOpenNotification';
 
 /** Observes what must open offline, so that it is stored before its screen has been visited. */
-function GroupOfflineData({ groupId }: { groupId: string }): null {
-  useEvents(groupId, 'upcoming');
-  useMembers(groupId);
-  return null;
+function GroupOfflineData({ group }: { group: Group }): ReactNode {
+  useEvents(group.id, 'upcoming');
+  useMembers(group.id);
+  return group.role === 'manager' && <RollCallPrefetch group={group} />;
 }
 
 /** Mounted while a user is signed in. Runs the socket, notifications and offline prefetching. */
@@ -31,5 +33,5 @@ export function AccountSync({ token }: { token: string }): ReactNode {
     if (isExpired) void closeAccount();
   }, [isExpired]);
 
-  return useMyGroups().data?.map(({ id }) => <GroupOfflineData key={id} groupId={id} />);
+  return useMyGroups().data?.map((group) => <GroupOfflineData key={group.id} group={group} />);
 }

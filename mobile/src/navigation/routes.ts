@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { type AccountRoutes, accountScreens } from '../screens/account/routes';
+import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
 import { type ScheduleRoutes, scheduleScreens } from '../screens/schedule/routes';
@@ -16,12 +17,14 @@ export type TabRoutes = {
 // prettier-ignore
 type StackRoutes =
   & AccountRoutes
+  & AttendanceRoutes
   & GroupRoutes
   & InboxRoutes
   & ScheduleRoutes;
 
 export const stackScreens: ScreenTable<StackRoutes> = {
   ...accountScreens,
+  ...attendanceScreens,
   ...groupScreens,
   ...inboxScreens,
   ...scheduleScreens,

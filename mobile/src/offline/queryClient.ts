@@ -37,14 +37,43 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches what is on screen and marks the rest as stale. Without `topics`, affects everything. */
-export async function invalidateTopics(topics?: readonly Topic[]): Promise<void> {
-  const filters: QueryFilters = {
-    predicate: ({ queryKey }) => !topics || topics.includes(getQueryDescriptor(queryKey).topic),
-  };
-  // invalidateQueries alone would reuse a first fetch that started before the change.
+type PathParams = Record<string, string | number>;
+
+/** Matches the queries of `endpoint` whose path parameters include `params`. */
+function getEndpointFilters(endpoint: JsonEndpoint, params: PathParams = {}): QueryFilters {
+  const input = Object.keys(params).length > 0 ? { params } : {};
+  return { queryKey: [{ endpointKey: getEndpointKey(endpoint), input }] };
+}
+
+async function invalidateQueries(filters: QueryFilters): Promise<void> {
+  // Invalidation alone would reuse a first fetch that started before the change.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
+}
+
+/** Refetches what is on screen and marks the rest as stale. Without `topics`, affects everything. */
+export function invalidateTopics(topics?: readonly Topic[]): Promise<void> {
+  return invalidateQueries({
+    predicate: ({ queryKey }) => !topics || topics.includes(getQueryDescriptor(queryKey).topic),
+  });
+}
+
+/** Like `invalidateTopics`, for the responses of one endpoint with the given path parameters. */
+export function invalidateResponses(endpoint: JsonEndpoint, params: PathParams): Promise<void> {
+  return invalidateQueries(getEndpointFilters(endpoint, params));
+}
+
+/** Removes, from memory and from the device, obsolete unpaged responses that no screen observes. */
+export function removeUnusedResponses<E extends JsonEndpoint>(
+  endpoint: E,
+  isObsolete: (response: EndpointResponse<E>) => boolean,
+): void {
+  queryClient.removeQueries({
+    ...getEndpointFilters(endpoint),
+    type: 'inactive',
+    predicate: ({ state: { data } }) =>
+      data !== undefined && isObsolete(data as EndpointResponse<E>),
+  });
 }
 
 /**
@@ -54,13 +83,10 @@ export async function invalidateTopics(topics?: readonly Topic[]): Promise<void>
  */
 export function updateCachedResponses<E extends JsonEndpoint>(
   endpoint: E,
-  params: Record<string, string | number>,
+  params: PathParams,
   update: (response: EndpointResponse<E>) => EndpointResponse<E>,
 ): void {
-  const input = Object.keys(params).length > 0 ? { params } : {};
-  const queries = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [{ endpointKey: getEndpointKey(endpoint), input }] });
+  const queries = queryClient.getQueryCache().findAll(getEndpointFilters(endpoint, params));
   for (const query of queries) {
     const applyUpdate = (): void => {
       const { data } = query.state;

@@ -32,10 +32,13 @@ export async function startQueryStorage(userId: string): Promise<() => void> {
 
   return queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
-    if (event.type !== 'updated' || !getQueryDescriptor(query.queryKey).isStored) return;
+    if (!getQueryDescriptor(query.queryKey).isStored) return;
+    const filters = { queryKey: query.queryKey, exact: true };
+    if (event.type === 'removed') void persister.removeQueries(filters);
+    if (event.type !== 'updated') return;
     const { type } = event.action;
     if (isRefusal(query.state.error)) {
-      if (type === 'error') void persister.removeQueries({ queryKey: query.queryKey, exact: true });
+      if (type === 'error') void persister.removeQueries(filters);
     } else if ((type === 'success' || type === 'setState') && query.state.data !== undefined) {
       // The server still has this data, so a full device loses only the offline copy.
       persister.persistQuery(query).catch(() => undefined);

@@ -19,6 +19,8 @@ import { type QueuedWrite, queuedWriteSchema, useQueueStore } from './queueStore
 export interface WriteHandler<E extends JsonEndpoint = JsonEndpoint> {
   endpoint: E;
   applyResult(input: EndpointInput<E>, response: EndpointResponse<E>): void | Promise<void>;
+  /** For a batch: the server's message when it accepted only a part. It is listed as not saved. */
+  getPartialRefusal?(response: EndpointResponse<E>): string | null;
 }
 
 /** The queue of one signed-in account. Its writes are only ever sent with its own token. */
@@ -33,16 +35,18 @@ interface Queue {
 
 let openQueue: Queue | null = null;
 
-async function sendQueuedWrite(queue: Queue, write: QueuedWrite): Promise<void> {
+/** Resolves to the refusal of a part of the write, or to null when all of it was accepted. */
+async function sendQueuedWrite(queue: Queue, write: QueuedWrite): Promise<string | null> {
   const endpoint = getJsonEndpoint(write.endpointKey);
   const input = write.input as EndpointInput<JsonEndpoint>;
   const response = await callApi(endpoint, input, { token: queue.token });
-  if (queue !== openQueue) return;
-  await queue.handlers
-    .find((handler) => handler.endpoint === endpoint)
-    ?.applyResult(input, response);
+  if (queue !== openQueue) return null;
+  const handler = queue.handlers.find((candidate) => candidate.endpoint === endpoint);
+  await handler?.applyResult(input, response);
   if (endpoint.invalidates) void invalidateTopics(endpoint.invalidates);
-  await queue.storage.removeItem(write.id);
+  const refusal = handler?.getPartialRefusal?.(response) ?? null;
+  if (!refusal) await queue.storage.removeItem(write.id);
+  return refusal;
 }
 
 async function storeWrite(queue: Queue, write: QueuedWrite): Promise<void> {
@@ -75,7 +79,7 @@ export async function flushQueue(): Promise<void> {
     let write = useQueueStore.getState().pendingWrites[0];
     if (!write) break;
     try {
-      await sendQueuedWrite(queue, write);
+      write = { ...write, refusal: await sendQueuedWrite(queue, write) };
     } catch (error) {
       if (queue !== openQueue) break;
       if (!isRefusal(error)) {
@@ -86,8 +90,8 @@ export async function flushQueue(): Promise<void> {
         break;
       }
       write = { ...write, refusal: error.message };
-      await storeWrite(queue, write);
     }
+    if (write.refusal) await storeWrite(queue, write);
     queue.failureCount = 0;
     if (queue === openQueue) settleWrite(write);
   }

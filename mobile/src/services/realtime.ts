@@ -8,6 +8,7 @@ import { flushQueue } from '../offline/writeQueue';
 import type { PushGateway } from '../ports/pushGateway';
 import { setOnline } from '../stores/connection';
 import { patchCachedEvent } from './events';
+import { mergeCachedMarks, refetchRollCall } from './rollCall';
 
 function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
   switch (message.type) {
@@ -24,9 +25,14 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
     case 'rsvpCounts':
       patchCachedEvent(message.eventId, { rsvpCounts: message.rsvpCounts });
       void invalidateTopics(['rsvps']);
+      void refetchRollCall(message.eventId);
       return;
     case 'myAnswer':
       patchCachedEvent(message.eventId, { myAnswer: message.myAnswer, myReason: message.myReason });
+      return;
+    case 'marks':
+      mergeCachedMarks(message.eventId, message.marks);
+      void invalidateTopics(['attendance']);
       return;
     case 'inboxItem':
       void invalidateTopics(['inbox']);

@@ -1,0 +1,91 @@
+import {
+  MARKS,
+  type MemberAttendance,
+  type Period,
+  type Tally,
+} from '@ripieno/core/contracts/attendance';
+import { EMPTY_TALLY, getAttendanceRate, sumTallies } from '@ripieno/core/rules/attendance';
+import { formatDate } from '@ripieno/core/rules/wallClock';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Context, Member } from '../../context';
+import { users } from '../../db/schema/accounts';
+import { attendance } from '../../db/schema/attendance';
+import { rsvps } from '../../db/schema/events';
+import { memberships } from '../../db/schema/memberships';
+import { NotFoundError } from '../../errors';
+import { assertManager } from '../members/access';
+import { isMembershipIn } from '../members/people';
+import { isMarkAt, isNoShowAnswer, listCountedEvents, tallyColumns } from './tallies';
+
+interface EventTallies {
+  startsAt: string;
+  memberTally: Tally;
+  groupTally: Tally;
+}
+
+async function tallyByEvent(
+  { db }: Context,
+  condition: SQL | undefined,
+): Promise<Map<string, Tally>> {
+  const rows = await db
+    .select({ eventId: attendance.eventId, tally: tallyColumns })
+    .from(attendance)
+    .leftJoin(rsvps, isNoShowAnswer)
+    .where(condition)
+    .groupBy(attendance.eventId);
+  return new Map(rows.map(({ eventId, tally }) => [eventId, tally]));
+}
+
+function computeRates(rows: EventTallies[]): Pick<MemberAttendance, 'rate' | 'groupRate'> {
+  return {
+    rate: getAttendanceRate(sumTallies(rows.map((row) => row.memberTally))),
+    groupRate: getAttendanceRate(sumTallies(rows.map((row) => row.groupTally))),
+  };
+}
+
+function computeMonthlyRates(rows: EventTallies[]): MemberAttendance['months'] {
+  const rowsByMonth = new Map<string, EventTallies[]>();
+  for (const row of rows.toReversed()) {
+    const month = formatDate(row.startsAt, 'yyyy-MM-01');
+    rowsByMonth.set(month, [...(rowsByMonth.get(month) ?? []), row]);
+  }
+  return Array.from(rowsByMonth, ([month, monthRows]) => ({ month, ...computeRates(monthRows) }));
+}
+
+/** Holds one member's marks and the group's pooled rates, and nothing about any other member. */
+export async function getMemberAttendance(
+  context: Context,
+  caller: Member,
+  userId: string,
+  period: Period,
+): Promise<MemberAttendance> {
+  if (userId !== caller.userId) assertManager(caller);
+  const countedEvents = await listCountedEvents(context, caller, period);
+  const isCounted = isMarkAt(countedEvents);
+  const groupTallies = await tallyByEvent(context, isCounted);
+  const memberTallies = await tallyByEvent(context, and(isCounted, eq(attendance.userId, userId)));
+  const [person] = await context.db
+    .select({ displayName: users.displayName, membershipId: memberships.id })
+    .from(users)
+    .leftJoin(memberships, isMembershipIn(caller.groupId))
+    .where(eq(users.id, userId));
+  if (!person || (!person.membershipId && memberTallies.size === 0))
+    throw new NotFoundError('member');
+
+  const rows = countedEvents.flatMap((event) => {
+    const groupTally = groupTallies.get(event.eventId);
+    const memberTally = memberTallies.get(event.eventId) ?? EMPTY_TALLY;
+    return groupTally ? [{ ...event, groupTally, memberTally }] : [];
+  });
+  return {
+    displayName: person.displayName,
+    tally: sumTallies([...memberTallies.values()]),
+    ...computeRates(rows),
+    months: computeMonthlyRates(rows),
+    marks: rows.flatMap(({ memberTally, groupTally, ...event }) => {
+      const mark = MARKS.find((candidate) => memberTally[candidate] > 0);
+      const isNoShow = memberTally.noShow > 0;
+      return mark ? [{ ...event, mark, isNoShow, groupRate: getAttendanceRate(groupTally) }] : [];
+    }),
+  };
+}

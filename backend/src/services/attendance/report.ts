@@ -1,0 +1,163 @@
+import type {
+  AttendanceGrid,
+  AttendanceReport,
+  MissedRehearsals,
+  Period,
+  Tally,
+} from '@ripieno/core/contracts/attendance';
+import { countMissed, EMPTY_TALLY, sumTallies } from '@ripieno/core/rules/attendance';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
+import type { Context, Member } from '../../context';
+import { equalsAny } from '../../db/queries';
+import { users } from '../../db/schema/accounts';
+import { attendance } from '../../db/schema/attendance';
+import { events, rsvps } from '../../db/schema/events';
+import { parts } from '../../db/schema/groups';
+import { memberships } from '../../db/schema/memberships';
+import { performances } from '../../db/schema/performances';
+import { listActiveMembers } from '../members/access';
+import { isMembershipIn, personColumns } from '../members/people';
+import { formatGroupTime } from '../shared/groupTime';
+import {
+  type CountedEvent,
+  isMarkAt,
+  isNoShowAnswer,
+  listCountedEvents,
+  tallyColumns,
+} from './tallies';
+
+interface Tallies {
+  byEventId: Map<string, Tally>;
+  byUserId: Map<string, Tally>;
+  byPartId: Map<string | null, Tally>;
+}
+
+/** One pass over the marks gives all three breakdowns, so their totals always agree. */
+async function computeTallies({ db }: Context, countedEvents: CountedEvent[]): Promise<Tallies> {
+  const { eventId, userId, partId } = attendance;
+  const rows = await db
+    .select({ eventId, userId, partId, tally: tallyColumns })
+    .from(attendance)
+    .leftJoin(rsvps, isNoShowAnswer)
+    .where(isMarkAt(countedEvents))
+    .groupBy(sql`grouping sets (${eventId}, ${userId}, ${partId})`);
+
+  const tallies: Tallies = { byEventId: new Map(), byUserId: new Map(), byPartId: new Map() };
+  // The ids outside a row's own grouping set are null.
+  for (const row of rows) {
+    if (row.eventId) tallies.byEventId.set(row.eventId, row.tally);
+    else if (row.userId) tallies.byUserId.set(row.userId, row.tally);
+    else tallies.byPartId.set(row.partId, row.tally);
+  }
+  return tallies;
+}
+
+async function listMemberRows(
+  context: Context,
+  groupId: string,
+  { byUserId }: Tallies,
+): Promise<AttendanceReport['members']> {
+  const activeMembers = await listActiveMembers(context, groupId);
+  const people = await context.db
+    .select(personColumns)
+    .from(users)
+    .leftJoin(memberships, isMembershipIn(groupId))
+    .where(equalsAny(users.id, [...activeMembers.map(({ userId }) => userId), ...byUserId.keys()]))
+    .orderBy(users.displayName, users.id);
+  return people.map((person) => ({ ...person, tally: byUserId.get(person.userId) ?? EMPTY_TALLY }));
+}
+
+async function listSectionRows(
+  { db }: Context,
+  groupId: string,
+  { byPartId }: Tallies,
+): Promise<AttendanceReport['sections']> {
+  const groupParts = await db
+    .select({ id: parts.id, name: parts.name })
+    .from(parts)
+    .where(eq(parts.groupId, groupId))
+    .orderBy(parts.position);
+  return [...groupParts, { id: null, name: null }].flatMap(({ id, name }) => {
+    const tally = byPartId.get(id);
+    return tally ? [{ part: name, tally }] : [];
+  });
+}
+
+async function listRehearsedConcerts(
+  { db }: Context,
+  timeZone: string,
+  markedEvents: CountedEvent[],
+): Promise<AttendanceReport['concerts']> {
+  const performanceIds = markedEvents
+    .filter((event) => event.type === 'rehearsal')
+    .flatMap((event) => event.performanceId ?? []);
+  const rows = await db
+    .select({ performanceId: performances.id, title: performances.title, date: performances.date })
+    .from(performances)
+    .where(equalsAny(performances.id, performanceIds))
+    .orderBy(desc(performances.date));
+  return rows.map((row) => ({ ...row, date: formatGroupTime(row.date, timeZone) }));
+}
+
+export async function getAttendanceReport(
+  context: Context,
+  caller: Member,
+  period: Period,
+): Promise<AttendanceReport> {
+  const countedEvents = await listCountedEvents(context, caller, period);
+  const tallies = await computeTallies(context, countedEvents);
+  const markedEvents = countedEvents.flatMap((event) => {
+    const tally = tallies.byEventId.get(event.eventId);
+    return tally ? [{ ...event, tally }] : [];
+  });
+  return {
+    tally: sumTallies([...tallies.byEventId.values()]),
+    events: markedEvents,
+    members: await listMemberRows(context, caller.groupId, tallies),
+    sections: await listSectionRows(context, caller.groupId, tallies),
+    concerts: await listRehearsedConcerts(context, caller.timeZone, markedEvents),
+  };
+}
+
+export async function getAttendanceGrid(
+  { db }: Context,
+  groupId: string,
+  eventIds: string[],
+): Promise<AttendanceGrid> {
+  const rows = await db
+    .select({ eventId: attendance.eventId, userId: attendance.userId, mark: attendance.mark })
+    .from(attendance)
+    .innerJoin(events, eq(events.id, attendance.eventId))
+    .where(and(eq(events.groupId, groupId), equalsAny(events.id, eventIds)));
+  return { marks: rows.flatMap(({ mark, ...ids }) => (mark ? [{ ...ids, mark }] : [])) };
+}
+
+/** Counts every marked rehearsal of the concert, whatever period the report shows. */
+export async function getMissedRehearsals(
+  { db }: Context,
+  groupId: string,
+  performanceId: string,
+): Promise<MissedRehearsals> {
+  const rows = await db
+    .select({ ...personColumns, tally: tallyColumns })
+    .from(attendance)
+    .innerJoin(events, eq(events.id, attendance.eventId))
+    .innerJoin(users, eq(users.id, attendance.userId))
+    .innerJoin(memberships, isMembershipIn(groupId))
+    .leftJoin(rsvps, isNoShowAnswer)
+    .where(
+      and(
+        eq(events.performanceId, performanceId),
+        eq(events.type, 'rehearsal'),
+        not(events.isCancelled),
+        eq(memberships.status, 'active'),
+      ),
+    )
+    .groupBy(users.id, memberships.id)
+    .orderBy(users.displayName, users.id);
+  return {
+    members: rows
+      .filter(({ tally }) => countMissed(tally) > 0)
+      .sort((first, second) => countMissed(second.tally) - countMissed(first.tally)),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Context } from '@ripieno/backend/context';
+import { getRollCall } from '@ripieno/backend/services/attendance/rollCall';
+import { saveMarks } from '@ripieno/backend/services/attendance/saveMarks';
+import type { Mark } from '@ripieno/core/contracts/attendance';
+import type { GroupEvent, RsvpAnswer } from '@ripieno/core/contracts/events';
+import type { DemoSeasons } from './events';
+import type { DemoGroup, DemoGroups } from './groups';
+import { chooseByShare } from './random';
+
+/** The remaining share of each answer is present. */
+// prettier-ignore
+const MARK_SHARES: Record<RsvpAnswer | 'noReply', [Mark, number][]> = {
+  yes: [['late', 0.08], ['absent', 0.025]],
+  maybe: [['late', 0.2], ['absent', 0.3], ['excused', 0.15]],
+  no: [['excused', 0.7], ['absent', 0.3]],
+  noReply: [['late', 0.1], ['absent', 0.4]],
+};
+
+async function seedRollCall(
+  context: Context,
+  { manager }: DemoGroup,
+  event: GroupEvent,
+  eventIndex: number,
+): Promise<void> {
+  const { members } = await getRollCall(context, manager, event.id);
+  const marks = members.map(({ userId, displayName, answer }) => ({
+    userId,
+    mark:
+      chooseByShare(`mark ${eventIndex} ${displayName}`, MARK_SHARES[answer ?? 'noReply']) ??
+      'present',
+    clientId: `${event.id}-${userId}`,
+    editedAt: event.startsAt,
+  }));
+  // Most of these roll calls are locked by now, so they are saved as of the event's start.
+  const clock = { now: () => new Date(event.startsAt) };
+  await saveMarks({ ...context, clock }, manager, event.id, marks);
+}
+
+export async function seedAttendance(
+  context: Context,
+  groups: DemoGroups,
+  seasons: DemoSeasons,
+): Promise<void> {
+  for (const name of ['orchestra', 'choir', 'quintet'] as const) {
+    const pastEvents = seasons[name].rehearsals.filter(
+      ({ endsAt }) => new Date(endsAt) < context.clock.now(),
+    );
+    for (const [index, event] of pastEvents.entries()) {
+      await seedRollCall(context, groups[name], event, index);
+    }
+  }
+}
