@@ -3,6 +3,8 @@ CREATE TYPE "public"."event_audience" AS ENUM('everyone', 'parts', 'people');-->
 CREATE TYPE "public"."event_type" AS ENUM('rehearsal', 'performance');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
 CREATE TYPE "public"."file_kind" AS ENUM('score');--> statement-breakpoint
+CREATE TYPE "public"."audition_policy" AS ENUM('none', 'informal', 'required');--> statement-breakpoint
+CREATE TYPE "public"."group_level" AS ENUM('beginner', 'intermediate', 'advanced', 'mixed');--> statement-breakpoint
 CREATE TYPE "public"."group_type" AS ENUM('orchestra', 'choir', 'ensemble');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('announcement', 'event', 'reminder', 'score', 'alert', 'application', 'decision', 'membership', 'dues', 'post', 'comment');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'manager');--> statement-breakpoint
@@ -140,6 +142,26 @@ CREATE TABLE "files" (
 	"byte_count" integer NOT NULL,
 	"sha256" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_profiles" (
+	"group_id" uuid PRIMARY KEY NOT NULL,
+	"town" text DEFAULT '' NOT NULL,
+	"conductor" text DEFAULT '' NOT NULL,
+	"founded_year" integer,
+	"rehearsal_days" text[] DEFAULT '{}' NOT NULL,
+	"rehearsal_time" text DEFAULT '' NOT NULL,
+	"rehearsal_venue" text DEFAULT '' NOT NULL,
+	"level" "group_level",
+	"audition" "audition_policy",
+	"fees" text DEFAULT '' NOT NULL,
+	"website" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_vacancies" (
+	"group_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	CONSTRAINT "group_vacancies_group_id_part_pk" PRIMARY KEY("group_id","part")
 );
 --> statement-breakpoint
 CREATE TABLE "groups" (
@@ -312,6 +334,29 @@ CREATE TABLE "score_versions" (
 	CONSTRAINT "score_versions_version_unique" UNIQUE("part_score_id","version")
 );
 --> statement-breakpoint
+CREATE TABLE "group_search" (
+	"group_id" uuid PRIMARY KEY NOT NULL,
+	"sort_name" text collate "C" NOT NULL,
+	"region_key" text NOT NULL,
+	"name_tokens" "tsvector" NOT NULL,
+	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "performance_search" (
+	"performance_id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"is_listed" boolean NOT NULL,
+	"date" timestamp (3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"region_key" text NOT NULL,
+	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_vocabulary" (
+	"token" text collate "C" PRIMARY KEY NOT NULL,
+	"typo_keys" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sent_work_alerts" (
 	"performance_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -389,6 +434,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_group_id_groups_id_fk" FOREIGN KEY (
 ALTER TABLE "events" ADD CONSTRAINT "events_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_profiles" ADD CONSTRAINT "group_profiles_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_vacancies" ADD CONSTRAINT "group_vacancies_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -421,6 +468,8 @@ ALTER TABLE "part_scores" ADD CONSTRAINT "part_scores_group_id_groups_id_fk" FOR
 ALTER TABLE "part_scores" ADD CONSTRAINT "part_scores_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_versions" ADD CONSTRAINT "score_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_versions" ADD CONSTRAINT "score_versions_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_search" ADD CONSTRAINT "group_search_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "performance_search" ADD CONSTRAINT "performance_search_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_alerts" ADD CONSTRAINT "work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -452,6 +501,15 @@ CREATE INDEX "notices_group_id_index" ON "notices" USING btree ("group_id");--> 
 CREATE INDEX "notices_closes_at_index" ON "notices" USING btree ("closes_at");--> statement-breakpoint
 CREATE INDEX "part_score_parts_group_id_part_index" ON "part_score_parts" USING btree ("group_id","part");--> statement-breakpoint
 CREATE INDEX "part_scores_group_id_work_id_index" ON "part_scores" USING btree ("group_id","work_id");--> statement-breakpoint
+CREATE INDEX "group_search_sort_name_group_id_index" ON "group_search" USING btree ("sort_name","group_id");--> statement-breakpoint
+CREATE INDEX "group_search_region_key_sort_name_index" ON "group_search" USING btree ("region_key","sort_name");--> statement-breakpoint
+CREATE INDEX "group_search_name_tokens_index" ON "group_search" USING gin ("name_tokens") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "group_search_tokens_index" ON "group_search" USING gin ("tokens") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "performance_search_date_performance_id_index" ON "performance_search" USING btree ("date","performance_id");--> statement-breakpoint
+CREATE INDEX "performance_search_group_id_date_index" ON "performance_search" USING btree ("group_id","date");--> statement-breakpoint
+CREATE INDEX "performance_search_region_key_date_index" ON "performance_search" USING btree ("region_key","date");--> statement-breakpoint
+CREATE INDEX "performance_search_tokens_index" ON "performance_search" USING gin ("tokens") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "search_vocabulary_typo_keys_index" ON "search_vocabulary" USING gin ("typo_keys") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "sent_work_alerts_user_id_index" ON "sent_work_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "work_alerts_work_id_index" ON "work_alerts" USING btree ("work_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "works_catalogue_identity_unique" ON "works" USING btree ("identity_key") WHERE "works"."scope" = 'catalogue';--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { attendanceRoutes } from './attendance';
+import { browseRoutes } from './browse';
 import { concertRoutes } from './concerts';
 import { eventRoutes } from './events';
 import { fileRoutes } from './files';
@@ -13,6 +14,7 @@ import { workRoutes } from './works';
 export const routes: Route[] = [
   ...accountRoutes,
   ...attendanceRoutes,
+  ...browseRoutes,
   ...concertRoutes,
   ...eventRoutes,
   ...fileRoutes,

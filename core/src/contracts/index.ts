@@ -11,6 +11,7 @@ import { performerEndpoints } from './performers';
 import { repertoireEndpoints } from './repertoire';
 import { replyEndpoints } from './replies';
 import { scoreEndpoints } from './scores';
+import { searchEndpoints } from './search';
 import { workEndpoints } from './works';
 
 /** The endpoint table: every route of the API, by operation name. */
@@ -28,5 +29,6 @@ export const endpoints = {
   ...repertoireEndpoints,
   ...replyEndpoints,
   ...scoreEndpoints,
+  ...searchEndpoints,
   ...workEndpoints,
 };

@@ -6,6 +6,7 @@ import { type Context, runTransaction } from '../../context';
 import { getOnlyRow } from '../../db/queries';
 import { groups, parts } from '../../db/schema/groups';
 import { getUser } from '../accounts/profile';
+import { reindexGroup } from '../browse/reindexGroup';
 import { activateMembership } from '../members/membership';
 import { generateInviteCode } from './inviteCodes';
 import { assertCurrency, assertTimeZone } from './locale';
@@ -41,6 +42,7 @@ export async function createGroup(
       .returning();
     const part = suggestPart(groupParts, await getUser(transaction, userId));
     await activateMembership(transaction, { groupId, userId, part, role: 'manager' });
+    await reindexGroup(transaction, groupId);
     return getMyGroup(transaction, userId, groupId);
   });
 }

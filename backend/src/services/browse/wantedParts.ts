@@ -1,0 +1,51 @@
+import { type SQL, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { equalsAny } from '../../db/queries';
+import { events } from '../../db/schema/events';
+import { groupVacancies } from '../../db/schema/groupProfiles';
+import { groups, parts } from '../../db/schema/groups';
+import { noticeParts, notices } from '../../db/schema/recruitment';
+
+type WantedPartRow = {
+  groupId: string;
+  part: string;
+  key: string;
+  isGuest: boolean;
+  date: string | null;
+};
+
+/**
+ * The relation `wanted`: standing vacancies and the parts of open notices. `key` is the part's
+ * instrument, so that a violinist finds both Violin I and Violin II.
+ */
+export function selectWantedParts(now: Date): SQL {
+  return sql`(
+    select source.*, ${parts.position}, coalesce(${parts.instrument}, ${parts.name}) as key
+    from (
+      select ${groupVacancies.groupId}, ${groupVacancies.part}, false as is_guest, null::uuid as event_id
+      from ${groupVacancies}
+      union all
+      select ${notices.groupId}, ${noticeParts.part}, ${notices.kind} = 'guest', ${notices.eventId}
+      from ${notices} join ${noticeParts} on ${noticeParts.noticeId} = ${notices.id}
+      where ${notices.status} = 'open' and ${notices.closesAt} > ${now.toISOString()}
+    ) as source
+    join ${parts} on ${parts.groupId} = source.group_id and ${parts.name} = source.part
+  ) as wanted`;
+}
+
+/** Each part once, in score order. A lasting vacancy hides a guest notice for the same part. */
+export async function listWantedParts(
+  { db, clock }: Context,
+  groupIds: string[],
+): Promise<WantedPartRow[]> {
+  const { rows } = await db.execute<WantedPartRow>(sql`
+    select distinct on (wanted.group_id, wanted.position, wanted.part)
+      wanted.group_id as "groupId", wanted.part, wanted.key, wanted.is_guest as "isGuest",
+      (select to_char(${events.startsAt} at time zone ${groups.timeZone}, 'YYYY-MM-DD')
+        from ${events} join ${groups} on ${groups.id} = ${events.groupId}
+        where ${events.id} = wanted.event_id and wanted.is_guest) as date
+    from ${selectWantedParts(clock.now())}
+    where ${equalsAny(sql`wanted.group_id`, groupIds)}
+    order by wanted.group_id, wanted.position, wanted.part, wanted.is_guest, date`);
+  return rows;
+}

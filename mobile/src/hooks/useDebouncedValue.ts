@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 200;
+
+/** Follows `value` once it has stopped changing for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
