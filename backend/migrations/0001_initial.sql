@@ -12,6 +12,8 @@ CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statem
 CREATE TYPE "public"."application_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('member', 'guest');--> statement-breakpoint
 CREATE TYPE "public"."notice_status" AS ENUM('open', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."stage_arrangement" AS ENUM('american', 'german', 'concertBand', 'brassBand', 'choir', 'choirAndOrchestra', 'chamber');--> statement-breakpoint
+CREATE TYPE "public"."stage_marker_kind" AS ENUM('seat', 'podium', 'piano', 'harp', 'percussion', 'riser', 'text');--> statement-breakpoint
 CREATE TYPE "public"."composer_period" AS ENUM('medieval', 'renaissance', 'baroque', 'classical', 'romantic', 'modern', 'contemporary');--> statement-breakpoint
 CREATE TYPE "public"."repertoire_status" AS ENUM('considering', 'rehearsing', 'performed');--> statement-breakpoint
 CREATE TYPE "public"."work_genre" AS ENUM('orchestral', 'vocal', 'band', 'chamber', 'stage', 'keyboard');--> statement-breakpoint
@@ -357,6 +359,34 @@ CREATE TABLE "search_vocabulary" (
 	"typo_keys" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "stage_layouts" (
+	"performance_id" uuid PRIMARY KEY NOT NULL,
+	"width" double precision NOT NULL,
+	"depth" double precision NOT NULL,
+	"is_measured" boolean NOT NULL,
+	"arrangement" "stage_arrangement",
+	"revision" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "stage_markers" (
+	"performance_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" "stage_marker_kind" NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	"width" double precision NOT NULL,
+	"depth" double precision NOT NULL,
+	"rotation" integer NOT NULL,
+	"label" text NOT NULL,
+	"part_id" uuid,
+	"rank" integer,
+	"user_id" uuid,
+	CONSTRAINT "stage_markers_performance_id_id_pk" PRIMARY KEY("performance_id","id"),
+	CONSTRAINT "stage_markers_user_unique" UNIQUE("user_id","performance_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sent_work_alerts" (
 	"performance_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -470,6 +500,11 @@ ALTER TABLE "score_versions" ADD CONSTRAINT "score_versions_file_id_files_id_fk"
 ALTER TABLE "score_versions" ADD CONSTRAINT "score_versions_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_search" ADD CONSTRAINT "group_search_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "performance_search" ADD CONSTRAINT "performance_search_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_layouts" ADD CONSTRAINT "stage_layouts_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_layouts" ADD CONSTRAINT "stage_layouts_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_markers" ADD CONSTRAINT "stage_markers_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_markers" ADD CONSTRAINT "stage_markers_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_markers" ADD CONSTRAINT "stage_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_work_alerts" ADD CONSTRAINT "sent_work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_alerts" ADD CONSTRAINT "work_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -510,6 +545,7 @@ CREATE INDEX "performance_search_group_id_date_index" ON "performance_search" US
 CREATE INDEX "performance_search_region_key_date_index" ON "performance_search" USING btree ("region_key","date");--> statement-breakpoint
 CREATE INDEX "performance_search_tokens_index" ON "performance_search" USING gin ("tokens") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_vocabulary_typo_keys_index" ON "search_vocabulary" USING gin ("typo_keys") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "stage_markers_part_id_index" ON "stage_markers" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "sent_work_alerts_user_id_index" ON "sent_work_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "work_alerts_work_id_index" ON "work_alerts" USING btree ("work_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "works_catalogue_identity_unique" ON "works" USING btree ("identity_key") WHERE "works"."scope" = 'catalogue';--> statement-breakpoint

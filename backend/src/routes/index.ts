@@ -9,6 +9,7 @@ import { inboxRoutes } from './inbox';
 import { memberRoutes } from './members';
 import type { Route } from './route';
 import { scoreRoutes } from './scores';
+import { stageRoutes } from './stage';
 import { workRoutes } from './works';
 
 export const routes: Route[] = [
@@ -22,5 +23,6 @@ export const routes: Route[] = [
   ...inboxRoutes,
   ...memberRoutes,
   ...scoreRoutes,
+  ...stageRoutes,
   ...workRoutes,
 ];

@@ -12,6 +12,7 @@ import { repertoireEndpoints } from './repertoire';
 import { replyEndpoints } from './replies';
 import { scoreEndpoints } from './scores';
 import { searchEndpoints } from './search';
+import { stageEndpoints } from './stage';
 import { workEndpoints } from './works';
 
 /** The endpoint table: every route of the API, by operation name. */
@@ -30,5 +31,6 @@ export const endpoints = {
   ...replyEndpoints,
   ...scoreEndpoints,
   ...searchEndpoints,
+  ...stageEndpoints,
   ...workEndpoints,
 };

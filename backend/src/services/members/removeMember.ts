@@ -4,6 +4,7 @@ import { memberships } from '../../db/schema/memberships';
 import { NotFoundError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { notifyUsers } from '../inbox/notifyUsers';
+import { freeFutureSeats } from '../stage/freeSeats';
 import { assertManager, isActiveMemberOf } from './access';
 import { changeRoster } from './changeRoster';
 
@@ -18,6 +19,7 @@ export async function endMembership(
     .set({ status: 'removed', blockedInviteCode })
     .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
   if (rowCount === 0) throw new NotFoundError('member');
+  await freeFutureSeats(transaction, groupId, userId);
   await broadcastInvalidation(transaction, { userId }, ['groups']);
 }
 

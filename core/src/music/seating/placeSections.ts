@@ -1,0 +1,67 @@
+import { clamp, type Point } from '../stage/geometry';
+import { type ArcLayout, createArcLayout, measureRow, placeRow, type RowSection } from './arcs';
+import type { ArrangementRule, RowRule } from './arrangements';
+import { placeChoirRows } from './choirRows';
+import type { SeatingSection } from './roles';
+import { placeStringQuadrant } from './strings';
+
+/** The smallest radius on which four string desks fit. */
+const CONDUCTED_RADIUS = 2.25;
+const UNCONDUCTED_RADIUS = 1.4;
+const MAX_FIRST_RADIUS = 4;
+const WIND_MARGIN = 0.25;
+const MAX_WIND_GAP = 4.5;
+
+function buildRow(
+  sections: SeatingSection[],
+  { roles, reversedRoles = [] }: Pick<RowRule, 'roles' | 'reversedRoles'>,
+): RowSection[] {
+  return roles.flatMap((role) => {
+    const isReversed = reversedRoles.includes(role);
+    const row = sections
+      .filter((section) => section.role === role)
+      .map((section) => ({ section, isReversed }));
+    return isReversed ? row.reverse() : row;
+  });
+}
+
+/** Without strings, the first arc grows until it holds the whole front row. */
+function getFirstRadius(sections: SeatingSection[], rule: ArrangementRule): number {
+  const [frontRow] = rule.rows;
+  if (rule.strings || !frontRow) return CONDUCTED_RADIUS;
+  const radius = Math.ceil((10 * measureRow(buildRow(sections, frontRow))) / Math.PI) / 10;
+  return clamp(radius, rule.hasPodium ? CONDUCTED_RADIUS : UNCONDUCTED_RADIUS, MAX_FIRST_RADIUS);
+}
+
+function placeStrings(layout: ArcLayout, sections: SeatingSection[], rule: ArrangementRule): void {
+  const [leftOuter, leftInner, rightInner, rightOuter] = (rule.strings ?? []).map((role) =>
+    sections.find((section) => section.role === role),
+  );
+  const windWidth = Math.max(
+    measureRow(buildRow(sections, { roles: ['flute', 'oboe'] })),
+    measureRow(buildRow(sections, { roles: ['clarinet', 'bassoon', 'saxophone'] })),
+  );
+  const windGap = windWidth > 0 ? Math.min(MAX_WIND_GAP, windWidth / 2 + WIND_MARGIN) : 0;
+  placeStringQuadrant(layout, { side: 'left', outer: leftOuter, inner: leftInner, windGap });
+  placeStringQuadrant(layout, { side: 'right', outer: rightOuter, inner: rightInner, windGap });
+}
+
+/** The seat positions of each section in rank order, relative to the conductor. */
+export function placeSections(
+  sections: SeatingSection[],
+  rule: ArrangementRule,
+  choirRowCount: number,
+): Map<SeatingSection, Point[]> {
+  const layout = createArcLayout(getFirstRadius(sections, rule));
+  const listUnplaced = (): SeatingSection[] =>
+    sections.filter((section) => !layout.pointsBySection.has(section));
+
+  placeStrings(layout, sections, rule);
+  for (const rowRule of rule.rows) placeRow(layout, buildRow(listUnplaced(), rowRule), rowRule);
+  const otherPlayers = listUnplaced()
+    .filter(({ role }) => role !== 'voice')
+    .map((section) => ({ section, isReversed: false }));
+  placeRow(layout, otherPlayers, { angle: 90, maxAngle: 140 });
+  placeChoirRows(layout, listUnplaced(), choirRowCount);
+  return layout.pointsBySection;
+}
