@@ -407,7 +407,8 @@ CREATE TABLE "composers" (
 	"birth_year" integer,
 	"death_year" integer,
 	"period" "composer_period",
-	"sort_key" text NOT NULL,
+	"sort_key" text collate "C" NOT NULL,
+	"tokens" "tsvector" NOT NULL,
 	CONSTRAINT "composers_sort_key_unique" UNIQUE("sort_key")
 );
 --> statement-breakpoint
@@ -444,8 +445,8 @@ CREATE TABLE "works" (
 	"movements" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"search_rank" integer NOT NULL,
 	"identity_key" text NOT NULL,
-	"sort_key" text NOT NULL,
-	"search_text" text NOT NULL
+	"sort_key" text collate "C" NOT NULL,
+	"tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -551,4 +552,6 @@ CREATE INDEX "work_alerts_work_id_index" ON "work_alerts" USING btree ("work_id"
 CREATE UNIQUE INDEX "works_catalogue_identity_unique" ON "works" USING btree ("identity_key") WHERE "works"."scope" = 'catalogue';--> statement-breakpoint
 CREATE INDEX "works_identity_key_index" ON "works" USING btree ("identity_key");--> statement-breakpoint
 CREATE INDEX "works_composer_id_sort_key_index" ON "works" USING btree ("composer_id","sort_key");--> statement-breakpoint
-CREATE INDEX "works_owner_group_id_index" ON "works" USING btree ("owner_group_id");
+CREATE INDEX "works_owner_group_id_index" ON "works" USING btree ("owner_group_id");--> statement-breakpoint
+CREATE INDEX "works_search_rank_sort_key_id_index" ON "works" USING btree ("search_rank","sort_key","id");--> statement-breakpoint
+CREATE INDEX "works_tokens_index" ON "works" USING gin ("tokens") WITH (fastupdate=off);

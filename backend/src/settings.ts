@@ -37,6 +37,11 @@ export function parseEnvironment<Schema extends z.ZodType>(
   return result.data;
 }
 
+/** The only setting that a server command needs. */
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const values = parseEnvironment(environmentSchema, environment);
   return {

@@ -5,8 +5,10 @@ import { concertRoutes } from './concerts';
 import { eventRoutes } from './events';
 import { fileRoutes } from './files';
 import { groupRoutes } from './groups';
+import { historyRoutes } from './history';
 import { inboxRoutes } from './inbox';
 import { memberRoutes } from './members';
+import { repertoireRoutes } from './repertoire';
 import type { Route } from './route';
 import { scoreRoutes } from './scores';
 import { stageRoutes } from './stage';
@@ -20,8 +22,10 @@ export const routes: Route[] = [
   ...eventRoutes,
   ...fileRoutes,
   ...groupRoutes,
+  ...historyRoutes,
   ...inboxRoutes,
   ...memberRoutes,
+  ...repertoireRoutes,
   ...scoreRoutes,
   ...stageRoutes,
   ...workRoutes,

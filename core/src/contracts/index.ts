@@ -5,8 +5,10 @@ import { concertEndpoints } from './concerts';
 import { eventEndpoints } from './events';
 import { fileEndpoints } from './files';
 import { groupEndpoints } from './groups';
+import { historyEndpoints } from './history';
 import { inboxEndpoints } from './inbox';
 import { memberEndpoints } from './members';
+import { partEndpoints } from './parts';
 import { performerEndpoints } from './performers';
 import { repertoireEndpoints } from './repertoire';
 import { replyEndpoints } from './replies';
@@ -24,8 +26,10 @@ export const endpoints = {
   ...eventEndpoints,
   ...fileEndpoints,
   ...groupEndpoints,
+  ...historyEndpoints,
   ...inboxEndpoints,
   ...memberEndpoints,
+  ...partEndpoints,
   ...performerEndpoints,
   ...repertoireEndpoints,
   ...replyEndpoints,

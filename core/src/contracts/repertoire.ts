@@ -78,6 +78,16 @@ export const repertoireEndpoints = {
     params: groupParams,
     response: pageSchema(repertoireEntrySchema),
   }),
+  listCloseWorks: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId/close-works',
+    summary: 'List the existing works that a new title may duplicate, closest first',
+    access: 'manager',
+    topic: 'works',
+    params: groupParams,
+    query: workNameSchema,
+    response: pageSchema(workSchema),
+  }),
   addRepertoireWork: defineEndpoint({
     method: 'POST',
     path: '/groups/:groupId/works',

@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, parentColumn } from '../columns';
+import { searchVectorColumn, sortKeyColumn } from '../searchColumns';
 import { groups } from './groups';
 
 /**
@@ -33,10 +34,11 @@ export const composers = pgTable('composers', {
   deathYear: integer(),
   period: composerPeriod(),
   /** The folded surname and name. */
-  sortKey: text().notNull().unique('composers_sort_key_unique'),
+  sortKey: sortKeyColumn().notNull().unique('composers_sort_key_unique'),
+  tokens: searchVectorColumn().notNull(),
 });
 
-/** Rows are built by `buildWorkRow`, which derives `identityKey`, `sortKey` and `searchText`. */
+/** Rows are built by `buildWorkRow`, which derives `identityKey`, `sortKey` and `tokens`. */
 export const works = pgTable(
   'works',
   {
@@ -59,8 +61,8 @@ export const works = pgTable(
     searchRank: integer().notNull(),
     /** Equal for works whose composer and title differ only in case, accents or punctuation. */
     identityKey: text().notNull(),
-    sortKey: text().notNull(),
-    searchText: text().notNull(),
+    sortKey: sortKeyColumn().notNull(),
+    tokens: searchVectorColumn().notNull(),
   },
   (table) => [
     uniqueIndex('works_catalogue_identity_unique')
@@ -69,6 +71,8 @@ export const works = pgTable(
     index().on(table.identityKey),
     index().on(table.composerId, table.sortKey),
     index().on(table.ownerGroupId),
+    index().on(table.searchRank, table.sortKey, table.id),
+    index().using('gin', table.tokens).with({ fastupdate: 'off' }),
   ],
 );
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { composers } from '../../db/schema/works';
+import { buildSearchVector } from '../search/searchVector';
 import { createComposerLookup } from './composerNames';
 import { buildSortKey, type ComposerRow } from './workRows';
 
@@ -24,6 +25,7 @@ export function buildComposerRow(fields: ComposerFields): ComposerRow {
     period: null,
     ...fields,
     sortKey: buildSortKey(`${fields.surname} ${fields.name}`),
+    tokens: buildSearchVector([[fields.name, ...(fields.aliases ?? [])].join(' ')]),
   };
 }
 

@@ -13,7 +13,7 @@ const PORTION_WORDS = ['overture', 'suite', 'prelude', 'excerpts', 'movement', '
 function listTitleFeatures(work: MatchableWork): TitleFeatures[] {
   const subtitleWords = extractTitleFeatures(work.subtitle ?? '').allWords;
   return [work.title, ...(work.otherTitles ?? [])].map((title) => {
-    const features = extractTitleFeatures(`${title}, ${work.catalogNo ?? ''}`);
+    const features = extractTitleFeatures(`${title} (${work.catalogNo ?? ''})`);
     return { ...features, allWords: [...features.allWords, ...subtitleWords] };
   });
 }

@@ -2,11 +2,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { composers, works } from '../../db/schema/works';
+import { addToVocabulary } from '../search/vocabulary';
 import { buildComposerRow, type ComposerFields, loadComposerIndex } from './composerIndex';
 import { createWorkMatcher } from './matchWork';
 import {
   buildWorkRow,
   type ComposerRow,
+  getSearchText,
   insertWorks,
   type WorkFields,
   type WorkRow,
@@ -96,11 +98,15 @@ export async function mergeCatalogue(
     const newWorks = sources.filter(
       (row) => !existingKeys.has(row.identityKey) && !merges.some(({ source }) => source === row),
     );
-    return { merges, newWorks };
+    return { merges, newWorks, searchTexts: newWorks.map((work) => getSearchText(composer, work)) };
   });
   const merges = plans.flatMap((plan) => plan.merges);
   const newWorks = plans.flatMap((plan) => plan.newWorks);
   await insertWorks(transaction, newWorks);
+  await addToVocabulary(
+    transaction,
+    plans.flatMap((plan) => plan.searchTexts),
+  );
 
   const sourceCount = entries.reduce((count, entry) => count + entry.works.length, 0);
   return {

@@ -17,7 +17,7 @@ export interface TitleFeatures {
 }
 
 const CATALOG_PREFIXES =
-  'opus|op|kv|k|bwv|hwv|rv|hob|twv|woo|wwv|wab|wq|swv|buxwv|mwv|trv|sz|bb|fp|fs|jb|jw|ms|wd|[abdghjlmpstz]';
+  'opus|op|kv|k|bwv|hwv|rv|hob|twv|woo|wwv|wab|wq|swv|sv|buxwv|mwv|trv|sz|bb|fp|fs|jb|jw|ms|wd|[abdghjlmpstz]';
 const CATALOG_NUMBER = new RegExp(
   `\\b(${CATALOG_PREFIXES})[ .]*((?:[ivx]+[a-z]? ?[:/.] ?)?\\d+(?:[:/-][a-z]?\\d+)*[a-z]{0,3})\\b(?:,? ?(?:no|nr)\\b[ .]*(\\d+))?`,
   'g',

@@ -1,7 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
+import { splitIntoChunks } from '@ripieno/core/rules/chunks';
 import { foldText } from '@ripieno/core/rules/text';
 import type { Context } from '../../context';
 import { type composers, works } from '../../db/schema/works';
+import { buildSearchVector } from '../search/searchVector';
 import { parseComposerName } from './composerNames';
 
 export type WorkRow = typeof works.$inferSelect;
@@ -38,7 +40,25 @@ export function buildSortKey(text: string): string {
   const words = listFoldedWords(text).map((word) =>
     /^\d/.test(word) ? word.padStart(4, '0') : word,
   );
-  return Array.from(words.join(' ')).slice(0, MAX_SORT_KEY_LENGTH).join('');
+  return Array.from(words.join(' ')).slice(0, MAX_SORT_KEY_LENGTH).join('').trim();
+}
+
+/** Every text that finds a work, with the other spellings of "Op." and "K.". */
+export function getSearchText(
+  composer: Pick<ComposerRow, 'name' | 'aliases'>,
+  work: WorkFields,
+): string {
+  const { title, subtitle, catalogNo, otherTitles = [] } = work;
+  const longCatalogNo = catalogNo?.replace(/\bOp\b/, 'Opus').replace(/\bK\b/, 'KV');
+  return [
+    composer.name,
+    ...composer.aliases,
+    title,
+    subtitle,
+    catalogNo,
+    longCatalogNo,
+    ...otherTitles,
+  ].join(' ');
 }
 
 /** `composer` is an entry of the index, or the typed name of one who is not in it. */
@@ -73,12 +93,11 @@ export function buildWorkRow(
     searchRank: fields.searchRank ?? SEARCH_RANKS.addedByGroup,
     identityKey: hash('sha1', JSON.stringify(identity), 'base64url'),
     sortKey: buildSortKey(`${surname} ${name} ${fullTitle}`),
-    searchText: listFoldedWords([name, ...aliases, fullTitle, ...otherTitles].join(' ')).join(' '),
+    tokens: buildSearchVector([getSearchText({ name, aliases }, fields)]),
   };
 }
 
 export async function insertWorks({ db }: Pick<Context, 'db'>, rows: WorkRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await db.insert(works).values(rows.slice(start, start + INSERT_BATCH_SIZE));
-  }
+  for (const batch of splitIntoChunks(rows, INSERT_BATCH_SIZE))
+    await db.insert(works).values(batch);
 }

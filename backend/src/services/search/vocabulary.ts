@@ -24,7 +24,7 @@ function listTypoKeys(word: string): string[] {
 }
 
 /** Makes the words of public `texts` available as corrections of mistyped queries. */
-export async function addToVocabulary({ db }: Context, texts: string[]): Promise<void> {
+export async function addToVocabulary({ db }: Pick<Context, 'db'>, texts: string[]): Promise<void> {
   // Sorted, so that concurrent transactions wait for each other's rows in the same order.
   const tokens = [...new Set([...new Set(texts)].flatMap(tokenizeText))].sort();
   const typoKeys = tokens.map((token) => listTypoKeys(token).join(' '));

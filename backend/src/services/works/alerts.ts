@@ -1,7 +1,7 @@
 import { formatShortWorkTitle } from '@ripieno/core/music/workTitles';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
 import { events } from '../../db/schema/events';
@@ -93,4 +93,16 @@ export async function handleProgrammePublished(
   if (performance.date > transaction.clock.now() && !event?.isCancelled) {
     await sendWorkAlerts(transaction, { performance, group });
   }
+}
+
+/** Call it when a group is listed, because its published programmes become public only then. */
+export async function handleGroupListed(transaction: Context, groupId: string): Promise<void> {
+  const isPending = or(gt(performances.date, transaction.clock.now()), eq(works.scope, 'group'));
+  const rows = await transaction.db
+    .selectDistinct({ id: performances.id })
+    .from(performances)
+    .innerJoin(programItems, eq(programItems.performanceId, performances.id))
+    .innerJoin(works, eq(works.id, programItems.workId))
+    .where(and(eq(performances.groupId, groupId), performances.isPublic, isPending));
+  for (const { id } of rows) await handleProgrammePublished(transaction, id);
 }

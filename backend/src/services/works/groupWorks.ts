@@ -1,12 +1,12 @@
 import type { WorkName } from '@ripieno/core/contracts/repertoire';
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { getOnlyRow } from '../../db/queries';
+
 import { composers, works } from '../../db/schema/works';
 import { RuleError } from '../../errors';
 import { buildComposerRow, loadComposerIndex, lockCatalogue } from '../catalogue/composerIndex';
 import { parseComposerName } from '../catalogue/composerNames';
-import { buildWorkRow, type ComposerRow, insertWorks, type WorkRow } from '../catalogue/workRows';
+import { buildWorkRow, insertWorks, type WorkRow } from '../catalogue/workRows';
 
 /** A condition on `works`: the catalogue, and what `groupId` added itself. */
 export function isUsableByGroup(groupId: string): SQL {
@@ -58,33 +58,39 @@ export async function renameGroupWork(
     .where(eq(works.id, workId));
 }
 
-/** An ambiguous name such as "Bach" stays a typed name, so that the index gains no false entry. */
-async function ensureComposer(transaction: Context, work: WorkRow): Promise<ComposerRow | string> {
-  const candidates = (await loadComposerIndex(transaction)).listCandidates(work.composer);
-  if (candidates.length > 1) return work.composer;
-  if (candidates[0]) return candidates[0];
-  const row = buildComposerRow(parseComposerName(work.composer));
-  return getOnlyRow(
-    await transaction.db
-      .insert(composers)
-      .values(row)
-      .onConflictDoUpdate({ target: composers.sortKey, set: { sortKey: row.sortKey } })
-      .returning(),
-  );
+/** An ambiguous name such as "Bach" is not added, so that the index gains no false entry. */
+async function addUnknownComposers(transaction: Context, names: string[]): Promise<void> {
+  const composerIndex = await loadComposerIndex(transaction);
+  const rows = names
+    .filter((name) => composerIndex.listCandidates(name).length === 0)
+    .map((name) => buildComposerRow(parseComposerName(name)));
+  if (rows.length > 0) await transaction.db.insert(composers).values(rows).onConflictDoNothing();
 }
 
 /** Moves a group's own works into the catalogue. One that would be a duplicate there stays out. */
 export async function promoteWorks(transaction: Context, ownWorks: WorkRow[]): Promise<void> {
   if (ownWorks.length === 0) return;
-  const { db } = transaction;
   await lockCatalogue(transaction);
-  for (const work of ownWorks) {
-    const row = buildWorkRow(work, await ensureComposer(transaction, work), work);
-    const isDuplicate = and(eq(works.scope, 'catalogue'), eq(works.identityKey, row.identityKey));
-    const scope = (await db.$count(works, isDuplicate)) > 0 ? 'history' : 'catalogue';
-    await db
-      .update(works)
-      .set({ ...row, id: work.id, scope })
-      .where(eq(works.id, work.id));
-  }
+  await addUnknownComposers(
+    transaction,
+    ownWorks.map((work) => work.composer),
+  );
+  const composerIndex = await loadComposerIndex(transaction);
+  const rows = ownWorks.map((work) =>
+    buildWorkRow(work, composerIndex.findComposer(work.composer) ?? work.composer, work),
+  );
+  await transaction.db.execute(sql`
+    with promoted as (
+      select *, row_number() over (partition by "identityKey") = 1 and not exists (
+        select from ${works} where scope = 'catalogue' and identity_key = "identityKey"
+      ) as is_new
+      from json_to_recordset(${JSON.stringify(rows)}::json) as work(
+        id uuid, composer text, "composerSurname" text, "composerId" uuid,
+        "identityKey" text, "sortKey" text, tokens tsvector)
+    )
+    update ${works}
+    set (composer, composer_surname, composer_id, identity_key, sort_key, tokens) =
+      (promoted.composer, "composerSurname", "composerId", "identityKey", "sortKey", promoted.tokens),
+      scope = (case when is_new then 'catalogue' else 'history' end)::work_scope
+    from promoted where ${works.id} = promoted.id`);
 }

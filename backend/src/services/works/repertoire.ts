@@ -4,13 +4,15 @@ import type {
   RepertoireStatus,
   RepertoireUpdate,
 } from '@ripieno/core/contracts/repertoire';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { performances, programItems } from '../../db/schema/performances';
+import { partScores } from '../../db/schema/scores';
 import { repertoire, works } from '../../db/schema/works';
 import { FieldError, RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
+import { reindexGroup } from '../browse/reindexGroup';
 import { lockGroup } from '../groups/lockGroup';
 import { ensureGroupWork, isUsableByGroup, renameGroupWork } from './groupWorks';
 import { getRepertoireEntry } from './readRepertoire';
@@ -86,7 +88,10 @@ export function updateRepertoireEntry(
   return runTransaction(context, async (transaction) => {
     await lockGroup(transaction, groupId);
     const { status } = await getRepertoireEntry(transaction, caller, workId);
-    if (name) await renameGroupWork(transaction, groupId, workId, name);
+    if (name) {
+      await renameGroupWork(transaction, groupId, workId, name);
+      await reindexGroup(transaction, groupId);
+    }
     await transaction.db
       .update(repertoire)
       .set({ status, ...details })
@@ -112,6 +117,14 @@ export function removeRepertoireEntry(
     if (performance) {
       const message = `This work is in the programme of “${performance.title}”, so it stays in the repertoire.`;
       throw new RuleError('work_in_use', message);
+    }
+    const hasFile = and(
+      eq(partScores.groupId, groupId),
+      eq(partScores.workId, workId),
+      isNull(partScores.removedAt),
+    );
+    if ((await transaction.db.$count(partScores, hasFile)) > 0) {
+      throw new RuleError('work_in_use', 'This work has files. Remove them first.');
     }
     await transaction.db.delete(repertoire).where(isEntry(groupId, workId));
     await broadcastInvalidation(transaction, { groupId }, ['repertoire', 'scores']);

@@ -1,0 +1,113 @@
+import { isUtf8 } from 'node:buffer';
+import { foldText } from '@ripieno/core/rules/text';
+import Papa from 'papaparse';
+import { FieldError } from '../../errors';
+
+const COLUMN_HEADERS = {
+  date: ['date', 'concertdate', 'performancedate'],
+  time: ['time', 'starttime', 'start'],
+  title: ['concert', 'concerttitle', 'concertname', 'event', 'title'],
+  venue: ['venue', 'hall', 'location', 'place'],
+  conductor: ['conductor'],
+  composer: ['composer', 'composername'],
+  work: ['work', 'worktitle', 'piece', 'title'],
+};
+type ColumnName = keyof typeof COLUMN_HEADERS;
+const COLUMN_NAMES = Object.keys(COLUMN_HEADERS) as ColumnName[];
+const REQUIRED_COLUMNS: ColumnName[] = ['date', 'composer', 'work'];
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_ROWS_BEFORE_HEADER = 50;
+
+export interface TableRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  cells: Record<ColumnName, string>;
+  /** Why the row's cells cannot be trusted. */
+  problem: string | undefined;
+}
+
+function decodeText(bytes: Uint8Array): string {
+  // UTF-16 without a byte order mark can be valid UTF-8, but is full of NULs.
+  if (isUtf8(bytes) && !bytes.includes(0)) return new TextDecoder().decode(bytes);
+  throw new FieldError(
+    'file',
+    'This file isn’t UTF-8 text. In your spreadsheet, choose Save As, then “CSV UTF-8”, and try again.',
+  );
+}
+
+function normalizeCell(cell = ''): string {
+  return cell.replace(/[\s\u200b]+/g, ' ').trim();
+}
+
+/** Each column's index in `headerCells`, or -1. */
+function locateColumns(headerCells: string[]): Record<ColumnName, number> {
+  const headers = headerCells.map((cell) => foldText(cell).replace(/\([^()]*\)|[^a-z]/g, ''));
+  const findIndex = (name: ColumnName): number =>
+    COLUMN_HEADERS[name].map((header) => headers.indexOf(header)).find((index) => index >= 0) ?? -1;
+  const indexes = mapColumns(findIndex);
+  // "Title" is the concert's, unless no other column names the work.
+  return { ...indexes, title: indexes.title === indexes.work ? -1 : indexes.title };
+}
+
+function mapColumns<Value>(getValue: (name: ColumnName) => Value): Record<ColumnName, Value> {
+  const entries = COLUMN_NAMES.map((name) => [name, getValue(name)]);
+  return Object.fromEntries(entries) as Record<ColumnName, Value>;
+}
+
+function isHeaderRow(cells: string[]): boolean {
+  const indexes = locateColumns(cells);
+  return REQUIRED_COLUMNS.every((name) => indexes[name] >= 0);
+}
+
+/** Title rows would mislead the parser's own guess, so the delimiter is the one that gives a header. */
+function findDelimiter(text: string): string {
+  const delimiter = DELIMITERS.find((candidate) =>
+    Papa.parse<string[]>(text, { delimiter: candidate, preview: MAX_ROWS_BEFORE_HEADER }).data.some(
+      isHeaderRow,
+    ),
+  );
+  if (delimiter) return delimiter;
+  throw new FieldError(
+    'file',
+    'We couldn’t find a header row with the columns Date, Composer and Work. The template shows the layout.',
+  );
+}
+
+/** Reads the rows below the header, without empty rows and repeats of the header. */
+export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignoredColumns: string[] } {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: findDelimiter(text),
+    transform: normalizeCell,
+  });
+  const headerIndex = data.findIndex(isHeaderRow);
+  const header = data[headerIndex] ?? [];
+  const indexes = locateColumns(header);
+  const misquotedIndexes = new Set(errors.map((error) => error.row));
+
+  function findProblem(cells: string[], index: number): string | undefined {
+    if (misquotedIndexes.has(index)) return 'A quotation mark is opened here but not closed.';
+    return cells.slice(header.length).some(Boolean)
+      ? 'This row has more cells than the header. Put quotation marks around text with a comma.'
+      : undefined;
+  }
+
+  const rows = data.flatMap((cells, index): TableRow[] => {
+    const isRepeatedHeader = cells[indexes.date] === header[indexes.date];
+    if (index <= headerIndex || isRepeatedHeader || !cells.some(Boolean)) return [];
+    return [
+      {
+        rowNumber: index + 1,
+        cells: mapColumns((name) => cells[indexes[name]] ?? ''),
+        problem: findProblem(cells, index),
+      },
+    ];
+  });
+  if (rows.length === 0) throw new FieldError('file', 'This file has no rows below its header.');
+  const usedIndexes = Object.values(indexes);
+  return {
+    rows,
+    ignoredColumns: header.filter((cell, index) => cell && !usedIndexes.includes(index)),
+  };
+}
