@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createReminderTimers } from '@ripieno/mobile/adapters/reminderTimers';
 import { showToast } from '@ripieno/mobile/src/components/overlays/toast';
 import type {
   PushGateway,
@@ -19,6 +20,15 @@ export function createLocalPushGateway(): PushGateway {
     return state === 'denied' || state === 'undetermined' ? state : 'granted';
   }
 
+  async function deliver(message: PushMessage): Promise<void> {
+    if ((await permissionState()) !== 'granted') return;
+    console.info(`[push] delivered ${message.title}`);
+    showToast(message.title, { label: 'Open', onPress: () => emitter.emit('open', message) });
+    emitter.emit('receive', message);
+  }
+
+  const replaceTimers = createReminderTimers(deliver);
+
   return {
     permissionState,
     register(token) {
@@ -29,11 +39,10 @@ export function createLocalPushGateway(): PushGateway {
       if ((await permissionState()) === 'undetermined')
         await AsyncStorage.setItem(PERMISSION_KEY, 'granted');
     },
-    async deliver(message) {
-      if ((await permissionState()) !== 'granted') return;
-      console.info(`[push] delivered ${message.title}`);
-      showToast(message.title, { label: 'Open', onPress: () => emitter.emit('open', message) });
-      emitter.emit('receive', message);
+    deliver,
+    scheduleReminders(reminders) {
+      console.info(`[push] ${reminders.length} reminders scheduled`);
+      return replaceTimers(reminders);
     },
     onReceive(handler) {
       emitter.on('receive', handler);

@@ -1,8 +1,18 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { type PushGateway, type PushHandler, pushMessageSchema } from '../src/ports/pushGateway';
+import {
+  type PushGateway,
+  type PushHandler,
+  type PushMessage,
+  pushMessageSchema,
+  type Reminder,
+} from '../src/ports/pushGateway';
 
 const CHANNEL_ID = 'updates';
+/** iOS keeps only this many pending notifications for an app. */
+const MAX_REMINDER_COUNT = 64;
+/** iOS rounds a trigger down to the second and rejects one that is not in the future. */
+const MIN_REMINDER_DELAY_MS = 2000;
 
 /** Android shows its permission prompt only once a channel exists. */
 async function ensureChannel(): Promise<void> {
@@ -18,7 +28,42 @@ function forwardMessage(notification: Notifications.Notification, handler: PushH
   if (message.success) handler(message.data);
 }
 
+async function scheduleMessage(
+  message: PushMessage,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: message.id,
+    content: { title: message.title, body: message.body, data: message },
+    trigger,
+  });
+}
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  for (const { message, dueAt } of reminders.slice(0, MAX_REMINDER_COUNT)) {
+    if (dueAt.getTime() < Date.now() + MIN_REMINDER_DELAY_MS) continue;
+    await scheduleMessage(message, {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: dueAt,
+      channelId: CHANNEL_ID,
+    });
+  }
+}
+
 export function createDevicePushGateway(): PushGateway {
+  let latestReminders: Reminder[] = [];
+  let lastReplacement = Promise.resolve();
+
+  /** Replacements run in turn, so that an earlier one cannot add reminders after a sign-out. */
+  function scheduleReminders(reminders: Reminder[]): Promise<void> {
+    latestReminders = reminders;
+    const replace = (): Promise<void> => replaceReminders(reminders);
+    lastReplacement = lastReplacement.then(replace, replace);
+    return lastReplacement;
+  }
+
   // Without a handler, the system hides notifications while the app is in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -36,14 +81,12 @@ export function createDevicePushGateway(): PushGateway {
     async requestPermission() {
       await ensureChannel();
       await Notifications.requestPermissionsAsync();
+      await scheduleReminders(latestReminders);
     },
+    scheduleReminders,
     async deliver(message) {
       if (!(await Notifications.getPermissionsAsync()).granted) return;
-      await Notifications.scheduleNotificationAsync({
-        identifier: message.id,
-        content: { title: message.title, body: message.body, data: message },
-        trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
-      });
+      await scheduleMessage(message, Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null);
     },
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>

@@ -1,6 +1,7 @@
 import mitt from 'mitt';
 import type { PushMessage, PushPermission } from '../src/ports/pushGateway';
 import type * as Native from './devicePushGateway';
+import { createReminderTimers } from './reminderTimers';
 
 function readPermission(): PushPermission {
   // Safari on iOS has no Notification API outside installed web apps.
@@ -15,26 +16,29 @@ export const createDevicePushGateway: typeof Native.createDevicePushGateway = ()
     return (): void => emitter.off(type, handler);
   };
 
+  function deliver(message: PushMessage): Promise<void> {
+    if (readPermission() === 'granted') {
+      const notification = new Notification(message.title, {
+        body: message.body,
+        tag: message.id,
+      });
+      notification.onshow = () => emitter.emit('receive', message);
+      notification.onclick = () => {
+        window.focus();
+        emitter.emit('open', message);
+      };
+    }
+    return Promise.resolve();
+  }
+
   return {
     register: () => Promise.resolve(),
     permissionState: () => Promise.resolve(readPermission()),
     async requestPermission() {
       if (readPermission() === 'undetermined') await Notification.requestPermission();
     },
-    deliver(message) {
-      if (readPermission() === 'granted') {
-        const notification = new Notification(message.title, {
-          body: message.body,
-          tag: message.id,
-        });
-        notification.onshow = () => emitter.emit('receive', message);
-        notification.onclick = () => {
-          window.focus();
-          emitter.emit('open', message);
-        };
-      }
-      return Promise.resolve();
-    },
+    deliver,
+    scheduleReminders: createReminderTimers(deliver),
     onReceive: subscribeTo('receive'),
     onOpen: subscribeTo('open'),
   };

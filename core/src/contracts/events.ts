@@ -169,6 +169,7 @@ export const EVENT_CHANGE_TOPICS = [
   'performances',
   'attendance',
   'scores',
+  'browse',
 ] as const;
 
 export const eventEndpoints = {

@@ -1,38 +1,17 @@
 import type { Venue } from '../contracts/events';
-import { foldText } from './text';
+import { isTypoOf, splitSearchWords } from './searchText';
 
-/** In shorter words one letter is usually the point: "Hall A" and "Hall B". */
-const MIN_MISSPELLED_LENGTH = 4;
-
-function splitWords(venue: string): string[] {
-  return foldText(venue)
-    .replace(/['’.]/g, '')
-    .split(/[\s,()–-]+/)
-    .filter(Boolean);
-}
-
-/** True when the words are equal, or one letter was added, dropped, changed or swapped. */
 function isSameWord(first: string, second: string): boolean {
   if (first === second) return true;
-  if (/\d/.test(first + second)) return false;
-  if (Math.max(first.length, second.length) < MIN_MISSPELLED_LENGTH) return false;
-
-  let index = 0;
-  while (first[index] === second[index]) index++;
-  const firstRest = first.slice(index);
-  const secondRest = second.slice(index);
-  return (
-    firstRest === secondRest.slice(1) ||
-    firstRest.slice(1) === secondRest ||
-    firstRest.slice(1) === secondRest.slice(1) ||
-    firstRest === secondRest.charAt(1) + secondRest.charAt(0) + secondRest.slice(2)
-  );
+  // isTypoOf also accepts an unfinished word, which would equate "Church" with "Churchill".
+  const hasSimilarLength = Math.abs(first.length - second.length) <= 1;
+  return hasSimilarLength && (isTypoOf(first, second) || isTypoOf(second, first));
 }
 
-/** Guesses whether two names are spellings of one venue. */
+/** Guesses whether two names are spellings of one venue. "Hall A" and "Hall B" are not. */
 export function isSameVenue(first: string, second: string): boolean {
-  const firstWords = splitWords(first);
-  const secondWords = splitWords(second);
+  const firstWords = splitSearchWords(first);
+  const secondWords = splitSearchWords(second);
   if (firstWords.join('') === secondWords.join('')) return true;
   return (
     firstWords.length === secondWords.length &&

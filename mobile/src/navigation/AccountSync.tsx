@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { invalidateTopics } from '../offline/queryClient';
 import { usePushGateway } from '../ports/pushGateway';
 import { RollCallPrefetch } from '../screens/attendance/RollCallPrefetch';
+import { useEventReminders } from '../services/eventReminders';
 import { useEvents } from '../services/events';
 import { useMyGroups } from '../services/groups';
 import { useMembers } from '../services/members';
@@ -25,6 +26,7 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   const openNotification = useOpenNotification();
   const isExpired = useSessionStore((state) => state.isExpired);
 
+  useEventReminders();
   useEffect(() => startRealtime(token, pushGateway), [token, pushGateway]);
   useEffect(() => void registerInstallation(pushGateway), [pushGateway]);
   useEffect(() => pushGateway.onOpen(openNotification), [pushGateway, openNotification]);

@@ -11,6 +11,11 @@ export const pushMessageSchema = inboxItemSchema.pick({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
+export interface Reminder {
+  message: PushMessage;
+  dueAt: Date;
+}
+
 export type PushHandler = (message: PushMessage) => void;
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -22,6 +27,8 @@ export interface PushGateway {
   requestPermission(): Promise<void>;
   /** Shows a message that arrived over the socket. Does nothing without permission. */
   deliver(message: PushMessage): Promise<void>;
+  /** Replaces every pending reminder. `reminders` is ordered by `dueAt`, and may be empty. */
+  scheduleReminders(reminders: Reminder[]): Promise<void>;
   /** Subscribes to notifications being shown. Returns the unsubscribe function. */
   onReceive(handler: PushHandler): () => void;
   /** Subscribes to notifications being tapped. Returns the unsubscribe function. */

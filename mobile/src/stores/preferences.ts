@@ -11,6 +11,8 @@ const preferencesSchema = z.object({
   installationId: z.string(),
   /** Server time minus device time, as last measured. */
   clockOffsetMs: z.number(),
+  /** How long before an event the device reminds; null turns reminders off. */
+  reminderLeadMinutes: z.number().nullable(),
 });
 type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -22,6 +24,7 @@ export const usePreferencesStore = create<Preferences>()(
       activeGroupId: null,
       installationId: randomUUID(),
       clockOffsetMs: 0,
+      reminderLeadMinutes: 120,
     }),
     {
       name: 'preferences',

@@ -18,6 +18,7 @@ export const pushGateway = {
   permissionState: jest.fn(async () => 'granted'),
   requestPermission: jest.fn(async () => {}),
   deliver: jest.fn(async () => {}),
+  scheduleReminders: jest.fn(async () => {}),
   onReceive: jest.fn(() => () => {}),
   onOpen: jest.fn(() => () => {}),
 };

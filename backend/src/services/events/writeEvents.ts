@@ -16,6 +16,7 @@ import { getOnlyRow } from '../../db/queries';
 import { type EventRow, events } from '../../db/schema/events';
 import { FieldError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
+import { reindexGroup } from '../browse/reindexGroup';
 import { lockGroup } from '../groups/lockGroup';
 import { getGroupDate } from '../shared/groupTime';
 import { buildSinglePage } from '../shared/pagination';
@@ -189,6 +190,7 @@ export function updateEvent(
     const now = context.clock.now();
     const recountedEvents = update.audience ? rows : rows.filter(({ startsAt }) => startsAt > now);
     await propagateEventChange(transaction, caller, recountedEvents);
+    if (event.type === 'performance') await reindexGroup(transaction, groupId);
     return getEvent(transaction, caller, eventId);
   });
 }

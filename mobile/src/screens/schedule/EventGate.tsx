@@ -6,6 +6,11 @@ import { TitleBar } from '../../components/frames/TitleBar';
 import { useEvent } from '../../services/events';
 import { GroupGate } from '../groups/GroupGate';
 
+export interface EventProps {
+  event: GroupEvent;
+  group: Group;
+}
+
 interface EventGateProps {
   eventId: string;
   title: string;

@@ -6,15 +6,24 @@ import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
 import { IconText } from '../../components/IconText';
 import { Column, Row } from '../../components/Stack';
-import { Placeholder } from '../../components/states/Placeholder';
+import { Placeholder, type PlaceholderProps } from '../../components/states/Placeholder';
 import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
+import { openTab } from '../../navigation/rootNavigationRef';
 import { useEvents } from '../../services/events';
 import { describeCountdown, describeEventTime, EVENT_TYPE_LABELS } from './labels';
 import { RsvpButtons } from './RsvpButtons';
+import { hasEnded } from './timeline';
 import { useEmptySchedule } from './useEmptySchedule';
+
+const NOT_CALLED: PlaceholderProps = {
+  icon: 'cafe-outline',
+  title: 'Nothing coming up for you',
+  message: 'Your next rehearsal or concert appears here once you’re called to one.',
+  action: { label: 'See the schedule', onPress: () => openTab('Schedule') },
+};
 
 function EventHero({
   event,
@@ -59,13 +68,13 @@ export function NextEventCard({ group }: { group: Group }): ReactNode {
     <ResourceView resource={useEvents(group.id, 'upcoming')} skeletonCardCount={1}>
       {(events) => {
         // A schedule that was cached some days ago starts with events that have since ended.
-        const event = events.find(
-          ({ isCancelled, endsAt }) => !isCancelled && new Date(endsAt) > now,
+        const nextEvent = events.find(
+          (event) => event.isCalled && !event.isCancelled && !hasEnded(event, now),
         );
-        return event ? (
-          <EventHero event={event} group={group} now={now} />
+        return nextEvent ? (
+          <EventHero event={nextEvent} group={group} now={now} />
         ) : (
-          <Placeholder {...emptySchedule} />
+          <Placeholder {...(events.length > 0 ? NOT_CALLED : emptySchedule)} />
         );
       }}
     </ResourceView>

@@ -11,12 +11,8 @@ import { useNow } from '../../hooks/useNow';
 import { saveRsvp } from '../../services/events';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
 import { type ContentColor, useTheme } from '../../theme/useTheme';
-
-const ANSWER_STYLES = {
-  yes: { label: 'Yes', icon: 'checkmark', tone: 'positive' },
-  maybe: { label: 'Maybe', icon: 'help', tone: 'warning' },
-  no: { label: 'No', icon: 'close', tone: 'negative' },
-} as const;
+import { ANSWER_STYLES } from './labels';
+import { RsvpReason } from './RsvpReason';
 
 export function RsvpButtons({
   event,
@@ -27,12 +23,14 @@ export function RsvpButtons({
 }): ReactNode {
   const { colors, tones } = useTheme();
   const now = useNow();
+  const noteColor = isOnHero ? 'onSolid' : 'secondary';
   if (event.isCancelled) return null;
+  if (!event.isCalled) {
+    return <IconText icon="cafe-outline" text="You aren’t called to this one." color={noteColor} />;
+  }
   if (isRsvpLocked(event.startsAt, now)) {
     const text = `Answers are closed. ${event.myAnswer ? `You said ${event.myAnswer}.` : 'You didn’t reply.'}`;
-    return (
-      <IconText icon="lock-closed-outline" text={text} color={isOnHero ? 'onSolid' : 'secondary'} />
-    );
+    return <IconText icon="lock-closed-outline" text={text} color={noteColor} />;
   }
 
   function getColors(
@@ -44,27 +42,37 @@ export function RsvpButtons({
   }
 
   return (
-    <Row role="radiogroup" aria-label={`Your answer for ${event.title}`} wraps>
-      {RSVP_ANSWERS.map((answer) => {
-        const { label, icon, tone } = ANSWER_STYLES[answer];
-        const isSelected = answer === event.myAnswer;
-        const [backgroundColor, color] = getColors(tone, isSelected);
-        return (
-          <Touchable
-            key={answer}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => saveRsvp(event, answer)}
-            style={[styles.button, { backgroundColor }]}
-          >
-            <Icon name={icon} size={16} color={color} />
-            <Text variant="strong" color={color}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <>
+      <Row role="radiogroup" aria-label={`Your answer for ${event.title}`} wraps>
+        {RSVP_ANSWERS.map((answer) => {
+          const { label, icon, tone } = ANSWER_STYLES[answer];
+          const isSelected = answer === event.myAnswer;
+          const [backgroundColor, color] = getColors(tone, isSelected);
+          return (
+            <Touchable
+              key={answer}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => saveRsvp(event, answer, answer === 'yes' ? '' : event.myReason)}
+              style={[styles.button, { backgroundColor }]}
+            >
+              <Icon name={icon} size={16} color={color} />
+              <Text variant="strong" color={color}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+      {event.myAnswer && event.myAnswer !== 'yes' && (
+        <RsvpReason
+          key={event.id}
+          event={event}
+          answer={event.myAnswer}
+          color={isOnHero ? 'onSolid' : 'accent'}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
+import { isRsvpLocked } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { getWallTime } from '@ripieno/core/rules/wallClock';
 import { memo, type ReactNode } from 'react';
@@ -10,48 +11,79 @@ import { DateTile } from '../../components/DateTile';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { describeRsvpCounts, getZoneSuffix } from './labels';
+import { useNow } from '../../hooks/useNow';
+import { summarizeAudience } from './audience';
+import { ClashBanner } from './ClashBanner';
+import type { EventProps } from './EventGate';
+import { describeReplyBy, describeRsvpCounts, getEventTone, getZoneSuffix } from './labels';
 import { RsvpButtons } from './RsvpButtons';
+
+function EventBadge({ event, group }: EventProps): ReactNode {
+  if (event.isCancelled) return <Badge label="Cancelled" tone="negative" />;
+  if (event.type === 'performance') return <Badge label="Concert" tone="warning" />;
+  const audience = summarizeAudience(event, group.parts);
+  return audience ? <Badge label={audience} tone="accent" /> : null;
+}
+
+function EventFootnote({ event, group }: EventProps): ReactNode {
+  const now = useNow();
+  const isOpen = !isRsvpLocked(event.startsAt, now);
+  const replyBy = describeReplyBy(event, now);
+  return (
+    <Row gap="xs" justify="space-between" wraps>
+      <Text variant="caption" color="secondary">
+        {describeRsvpCounts(event.rsvpCounts, isOpen)}
+      </Text>
+      {replyBy && (
+        <Text variant="badge" color="warning">
+          {replyBy}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+interface ScheduleCardProps extends EventProps {
+  showsGroupName: boolean;
+  clashes: GroupEvent[] | undefined;
+}
 
 export const ScheduleCard = memo(function ScheduleCard({
   event,
-  timeZone,
-}: {
-  event: GroupEvent;
-  timeZone: string;
-}): ReactNode {
+  group,
+  showsGroupName,
+  clashes,
+}: ScheduleCardProps): ReactNode {
   const navigation = useNavigation();
-  const isConcert = event.type === 'performance';
   const time = event.callAt ? `Call ${getWallTime(event.callAt)}` : getWallTime(event.startsAt);
+  const textStyle = event.isCancelled && styles.cancelled;
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
         <Row gap="md" align="flex-start">
-          <DateTile date={event.startsAt} tone={isConcert ? 'warning' : 'accent'} />
+          <DateTile date={event.startsAt} tone={getEventTone(event)} />
           <Column gap="none" fills>
-            <Text
-              variant={isConcert ? 'name' : 'heading'}
-              style={event.isCancelled && styles.cancelled}
-            >
-              {event.title}
+            <Row gap="xs" justify="space-between" wraps>
+              <Text variant={event.type === 'performance' ? 'name' : 'heading'} style={textStyle}>
+                {event.title}
+              </Text>
+              <EventBadge event={event} group={group} />
+            </Row>
+            <Text variant="detail" color="secondary" style={textStyle}>
+              {joinDetails(time + getZoneSuffix(event.startsAt, group.timeZone), event.venue)}
             </Text>
-            <Text variant="detail" color="secondary">
-              {joinDetails(time + getZoneSuffix(event.startsAt, timeZone), event.venue)}
-            </Text>
+            {showsGroupName && (
+              <Text variant="label" color="accent">
+                {group.name}
+              </Text>
+            )}
+            {event.cancelReason ? <Text variant="detail">{event.cancelReason}</Text> : null}
           </Column>
-          {event.isCancelled ? (
-            <Badge label="Cancelled" tone="negative" />
-          ) : (
-            isConcert && <Badge label="Concert" tone="warning" />
-          )}
         </Row>
       </Touchable>
+      {clashes && <ClashBanner clashes={clashes} />}
       <RsvpButtons event={event} />
-      {!event.isCancelled && (
-        <Text variant="caption" color="secondary">
-          {describeRsvpCounts(event.rsvpCounts)}
-        </Text>
-      )}
+      {!event.isCancelled && <EventFootnote event={event} group={group} />}
     </Card>
   );
 });

@@ -1,31 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import type { EventQuery } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
-import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
 import { toOptions } from '../../components/fields/option';
-import { ListFrame } from '../../components/frames/ListFrame';
+import { ScreenFrame } from '../../components/frames/ScreenFrame';
 import { RoundButton } from '../../components/RoundButton';
-import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { TabHeader } from '../../navigation/TabHeader';
-import { useEvents } from '../../services/events';
+import { useMyGroups } from '../../services/groups';
 import { ActiveGroupGate } from '../groups/ActiveGroupGate';
-import { ScheduleCard } from './ScheduleCard';
-import { useEmptySchedule } from './useEmptySchedule';
+import { CalendarView } from './CalendarView';
+import { PastView, UpcomingView } from './PeriodViews';
 
-const PERIOD_OPTIONS = toOptions({ upcoming: 'Upcoming', past: 'Past' });
-const EMPTY_PAST = {
-  icon: 'time-outline',
-  title: 'No past events',
-  message: 'Events move here once they end.',
-} as const;
+const VIEWS = { upcoming: UpcomingView, calendar: CalendarView, past: PastView };
+const VIEW_OPTIONS = toOptions({ upcoming: 'Upcoming', calendar: 'Calendar', past: 'Past' });
 
 function Schedule({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
-  const [period, setPeriod] = useState<EventQuery['period']>('upcoming');
-  const events = useEvents(group.id, period);
-  const emptyUpcoming = useEmptySchedule(group);
+  const [viewName, setViewName] = useState<keyof typeof VIEWS>('upcoming');
+  const [showsAllGroups, setShowsAllGroups] = useState(false);
+  const hasSeveralGroups = (useMyGroups().data?.length ?? 0) > 1;
+  const ScheduleView = VIEWS[viewName];
+
+  const scopeAction = {
+    label: showsAllGroups ? 'This group only' : 'All my groups',
+    onPress: () => setShowsAllGroups(!showsAllGroups),
+  };
   const addButton = group.role === 'manager' && (
     <RoundButton
       icon="add"
@@ -34,27 +33,20 @@ function Schedule({ group }: { group: Group }): ReactNode {
     />
   );
   return (
-    <ListFrame
+    <ScreenFrame
       header={
         <>
           <TabHeader title="Schedule" action={addButton} />
-          <SegmentedTabs options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+          <SegmentedTabs options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
         </>
       }
-      resource={events}
-      getKey={(event) => event.id}
-      empty={period === 'upcoming' ? emptyUpcoming : EMPTY_PAST}
-      renderItem={(event, index) => {
-        const startsMonth =
-          events.data?.[index - 1]?.startsAt.slice(0, 7) !== event.startsAt.slice(0, 7);
-        return (
-          <>
-            {startsMonth && <SectionHeading title={formatDate(event.startsAt, 'MMMM yyyy')} />}
-            <ScheduleCard event={event} timeZone={group.timeZone} />
-          </>
-        );
-      }}
-    />
+    >
+      <ScheduleView
+        activeGroup={group}
+        groupId={showsAllGroups ? null : group.id}
+        scopeAction={hasSeveralGroups ? scopeAction : undefined}
+      />
+    </ScreenFrame>
   );
 }
 

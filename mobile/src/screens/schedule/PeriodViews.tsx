@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { GroupEvent } from '@ripieno/core/contracts/events';
+import { formatDate } from '@ripieno/core/rules/wallClock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../components/Chip';
+import { useNow } from '../../hooks/useNow';
+import { useEvents } from '../../services/events';
+import { spacing } from '../../theme/tokens';
+import { EventList, type ScheduleViewProps } from './EventList';
+import { hasEnded, mergeEvents } from './timeline';
+import { useEmptySchedule } from './useEmptySchedule';
+
+const EMPTY_PAST = {
+  icon: 'time-outline',
+  title: 'No past events',
+  message: 'Events move here once they end.',
+} as const;
+
+function getMonthHeading({ startsAt }: GroupEvent, now: Date): string {
+  const isThisYear = startsAt.startsWith(String(now.getFullYear()));
+  return formatDate(startsAt, isThisYear ? 'MMMM' : 'MMMM yyyy');
+}
+
+function ScheduleShortcuts({ groupId }: { groupId: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.shortcuts}>
+      <ChipRow>
+        <Chip label="I’m away" onPress={() => navigation.navigate('Away')} />
+        <Chip
+          label="Statistics"
+          onPress={() => navigation.navigate('AttendanceStats', { groupId })}
+        />
+        <Chip label="Subscribe" onPress={() => navigation.navigate('CalendarFeed')} />
+      </ChipRow>
+    </View>
+  );
+}
+
+export function UpcomingView(props: ScheduleViewProps): ReactNode {
+  const now = useNow();
+  const events = useEvents(props.groupId, 'upcoming');
+  return (
+    <EventList
+      {...props}
+      events={{ ...events, data: events.data?.filter((event) => !hasEnded(event, now)) }}
+      getHeading={(event) => getMonthHeading(event, now)}
+      emptyHeading="Coming up"
+      empty={useEmptySchedule(props.activeGroup)}
+      intro={<ScheduleShortcuts groupId={props.activeGroup.id} />}
+    />
+  );
+}
+
+export function PastView(props: ScheduleViewProps): ReactNode {
+  const now = useNow();
+  const past = useEvents(props.groupId, 'past');
+  // Offline, tonight's rehearsal exists only in the stored upcoming list, and its roll call is due.
+  const upcoming = useEvents(props.groupId, 'upcoming');
+  const endedEvents = mergeEvents(upcoming.data, past.data)
+    .filter((event) => hasEnded(event, now))
+    .reverse();
+  return (
+    <EventList
+      {...props}
+      events={{ ...past, data: endedEvents.length > 0 ? endedEvents : past.data }}
+      getHeading={(event) => getMonthHeading(event, now)}
+      emptyHeading="Earlier"
+      empty={EMPTY_PAST}
+      intro={<ScheduleShortcuts groupId={props.activeGroup.id} />}
+    />
+  );
+}
+
+// The chips' touch targets overlap the gaps around them.
+const styles = StyleSheet.create({
+  shortcuts: { marginTop: -spacing.xs, marginBottom: -spacing.xs },
+});

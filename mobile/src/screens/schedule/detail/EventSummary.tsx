@@ -1,0 +1,93 @@
+import { joinDetails } from '@ripieno/core/rules/text';
+import { formatPlace } from '@ripieno/core/rules/venues';
+import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { HeroCard } from '../../../components/HeroCard';
+import { IconText } from '../../../components/IconText';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../hooks/useNow';
+import { openMap } from '../../../navigation/openMap';
+import { spacing } from '../../../theme/tokens';
+import { describeAudience } from '../audience';
+import type { EventProps } from '../EventGate';
+import { describeReplyBy, describeStatus, describeTimeRange, EVENT_TYPE_LABELS } from '../labels';
+import { RsvpButtons } from '../RsvpButtons';
+
+/** When the event is, and my answer. */
+export function EventHeadline({ event, group }: EventProps): ReactNode {
+  const now = useNow();
+  return (
+    <HeroCard>
+      <Column gap="xs">
+        <Row justify="space-between">
+          <Text variant="overline" color="onSolid">
+            {joinDetails(EVENT_TYPE_LABELS[event.type], formatDate(event.startsAt, 'yyyy'))}
+          </Text>
+          <Badge tone="onSolid" label={describeStatus(event, now)} />
+        </Row>
+        <Text variant="display" color="onSolid" style={event.isCancelled && styles.cancelled}>
+          {formatDate(event.startsAt, 'EEEE d MMMM')}
+        </Text>
+        <IconText
+          icon="alarm-outline"
+          color="onSolid"
+          text={event.callAt && `Call ${getWallTime(event.callAt)}`}
+        />
+        <IconText
+          icon="time-outline"
+          color="onSolid"
+          text={describeTimeRange(event, group.timeZone)}
+        />
+        <IconText icon="hourglass-outline" color="onSolid" text={describeReplyBy(event, now)} />
+      </Column>
+      <RsvpButtons event={event} isOnHero />
+    </HeroCard>
+  );
+}
+
+/** Where the event is, who is called, what to wear and the notes. */
+export function EventFacts({ event, group }: EventProps): ReactNode {
+  const { venue, address, dress, notes } = event;
+  const place = formatPlace(event);
+  return (
+    <ListCard>
+      {place !== '' && (
+        <ListRow
+          leading={<IconTile icon="location-outline" />}
+          title={venue || address}
+          subtitle={venue && address}
+          accessory={<Button variant="link" label="Map" onPress={() => openMap(place)} />}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon="people-outline" tone="woodwind" />}
+        title={describeAudience(event, group.parts) ?? 'Everyone'}
+        subtitle="Who is called"
+      />
+      {dress !== '' && (
+        <ListRow
+          leading={<IconTile icon="shirt-outline" tone="warning" />}
+          title={dress}
+          subtitle="Dress"
+        />
+      )}
+      {notes !== '' && (
+        <Text selectable style={styles.notes}>
+          {notes}
+        </Text>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancelled: { textDecorationLine: 'line-through' },
+  notes: { paddingVertical: spacing.md },
+});

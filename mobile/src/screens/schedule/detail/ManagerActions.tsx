@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { eventUpdateSchema, type GroupEvent } from '@ripieno/core/contracts/events';
+import { type ReactNode, useState } from 'react';
+import { ListCard } from '../../../components/Card';
+import { SubmitButton } from '../../../components/fields/SubmitButton';
+import { TextField } from '../../../components/fields/TextField';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Text } from '../../../components/Text';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { goBack } from '../../../navigation/rootNavigationRef';
+import { deleteEvent, updateEvent } from '../../../services/events';
+import { ScopeField, useFollowingCount } from '../ScopeField';
+
+const STATUS_CHANGES = {
+  cancel: {
+    verb: 'Cancel',
+    icon: 'close-circle-outline',
+    tone: 'negative',
+    message: 'Everyone called is told. The event stays in the schedule, struck through.',
+  },
+  reinstate: {
+    verb: 'Reinstate',
+    icon: 'refresh-outline',
+    tone: 'positive',
+    message: 'Everyone called is told that it’s back on. Their earlier answers count again.',
+  },
+  remove: {
+    verb: 'Remove',
+    icon: 'trash-outline',
+    tone: 'negative',
+    message:
+      'It leaves the schedule and everyone’s calendar, with its answers. This can’t be undone.',
+  },
+} as const;
+type StatusChange = keyof typeof STATUS_CHANGES;
+
+const statusFormSchema = eventUpdateSchema.pick({ scope: true, cancelReason: true }).required();
+
+function listStatusChanges({ isCancelled, type }: GroupEvent): StatusChange[] {
+  if (!isCancelled) return ['cancel'];
+  return type === 'rehearsal' ? ['reinstate', 'remove'] : ['reinstate'];
+}
+
+interface StatusSheetProps {
+  event: GroupEvent;
+  change: StatusChange;
+  onClose: () => void;
+}
+
+function StatusSheet({ event, change, onClose }: StatusSheetProps): ReactNode {
+  const { verb, message } = STATUS_CHANGES[change];
+  const followingCount = useFollowingCount(event);
+  const form = useSchemaForm({
+    schema: statusFormSchema,
+    defaultValues: { scope: 'event', cancelReason: '' },
+    onSubmit: (input) =>
+      change === 'remove'
+        ? deleteEvent(event.id, input.scope).then(goBack)
+        : updateEvent(event.id, { ...input, isCancelled: change === 'cancel' }).then(onClose),
+  });
+  const noun = form.values.scope === 'following' ? `${followingCount + 1} events` : 'event';
+  return (
+    <Sheet
+      title={`${verb} ${event.title}?`}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={`${verb} ${noun}`} />}
+    >
+      <Text color="secondary">{message}</Text>
+      <ScopeField followingCount={followingCount} {...form.bindField('scope')} />
+      {change === 'cancel' && (
+        <TextField label="Reason (optional)" {...form.bindField('cancelReason')} />
+      )}
+    </Sheet>
+  );
+}
+
+export function ManagerActions({ event }: { event: GroupEvent }): ReactNode {
+  const navigation = useNavigation();
+  const [openChange, setOpenChange] = useState<StatusChange | null>(null);
+  return (
+    <>
+      <SectionHeading title="Manage" />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="copy-outline" />}
+          title="Copy to another date"
+          onPress={() => navigation.navigate('CopyEvent', { eventId: event.id })}
+        />
+        {listStatusChanges(event).map((change) => {
+          const { verb, icon, tone } = STATUS_CHANGES[change];
+          return (
+            <ListRow
+              key={change}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={`${verb} event`}
+              onPress={() => setOpenChange(change)}
+            />
+          );
+        })}
+      </ListCard>
+      {openChange && (
+        <StatusSheet event={event} change={openChange} onClose={() => setOpenChange(null)} />
+      )}
+    </>
+  );
+}

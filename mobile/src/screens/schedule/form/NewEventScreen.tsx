@@ -1,0 +1,65 @@
+import { dateSchema } from '@ripieno/core/contracts/common';
+import type { Group } from '@ripieno/core/contracts/groups';
+import { formatCount } from '@ripieno/core/rules/text';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { FormFrame } from '../../../components/frames/FormFrame';
+import { TitleBar } from '../../../components/frames/TitleBar';
+import { showToast } from '../../../components/overlays/toast';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { goBack } from '../../../navigation/rootNavigationRef';
+import { createEvent, createEventSeries } from '../../../services/events';
+import { GroupGate } from '../../groups/GroupGate';
+import { EventFields } from './EventFields';
+import { BLANK_EVENT_FORM, eventFormSchema, type EventFormValues, toEventInput } from './eventForm';
+import { EventValuesGate } from './EventValuesGate';
+import { previewSeries } from './RepeatFields';
+
+const TITLE = 'New event';
+
+function NewEventForm({ group, values }: { group: Group; values: EventFormValues }): ReactNode {
+  const [clientId] = useState(() => randomUUID());
+  const form = useSchemaForm({
+    schema: eventFormSchema,
+    defaultValues: values,
+    async onSubmit(output) {
+      const { isAnnounced, everyWeeks, until, skippedDates } = output;
+      const input = { ...toEventInput(output), isAnnounced, clientId };
+      const events =
+        everyWeeks > 0
+          ? await createEventSeries(group.id, { ...input, everyWeeks, until, skippedDates })
+          : [await createEvent(group.id, input)];
+      showToast(`${formatCount(events.length, 'event')} added`);
+      goBack();
+    },
+  });
+  const { keptCount } = previewSeries(form.values);
+  return (
+    <FormFrame
+      header={<TitleBar title={TITLE} subtitle={group.name} />}
+      form={form}
+      submitLabel={keptCount > 1 ? `Save ${keptCount} events` : 'Save event'}
+    >
+      <EventFields form={form} group={group} />
+    </FormFrame>
+  );
+}
+
+export function NewEventScreen({ groupId, date }: { groupId: string; date?: string }): ReactNode {
+  const values = { ...BLANK_EVENT_FORM, date: dateSchema.safeParse(date).data ?? '' };
+  return (
+    <GroupGate groupId={groupId} title={TITLE} requiresManager>
+      {(group) => <NewEventForm group={group} values={values} />}
+    </GroupGate>
+  );
+}
+
+export function CopyEventScreen({ eventId }: { eventId: string }): ReactNode {
+  return (
+    <EventValuesGate eventId={eventId} title={TITLE}>
+      {(values, _event, group) => (
+        <NewEventForm group={group} values={{ ...values, date: '', replyBy: '' }} />
+      )}
+    </EventValuesGate>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Group } from '@ripieno/core/contracts/groups';
+import { formatTimeZone } from '@ripieno/core/rules/wallClock';
+import type { ReactNode } from 'react';
+import { DateTimeField } from '../../../components/fields/DateTimeField';
+import { SwitchField } from '../../../components/fields/SwitchField';
+import { Column, Row } from '../../../components/Stack';
+import { useNow } from '../../../hooks/useNow';
+import type { EventForm } from './eventForm';
+
+export function TimeFields({ form, group }: { form: EventForm; group: Group }): ReactNode {
+  const { startsAt, endsAt, endDayOffset } = form.values;
+  const isAbroad = group.utcOffsetMinutes !== -useNow().getTimezoneOffset();
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label="Date"
+        hint={isAbroad ? `Times are ${formatTimeZone(group.timeZone)} time.` : undefined}
+        {...form.bindField('date')}
+      />
+      <Row gap="md" align="flex-start">
+        <Column fills>
+          <DateTimeField mode="time" label="Starts" {...form.bindField('startsAt')} />
+        </Column>
+        <Column fills>
+          <DateTimeField mode="time" label="Ends" {...form.bindField('endsAt')} />
+        </Column>
+      </Row>
+      {(endDayOffset > 0 || (endsAt !== '' && endsAt <= startsAt)) && (
+        <SwitchField
+          label={endDayOffset > 1 ? `Ends ${endDayOffset} days later` : 'Ends the next day'}
+          value={endDayOffset > 0}
+          onChange={(isOn) => {
+            form.bindField('endDayOffset').onChange(isOn ? 1 : 0);
+            // Revalidates the end, which clears a refusal that this switch has just resolved.
+            form.bindField('endsAt').onChange(endsAt);
+          }}
+        />
+      )}
+      <DateTimeField
+        mode="time"
+        label="Call time (optional)"
+        isOptional
+        {...form.bindField('callAt')}
+      />
+    </>
+  );
+}
