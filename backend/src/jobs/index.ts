@@ -1,4 +1,5 @@
 import { deleteExpiredCredentialsJob } from '../services/accounts/expiredCredentials';
+import { recordPerformersJob } from '../services/concerts/recordPerformers';
 import { sendRsvpRemindersJob } from '../services/events/reminders';
 import { deleteUnusedFilesJob } from '../services/files/unusedFiles';
 import { mailUnreadItemsJob } from '../services/inbox/unreadMail';
@@ -11,4 +12,5 @@ export const jobs: Job[] = [
   sendRsvpRemindersJob,
   deleteExpiredCredentialsJob,
   deleteUnusedFilesJob,
+  recordPerformersJob,
 ];

@@ -1,9 +1,23 @@
 import { z } from 'zod';
-import { playerSchema, sectionSchema } from './chairs';
-import { idSchema, pageSchema, timestampSchema } from './common';
+import { chairEndpoints, playerSchema, sectionSchema } from './chairs';
+import {
+  groupParams,
+  idSchema,
+  okSchema,
+  pageQuerySchema,
+  pageSchema,
+  textSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
+import { EVENT_CHANGE_TOPICS, eventInputSchema } from './events';
 import { partSchema } from './groups';
-import { performanceParams, programmeItemSchema } from './programmes';
+import {
+  performanceParams,
+  PROGRAMME_CHANGE_TOPICS,
+  programmeEndpoints,
+  programmeItemSchema,
+} from './programmes';
 
 const concertItemSchema = programmeItemSchema.extend({
   /** The length set for this concert; null when `durationMinutes` follows the repertoire. */
@@ -43,7 +57,103 @@ const concertSchema = z.object({
 });
 export type Concert = z.infer<typeof concertSchema>;
 
+const concertSummarySchema = concertSchema
+  .pick({ id: true, title: true, startsAt: true, venue: true, isPublic: true, isCancelled: true })
+  .extend({ composers: z.array(z.string()) });
+export type ConcertSummary = z.infer<typeof concertSummarySchema>;
+
+const concertQuerySchema = pageQuerySchema.extend({
+  /** `upcoming` includes a running concert; `past` is ordered newest first. */
+  period: z.enum(['upcoming', 'past']).default('upcoming'),
+});
+export type ConcertQuery = z.infer<typeof concertQuerySchema>;
+
+const ticketUrlSchema = textSchema(500)
+  .overwrite((url) => (url === '' || /^[a-z]+:/i.test(url) ? url : `https://${url}`))
+  .refine(
+    (url) => url === '' || /^https?:\/\/[^\s/@]+\.[^\s/@]+(\/\S*)?$/i.test(url),
+    'Enter a web address, such as example.org/tickets.',
+  );
+
+export const concertInputSchema = eventInputSchema
+  .pick({
+    title: true,
+    startsAt: true,
+    endsAt: true,
+    callAt: true,
+    venue: true,
+    dress: true,
+    isAnnounced: true,
+    clientId: true,
+  })
+  .extend({
+    conductor: textSchema(120).optional(),
+    description: textSchema(4000).optional(),
+    ticketUrl: ticketUrlSchema.optional(),
+  });
+export type ConcertInput = z.infer<typeof concertInputSchema>;
+
+const concertUpdateSchema = concertInputSchema
+  .omit({ isAnnounced: true, clientId: true })
+  .partial();
+export type ConcertUpdate = z.infer<typeof concertUpdateSchema>;
+
 export const concertEndpoints = {
+  ...programmeEndpoints,
+  ...chairEndpoints,
+  listConcerts: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId/concerts',
+    summary: 'List my group’s performances, drafts included',
+    access: 'member',
+    topic: 'performances',
+    params: groupParams,
+    query: concertQuerySchema,
+    response: pageSchema(concertSummarySchema),
+  }),
+  createConcert: defineEndpoint({
+    method: 'POST',
+    path: '/groups/:groupId/concerts',
+    summary: 'Create a draft performance with its event',
+    access: 'manager',
+    topic: 'performances',
+    params: groupParams,
+    body: concertInputSchema,
+    response: concertSchema,
+    invalidates: EVENT_CHANGE_TOPICS,
+  }),
+  updateConcert: defineEndpoint({
+    method: 'PATCH',
+    path: '/concerts/:performanceId',
+    summary: 'Edit a performance and its event as one',
+    access: 'manager',
+    topic: 'performances',
+    params: performanceParams,
+    body: concertUpdateSchema,
+    response: okSchema,
+    invalidates: [...EVENT_CHANGE_TOPICS, ...PROGRAMME_CHANGE_TOPICS],
+  }),
+  deleteConcert: defineEndpoint({
+    method: 'DELETE',
+    path: '/concerts/:performanceId',
+    summary: 'Delete a cancelled performance with its event, or one that was entered as history',
+    access: 'manager',
+    topic: 'performances',
+    params: performanceParams,
+    response: okSchema,
+    invalidates: [...EVENT_CHANGE_TOPICS, ...PROGRAMME_CHANGE_TOPICS],
+  }),
+  setConcertPublication: defineEndpoint({
+    method: 'PUT',
+    path: '/concerts/:performanceId/publication',
+    summary: 'Publish or unpublish a performance',
+    access: 'manager',
+    topic: 'performances',
+    params: performanceParams,
+    body: z.object({ isPublic: z.boolean() }),
+    response: okSchema,
+    invalidates: [...PROGRAMME_CHANGE_TOPICS, 'works'],
+  }),
   getConcert: defineEndpoint({
     method: 'GET',
     path: '/concerts/:performanceId',

@@ -1,7 +1,22 @@
 import { z } from 'zod';
-import { idSchema, requiredTextSchema, textSchema } from './common';
+import { clientIdSchema, idSchema, okSchema, requiredTextSchema, textSchema } from './common';
+import { defineEndpoint } from './endpoint';
+import { workSummarySchema } from './works';
+
+export const MAX_PROGRAMME_ITEMS = 50;
+export const MAX_SOLOISTS = 12;
+const MAX_ITEM_MINUTES = 600;
+
+export const PROGRAMME_CHANGE_TOPICS = [
+  'performances',
+  'repertoire',
+  'scores',
+  'stage',
+  'browse',
+] as const;
 
 export const performanceParams = z.object({ performanceId: idSchema });
+const itemParams = performanceParams.extend({ itemId: idSchema });
 
 const soloistSchema = z.object({
   name: requiredTextSchema(80, 'Enter the soloist’s name.'),
@@ -14,14 +29,7 @@ export type Soloist = z.infer<typeof soloistSchema>;
 export const programmeItemSchema = z.object({
   id: idSchema,
   /** Null for an interval. */
-  work: z
-    .object({
-      id: idSchema,
-      title: z.string(),
-      composer: z.string(),
-      catalogNo: z.string().nullable(),
-    })
-    .nullable(),
+  work: workSummarySchema.nullable(),
   durationMinutes: z.number().nullable(),
   /** The titles of the chosen movements; empty for the whole work. */
   movements: z.array(z.string()),
@@ -29,3 +37,71 @@ export const programmeItemSchema = z.object({
   isEncore: z.boolean(),
 });
 export type ProgrammeItem = z.infer<typeof programmeItemSchema>;
+
+const newItemSchema = z.object({
+  /** Null adds an interval. */
+  workId: idSchema.nullable(),
+  /** A retry with the same value adds nothing. */
+  clientId: clientIdSchema.optional(),
+});
+export type NewProgrammeItem = z.infer<typeof newItemSchema>;
+
+const MINUTES_MESSAGE = `Enter whole minutes, from 1 to ${MAX_ITEM_MINUTES}.`;
+
+export const programmeItemFieldsSchema = z.object({
+  /** Null follows the repertoire entry. */
+  durationMinutes: z
+    .int(MINUTES_MESSAGE)
+    .min(1, MINUTES_MESSAGE)
+    .max(MAX_ITEM_MINUTES, MINUTES_MESSAGE)
+    .nullable(),
+  movements: z
+    .array(requiredTextSchema(200, 'Name the movement.'))
+    .max(100, 'Choose at most 100 movements.'),
+  soloists: z
+    .array(soloistSchema)
+    .max(MAX_SOLOISTS, `A work has at most ${MAX_SOLOISTS} soloists.`),
+  isEncore: z.boolean(),
+});
+export type ProgrammeItemUpdate = Partial<z.infer<typeof programmeItemFieldsSchema>>;
+
+const programmeWrite = {
+  access: 'manager',
+  topic: 'performances',
+  response: okSchema,
+  invalidates: PROGRAMME_CHANGE_TOPICS,
+} as const;
+
+export const programmeEndpoints = {
+  addProgrammeItem: defineEndpoint({
+    ...programmeWrite,
+    method: 'POST',
+    path: '/concerts/:performanceId/items',
+    summary: 'Add a work or an interval to a programme',
+    params: performanceParams,
+    body: newItemSchema,
+  }),
+  updateProgrammeItem: defineEndpoint({
+    ...programmeWrite,
+    method: 'PATCH',
+    path: '/concerts/:performanceId/items/:itemId',
+    summary: 'Set an item’s length, movements, soloists or encore mark',
+    params: itemParams,
+    body: programmeItemFieldsSchema.partial(),
+  }),
+  removeProgrammeItem: defineEndpoint({
+    ...programmeWrite,
+    method: 'DELETE',
+    path: '/concerts/:performanceId/items/:itemId',
+    summary: 'Remove an item and its chairs from a programme',
+    params: itemParams,
+  }),
+  orderProgramme: defineEndpoint({
+    ...programmeWrite,
+    method: 'PUT',
+    path: '/concerts/:performanceId/item-order',
+    summary: 'Put all the items of a programme in order',
+    params: performanceParams,
+    body: z.object({ itemIds: z.array(idSchema).max(MAX_PROGRAMME_ITEMS) }),
+  }),
+};

@@ -2,6 +2,7 @@ import { type Context, runTransaction } from '@ripieno/backend/context';
 import { users } from '@ripieno/backend/db/schema/accounts';
 import { sql } from 'drizzle-orm';
 import { seedAttendance } from './attendance';
+import { seedConcerts } from './concerts';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
 import { seedRepertoire } from './works';
@@ -14,8 +15,9 @@ export function seedDemoOnce(context: Context): Promise<void> {
     if ((await transaction.db.$count(users)) > 0) return;
 
     const groups = await seedGroups(transaction);
-    await seedRepertoire(transaction, groups);
+    const works = await seedRepertoire(transaction, groups);
     const seasons = await seedSeasons(transaction, groups);
+    await seedConcerts(transaction, groups, seasons, works);
     await seedAttendance(transaction, groups, seasons);
   });
 }

@@ -7,10 +7,11 @@ import { events } from '../../db/schema/events';
 import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { performances } from '../../db/schema/performances';
+import { isListedGroup } from '../browse/visibility';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
 import { selectPerformers } from './performers';
-import { isPerformanceEvent, isPerformanceMember } from './readConcerts';
+import { hasPerformanceEnded, isPerformanceEvent, isPerformanceMember } from './readConcerts';
 import { listProgrammes } from './readProgramme';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -36,7 +37,7 @@ export async function listPerformanceRecord(
       part: sql<string | null>`performer.part`,
       access: sql<PerformanceRecordEntry['access']>`case
         when ${memberships.id} is not null then 'member'
-        when ${performances.isPublic} and ${groups.isPublic} then 'public'
+        when ${performances.isPublic} and ${isListedGroup} then 'public'
         else 'none' end`,
     })
     .from(performances)
@@ -48,7 +49,7 @@ export async function listPerformanceRecord(
     .leftJoin(events, isPerformanceEvent)
     .leftJoin(memberships, and(eq(memberships.userId, userId), isPerformanceMember))
     .where(
-      sql`coalesce(${events.endsAt}, ${performances.date}) <= ${context.clock.now().toISOString()}
+      sql`${hasPerformanceEnded(context)}
         and ${events.isCancelled} is not true
         and (${performances.date}, ${performances.id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
     )

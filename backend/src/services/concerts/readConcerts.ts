@@ -1,16 +1,22 @@
 import type { Player } from '@ripieno/core/contracts/chairs';
-import type { Concert } from '@ripieno/core/contracts/concerts';
-import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import type { Page } from '@ripieno/core/contracts/common';
+import type { Concert, ConcertQuery, ConcertSummary } from '@ripieno/core/contracts/concerts';
+import { listComposers } from '@ripieno/core/music/programme';
+import { and, asc, desc, eq, gt, lt, not, or, type SQL, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { events, rsvps } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { chairs, performances, programItems } from '../../db/schema/performances';
 import { NotFoundError } from '../../errors';
+import { isCalledToEvent } from '../events/audience';
 import { listParts } from '../groups/parts';
 import { canSeePerformance, isActiveMemberOf } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
-import { listConcertItems } from './readProgramme';
+import { buildPage, decodeCursor, timeCursorSchema } from '../shared/pagination';
+import { listConcertItems, listProgrammes } from './readProgramme';
+
+const DEFAULT_PAGE_SIZE = 50;
 
 /** The join condition between `performances` and their own `events`, as opposed to rehearsals. */
 export const isPerformanceEvent: SQL = sql`(${events.performanceId} = ${performances.id} and ${events.type} = 'performance')`;
@@ -19,6 +25,11 @@ export const isPerformanceEvent: SQL = sql`(${events.performanceId} = ${performa
 export const isPerformanceMember: SQL<boolean> = sql`(
   ${isActiveMemberOf(performances.groupId)}
   and coalesce(${memberships.guestPerformanceId} = ${performances.id}, true))`;
+
+/** A condition on `performances`, left-joined to `events` by `isPerformanceEvent`. */
+export function hasPerformanceEnded({ clock }: Context): SQL {
+  return sql`(coalesce(${events.endsAt}, ${performances.date}) <= ${clock.now().toISOString()})`;
+}
 
 /** Ordered by seniority with guests last, which is the order in which chairs are filled. */
 export function listPlayers({ db }: Context, performanceId: string): Promise<Player[]> {
@@ -33,6 +44,7 @@ export function listPlayers({ db }: Context, performanceId: string): Promise<Pla
       answer: rsvps.answer,
       isGuest: memberships.isGuest,
       isActive: isPerformanceMember,
+      isCalled: sql<boolean>`${isCalledToEvent} is true`,
     })
     .from(performances)
     .innerJoin(memberships, eq(memberships.groupId, performances.groupId))
@@ -68,4 +80,46 @@ export async function getConcert(
     programme: await listConcertItems(context, performanceId),
     players: await listPlayers(context, performanceId),
   };
+}
+
+export async function listConcerts(
+  context: Context,
+  { groupId, guestPerformanceId, timeZone }: Member,
+  { period, cursor, limit = DEFAULT_PAGE_SIZE }: ConcertQuery,
+): Promise<Page<ConcertSummary>> {
+  const isUpcoming = period === 'upcoming';
+  const [sort, isAfter] = isUpcoming ? [asc, gt] : [desc, lt];
+  const keyset = decodeCursor(timeCursorSchema, cursor);
+  const rows = await context.db
+    .select({ performance: performances, isCancelled: events.isCancelled })
+    .from(performances)
+    .leftJoin(events, isPerformanceEvent)
+    .where(
+      and(
+        eq(performances.groupId, groupId),
+        guestPerformanceId ? eq(performances.id, guestPerformanceId) : undefined,
+        isUpcoming ? not(hasPerformanceEnded(context)) : hasPerformanceEnded(context),
+        keyset &&
+          isAfter(
+            sql`(${performances.date}, ${performances.id})`,
+            sql`(${keyset[0]}::timestamptz, ${keyset[1]}::uuid)`,
+          ),
+      ),
+    )
+    .orderBy(sort(performances.date), sort(performances.id))
+    .limit(limit + 1);
+
+  const programmes = await listProgrammes(
+    context,
+    rows.map(({ performance }) => performance.id),
+  );
+  return buildPage(rows, limit, {
+    toItem: ({ performance, isCancelled }) => ({
+      ...performance,
+      startsAt: formatGroupTime(performance.date, timeZone),
+      isCancelled: isCancelled ?? false,
+      composers: listComposers(programmes.get(performance.id) ?? []),
+    }),
+    toKeyset: ({ performance }) => [performance.date, performance.id],
+  });
 }

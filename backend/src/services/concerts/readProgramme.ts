@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { performances, programItems } from '../../db/schema/performances';
 import { repertoire, works } from '../../db/schema/works';
+import { workSummaryColumns } from '../works/workColumns';
 import { listSectionsByItem } from './chairStorage';
 
 type Movements = ConcertItem['availableMovements'];
@@ -12,7 +13,6 @@ type Movements = ConcertItem['availableMovements'];
 interface ItemRow {
   item: typeof programItems.$inferSelect;
   work: ProgrammeItem['work'];
-  catalogue: { instrumentation: string; durationMinutes: number | null } | null;
   entry: { instrumentation: string; durationMinutes: number | null; movements: Movements } | null;
 }
 
@@ -20,13 +20,7 @@ function listItemRows({ db }: Context, performanceIds: string[]): Promise<ItemRo
   return db
     .select({
       item: programItems,
-      work: {
-        id: works.id,
-        title: works.title,
-        composer: works.composer,
-        catalogNo: works.catalogNo,
-      },
-      catalogue: { instrumentation: works.instrumentation, durationMinutes: works.durationMinutes },
+      work: workSummaryColumns,
       entry: {
         instrumentation: repertoire.instrumentation,
         durationMinutes: repertoire.durationMinutes,
@@ -45,10 +39,9 @@ function listItemRows({ db }: Context, performanceIds: string[]): Promise<ItemRo
 }
 
 /** Null when the length is unknown, which it is if any chosen movement has none. */
-function getDurationMinutes({ item, entry, catalogue }: ItemRow): number | null {
+function getDurationMinutes({ item, entry }: ItemRow): number | null {
   if (item.durationMinutes !== null) return item.durationMinutes;
-  if (item.movements.length === 0)
-    return entry?.durationMinutes ?? catalogue?.durationMinutes ?? null;
+  if (item.movements.length === 0) return entry?.durationMinutes ?? null;
 
   let totalMinutes = 0;
   for (const title of item.movements) {
@@ -98,14 +91,14 @@ export async function listConcertItems(
   const rows = await listItemRows(context, [performanceId]);
   const sectionsByItem = await listSectionsByItem(context, performanceId);
   return rows.map((row) => {
-    const { item, entry, catalogue } = row;
+    const { item, entry } = row;
     const sections = sectionsByItem.get(item.id) ?? [];
-    const sources = sections.length > 0 ? [item] : [item, entry, catalogue];
+    const suggestedText = sections.length === 0 ? (entry?.instrumentation ?? '') : '';
     return {
       ...toProgrammeItem(row),
       customDurationMinutes: item.durationMinutes,
       availableMovements: entry?.movements ?? [],
-      instrumentation: sources.find((source) => source?.instrumentation)?.instrumentation ?? '',
+      instrumentation: item.instrumentation || suggestedText,
       sections,
     };
   });

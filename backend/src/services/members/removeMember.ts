@@ -3,6 +3,8 @@ import type { Context, Member } from '../../context';
 import { memberships } from '../../db/schema/memberships';
 import { NotFoundError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
+import { recordPerformers } from '../concerts/recordPerformers';
+import { releaseFutureChairs } from '../concerts/writeChairs';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { freeFutureSeats } from '../stage/freeSeats';
 import { assertManager, isActiveMemberOf } from './access';
@@ -14,11 +16,13 @@ export async function endMembership(
   { groupId, userId }: { groupId: string; userId: string },
   blockedInviteCode: string | null = null,
 ): Promise<void> {
+  await recordPerformers(transaction, groupId);
   const { rowCount } = await transaction.db
     .update(memberships)
     .set({ status: 'removed', blockedInviteCode })
     .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
   if (rowCount === 0) throw new NotFoundError('member');
+  await releaseFutureChairs(transaction, groupId, userId);
   await freeFutureSeats(transaction, groupId, userId);
   await broadcastInvalidation(transaction, { userId }, ['groups']);
 }

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { memberships } from '../../db/schema/memberships';
 import { FieldError } from '../../errors';
+import { recordPerformers } from '../concerts/recordPerformers';
 import { listParts, resolvePartName } from '../groups/parts';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { assertManager, isActiveMemberOf } from './access';
@@ -22,6 +23,7 @@ async function applyMemberUpdate(
   const changesOnlyOwnPart = userId === actor.userId && role === before.role && !before.isGuest;
   if (!changesOnlyOwnPart) assertManager(actor);
 
+  await recordPerformers(transaction, groupId);
   await transaction.db
     .update(memberships)
     .set({
