@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import { createEvent, createGroup, createMember } from '@ripieno/test/support/factories';
 import { openSocket } from '@ripieno/test/support/socketClient';
+import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
 
@@ -42,6 +43,12 @@ describe('event times', () => {
     expect(event.startsAt).toBe('2027-10-31T01:30:00+01:00');
   });
 
+  test('a call moves with the start', async () => {
+    const event = await createEvent(server, group, { callAt: '2027-01-12T11:15' });
+    const moved = await updateEvent(event, { startsAt: '2027-01-12T10:00' });
+    expect(moved.callAt).toBe('2027-01-12T09:15:00+00:00');
+  });
+
   test('an update cannot move the start past the end', async () => {
     const event = await createEvent(server, group);
     await expect(updateEvent(event, { startsAt: '2027-02-01T10:00' })).rejects.toMatchObject({
@@ -65,6 +72,44 @@ describe('the schedule', () => {
     await createEvent(server, group, { title: 'Ended', hoursFromNow: -3 });
     expect((await listEvents({ period: 'upcoming' })).items).toMatchObject([{ title: 'Running' }]);
     expect((await listEvents({ period: 'past' })).items).toMatchObject([{ title: 'Ended' }]);
+  });
+
+  test('a running event of the greatest length is still upcoming', async () => {
+    await createEvent(server, group, { startsAt: '2026-12-28T12:01', endsAt: '2027-01-11T12:01' });
+    expect((await listEvents({})).items).toHaveLength(1);
+  });
+
+  test('my merged schedule orders all my groups’ events and keeps each group’s time', async () => {
+    const berlinGroup = await createGroup(server, { timeZone: 'Europe/Berlin' });
+    await member.call(endpoints.joinGroup, { body: { code: berlinGroup.inviteCode } });
+    await createEvent(server, group, { hoursFromNow: 48 });
+    await createEvent(server, berlinGroup);
+    await createEvent(server, await createGroup(server));
+    expect((await member.call(endpoints.listMyEvents, { query: {} })).items).toMatchObject([
+      { startsAt: '2027-01-12T13:00:00+01:00' },
+      { startsAt: '2027-01-13T12:00:00+00:00' },
+    ]);
+  });
+
+  test('a venue is remembered with the last address that it was given', async () => {
+    await createEvent(server, group, { address: 'Old Road' });
+    await createEvent(server, group, { address: 'Salisbury Road', hoursFromNow: 48 });
+    await createEvent(server, group, { hoursFromNow: 72 });
+    const { items } = await group.manager.call(endpoints.listVenues, { params: group.params });
+    expect(items).toEqual([{ venue: 'St Anne’s Hall', address: 'Salisbury Road' }]);
+  });
+
+  test('a plan cannot hold a work from outside the repertoire', async () => {
+    const { id: workId, title } = await createWork(await createGroup(server));
+    await expect(createEvent(server, group, { plan: [{ workId, title }] })).rejects.toMatchObject({
+      fields: { plan: expect.any(String) },
+    });
+  });
+
+  test('correcting a past event does not recount it against today’s roster', async () => {
+    const event = await createEvent(server, group, { hoursFromNow: -48 });
+    await createMember(server, group);
+    expect((await updateEvent(event, { title: 'Tutti' })).rsvpCounts).toEqual(event.rsvpCounts);
   });
 
   test('a member cannot edit an event', async () => {
@@ -103,6 +148,18 @@ describe('change notifications', () => {
   test('a new title notifies nobody', async () => {
     await updateEvent(await createEvent(server, group), { title: 'Tutti' });
     expect(await listInbox()).toEqual([]);
+  });
+
+  test('a respelled venue notifies nobody', async () => {
+    const event = await createEvent(server, group, { venue: 'St Annes Hal' });
+    await updateEvent(event, { venue: 'St Anne’s Hall' });
+    expect(await listInbox()).toEqual([]);
+  });
+
+  test('a manager can declare a similar name to be a new venue', async () => {
+    const event = await createEvent(server, group, { venue: 'St Mary’s' });
+    await updateEvent(event, { venue: 'St Mark’s', isNewVenue: true });
+    expect(await listInbox()).toMatchObject([{ title: 'New venue: Tutti rehearsal' }]);
   });
 
   test('an item can be marked as read', async () => {
