@@ -52,6 +52,37 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "annotations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"part_score_id" uuid NOT NULL,
+	"page" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "annotations_page_unique" UNIQUE("user_id","part_score_id","page")
+);
+--> statement-breakpoint
+CREATE TABLE "bookmarks" (
+	"user_id" uuid NOT NULL,
+	"part_score_id" uuid NOT NULL,
+	"page" integer NOT NULL,
+	"name" text,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "bookmarks_user_id_part_score_id_page_pk" PRIMARY KEY("user_id","part_score_id","page")
+);
+--> statement-breakpoint
+CREATE TABLE "strokes" (
+	"annotation_id" uuid NOT NULL,
+	"stroke_id" text NOT NULL,
+	"content" jsonb,
+	"point_count" integer NOT NULL,
+	"position" integer NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "strokes_annotation_id_stroke_id_pk" PRIMARY KEY("annotation_id","stroke_id")
+);
+--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -450,6 +481,11 @@ CREATE TABLE "works" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "annotations" ADD CONSTRAINT "annotations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "annotations" ADD CONSTRAINT "annotations_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strokes" ADD CONSTRAINT "strokes_annotation_id_annotations_id_fk" FOREIGN KEY ("annotation_id") REFERENCES "public"."annotations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

@@ -1,15 +1,10 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { MAX_SCORE_PAGES, type PageSize, pageSizeSchema } from '@ripieno/core/contracts/scores';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { RuleError } from '../errors';
+import { type ProcessLimits, runPdfTask } from './pdfProcess';
 import type { UploadedFile } from './transfer';
-
-const DEFAULT_LIMITS = { timeoutMs: 45_000, maxMemoryBytes: 640 * 1024 * 1024 };
-const limitConcurrency = pLimit(2);
 
 // PDF readers tolerate some junk before the header and after the end-of-file marker.
 const HEADER_SEARCH_BYTES = 1024;
@@ -26,7 +21,9 @@ const FAILURE_MESSAGES = {
 const resultSchema = z
   .union([
     z.object({ pageSizes: z.array(pageSizeSchema).min(1) }),
-    z.object({ failure: z.enum(['damaged', 'password_protected', 'too_many_pages']) }),
+    z.object({
+      failure: z.enum(['damaged', 'password_protected', 'too_many_pages', 'too_complex']),
+    }),
   ])
   .catch({ failure: 'damaged' });
 
@@ -46,39 +43,13 @@ async function assertCompletePdf({ path, byteCount }: UploadedFile): Promise<voi
   if (markerIndex === -1 || /\d obj\b/.test(tail.slice(markerIndex))) refusePdf('damaged');
 }
 
-async function runInspector(
-  path: string,
-  { timeoutMs, maxMemoryBytes }: typeof DEFAULT_LIMITS,
-): Promise<PageSize[]> {
-  const inspector = fork(
-    new URL('./pdfInspector.js', import.meta.url),
-    [JSON.stringify({ path, maxPageCount: MAX_SCORE_PAGES, maxMemoryBytes })],
-    {
-      // The parser of untrusted input inherits neither the server's secrets nor its loaders.
-      env: {},
-      execArgv: [],
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-      timeout: timeoutMs,
-      killSignal: 'SIGKILL',
-    },
-  );
-  let message: unknown;
-  inspector.once('message', (value) => (message = value));
-  await once(inspector, 'close');
-
-  if (message === undefined) {
-    if (inspector.signalCode) refusePdf('too_complex');
-    throw new Error(`pdfInspector.js exited with code ${inspector.exitCode} and sent no result`);
-  }
-  const result = resultSchema.parse(message);
-  return 'failure' in result ? refusePdf(result.failure) : result.pageSizes;
-}
-
 /** Measures the pages of an untrusted PDF in a child process, or refuses it with the cause. */
 export async function inspectPdf(
   file: UploadedFile,
-  limits: Partial<typeof DEFAULT_LIMITS> = {},
+  limits: Partial<ProcessLimits> = {},
 ): Promise<PageSize[]> {
   await assertCompletePdf(file);
-  return limitConcurrency(runInspector, file.path, { ...DEFAULT_LIMITS, ...limits });
+  const task = { name: 'inspect', path: file.path, maxPageCount: MAX_SCORE_PAGES } as const;
+  const result = resultSchema.parse(await runPdfTask(task, limits));
+  return 'failure' in result ? refusePdf(result.failure) : result.pageSizes;
 }

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { annotationRoutes } from './annotations';
 import { attendanceRoutes } from './attendance';
 import { browseRoutes } from './browse';
 import { concertRoutes } from './concerts';
@@ -16,6 +17,7 @@ import { workRoutes } from './works';
 
 export const routes: Route[] = [
   ...accountRoutes,
+  ...annotationRoutes,
   ...attendanceRoutes,
   ...browseRoutes,
   ...concertRoutes,

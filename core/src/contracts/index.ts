@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { annotationEndpoints } from './annotations';
 import { attendanceEndpoints } from './attendance';
 import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
@@ -20,6 +21,7 @@ import { workEndpoints } from './works';
 /** The endpoint table: every route of the API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...annotationEndpoints,
   ...attendanceEndpoints,
   ...calendarFeedEndpoints,
   ...concertEndpoints,

@@ -30,6 +30,13 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     myReason: z.string(),
   }),
   z.object({ type: z.literal('marks'), eventId: idSchema, marks: z.array(markEditSchema) }),
+  z.object({
+    type: z.literal('ink'),
+    partScoreId: idSchema,
+    page: z.number(),
+    revision: z.number(),
+    clientId: z.string(),
+  }),
   z.object({ type: z.literal('inboxItem'), item: inboxItemSchema }),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { invalidateTopics } from '../offline/queryClient';
 import { usePushGateway } from '../ports/pushGateway';
 import { RollCallPrefetch } from '../screens/attendance/RollCallPrefetch';
+import { useBookmarks } from '../services/bookmarks';
 import { useEventReminders } from '../services/eventReminders';
 import { useEvents } from '../services/events';
 import { useMyGroups } from '../services/groups';
@@ -34,6 +35,7 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   useEffect(() => {
     if (isExpired) void closeAccount();
   }, [isExpired]);
+  useBookmarks();
 
   return useMyGroups().data?.map((group) => <GroupOfflineData key={group.id} group={group} />);
 }

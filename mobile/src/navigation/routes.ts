@@ -3,6 +3,7 @@ import { type AccountRoutes, accountScreens } from '../screens/account/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
+import { type ReaderRoutes, readerScreens } from '../screens/reader/routes';
 import { type ScheduleRoutes, scheduleScreens } from '../screens/schedule/routes';
 import type { ScreenTable } from './screenTable';
 
@@ -20,6 +21,7 @@ type StackRoutes =
   & AttendanceRoutes
   & GroupRoutes
   & InboxRoutes
+  & ReaderRoutes
   & ScheduleRoutes;
 
 export const stackScreens: ScreenTable<StackRoutes> = {
@@ -27,6 +29,7 @@ export const stackScreens: ScreenTable<StackRoutes> = {
   ...attendanceScreens,
   ...groupScreens,
   ...inboxScreens,
+  ...readerScreens,
   ...scheduleScreens,
 };
 

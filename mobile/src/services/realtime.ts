@@ -8,6 +8,7 @@ import { flushQueue } from '../offline/writeQueue';
 import type { PushGateway } from '../ports/pushGateway';
 import { setOnline } from '../stores/connection';
 import { patchCachedEvent } from './events';
+import { handleInkMessage, syncInk } from './inkSync';
 import { mergeCachedMarks, refetchRollCall } from './rollCall';
 
 function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
@@ -16,6 +17,7 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
       setOnline(true);
       void flushQueue();
       void invalidateTopics();
+      syncInk();
       return;
     case 'pong':
       return;
@@ -33,6 +35,9 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
     case 'marks':
       mergeCachedMarks(message.eventId, message.marks);
       void invalidateTopics(['attendance']);
+      return;
+    case 'ink':
+      handleInkMessage(message);
       return;
     case 'inboxItem':
       void invalidateTopics(['inbox']);

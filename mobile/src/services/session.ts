@@ -10,6 +10,7 @@ import { callApi } from '../api/client';
 import { createAccountStorage } from '../offline/accountStorage';
 import { credentialStorage } from '../offline/credentialStorage';
 import { clearFileCache, startFileCache } from '../offline/fileCache';
+import { startInkStorage } from '../offline/inkStorage';
 import { useApiQuery } from '../offline/queries';
 import { queryClient } from '../offline/queryClient';
 import { startQueryStorage } from '../offline/storedQueries';
@@ -24,6 +25,7 @@ async function openAccount(credentials: Credentials): Promise<void> {
   // The cache loads first, so that the first accepted write finds the data that it updates.
   stopCallbacks = [
     await startQueryStorage(credentials.userId),
+    startInkStorage(credentials.userId),
     await startWriteQueue(credentials, writeHandlers),
   ];
   await startFileCache(credentials.userId);

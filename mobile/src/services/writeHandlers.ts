@@ -1,6 +1,13 @@
 import type { WriteHandler } from '../offline/writeQueue';
+import { bookmarkWriteHandler } from './bookmarks';
 import { rsvpWriteHandler } from './events';
+import { inkWriteHandler } from './inkSync';
 import { marksWriteHandler } from './rollCall';
 
 /** One handler for each endpoint that is written through the queue. */
-export const writeHandlers: WriteHandler[] = [marksWriteHandler, rsvpWriteHandler];
+export const writeHandlers: WriteHandler[] = [
+  bookmarkWriteHandler,
+  inkWriteHandler,
+  marksWriteHandler,
+  rsvpWriteHandler,
+];

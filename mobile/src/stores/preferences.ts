@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { readerSettingsSchema } from './readerSettings';
 
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
@@ -11,6 +12,7 @@ const preferencesSchema = z.object({
   installationId: z.string(),
   /** Server time minus device time, as last measured. */
   clockOffsetMs: z.number(),
+  reader: readerSettingsSchema,
   /** How long before an event the device reminds; null turns reminders off. */
   reminderLeadMinutes: z.number().nullable(),
 });
@@ -24,6 +26,7 @@ export const usePreferencesStore = create<Preferences>()(
       activeGroupId: null,
       installationId: randomUUID(),
       clockOffsetMs: 0,
+      reader: readerSettingsSchema.parse({}),
       reminderLeadMinutes: 120,
     }),
     {

@@ -33,3 +33,5 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('react-native-blob-util', () => jest.requireActual('./blobUtil').blobUtil);
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));

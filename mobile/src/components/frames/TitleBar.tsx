@@ -9,21 +9,29 @@ interface TitleBarProps {
   subtitle?: string;
   /** Sets the title in the serif face, for the name of a work, concert or group. */
   isName?: boolean;
+  /** For the title and for the subtitle. */
+  lineLimit?: number;
   /** Round buttons or a badge at the right. */
   children?: ReactNode;
 }
 
 /** The header of every screen above the tabs. */
-export function TitleBar({ title, subtitle, isName, children }: TitleBarProps): ReactNode {
+export function TitleBar({
+  title,
+  subtitle,
+  isName,
+  lineLimit = 2,
+  children,
+}: TitleBarProps): ReactNode {
   return (
     <Row>
       <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
       <Column gap="none" fills>
-        <Text variant={isName ? 'name' : 'subtitle'} role="heading" numberOfLines={2}>
+        <Text variant={isName ? 'name' : 'subtitle'} role="heading" numberOfLines={lineLimit}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="secondary" numberOfLines={2}>
+          <Text variant="detail" color="secondary" numberOfLines={lineLimit}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,0 +1,33 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { drawPdfPage, releaseCanvas, retainPdfDocument } from './pdfjs.web';
+import type { PdfPageProps } from './PdfPage';
+
+export function PdfPage({ uri, page, width, height, onError }: PdfPageProps): ReactNode {
+  const frameRef = useRef<HTMLDivElement>(null);
+  const pixelWidth = Math.round(width * window.devicePixelRatio);
+
+  useEffect(() => retainPdfDocument(uri), [uri]);
+
+  useEffect(() => {
+    const frame = frameRef.current;
+    return () => releaseCanvas(frame?.querySelector('canvas'));
+  }, [uri, page]);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    drawPdfPage({ uri, page, pixelWidth, signal }).then(
+      (canvas) => {
+        // The picture at the previous size stays in view until this moment.
+        releaseCanvas(frameRef.current?.querySelector('canvas'));
+        frameRef.current?.append(canvas);
+      },
+      () => {
+        if (!signal.aborted) onError?.();
+      },
+    );
+    return () => controller.abort();
+  }, [uri, page, pixelWidth, onError]);
+
+  return <div ref={frameRef} style={{ width, height, flexShrink: 0 }} aria-hidden />;
+}

@@ -1,0 +1,88 @@
+import type { PDFDocumentProxy, PDFWorker } from 'pdfjs-dist';
+
+const ASSET_PATH = '/pdfjs';
+
+interface OpenDocument {
+  promise: Promise<PDFDocumentProxy>;
+  referenceCount: number;
+}
+
+const openDocuments = new Map<string, OpenDocument>();
+
+/** Shared and never stopped, because starting another would need the network for its script. */
+let worker: PDFWorker | undefined;
+
+async function loadDocument(uri: string): Promise<PDFDocumentProxy> {
+  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  pdfjs.GlobalWorkerOptions.workerSrc = `${ASSET_PATH}/pdf.worker.min.mjs`;
+  worker ??= new pdfjs.PDFWorker();
+  return pdfjs.getDocument({
+    url: uri,
+    worker,
+    wasmUrl: `${ASSET_PATH}/wasm/`,
+    standardFontDataUrl: `${ASSET_PATH}/standard_fonts/`,
+    cMapUrl: `${ASSET_PATH}/cmaps/`,
+    iccUrl: `${ASSET_PATH}/iccs/`,
+    isEvalSupported: false,
+  }).promise;
+}
+
+/** Keeps the document at `uri` parsed until the returned function is called. */
+export function retainPdfDocument(uri: string): () => void {
+  const entry = openDocuments.get(uri) ?? { promise: loadDocument(uri), referenceCount: 0 };
+  openDocuments.set(uri, entry);
+  entry.referenceCount += 1;
+  // Deferred, so that the pages which replace these in the same commit reuse the document.
+  return () =>
+    queueMicrotask(() => {
+      entry.referenceCount -= 1;
+      if (entry.referenceCount > 0) return;
+      openDocuments.delete(uri);
+      entry.promise.then((pdf) => pdf.destroy()).catch(() => undefined);
+    });
+}
+
+/** Frees the pixels now; Safari limits canvas memory and collects it late. */
+export function releaseCanvas(canvas: HTMLCanvasElement | null | undefined): void {
+  if (!canvas) return;
+  canvas.remove();
+  canvas.width = 0;
+}
+
+interface DrawRequest {
+  uri: string;
+  page: number;
+  pixelWidth: number;
+  signal: AbortSignal;
+}
+
+/** Draws a page of a retained document on a new canvas. Rejects once `signal` is aborted. */
+export async function drawPdfPage(request: DrawRequest): Promise<HTMLCanvasElement> {
+  const { uri, page, pixelWidth, signal } = request;
+  const pdf = await openDocuments.get(uri)?.promise;
+  if (!pdf) throw new Error(`The PDF document ${uri} is not retained`);
+  const pdfPage = await pdf.getPage(page);
+  signal.throwIfAborted();
+
+  const scale = pixelWidth / pdfPage.getViewport({ scale: 1 }).width;
+  const viewport = pdfPage.getViewport({ scale });
+  const canvas = document.createElement('canvas');
+  canvas.width = pixelWidth;
+  canvas.height = Math.max(1, Math.round(viewport.height));
+  Object.assign(canvas.style, { display: 'block', width: '100%', height: '100%' });
+
+  const task = pdfPage.render({ canvas, viewport });
+  const cancelTask = (): void => task.cancel();
+  signal.addEventListener('abort', cancelTask);
+  try {
+    await task.promise;
+    signal.throwIfAborted();
+    return canvas;
+  } catch (error) {
+    releaseCanvas(canvas);
+    throw error;
+  } finally {
+    signal.removeEventListener('abort', cancelTask);
+    pdfPage.cleanup();
+  }
+}

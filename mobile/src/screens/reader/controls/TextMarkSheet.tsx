@@ -1,0 +1,46 @@
+import { markTextSchema } from '@ripieno/core/contracts/annotations';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { SubmitButton } from '../../../components/fields/SubmitButton';
+import { TextField } from '../../../components/fields/TextField';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+
+const COMMON_TEXTS = ['rit.', 'a tempo', 'in 2', 'in 4', 'V.S.', 'div.', 'pizz.', 'arco', 'solo'];
+
+const formSchema = z.object({ text: markTextSchema });
+
+/** `onComplete` gets null when the sheet is closed without a text. */
+export function TextMarkSheet({
+  onComplete,
+}: {
+  onComplete: (text: string | null) => void;
+}): ReactNode {
+  const form = useSchemaForm({
+    schema: formSchema,
+    defaultValues: { text: '' },
+    onSubmit: ({ text }) => onComplete(text),
+  });
+  return (
+    <Sheet
+      title="Write on the page"
+      onClose={() => onComplete(null)}
+      footer={<SubmitButton form={form} label="Add text" />}
+    >
+      <TextField
+        label="Text"
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => void form.submit()}
+        {...form.bindField('text')}
+      />
+      <ChipRow>
+        {COMMON_TEXTS.map((text) => (
+          <Chip key={text} label={text} onPress={() => onComplete(text)} />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+import { ReaderScreen } from './ReaderScreen';
+
+export type ReaderRoutes = {
+  /** With `eventId`, turning runs on through my parts for that event. */
+  Reader: { partScoreId: string; eventId?: string };
+};
+
+export const readerScreens: ScreenTable<ReaderRoutes> = {
+  Reader: { path: 'scores/:partScoreId', title: 'Score', component: ReaderScreen },
+};

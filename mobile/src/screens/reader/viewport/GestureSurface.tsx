@@ -1,0 +1,73 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type TouchData } from 'react-native-gesture-handler';
+import { createGestureTracker, type GestureTargets, type Pointer } from './pointerGestures';
+import { useStylusTest, useWheel } from './pointerInput';
+
+interface GestureSurfaceProps {
+  targets: GestureTargets;
+  onStylusDown: () => void;
+  children: ReactNode;
+}
+
+function toPointer({ id, x, y }: TouchData): Pointer {
+  return { id, position: [x, y] };
+}
+
+/** Fills its parent and feeds every pointer on it to a gesture tracker. */
+export function GestureSurface({
+  targets,
+  onStylusDown,
+  children,
+}: GestureSurfaceProps): ReactNode {
+  const viewRef = useRef<View>(null);
+  const [tracker] = useState(createGestureTracker);
+  const isStylusEvent = useStylusTest();
+
+  useWheel(viewRef, (from, to, scale) => {
+    const framing = targets.startFraming();
+    framing.move(from, to, scale);
+    framing.commit();
+  });
+
+  // Saves a line in progress before the app is suspended or the reader closes.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => tracker.cancelPointers());
+    return () => {
+      subscription.remove();
+      tracker.cancelPointers();
+    };
+  }, [tracker]);
+
+  // Only the raw touches are used: they have no touch slop, so a dot or a fingering is kept whole.
+  const gesture = Gesture.Pan()
+    .withTestId('score')
+    .minDistance(0)
+    .runOnJS(true)
+    .onTouchesDown((event) => {
+      const isFirstContact = event.allTouches.length === event.changedTouches.length;
+      if (isFirstContact) tracker.cancelPointers();
+      const isStylus = isStylusEvent(event);
+      if (isStylus) onStylusDown();
+      for (const touch of event.changedTouches) {
+        tracker.addPointer(toPointer(touch), isStylus, targets);
+      }
+    })
+    .onTouchesMove((event) => tracker.movePointers(event.changedTouches.map(toPointer)))
+    .onTouchesUp((event) => {
+      for (const touch of event.changedTouches) tracker.removePointer(toPointer(touch));
+    })
+    .onTouchesCancelled(() => tracker.cancelPointers());
+
+  return (
+    <View ref={viewRef} style={styles.surface}>
+      {children}
+      {/* An empty view on top, so that no hit test has to visit the strokes. */}
+      <GestureDetector gesture={gesture}>
+        <View style={StyleSheet.absoluteFill} collapsable={false} />
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden' } });

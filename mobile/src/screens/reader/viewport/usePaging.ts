@@ -1,0 +1,66 @@
+import type { ScorePage } from '@ripieno/core/contracts/annotations';
+import { useState } from 'react';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { saveLastPage } from '../../../services/lastPages';
+import { findPageIndex, type ReaderPage } from '../readerPages';
+import { getTurnedPosition, normalizePosition, type PageLayout } from './pageLayout';
+import { getBoundingRect, isInView, listPlacedPages, type PlacedPage } from './placedPages';
+import { type FramingControl, useFraming } from './useFraming';
+
+const NEIGHBOUR_DELAY_MS = 60;
+
+export interface Paging {
+  placedPages: PlacedPage[];
+  shownPages: PlacedPage[];
+  framing: FramingControl;
+  canTurn: (direction: 1 | -1) => boolean;
+  turnPage: (direction: 1 | -1) => void;
+  /** Like `turnPage`, but first shows the rest of a page that is fitted to the width. */
+  advanceView: (direction: 1 | -1) => void;
+  showPage: (target: ScorePage) => void;
+}
+
+/** The position is kept as a part and a page, so it holds while other parts' files load. */
+export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: PageLayout): Paging {
+  const { arrangement, area } = layout;
+  const [requested, setRequested] = useState({ ...initialPage, isHalfTurned: false });
+  const position = normalizePosition(
+    { index: findPageIndex(pages, requested), isHalfTurned: requested.isHalfTurned },
+    arrangement,
+    pages.length,
+  );
+  const settledIndex = useDebouncedValue(position.index, NEIGHBOUR_DELAY_MS);
+  const placedPages = listPlacedPages(pages, position, settledIndex, layout);
+  const shownPages = placedPages.filter(({ visibility }) => isInView(visibility));
+  const framing = useFraming(area, getBoundingRect(shownPages.map(({ rect }) => rect)));
+
+  function requestPage({ partScoreId, page }: ScorePage, isHalfTurned: boolean): void {
+    setRequested({ partScoreId, page, isHalfTurned });
+    saveLastPage({ partScoreId, page });
+  }
+
+  function turnPage(direction: 1 | -1): void {
+    const turned = getTurnedPosition(position, direction, arrangement, pages.length);
+    const page = turned && pages[turned.index];
+    if (!page) return;
+    if (arrangement === 'fitWidth') framing.scrollToEdge(direction === 1 ? 'top' : 'bottom');
+    requestPage(page, turned.isHalfTurned);
+  }
+
+  return {
+    placedPages,
+    shownPages,
+    framing,
+    turnPage,
+    canTurn: (direction) =>
+      getTurnedPosition(position, direction, arrangement, pages.length) !== null,
+    advanceView(direction) {
+      const hasScrolled = arrangement === 'fitWidth' && framing.scrollScreen(direction);
+      if (!hasScrolled) turnPage(direction);
+    },
+    showPage(target) {
+      if (arrangement === 'fitWidth') framing.scrollToEdge('top');
+      requestPage(target, false);
+    },
+  };
+}
