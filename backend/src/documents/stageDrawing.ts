@@ -1,6 +1,6 @@
 import type { Marker } from '@ripieno/core/contracts/stage';
 import { getFixturePath } from '@ripieno/core/music/stage/fixtureShapes';
-import { getBoxSize, type Point } from '@ripieno/core/music/stage/geometry';
+import { getBoxSize, getDistance, type Point } from '@ripieno/core/music/stage/geometry';
 import { TEXT_MARKER_FONT_SIZE } from '@ripieno/core/music/stage/markers';
 import type { SceneSeat, StageScene } from '@ripieno/core/music/stage/scene';
 import { drawText, measureTextWidth, PDF_COLORS, type PdfDocument, type TextOptions } from './pdf';
@@ -8,6 +8,8 @@ import { drawText, measureTextWidth, PDF_COLORS, type PdfDocument, type TextOpti
 const MIN_NAME_SIZE = 4;
 const MAX_NAME_SIZE = 11;
 const NAME_LINE_HEIGHT = 1.1;
+/** In seat widths. */
+const NEIGHBOUR_DISTANCE = 2.7;
 const FIXTURE_FILL = '#F1F5F9';
 const OUTLINE_COLOR = '#64748B';
 
@@ -36,15 +38,33 @@ function drawFixture(document: PdfDocument, fixture: Marker, scale: number): voi
   document.restore();
 }
 
+/** Shades the floor between the neighbouring seats of a part, so that it shows in black and white. */
+function drawSectionShading(document: PdfDocument, seats: SceneSeat[], scale: number): void {
+  const principalsByPart = new Map(seats.toReversed().map((seat) => [seat.part, seat]));
+  principalsByPart.delete(null);
+  for (const [part, { color, width }] of principalsByPart) {
+    const section = seats.filter((seat) => seat.part === part);
+    document
+      .save()
+      .lineCap('round')
+      .lineWidth(width * scale)
+      .strokeColor(color, 0.17);
+    for (const [index, seat] of section.entries()) {
+      for (const other of section.slice(index)) {
+        if (getDistance(seat, other) > NEIGHBOUR_DISTANCE * width) continue;
+        document.moveTo(seat.x * scale, seat.y * scale).lineTo(other.x * scale, other.y * scale);
+      }
+    }
+    document.stroke().restore();
+  }
+}
+
 function drawSeatOutline(document: PdfDocument, seat: SceneSeat, scale: number): void {
-  document.save();
+  document.save().lineWidth(0.6).fillColor('white').strokeColor(seat.color, 0.6);
   if (seat.name === '') document.dash(2, { space: 2 });
   document
     .circle(seat.x * scale, seat.y * scale, (seat.width * scale) / 2)
-    .lineWidth(0.6)
-    .fillOpacity(seat.name === '' ? 0 : 0.13)
-    .strokeOpacity(0.6)
-    .fillAndStroke(seat.color, seat.color)
+    .fillAndStroke()
     .restore();
 }
 
@@ -85,6 +105,7 @@ export function drawScene(
     .stroke(OUTLINE_COLOR);
 
   for (const fixture of scene.fixtures) drawFixture(document, fixture, scale);
+  drawSectionShading(document, scene.seats, scale);
   for (const { from, to } of [...scene.stands, scaleBar]) {
     document.moveTo(from.x * scale, from.y * scale).lineTo(to.x * scale, to.y * scale);
     document.lineWidth(1.5).lineCap('round').stroke(OUTLINE_COLOR);

@@ -112,12 +112,15 @@ function countArcs(
   return Infinity;
 }
 
-/** True when nobody sits within `span` or behind it. */
-function isSpanFree({ reservedSpans }: ArcLayout, span: Span): boolean {
-  return reservedSpans.every(
-    ({ arcIndex, startAngle, endAngle }) =>
-      arcIndex < span.arcIndex || endAngle <= span.startAngle || startAngle >= span.endAngle,
-  );
+/** True when nobody sits on the `arcCount` arcs of `span`, or behind its middle. */
+function isSpanFree({ reservedSpans }: ArcLayout, span: Span, arcCount: number): boolean {
+  const centreAngle = (span.startAngle + span.endAngle) / 2;
+  return reservedSpans.every(({ arcIndex, startAngle, endAngle }) => {
+    if (arcIndex < span.arcIndex) return true;
+    if (arcIndex >= span.arcIndex + arcCount)
+      return endAngle < centreAngle || startAngle > centreAngle;
+    return endAngle <= span.startAngle || startAngle >= span.endAngle;
+  });
 }
 
 function findRowSpan(
@@ -129,14 +132,15 @@ function findRowSpan(
   for (let arcIndex = 0; ; arcIndex++) {
     const arcCount = countArcs(layout, row, options, arcIndex);
     // One long arc looks better than two short ones that end at the same distance.
-    const fitsNextArc = arcCount === 2 && countArcs(layout, row, options, arcIndex + 1) === 1;
+    const fitsNextArc =
+      arcIndex > 0 && arcCount === 2 && countArcs(layout, row, options, arcIndex + 1) === 1;
     if (arcCount === Infinity || fitsNextArc) continue;
 
     const minAngle = measureRow(row, arcCount) / getArcRadius(layout, arcIndex);
     const rowAngle = clamp(toRadians(maxAngle), minAngle, minAngle * maxStretch);
     const startAngle = toRadians(angle) - rowAngle * { start: 0, centre: 0.5, end: 1 }[anchor];
     const span = { arcIndex, startAngle, endAngle: startAngle + rowAngle };
-    if (isSpanFree(layout, span)) return { ...span, arcCount };
+    if (isSpanFree(layout, span, arcCount)) return { ...span, arcCount };
   }
 }
 

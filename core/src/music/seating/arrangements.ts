@@ -18,42 +18,52 @@ export interface ArrangementRule {
   strings?: [SeatingRole, SeatingRole, SeatingRole, SeatingRole];
   /** Front to back. Players that no row names sit behind them, and singers stand at the back. */
   rows: RowRule[];
+  /** Replaces `rows` on a stage that is too shallow for them. */
+  shallowRows?: RowRule[];
   hasPodium: boolean;
 }
 
 // prettier-ignore
-const ORCHESTRA_WIND_ROWS: RowRule[] = [
-  { roles: ['flute', 'oboe'], reversedRoles: ['flute'], angle: 90, maxAngle: 120, maxWidth: 8.5 },
-  { roles: ['clarinet', 'bassoon', 'saxophone'], reversedRoles: ['clarinet'], angle: 90, maxAngle: 120, maxWidth: 10 },
-  { roles: ['horn'], reversedRoles: ['horn'], angle: 84, anchor: 'end', maxAngle: 55 },
-  { roles: ['soloCornet', 'trumpet', 'flugelhorn', 'trombone', 'euphonium', 'tuba'], reversedRoles: ['trumpet'], angle: 88, anchor: 'start', maxAngle: 70 },
-];
-// prettier-ignore
-const ORCHESTRA_SIDE_ROWS: RowRule[] = [
+const ORCHESTRA_ROWS = {
+  leftBasses: { roles: ['doubleBass'], angle: 14, anchor: 'start', maxAngle: 40 },
+  rightBasses: { roles: ['doubleBass'], reversedRoles: ['doubleBass'], angle: 180, anchor: 'end', maxAngle: 50 },
+  frontWoodwind: { roles: ['flute', 'oboe'], reversedRoles: ['flute'], angle: 90, maxAngle: 120, maxWidth: 8.5 },
+  backWoodwind: { roles: ['clarinet', 'bassoon', 'saxophone'], reversedRoles: ['clarinet'], angle: 90, maxAngle: 120, maxWidth: 10 },
+  horns: { roles: ['horn'], reversedRoles: ['horn'], angle: 84, anchor: 'end', maxAngle: 55 },
+  brass: { roles: ['soloCornet', 'trumpet', 'flugelhorn', 'trombone', 'euphonium', 'tuba'], reversedRoles: ['trumpet'], angle: 88, anchor: 'start', maxAngle: 65 },
   // String parts beyond the usual four, such as Violin III.
-  { roles: ['firstViolin', 'secondViolin'], angle: 45, maxAngle: 40 },
-  { roles: ['viola', 'cello'], angle: 135, maxAngle: 40 },
-  { roles: ['keyboard', 'harp'], angle: 42, maxAngle: 45 },
-];
-// prettier-ignore
-const RIGHT_BASS_ROW: RowRule = { roles: ['doubleBass'], reversedRoles: ['doubleBass'], angle: 176, anchor: 'end', maxAngle: 50 };
-const LEFT_BASS_ROW: RowRule = { roles: ['doubleBass'], angle: 14, anchor: 'start', maxAngle: 40 };
-const PERCUSSION_ROW: RowRule = { roles: ['percussion', 'timpani'], angle: 90, maxAngle: 110 };
+  otherViolins: { roles: ['firstViolin', 'secondViolin'], angle: 45, maxAngle: 40 },
+  otherStrings: { roles: ['viola', 'cello'], angle: 135, maxAngle: 40 },
+  keyboards: { roles: ['keyboard', 'harp'], angle: 42, maxAngle: 45 },
+  percussion: { roles: ['percussion', 'timpani'], angle: 90, maxAngle: 110 },
+} satisfies Record<string, RowRule>;
+
+function createOrchestraRule(
+  name: string,
+  strings: ArrangementRule['strings'],
+  { basses, percussion = ORCHESTRA_ROWS.percussion }: { basses: RowRule; percussion?: RowRule },
+): ArrangementRule {
+  const { frontWoodwind, backWoodwind, horns, brass } = ORCHESTRA_ROWS;
+  const { otherViolins, otherStrings, keyboards } = ORCHESTRA_ROWS;
+  const frontRows = [basses, frontWoodwind, backWoodwind];
+  const backRows = [otherViolins, otherStrings, keyboards, percussion];
+  return {
+    name,
+    strings,
+    rows: [...frontRows, horns, brass, ...backRows],
+    shallowRows: [...frontRows, { ...horns, angle: 69 }, { ...brass, angle: 111 }, ...backRows],
+    hasPodium: true,
+  };
+}
 
 // prettier-ignore
 export const ARRANGEMENT_RULES: Record<Arrangement, ArrangementRule> = {
-  american: {
-    name: 'American',
-    strings: ['firstViolin', 'secondViolin', 'viola', 'cello'],
-    rows: [RIGHT_BASS_ROW, ...ORCHESTRA_WIND_ROWS, ...ORCHESTRA_SIDE_ROWS, PERCUSSION_ROW],
-    hasPodium: true,
-  },
-  german: {
-    name: 'German',
-    strings: ['firstViolin', 'cello', 'viola', 'secondViolin'],
-    rows: [LEFT_BASS_ROW, ...ORCHESTRA_WIND_ROWS, ...ORCHESTRA_SIDE_ROWS, PERCUSSION_ROW],
-    hasPodium: true,
-  },
+  american: createOrchestraRule('American', ['firstViolin', 'secondViolin', 'viola', 'cello'], {
+    basses: ORCHESTRA_ROWS.rightBasses,
+  }),
+  german: createOrchestraRule('German', ['firstViolin', 'cello', 'viola', 'secondViolin'], {
+    basses: ORCHESTRA_ROWS.leftBasses,
+  }),
   concertBand: {
     name: 'Concert band',
     rows: [
@@ -61,7 +71,7 @@ export const ARRANGEMENT_RULES: Record<Arrangement, ArrangementRule> = {
       { roles: ['clarinet', 'bassoon'], angle: 90, maxAngle: 180, maxStretch: 1.4 },
       { roles: ['saxophone', 'horn'], angle: 90, maxAngle: 180, maxStretch: 1.4 },
       { roles: ['soloCornet', 'trumpet', 'flugelhorn', 'trombone', 'euphonium', 'tuba', 'doubleBass'], angle: 90, maxAngle: 180, maxStretch: 1.2 },
-      { ...PERCUSSION_ROW, roles: ['keyboard', 'harp', 'percussion', 'timpani'] },
+      { ...ORCHESTRA_ROWS.percussion, roles: ['keyboard', 'harp', 'percussion', 'timpani'] },
     ],
     hasPodium: true,
   },
@@ -72,7 +82,7 @@ export const ARRANGEMENT_RULES: Record<Arrangement, ArrangementRule> = {
       { roles: ['trumpet'], angle: 0, anchor: 'start', maxAngle: 68 },
       { roles: ['trombone'], reversedRoles: ['trombone'], angle: 180, anchor: 'end', maxAngle: 46 },
       { roles: ['tuba'], angle: 101, maxAngle: 62 },
-      PERCUSSION_ROW,
+      ORCHESTRA_ROWS.percussion,
     ],
     hasPodium: true,
   },
@@ -81,13 +91,11 @@ export const ARRANGEMENT_RULES: Record<Arrangement, ArrangementRule> = {
     rows: [{ roles: ['keyboard', 'harp'], angle: 0, anchor: 'start', maxAngle: 180 }],
     hasPodium: true,
   },
-  choirAndOrchestra: {
-    name: 'Choir behind orchestra',
-    strings: ['firstViolin', 'secondViolin', 'viola', 'cello'],
+  choirAndOrchestra: createOrchestraRule('Choir behind orchestra', ['firstViolin', 'secondViolin', 'viola', 'cello'], {
+    basses: ORCHESTRA_ROWS.rightBasses,
     // The percussion moves aside, so that the choir stands directly behind the brass.
-    rows: [RIGHT_BASS_ROW, ...ORCHESTRA_WIND_ROWS, ...ORCHESTRA_SIDE_ROWS, { ...PERCUSSION_ROW, angle: 142, maxAngle: 50 }],
-    hasPodium: true,
-  },
+    percussion: { ...ORCHESTRA_ROWS.percussion, angle: 38, maxAngle: 50 },
+  }),
   chamber: {
     name: 'Chamber arc',
     rows: [

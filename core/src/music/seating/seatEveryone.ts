@@ -75,7 +75,7 @@ function fitToStage(markers: Marker[], currentStage: Stage): StagePlan {
 
 /**
  * Replaces the seats of `plan` and positions its podium; other fixtures stay. On a measured stage
- * it tries other numbers of choir rows and closer spacing, and keeps the layout that fits best.
+ * it tries shallower rows and closer spacing, and keeps the layout that fits best.
  */
 export function seatEveryone(
   plan: StagePlan,
@@ -93,8 +93,9 @@ export function seatEveryone(
     createMarker(createId(), 'podium', origin);
   const podiums = rule.hasPodium ? [{ ...podium, ...origin }] : [];
 
-  const placements = listRowCounts(singerCount).map((rowCount) =>
-    placeSections(sections, rule, rowCount),
+  const rules = rule.shallowRows ? [rule, { ...rule, rows: rule.shallowRows }] : [rule];
+  const placements = listRowCounts(singerCount).flatMap((rowCount) =>
+    rules.map((variant) => placeSections(sections, variant, rowCount)),
   );
   const { stage, markers } = SPACING_FACTORS.flatMap((spacing) =>
     placements.map((placement) => {

@@ -35,7 +35,9 @@ export function placeStringQuadrant(
     const deskAngle = maxAngle / capacity;
 
     const [outerRemaining, innerRemaining] = [countRemaining(outer), countRemaining(inner)];
-    const innerShare = Math.ceil((capacity * innerRemaining) / (outerRemaining + innerRemaining));
+    // The inner section gets the odd desk while it can still use the middle of the stage.
+    const roundShare = arcIndex < FULL_ARC_COUNT ? Math.ceil : Math.round;
+    const innerShare = roundShare((capacity * innerRemaining) / (outerRemaining + innerRemaining));
     const innerCount = Math.min(innerRemaining, innerShare, capacity - Math.min(1, outerRemaining));
     const outerCount = Math.min(outerRemaining, capacity - innerCount);
 

@@ -54,6 +54,10 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return fontSize * sumBy(Array.from(text), (character) => (character >= '\u2600' ? 1 : 0.56));
 }
 
+export function getTextMarkerWidth(label: string): number {
+  return Math.max(MARKER_SIZES.text.depth, estimateTextWidth(label, TEXT_MARKER_FONT_SIZE));
+}
+
 /** The topmost marker at `point` or, failing that, the nearest within `tolerance` metres. */
 export function findMarkerAt(
   markers: Marker[],

@@ -1,6 +1,8 @@
 import type { Player } from '../../contracts/chairs';
-import type { Marker } from '../../contracts/stage';
+import type { Part } from '../../contracts/groups';
+import type { Marker, Stage } from '../../contracts/stage';
 import type { Staffing } from '../lineup';
+import { getPartCategory } from '../parts';
 import {
   doBoxesOverlap,
   getDistance,
@@ -12,6 +14,7 @@ import {
   roundPoint,
   snapToGrid,
 } from './geometry';
+import { createMarker, SINGER_SIZE } from './markers';
 import type { StagePlan } from './plan';
 import { listSeats } from './seats';
 import { listSectionPlayers, listStageSections, listUnseatedPlayers } from './sections';
@@ -20,7 +23,7 @@ import { listSectionPlayers, listStageSections, listUnseatedPlayers } from './se
 const SEARCH_STEP_COUNT = 28;
 const FREE_POINT_MARGIN = 0.05;
 
-type MarkerChanges = Partial<Omit<Marker, 'id' | 'kind' | 'rank'>>;
+export type MarkerChanges = Partial<Omit<Marker, 'id' | 'kind' | 'rank'>>;
 
 function findFreeRank(markers: Marker[], part: string | null): number | null {
   if (part === null) return null;
@@ -99,7 +102,7 @@ export function findFreePoint({ stage, markers }: StagePlan, marker: Marker): Po
 }
 
 /** Gives each of `players` the first vacant seat of their part, where there is one. */
-export function fillVacantSeats(plan: StagePlan, staffing: Staffing, players: Player[]): StagePlan {
+function fillVacantSeats(plan: StagePlan, staffing: Staffing, players: Player[]): StagePlan {
   const vacantSeats = listSeats(plan, staffing).filter(({ name }) => name === '');
   return players.reduce((filledPlan, { userId, part }) => {
     const index = vacantSeats.findIndex((seat) => seat.part === part);
@@ -108,8 +111,55 @@ export function fillVacantSeats(plan: StagePlan, staffing: Staffing, players: Pl
   }, plan);
 }
 
-/** Adapts another performance's plan: who plays the same part again keeps their seat. */
-export function copyPlan(source: StagePlan, staffing: Staffing, createId: () => string): StagePlan {
+export function getStageCentre({ stage }: StagePlan): Point {
+  return { x: 0, y: stage.depth / 2 };
+}
+
+export function createPlayerSeat(
+  id: string,
+  { userId, part }: Player,
+  parts: Part[],
+  point: Point,
+): Marker {
+  const isSinger = getPartCategory(parts, part) === 'voice';
+  return { ...createMarker(id, 'seat', point), ...(isSinger && SINGER_SIZE), userId, part };
+}
+
+/** Seats `players` without moving anyone: in vacant seats, then in new ones beside their sections. */
+export function seatPlayers(
+  plan: StagePlan,
+  staffing: Staffing,
+  players: Player[],
+  createId: () => string,
+): StagePlan {
+  return players.reduce(
+    (current, player) => {
+      if (current.markers.some(({ userId }) => userId === player.userId)) return current;
+      const [lastSeat] = current.markers
+        .filter(({ part }) => part !== null && part === player.part)
+        .sort((first, second) => (second.rank ?? 0) - (first.rank ?? 0));
+      const seat = createPlayerSeat(
+        createId(),
+        player,
+        staffing.parts,
+        lastSeat ?? getStageCentre(plan),
+      );
+      return addMarker(current, { ...seat, ...findFreePoint(current, seat) });
+    },
+    fillVacantSeats(plan, staffing, players),
+  );
+}
+
+/**
+ * Adapts another performance's plan. Who plays the same part again keeps their seat, and a measured
+ * `currentStage` keeps its size.
+ */
+export function copyPlan(
+  source: StagePlan,
+  currentStage: Stage,
+  staffing: Staffing,
+  createId: () => string,
+): StagePlan {
   const sections = listStageSections(staffing);
   const players = listSectionPlayers(sections);
   const markers = source.markers.map((marker) => {
@@ -118,6 +168,10 @@ export function copyPlan(source: StagePlan, staffing: Staffing, createId: () => 
     );
     return { ...marker, id: createId(), userId: playsAgain ? marker.userId : null };
   });
-  const plan = { stage: source.stage, markers };
+  const { arrangement } = source.stage;
+  const plan = {
+    stage: currentStage.isMeasured ? { ...currentStage, arrangement } : source.stage,
+    markers,
+  };
   return fillVacantSeats(plan, staffing, listUnseatedPlayers(plan, sections));
 }

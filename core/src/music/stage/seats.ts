@@ -11,6 +11,8 @@ import { getPartInstrument, sharesDesks } from './sections';
 
 /** Players further apart than this, in metres, cannot read from one stand. */
 const MAX_DESK_WIDTH = 1.6;
+/** In seat widths. */
+const MAX_NEIGHBOUR_DISTANCE = 1.8;
 
 /** A seat marker with everything that is derived from the plan and the performance. */
 export interface Seat extends Marker {
@@ -90,6 +92,19 @@ export function listSeats({ stage, markers }: StagePlan, { parts, players }: Sta
 /** Formats "Violin II · desk 2, outside". */
 export function describeSeat({ part, position, player, label }: Seat): string {
   return joinDetails(part, position, player && label);
+}
+
+/** Names the desk partner or, without one, the nearest two people. */
+export function describeNeighbours(seat: Seat, seats: Seat[]): string | null {
+  const partnerName = seats.find(({ id }) => id === seat.partnerId)?.name;
+  if (partnerName) return `Sharing a desk with ${partnerName}`;
+  const names = seats
+    .filter((other) => other !== seat && other.name !== '')
+    .filter((other) => getDistance(seat, other) <= MAX_NEIGHBOUR_DISTANCE * seat.width)
+    .sort((first, second) => getDistance(seat, first) - getDistance(seat, second))
+    .slice(0, 2)
+    .map(({ name }) => name);
+  return names.length > 0 ? `Next to ${names.join(' and ')}` : null;
 }
 
 export function countEquipment(seats: Seat[]): Equipment {
