@@ -3,6 +3,7 @@ import { bookmarkWriteHandler } from './bookmarks';
 import { rsvpWriteHandler } from './events';
 import { inkWriteHandler } from './inkSync';
 import { marksWriteHandler } from './rollCall';
+import { stageWriteHandler } from './stage';
 
 /** One handler for each endpoint that is written through the queue. */
 export const writeHandlers: WriteHandler[] = [
@@ -10,4 +11,5 @@ export const writeHandlers: WriteHandler[] = [
   inkWriteHandler,
   marksWriteHandler,
   rsvpWriteHandler,
+  stageWriteHandler,
 ];

@@ -67,6 +67,13 @@ export const lightTheme = {
   tones: lightTones,
   glows: { topRight: '#FDE1C2', left: '#C7D2FE', bottomRight: '#EBD5FB' },
   cardShadow: '0 8px 24px rgba(67, 56, 202, 0.08)',
+  stage: {
+    floor: '#FFFBF2',
+    floorEdge: '#E0D2B4',
+    fixture: '#EFE9DC',
+    seatEdge: '#FFFBF2',
+    selection: '#D97706',
+  },
   colors: {
     backdrop: '#ECEEFE',
     card: 'rgba(255, 255, 255, 0.72)',
@@ -107,6 +114,13 @@ export const darkTheme: Theme = {
   },
   glows: { topRight: '#4A2F3C', left: '#272463', bottomRight: '#1D1840' },
   cardShadow: '0 8px 24px rgba(0, 0, 0, 0.18)',
+  stage: {
+    floor: '#191B31',
+    floorEdge: '#454B73',
+    fixture: '#2C3150',
+    seatEdge: '#B4BDD0',
+    selection: '#FCD34D',
+  },
   colors: {
     ...lightTheme.colors,
     backdrop: '#0F1226',

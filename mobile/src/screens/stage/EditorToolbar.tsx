@@ -1,0 +1,81 @@
+import { formatSize } from '@ripieno/core/music/stage/geometry';
+import { describeSeat } from '@ripieno/core/music/stage/seats';
+import { type ReactNode, useState } from 'react';
+import { SelectSheet } from '../../components/fields/SelectField';
+import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Stack';
+import { printStagePlan } from '../../services/stage';
+import { ZoomButtons } from './canvas/ViewControls';
+import { chooseMarker } from './editorActions';
+import { getSeatTitle, getSelectionTitle } from './labels';
+import type { EditorProps } from './useStageEditor';
+
+/** Reaches any marker by name, and so without sight or a precise tap. */
+function FindSheet({ editor, onClose }: EditorProps & { onClose: () => void }): ReactNode {
+  const { seats, canvas, selection } = editor;
+  const options = [
+    ...seats.map((seat) => ({
+      value: seat.id,
+      label: getSeatTitle(seat),
+      detail: describeSeat(seat),
+    })),
+    ...canvas.scene.fixtures.map((fixture) => ({
+      value: fixture.id,
+      label: getSelectionTitle([fixture], seats),
+      detail: fixture.kind === 'text' ? undefined : formatSize(fixture),
+    })),
+  ];
+  return (
+    <SelectSheet
+      label="Find on the plan"
+      options={options}
+      value={selection[0]?.id}
+      onChange={(markerId) => chooseMarker(editor, markerId)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function EditorToolbar({ editor }: EditorProps): ReactNode {
+  const { concert, plan, canvas } = editor;
+  const [isFinding, setFinding] = useState(false);
+  const isEmpty = plan.markers.length === 0;
+  return (
+    <Row gap="none" justify="space-between" role="toolbar" aria-label="Stage tools">
+      <Row gap="xs">
+        <ZoomButtons canvas={canvas} />
+        <RoundButton
+          icon="search"
+          label="Find on the plan"
+          surface="card"
+          isDisabled={isEmpty}
+          onPress={() => setFinding(true)}
+        />
+      </Row>
+      <Row gap="xs">
+        <RoundButton
+          icon="arrow-undo-outline"
+          label="Undo"
+          surface="card"
+          isDisabled={!editor.canUndo}
+          onPress={editor.undoEdit}
+        />
+        <RoundButton
+          icon="arrow-redo-outline"
+          label="Redo"
+          surface="card"
+          isDisabled={!editor.canRedo}
+          onPress={editor.redoEdit}
+        />
+        <RoundButton
+          icon="print-outline"
+          label="Print stage plan"
+          surface="card"
+          isDisabled={isEmpty}
+          onPress={() => printStagePlan(concert, canvas.scene.view)}
+        />
+      </Row>
+      {isFinding && <FindSheet editor={editor} onClose={() => setFinding(false)} />}
+    </Row>
+  );
+}

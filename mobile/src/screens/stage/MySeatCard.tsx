@@ -1,0 +1,157 @@
+import type { Concert } from '@ripieno/core/contracts/concerts';
+import { getBoxSize } from '@ripieno/core/music/stage/geometry';
+import type { StagePlan } from '@ripieno/core/music/stage/plan';
+import {
+  describeNeighbours,
+  describeSeat,
+  listSeats,
+  type Seat,
+} from '@ripieno/core/music/stage/seats';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { printStagePlan, useStagePlan } from '../../services/stage';
+import { useUserId } from '../../stores/session';
+import { StageCanvas } from './canvas/StageCanvas';
+import { StageDrawing } from './canvas/StageDrawing';
+import { useStageCanvas } from './canvas/useStageCanvas';
+import { ViewChoice, ZoomButtons } from './canvas/ViewControls';
+import { SeatRow } from './SeatRow';
+
+const SHEET_CANVAS_HEIGHT_RATIO = 0.42;
+
+interface PlanProps {
+  plan: StagePlan;
+  seats: Seat[];
+  mySeat: Seat | undefined;
+}
+
+function PlanSheet({
+  concert,
+  plan,
+  seats,
+  mySeat,
+  onClose,
+}: PlanProps & { concert: Concert; onClose: () => void }): ReactNode {
+  const canvas = useStageCanvas(plan, seats);
+  const [selectedId, setSelectedId] = useState<string>();
+  const seat = seats.find(({ id }) => id === selectedId) ?? mySeat;
+  const height = useWindowDimensions().height * SHEET_CANVAS_HEIGHT_RATIO;
+  return (
+    <Sheet
+      title="Stage plan"
+      onClose={onClose}
+      // Outside the sheet's scroll view, which would compete for the pan.
+      toolbar={
+        <View style={{ height }}>
+          <StageCanvas
+            canvas={canvas}
+            selectedIds={seat ? [seat.id] : []}
+            onTap={(markerId) => setSelectedId(markerId)}
+          />
+        </View>
+      }
+    >
+      <Row wraps justify="space-between">
+        <ViewChoice canvas={canvas} />
+        <Row gap="xs">
+          <ZoomButtons canvas={canvas} />
+        </Row>
+      </Row>
+      {seat ? (
+        <SeatRow seat={seat} />
+      ) : (
+        <Text color="secondary">Tap a seat to see who has it.</Text>
+      )}
+      <Button
+        variant="secondary"
+        icon="print-outline"
+        label="Print stage plan"
+        onPress={() => printStagePlan(concert, canvas.scene.view)}
+      />
+    </Sheet>
+  );
+}
+
+/** A still picture, so that the page scrolls over it. Every seat but the user's desk is faded. */
+function PlanPreview({ plan, seats, mySeat }: PlanProps): ReactNode {
+  const { scene, viewport } = useStageCanvas(plan, seats);
+  const { width, depth } = getBoxSize(scene.bounds);
+  const dimmedIds = useMemo(
+    () =>
+      mySeat &&
+      seats.map(({ id }) => id).filter((id) => id !== mySeat.id && id !== mySeat.partnerId),
+    [seats, mySeat],
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={mySeat ? 'The stage, with your seat ringed' : 'The stage'}
+      onLayout={viewport.handleLayout}
+      style={{ aspectRatio: Math.max(1, width / depth) }}
+    >
+      <Column align="center" style={StyleSheet.absoluteFill}>
+        {viewport.fitScale > 0 && (
+          <StageDrawing
+            scene={scene}
+            scale={viewport.fitScale}
+            dimmedIds={dimmedIds}
+            selectedIds={mySeat ? [mySeat.id] : []}
+          />
+        )}
+      </Column>
+    </View>
+  );
+}
+
+/** The user's seat and desk partner on the plan. It renders nothing until the plan has seats. */
+export function MySeatCard({ concert }: { concert: Concert }): ReactNode {
+  const userId = useUserId();
+  const plan = useStagePlan(concert.id).data?.plan;
+  const seats = useMemo(() => (plan ? listSeats(plan, concert) : []), [plan, concert]);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  if (!plan || seats.length === 0) return null;
+
+  const mySeat = seats.find((seat) => seat.userId === userId && seat.name !== '');
+  const detail = mySeat
+    ? describeNeighbours(mySeat, seats)
+    : 'If you’re playing, ask a manager for a seat.';
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="overline" color="accent" role="heading">
+          Your seat
+        </Text>
+        <Text variant="subtitle">
+          {mySeat ? describeSeat(mySeat) || 'Ringed on the plan' : 'You’re not on the plan'}
+        </Text>
+        {detail && (
+          <Text variant="detail" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      <PlanPreview plan={plan} seats={seats} mySeat={mySeat} />
+      <Button
+        variant="secondary"
+        icon="expand-outline"
+        label="Open the plan"
+        onPress={() => setSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <PlanSheet
+          concert={concert}
+          plan={plan}
+          seats={seats}
+          mySeat={mySeat}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { VIEW_NAMES } from '@ripieno/core/music/stage/scene';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { RoundButton } from '../../../components/RoundButton';
+import type { StageCanvasState } from './useStageCanvas';
+
+const ZOOM_STEP = 2;
+
+export function ZoomButtons({ canvas: { viewport } }: { canvas: StageCanvasState }): ReactNode {
+  function zoomBy(factor: number): void {
+    viewport.zoomBy(factor);
+    viewport.settleZoom();
+  }
+
+  return (
+    <>
+      <RoundButton
+        icon="remove"
+        label="Zoom out"
+        surface="card"
+        isDisabled={viewport.settledZoom <= 1}
+        onPress={() => zoomBy(1 / ZOOM_STEP)}
+      />
+      <RoundButton
+        icon="add"
+        label="Zoom in"
+        surface="card"
+        isDisabled={viewport.settledZoom >= viewport.maxZoom}
+        onPress={() => zoomBy(ZOOM_STEP)}
+      />
+    </>
+  );
+}
+
+export function ViewChoice({ canvas }: { canvas: StageCanvasState }): ReactNode {
+  return (
+    <View role="radiogroup" aria-label="View">
+      <ChipRow>
+        {(['conductor', 'players'] as const).map((view) => (
+          <Chip
+            key={view}
+            role="radio"
+            label={VIEW_NAMES[view]}
+            isSelected={view === canvas.scene.view}
+            onPress={() => canvas.setView(view)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}

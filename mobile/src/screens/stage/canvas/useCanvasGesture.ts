@@ -1,0 +1,119 @@
+import { type Point, projectPoint, snapToGrid } from '@ripieno/core/music/stage/geometry';
+import { findMarkerAt } from '@ripieno/core/music/stage/markers';
+import { useRef, useState } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { listSceneMarkers } from './StageDrawing';
+import type { StageCanvasState } from './useStageCanvas';
+
+// In pixels. The tolerances extend a marker's target beyond its outline.
+const TAP_TOLERANCE = 16;
+const DRAG_TOLERANCE = 8;
+const DRAG_THRESHOLD = 6;
+const ORIGIN: Point = { x: 0, y: 0 };
+
+/** Points and offsets are in stage coordinates. */
+export interface MarkerDrop {
+  markerIds: string[];
+  offset: Point;
+}
+
+export interface CanvasHandlers {
+  selectedIds: string[];
+  onTap: (markerId: string | undefined, stagePoint: Point) => void;
+  /** Without it, every drag pans. */
+  onDrop?: (drop: MarkerDrop) => void;
+  snapsToGrid?: boolean;
+}
+
+/** Points are in scene coordinates. `anchor` is the centre of the marker under the finger. */
+interface Drag {
+  markerIds: string[];
+  anchor: Point;
+  startPoint: Point;
+}
+
+interface CanvasGesture {
+  gesture: ComposedGesture;
+  draggedIds: string[] | undefined;
+  dragOffset: SharedValue<Point>;
+}
+
+/** One finger taps, drags a marker or pans; two fingers pinch and pan. */
+export function useCanvasGesture(
+  { scene, viewport, toStagePoint }: StageCanvasState,
+  { selectedIds, onTap, onDrop, snapsToGrid }: CanvasHandlers,
+): CanvasGesture {
+  const [draggedIds, setDraggedIds] = useState<string[]>();
+  const dragOffset = useSharedValue(ORIGIN);
+  const dragRef = useRef<Drag | null>(null);
+  const touchDownRef = useRef(ORIGIN);
+  const pinchFocusRef = useRef(ORIGIN);
+
+  function findMarker(scenePoint: Point, tolerance: number): ReturnType<typeof findMarkerAt> {
+    return findMarkerAt(listSceneMarkers(scene), scenePoint, tolerance / viewport.getScale());
+  }
+
+  function setDrag(drag: Drag | null): void {
+    dragRef.current = drag;
+    setDraggedIds(drag?.markerIds);
+  }
+
+  function getDragOffset({ anchor, startPoint }: Drag, canvasPoint: Point): Point {
+    const { x, y } = viewport.toScenePoint(canvasPoint);
+    const target = { x: anchor.x + x - startPoint.x, y: anchor.y + y - startPoint.y };
+    const position = snapsToGrid ? snapToGrid(target) : target;
+    return { x: position.x - anchor.x, y: position.y - anchor.y };
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId('stage-tap')
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart((event) =>
+      onTap(findMarker(viewport.toScenePoint(event), TAP_TOLERANCE)?.id, toStagePoint(event)),
+    );
+
+  const pan = Gesture.Pan()
+    .withTestId('stage-pan')
+    .runOnJS(true)
+    .minDistance(DRAG_THRESHOLD)
+    .maxPointers(1)
+    .onBegin(({ x, y }) => (touchDownRef.current = { x, y }))
+    .onStart(() => {
+      const startPoint = viewport.toScenePoint(touchDownRef.current);
+      const anchor = onDrop && findMarker(startPoint, DRAG_TOLERANCE);
+      if (!anchor) return;
+      dragOffset.set(ORIGIN);
+      const markerIds = selectedIds.includes(anchor.id) ? selectedIds : [anchor.id];
+      setDrag({ markerIds, anchor, startPoint });
+    })
+    .onChange((event) => {
+      if (dragRef.current) dragOffset.set(getDragOffset(dragRef.current, event));
+      else viewport.panBy({ x: event.changeX, y: event.changeY });
+    })
+    .onEnd((event, isCompleted) => {
+      const drag = dragRef.current;
+      setDrag(null);
+      if (!drag || !isCompleted) return;
+      const offset = projectPoint(getDragOffset(drag, event), scene.view);
+      onDrop?.({ markerIds: drag.markerIds, offset });
+    });
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(({ focalX, focalY }) => {
+      setDrag(null);
+      pinchFocusRef.current = { x: focalX, y: focalY };
+    })
+    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      // The focal point jumps to the remaining finger when the other lifts.
+      if (numberOfPointers < 2) return;
+      viewport.panBy({ x: focalX - pinchFocusRef.current.x, y: focalY - pinchFocusRef.current.y });
+      pinchFocusRef.current = { x: focalX, y: focalY };
+      viewport.zoomBy(scaleChange, pinchFocusRef.current);
+    })
+    .onEnd(viewport.settleZoom);
+
+  return { gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), draggedIds, dragOffset };
+}

@@ -1,0 +1,98 @@
+import { type Box, clamp, getBoxSize, type Point } from '@ripieno/core/music/stage/geometry';
+import { useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+/** Pixels a metre at which a seat is comfortably larger than a touch target. */
+const MAX_SCALE = 110;
+const MIN_MAX_ZOOM = 2;
+
+/** `x` and `y` are the pixels from the centre of the canvas to the centre of the scene. */
+interface Transform extends Point {
+  zoom: number;
+}
+
+const FITTED_TRANSFORM: Transform = { x: 0, y: 0, zoom: 1 };
+
+/** Canvas points are pixels from the canvas's top left. Scene points are metres. */
+export interface Viewport {
+  /** The pixels a metre at which the whole scene fits; 0 before the first layout. */
+  fitScale: number;
+  /** The zoom at the end of the last gesture. `transform` has that of the current frame. */
+  settledZoom: number;
+  maxZoom: number;
+  transform: SharedValue<Transform>;
+  handleLayout: (event: LayoutChangeEvent) => void;
+  getScale: () => number;
+  toScenePoint: (canvasPoint: Point) => Point;
+  panBy: (pixels: Point) => void;
+  /** Keeps `focus`, by default the centre of the canvas, in place. */
+  zoomBy: (factor: number, focus?: Point) => void;
+  settleZoom: () => void;
+  /** Pans to `scenePoint` unless it is in view. */
+  revealPoint: (scenePoint: Point) => void;
+}
+
+export function useViewport(bounds: Box): Viewport {
+  const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 });
+  const [settledZoom, setSettledZoom] = useState(1);
+  const transform = useSharedValue(FITTED_TRANSFORM);
+  // On a phone a shared value is written asynchronously, so gestures read this copy.
+  const transformRef = useRef(FITTED_TRANSFORM);
+
+  const sceneSize = getBoxSize(bounds);
+  const sceneCentre = {
+    x: bounds.minX + sceneSize.width / 2,
+    y: bounds.minY + sceneSize.depth / 2,
+  };
+  const canvasCentre = { x: canvasSize.width / 2, y: canvasSize.height / 2 };
+  const fitScale = Math.min(
+    canvasSize.width / sceneSize.width,
+    canvasSize.height / sceneSize.depth,
+  );
+  const maxZoom = Math.max(MIN_MAX_ZOOM, MAX_SCALE / fitScale);
+  const getScale = (): number => fitScale * transformRef.current.zoom;
+
+  function setTransform({ x, y, zoom }: Transform): void {
+    const maxX = Math.max(0, (sceneSize.width * fitScale * zoom) / 2 - canvasCentre.x);
+    const maxY = Math.max(0, (sceneSize.depth * fitScale * zoom) / 2 - canvasCentre.y);
+    transformRef.current = { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), zoom };
+    transform.set(transformRef.current);
+  }
+
+  return {
+    fitScale,
+    settledZoom,
+    maxZoom,
+    transform,
+    getScale,
+    handleLayout: ({ nativeEvent }) => setCanvasSize(nativeEvent.layout),
+    toScenePoint: ({ x, y }) => ({
+      x: sceneCentre.x + (x - canvasCentre.x - transformRef.current.x) / getScale(),
+      y: sceneCentre.y + (y - canvasCentre.y - transformRef.current.y) / getScale(),
+    }),
+    panBy(pixels) {
+      const { x, y, zoom } = transformRef.current;
+      setTransform({ x: x + pixels.x, y: y + pixels.y, zoom });
+    },
+    zoomBy(factor, focus = canvasCentre) {
+      const current = transformRef.current;
+      const zoom = clamp(current.zoom * factor, 1, maxZoom);
+      const ratio = zoom / current.zoom;
+      setTransform({
+        x: current.x * ratio + (focus.x - canvasCentre.x) * (1 - ratio),
+        y: current.y * ratio + (focus.y - canvasCentre.y) * (1 - ratio),
+        zoom,
+      });
+    },
+    settleZoom: () => setSettledZoom(transformRef.current.zoom),
+    revealPoint(scenePoint) {
+      const current = transformRef.current;
+      const x = (sceneCentre.x - scenePoint.x) * getScale();
+      const y = (sceneCentre.y - scenePoint.y) * getScale();
+      if (Math.abs(current.x - x) > canvasCentre.x || Math.abs(current.y - y) > canvasCentre.y) {
+        setTransform({ ...current, x, y });
+      }
+    },
+  };
+}
