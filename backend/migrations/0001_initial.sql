@@ -2,7 +2,7 @@ CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'late', 'absent', 'exc
 CREATE TYPE "public"."event_audience" AS ENUM('everyone', 'parts', 'people');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('rehearsal', 'performance');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
-CREATE TYPE "public"."file_kind" AS ENUM('score');--> statement-breakpoint
+CREATE TYPE "public"."file_kind" AS ENUM('score', 'groupPicture');--> statement-breakpoint
 CREATE TYPE "public"."audition_policy" AS ENUM('none', 'informal', 'required');--> statement-breakpoint
 CREATE TYPE "public"."group_level" AS ENUM('beginner', 'intermediate', 'advanced', 'mixed');--> statement-breakpoint
 CREATE TYPE "public"."group_type" AS ENUM('orchestra', 'choir', 'ensemble');--> statement-breakpoint
@@ -188,7 +188,9 @@ CREATE TABLE "group_profiles" (
 	"level" "group_level",
 	"audition" "audition_policy",
 	"fees" text DEFAULT '' NOT NULL,
-	"website" text DEFAULT '' NOT NULL
+	"website" text DEFAULT '' NOT NULL,
+	"logo_ref" uuid,
+	"cover_ref" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "group_vacancies" (
@@ -502,6 +504,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_performance_id_performances_id_fk" F
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_profiles" ADD CONSTRAINT "group_profiles_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_profiles" ADD CONSTRAINT "group_profiles_logo_ref_files_id_fk" FOREIGN KEY ("logo_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_profiles" ADD CONSTRAINT "group_profiles_cover_ref_files_id_fk" FOREIGN KEY ("cover_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_vacancies" ADD CONSTRAINT "group_vacancies_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -560,6 +564,8 @@ CREATE INDEX "events_group_id_ends_at_index" ON "events" USING btree ("group_id"
 CREATE INDEX "events_performance_id_index" ON "events" USING btree ("performance_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_performance_unique" ON "events" USING btree ("performance_id") WHERE "events"."type" = 'performance';--> statement-breakpoint
 CREATE INDEX "rsvps_user_id_index" ON "rsvps" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "group_profiles_logo_ref_index" ON "group_profiles" USING btree ("logo_ref");--> statement-breakpoint
+CREATE INDEX "group_profiles_cover_ref_index" ON "group_profiles" USING btree ("cover_ref");--> statement-breakpoint
 CREATE INDEX "inbox_items_user_id_created_at_notification_id_index" ON "inbox_items" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "performances_group_id_date_index" ON "performances" USING btree ("group_id","date");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { deleteExpiredCredentialsJob } from '../services/accounts/expiredCredentials';
+import { reindexExpiredNoticesJob } from '../services/browse/expiredNotices';
 import { recordPerformersJob } from '../services/concerts/recordPerformers';
 import { sendRsvpRemindersJob } from '../services/events/reminders';
 import { deleteUnusedFilesJob } from '../services/files/unusedFiles';
@@ -13,4 +14,5 @@ export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteUnusedFilesJob,
   recordPerformersJob,
+  reindexExpiredNoticesJob,
 ];

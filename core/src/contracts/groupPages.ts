@@ -1,3 +1,9 @@
+import { z } from 'zod';
+import { groupParams, idSchema, okSchema, textSchema } from './common';
+import { defineEndpoint } from './endpoint';
+import { groupInputSchema, groupTypeSchema, partNameSchema } from './groups';
+import { PICTURE_UPLOAD } from './pictures';
+
 export const WEEKDAYS = [
   'monday',
   'tuesday',
@@ -7,5 +13,139 @@ export const WEEKDAYS = [
   'saturday',
   'sunday',
 ] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
 export const GROUP_LEVELS = ['beginner', 'intermediate', 'advanced', 'mixed'] as const;
+export type GroupLevel = (typeof GROUP_LEVELS)[number];
+
 export const AUDITION_POLICIES = ['none', 'informal', 'required'] as const;
+export type AuditionPolicy = (typeof AUDITION_POLICIES)[number];
+
+export const GROUP_PICTURE_KINDS = ['logo', 'cover'] as const;
+export type GroupPictureKind = (typeof GROUP_PICTURE_KINDS)[number];
+
+const wantedPartSchema = z.object({
+  part: z.string(),
+  /** The value of the search's `part` filter that finds it. */
+  key: z.string(),
+  isGuest: z.boolean(),
+  /** The day of the event for which a guest is wanted. */
+  date: z.string().nullable(),
+});
+export type WantedPart = z.infer<typeof wantedPartSchema>;
+
+/** What anyone may know of a listed group at a glance. */
+export const groupSummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  type: groupTypeSchema,
+  region: z.string(),
+  town: z.string(),
+  logoRef: idSchema.nullable(),
+  rehearsalDays: z.array(z.enum(WEEKDAYS)),
+  level: z.enum(GROUP_LEVELS).nullable(),
+  audition: z.enum(AUDITION_POLICIES).nullable(),
+  memberCount: z.number(),
+  /** Published concerts that have taken place. */
+  concertCount: z.number(),
+  wantedParts: z.array(wantedPartSchema),
+});
+export type GroupSummary = z.infer<typeof groupSummarySchema>;
+
+const groupPageSchema = groupSummarySchema.extend({
+  intro: z.string(),
+  /** False only for the members of an unlisted group; others get a 404. */
+  isPublic: z.boolean(),
+  coverRef: idSchema.nullable(),
+  conductor: z.string(),
+  foundedYear: z.number().nullable(),
+  /** `HH:mm`, or empty. */
+  rehearsalTime: z.string(),
+  rehearsalVenue: z.string(),
+  fees: z.string(),
+  website: z.string(),
+  /** The wanted parts that the page names itself, without a notice. */
+  vacancies: z.array(z.string()),
+  partSizes: z.array(
+    z.object({ part: z.string(), instrument: z.string().nullable(), memberCount: z.number() }),
+  ),
+  composerCount: z.number(),
+  topComposers: z.array(
+    z.object({ name: z.string(), surname: z.string(), concertCount: z.number() }),
+  ),
+});
+export type GroupPage = z.infer<typeof groupPageSchema>;
+
+const YEAR_MESSAGE = 'Enter a year such as 1998.';
+
+const websiteSchema = textSchema(300)
+  .overwrite((text) => (text === '' || /^[a-z]+:/i.test(text) ? text : `https://${text}`))
+  .refine(
+    (text) => text === '' || z.httpUrl().safeParse(text).success,
+    'Enter a web address such as example.org.',
+  );
+
+export const groupPageInputSchema = groupInputSchema.pick({ intro: true, region: true }).extend({
+  isPublic: z.boolean(),
+  town: textSchema(80),
+  conductor: textSchema(80),
+  foundedYear: z.int(YEAR_MESSAGE).min(1000, YEAR_MESSAGE).max(2199, YEAR_MESSAGE).nullable(),
+  rehearsalDays: z
+    .array(z.enum(WEEKDAYS))
+    .max(WEEKDAYS.length)
+    .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day))),
+  rehearsalTime: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.'),
+  rehearsalVenue: textSchema(120),
+  level: z.enum(GROUP_LEVELS).nullable(),
+  audition: z.enum(AUDITION_POLICIES).nullable(),
+  fees: textSchema(120),
+  website: websiteSchema,
+  vacancies: z.array(partNameSchema).max(200),
+});
+export type GroupPageInput = z.infer<typeof groupPageInputSchema>;
+
+const pictureParams = groupParams.extend({ kind: z.enum(GROUP_PICTURE_KINDS) });
+
+export const groupPageEndpoints = {
+  getGroupPage: defineEndpoint({
+    method: 'GET',
+    path: '/groups/:groupId',
+    summary: 'Read the page of a listed group, or of a group of mine',
+    access: 'public',
+    topic: 'browse',
+    params: groupParams,
+    response: groupPageSchema,
+  }),
+  updateGroupPage: defineEndpoint({
+    method: 'PATCH',
+    path: '/groups/:groupId/page',
+    summary: 'Edit a group’s page, or list or unlist the group',
+    access: 'manager',
+    topic: 'browse',
+    params: groupParams,
+    body: groupPageInputSchema.partial(),
+    response: groupPageSchema,
+    invalidates: ['browse', 'groups', 'notices', 'works'],
+  }),
+  saveGroupPicture: defineEndpoint({
+    method: 'PUT',
+    path: '/groups/:groupId/pictures/:kind',
+    summary: 'Set a group’s logo or cover photo',
+    access: 'manager',
+    topic: 'browse',
+    params: pictureParams,
+    upload: PICTURE_UPLOAD,
+    response: z.object({ fileRef: idSchema }),
+    invalidates: ['browse'],
+  }),
+  deleteGroupPicture: defineEndpoint({
+    method: 'DELETE',
+    path: '/groups/:groupId/pictures/:kind',
+    summary: 'Remove a group’s logo or cover photo',
+    access: 'manager',
+    topic: 'browse',
+    params: pictureParams,
+    response: okSchema,
+    invalidates: ['browse'],
+  }),
+};

@@ -5,12 +5,14 @@ import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
 import { eventEndpoints } from './events';
 import { fileEndpoints } from './files';
+import { groupPageEndpoints } from './groupPages';
 import { groupEndpoints } from './groups';
 import { historyEndpoints } from './history';
 import { inboxEndpoints } from './inbox';
 import { memberEndpoints } from './members';
 import { partEndpoints } from './parts';
 import { performerEndpoints } from './performers';
+import { publicPerformanceEndpoints } from './publicPerformances';
 import { repertoireEndpoints } from './repertoire';
 import { replyEndpoints } from './replies';
 import { scoreEndpoints } from './scores';
@@ -28,11 +30,13 @@ export const endpoints = {
   ...eventEndpoints,
   ...fileEndpoints,
   ...groupEndpoints,
+  ...groupPageEndpoints,
   ...historyEndpoints,
   ...inboxEndpoints,
   ...memberEndpoints,
   ...partEndpoints,
   ...performerEndpoints,
+  ...publicPerformanceEndpoints,
   ...repertoireEndpoints,
   ...replyEndpoints,
   ...scoreEndpoints,

@@ -1,25 +1,32 @@
 import { AUDITION_POLICIES, GROUP_LEVELS, WEEKDAYS } from '@ripieno/core/contracts/groupPages';
-import { integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { parentColumn } from '../columns';
+import { files } from './files';
 import { groups, referencePart } from './groups';
 
 export const groupLevel = pgEnum('group_level', GROUP_LEVELS);
 export const auditionPolicy = pgEnum('audition_policy', AUDITION_POLICIES);
 
 /** What a group says about itself on its page. A group has no row until the page is first saved. */
-export const groupProfiles = pgTable('group_profiles', {
-  groupId: parentColumn(() => groups.id).primaryKey(),
-  town: text().notNull().default(''),
-  conductor: text().notNull().default(''),
-  foundedYear: integer(),
-  rehearsalDays: text({ enum: WEEKDAYS }).array().notNull().default([]),
-  rehearsalTime: text().notNull().default(''),
-  rehearsalVenue: text().notNull().default(''),
-  level: groupLevel(),
-  audition: auditionPolicy(),
-  fees: text().notNull().default(''),
-  website: text().notNull().default(''),
-});
+export const groupProfiles = pgTable(
+  'group_profiles',
+  {
+    groupId: parentColumn(() => groups.id).primaryKey(),
+    town: text().notNull().default(''),
+    conductor: text().notNull().default(''),
+    foundedYear: integer(),
+    rehearsalDays: text({ enum: WEEKDAYS }).array().notNull().default([]),
+    rehearsalTime: text().notNull().default(''),
+    rehearsalVenue: text().notNull().default(''),
+    level: groupLevel(),
+    audition: auditionPolicy(),
+    fees: text().notNull().default(''),
+    website: text().notNull().default(''),
+    logoRef: uuid().references(() => files.id),
+    coverRef: uuid().references(() => files.id),
+  },
+  (table) => [index().on(table.logoRef), index().on(table.coverRef)],
+);
 
 /** Standing vacancies. The parts of open notices are wanted too. */
 export const groupVacancies = pgTable(

@@ -18,7 +18,7 @@ type WantedPartRow = {
  * The relation `wanted`: standing vacancies and the parts of open notices. `key` is the part's
  * instrument, so that a violinist finds both Violin I and Violin II.
  */
-export function selectWantedParts(now: Date): SQL {
+export function selectWantedParts(now: string): SQL {
   return sql`(
     select source.*, ${parts.position}, coalesce(${parts.instrument}, ${parts.name}) as key
     from (
@@ -27,7 +27,7 @@ export function selectWantedParts(now: Date): SQL {
       union all
       select ${notices.groupId}, ${noticeParts.part}, ${notices.kind} = 'guest', ${notices.eventId}
       from ${notices} join ${noticeParts} on ${noticeParts.noticeId} = ${notices.id}
-      where ${notices.status} = 'open' and ${notices.closesAt} > ${now.toISOString()}
+      where ${notices.status} = 'open' and ${notices.closesAt} > ${now}
     ) as source
     join ${parts} on ${parts.groupId} = source.group_id and ${parts.name} = source.part
   ) as wanted`;
@@ -44,7 +44,7 @@ export async function listWantedParts(
       (select to_char(${events.startsAt} at time zone ${groups.timeZone}, 'YYYY-MM-DD')
         from ${events} join ${groups} on ${groups.id} = ${events.groupId}
         where ${events.id} = wanted.event_id and wanted.is_guest) as date
-    from ${selectWantedParts(clock.now())}
+    from ${selectWantedParts(clock.now().toISOString())}
     where ${equalsAny(sql`wanted.group_id`, groupIds)}
     order by wanted.group_id, wanted.position, wanted.part, wanted.is_guest, date`);
   return rows;

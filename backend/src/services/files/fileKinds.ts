@@ -1,6 +1,7 @@
 import type { SQL } from 'drizzle-orm';
 import type { Context, UserCaller } from '../../context';
 import type { StoredFile } from '../../db/schema/files';
+import { assertCanReadGroupPicture, isGroupPictureInUse } from '../browse/groupPictureAccess';
 import { assertCanReadScoreFile, isScoreFileInUse } from '../scores/scoreAccess';
 
 interface FileKindRules {
@@ -17,5 +18,11 @@ export const FILE_KINDS: Record<StoredFile['kind'], FileKindRules> = {
     isInUse: isScoreFileInUse,
     // The app has its own cache, which it clears at sign-out. An HTTP cache would outlive that.
     cacheControl: 'no-store',
+  },
+  groupPicture: {
+    assertCanRead: assertCanReadGroupPicture,
+    isInUse: isGroupPictureInUse,
+    // Not `public`: a shared cache would keep serving the picture of a group that is then unlisted.
+    cacheControl: 'private, max-age=86400, immutable',
   },
 };

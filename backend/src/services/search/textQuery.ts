@@ -19,8 +19,9 @@ interface QueryTerm {
 
 export type TextQuery = QueryTerm[];
 
-/** `sameEntry` requires all words in one entry of the vector; `anyEntry` lets them be apart. */
-type MatchScope = 'sameEntry' | 'anyEntry';
+/** All words in one entry of the vector; all words, in any entries; or at least one word. */
+const SCOPE_OPERATORS = { sameEntry: SAME_ENTRY, anyEntry: ' & ', anyWord: ' | ' };
+type MatchScope = keyof typeof SCOPE_OPERATORS;
 
 function formatWord(word: string, isLastWord: boolean): string {
   if (isCjkWord(word)) {
@@ -57,7 +58,7 @@ export function formatTsquery(query: TextQuery, scope: MatchScope): string {
   return query
     .map(({ word, tsquery }, index) => {
       if (index === 0) return tsquery;
-      return (scope === 'sameEntry' || isNumberWord(word) ? SAME_ENTRY : ' & ') + tsquery;
+      return (isNumberWord(word) ? SAME_ENTRY : SCOPE_OPERATORS[scope]) + tsquery;
     })
     .join('');
 }

@@ -1,0 +1,129 @@
+import type { Page } from '@ripieno/core/contracts/common';
+import type {
+  PerformanceQuery,
+  PerformanceSummary,
+} from '@ripieno/core/contracts/publicPerformances';
+import { SEARCH_PAGE_SIZE } from '@ripieno/core/contracts/search';
+import { getRegionKey } from '@ripieno/core/rules/regions';
+import { and, asc, desc, eq, gt, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context, UserCaller } from '../../context';
+import { definePreparedQuery } from '../../db/queries';
+import { groups } from '../../db/schema/groups';
+import { performances } from '../../db/schema/performances';
+import { performanceSearch } from '../../db/schema/search';
+import { matchesText, parseTextQuery } from '../search/textQuery';
+import { formatGroupTime } from '../shared/groupTime';
+import { buildPage, decodeCursor, timeCursorSchema } from '../shared/pagination';
+import { listProgrammedWorks } from './programmedWorks';
+import { assertGroupVisible, isListedGroup } from './visibility';
+
+const cursorSchema = z.object({
+  scope: z.enum(['sameEntry', 'anyEntry']),
+  keyset: timeCursorSchema,
+});
+type Cursor = z.infer<typeof cursorSchema>;
+
+/** The bounds on `date` allow for every UTC offset; they are there for the index. */
+function isWithinDays({ from, to }: PerformanceQuery): SQL | undefined {
+  const { date, localDate } = performanceSearch;
+  return and(
+    from ? and(gte(localDate, from), gte(date, new Date(`${from}T00:00+14:00`))) : undefined,
+    to ? and(lte(localDate, to), lte(date, new Date(`${to}T24:00-12:00`))) : undefined,
+  );
+}
+
+/**
+ * Words are first sought in one work, so that "Mozart Requiem" is not Mozart beside Fauré's. Only
+ * if that finds nothing, and not within one group's history, may they be anywhere in the programme.
+ */
+async function findPerformanceIds(
+  context: Context,
+  query: PerformanceQuery,
+  groupId: string | null,
+): Promise<Page<string>> {
+  const { performanceId, date, tokens, regionKey } = performanceSearch;
+  const { limit = SEARCH_PAGE_SIZE, region } = query;
+  const cursor = decodeCursor(cursorSchema, query.cursor);
+  const textQuery = await parseTextQuery(context, query.q);
+  const [isInPeriod, order, comparison] =
+    query.period === 'past' ? [lte, desc, sql`<`] : [gt, asc, sql`>`];
+  const filter = and(
+    groupId ? eq(performanceSearch.groupId, groupId) : performanceSearch.isListed,
+    region ? eq(regionKey, getRegionKey(region)) : undefined,
+    isWithinDays(query),
+    // A cursor lies within the period. With both bounds, the index scan could start at the wrong one.
+    cursor
+      ? sql`(${date}, ${performanceId}) ${comparison} (${cursor.keyset[0]}, ${cursor.keyset[1]})`
+      : isInPeriod(date, context.clock.now()),
+  );
+
+  async function findPage(scope: Cursor['scope']): Promise<Page<string>> {
+    const rows = await context.db
+      .select({ id: performanceId, date })
+      .from(performanceSearch)
+      .where(and(filter, matchesText(tokens, textQuery, scope)))
+      .orderBy(order(date), order(performanceId))
+      .limit(limit + 1);
+    return buildPage(rows, limit, {
+      toItem: (row) => row.id,
+      toKeyset: (row): Cursor => ({ scope, keyset: [row.date.toISOString(), row.id] }),
+    });
+  }
+
+  const page = await findPage(cursor?.scope ?? 'sameEntry');
+  const canWiden = !cursor && !groupId && textQuery !== null && textQuery.length > 1;
+  return page.items.length === 0 && canWiden ? findPage('anyEntry') : page;
+}
+
+const getSummariesQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: performances.id,
+      groupId: performances.groupId,
+      title: performances.title,
+      date: performances.date,
+      venue: performances.venue,
+      region: performances.region,
+      conductor: performances.conductor,
+      groupName: groups.name,
+      timeZone: groups.timeZone,
+    })
+    .from(performances)
+    .innerJoin(groups, eq(groups.id, performances.groupId))
+    .where(
+      // Visibility is checked again here, so that privacy does not rest on the index being current.
+      sql`${performances.id} = any(${sql.placeholder('ids')}) and ${performances.isPublic}
+        and (${isListedGroup} or ${groups.id} = ${sql.placeholder('groupId')})`,
+    )
+    .prepare('list_performance_summaries'),
+);
+
+/** Searches all listed groups, or only `groupId`, which the caller must be allowed to see. */
+export async function searchPerformances(
+  context: Context,
+  query: PerformanceQuery,
+  groupId: string | null = null,
+): Promise<Page<PerformanceSummary>> {
+  const { items: ids, nextCursor } = await findPerformanceIds(context, query, groupId);
+  const rows = await getSummariesQuery(context.db).execute({ ids, groupId });
+  const worksByPerformance = await listProgrammedWorks(context, ids);
+  const items = rows
+    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
+    .map((row) => ({
+      ...row,
+      date: formatGroupTime(row.date, row.timeZone),
+      works: worksByPerformance.get(row.id) ?? [],
+    }));
+  return { items, nextCursor };
+}
+
+export async function searchGroupPerformances(
+  context: Context,
+  caller: UserCaller | null,
+  groupId: string,
+  query: PerformanceQuery,
+): Promise<Page<PerformanceSummary>> {
+  await assertGroupVisible(context, caller, groupId);
+  return searchPerformances(context, query, groupId);
+}
