@@ -69,7 +69,7 @@ function settleWrite(write: QueuedWrite): void {
 }
 
 /** Sends pending writes in order. Only a refusal drops one; any other failure retries for ever. */
-export async function flushQueue(): Promise<void> {
+async function flushQueue(): Promise<void> {
   const queue = openQueue;
   if (!queue || queue.isSending) return;
   clearTimeout(queue.retryTimer);
@@ -96,6 +96,12 @@ export async function flushQueue(): Promise<void> {
     if (queue === openQueue) settleWrite(write);
   }
   queue.isSending = false;
+}
+
+/** Sends at once after a reconnect. Failures from the outage no longer lengthen the backoff. */
+export function resumeQueue(): Promise<void> {
+  if (openQueue) openQueue.failureCount = 0;
+  return flushQueue();
 }
 
 /** Shows the write at once, stores it on the device and sends it when the server is reachable. */

@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
 import { getServerUrl } from '../api/serverUrl';
 import { createSocket } from '../api/socket';
 import { invalidateTopics } from '../offline/queryClient';
-import { flushQueue } from '../offline/writeQueue';
+import { resumeQueue } from '../offline/writeQueue';
 import type { PushGateway } from '../ports/pushGateway';
 import { setOnline } from '../stores/connection';
 import { patchCachedEvent } from './events';
@@ -15,7 +15,7 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
   switch (message.type) {
     case 'ready':
       setOnline(true);
-      void flushQueue();
+      void resumeQueue();
       void invalidateTopics();
       syncInk();
       return;
