@@ -1,7 +1,7 @@
 import type { Context } from '@ripieno/backend/context';
 import { getRollCall } from '@ripieno/backend/services/attendance/rollCall';
 import { saveMarks } from '@ripieno/backend/services/attendance/saveMarks';
-import type { Mark } from '@ripieno/core/contracts/attendance';
+import type { Mark, RollCallMember } from '@ripieno/core/contracts/attendance';
 import type { GroupEvent, RsvpAnswer } from '@ripieno/core/contracts/events';
 import type { DemoSeasons } from './events';
 import type { DemoGroup, DemoGroups } from './groups';
@@ -16,6 +16,11 @@ const MARK_SHARES: Record<RsvpAnswer | 'noReply', [Mark, number][]> = {
   noReply: [['late', 0.1], ['absent', 0.4]],
 };
 
+function chooseMark({ displayName, part, answer }: RollCallMember, eventIndex: number): Mark {
+  const shares = part === 'Conductor' ? [] : MARK_SHARES[answer ?? 'noReply'];
+  return chooseByShare(`mark ${eventIndex} ${displayName}`, shares) ?? 'present';
+}
+
 async function seedRollCall(
   context: Context,
   { manager }: DemoGroup,
@@ -23,12 +28,10 @@ async function seedRollCall(
   eventIndex: number,
 ): Promise<void> {
   const { members } = await getRollCall(context, manager, event.id);
-  const marks = members.map(({ userId, displayName, answer }) => ({
-    userId,
-    mark:
-      chooseByShare(`mark ${eventIndex} ${displayName}`, MARK_SHARES[answer ?? 'noReply']) ??
-      'present',
-    clientId: `${event.id}-${userId}`,
+  const marks = members.map((member) => ({
+    userId: member.userId,
+    mark: chooseMark(member, eventIndex),
+    clientId: `${event.id}-${member.userId}`,
     editedAt: event.startsAt,
   }));
   // Most of these roll calls are locked by now, so they are saved as of the event's start.

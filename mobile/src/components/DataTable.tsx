@@ -5,6 +5,7 @@ import { defineStyles } from '../theme/useTheme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { sortByValue, type SortValue } from './tableSort';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,8 +19,8 @@ export interface TableColumn<Item> {
   key?: string;
   width?: number;
   renderCell: (item: Item) => ReactNode;
-  /** Makes the column sortable. Null sorts last in both directions. */
-  getSortValue?: (item: Item) => string | number | null;
+  /** Makes the column sortable. */
+  getSortValue?: (item: Item) => SortValue;
 }
 
 interface TableSort {
@@ -40,24 +41,6 @@ interface DataTableProps<Item> {
 
 function getColumnKey({ key, title }: { key?: string; title: string }): string {
   return key ?? title;
-}
-
-function sortItems<Item>(
-  items: Item[],
-  columns: TableColumn<Item>[],
-  sort: TableSort | null,
-): Item[] {
-  const getSortValue = columns.find((column) => getColumnKey(column) === sort?.key)?.getSortValue;
-  if (!sort || !getSortValue) return items;
-  const direction = sort.isDescending ? -1 : 1;
-  return [...items].sort((firstItem, secondItem) => {
-    const first = getSortValue(firstItem);
-    const second = getSortValue(secondItem);
-    if (first === null || second === null) return Number(first === null) - Number(second === null);
-    if (typeof first === 'number' && typeof second === 'number')
-      return direction * (first - second);
-    return direction * String(first).localeCompare(String(second));
-  });
 }
 
 interface HeaderLabelProps<Item> {
@@ -104,7 +87,12 @@ export function DataTable<Item>({
   const [sort, setSort] = useState<TableSort | null>(null);
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const [scrollX] = useState(() => new Animated.Value(0));
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const [titleColumn, ...valueColumns] = columns;
+  const getSortValue = columns.find((column) => getColumnKey(column) === sort?.key)?.getSortValue;
+  const sortedItems =
+    sort && getSortValue ? sortByValue(items, getSortValue, sort.isDescending) : items;
 
   const isWeb = Platform.OS === 'web';
   // Phones have no sticky positioning, so there the cell follows the scroll offset on the UI thread.
@@ -152,8 +140,15 @@ export function DataTable<Item>({
 
   return (
     <Card style={styles.card}>
+      {contentWidth > viewportWidth + 1 && (
+        <Text variant="caption" color="secondary" style={styles.hint}>
+          Scroll sideways for more columns
+        </Text>
+      )}
       <Animated.ScrollView
         horizontal
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
         contentContainerStyle={styles.fill}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
           useNativeDriver: !isWeb,
@@ -170,20 +165,18 @@ export function DataTable<Item>({
               </View>
             ))}
           </View>
-          {sortItems(items, columns, sort)
-            .slice(0, rowCount)
-            .map((item) => (
-              <View key={getKey(item)} role="row" style={[styles.row, styles.bodyRow]}>
-                <Animated.View role="rowheader" style={titleCellStyle}>
-                  {renderTitle(item)}
-                </Animated.View>
-                {valueColumns.map((column) => (
-                  <View key={getColumnKey(column)} role="cell" style={getCellStyle(column)}>
-                    {renderValue(column, item)}
-                  </View>
-                ))}
-              </View>
-            ))}
+          {sortedItems.slice(0, rowCount).map((item) => (
+            <View key={getKey(item)} role="row" style={[styles.row, styles.bodyRow]}>
+              <Animated.View role="rowheader" style={titleCellStyle}>
+                {renderTitle(item)}
+              </Animated.View>
+              {valueColumns.map((column) => (
+                <View key={getColumnKey(column)} role="cell" style={getCellStyle(column)}>
+                  {renderValue(column, item)}
+                </View>
+              ))}
+            </View>
+          ))}
         </View>
       </Animated.ScrollView>
       {items.length > rowCount && (
@@ -200,6 +193,7 @@ export function DataTable<Item>({
 const useStyles = defineStyles(({ colors }) => ({
   // Opaque, so that the first column covers the cells that scroll under it.
   card: { gap: 0, padding: 0, overflow: 'hidden', backgroundColor: colors.surface },
+  hint: { paddingHorizontal: spacing.md, paddingVertical: 6, backgroundColor: colors.control },
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row', minHeight: MIN_TARGET_SIZE, paddingRight: spacing.md },
   bodyRow: { borderTopWidth: 1, borderColor: colors.divider },

@@ -118,7 +118,7 @@ export function MemberRecord(props: MemberRecordProps): ReactNode {
       <>
         <RateCard {...props} />
         <Text variant="caption" color="secondary" isCentered>
-          Late counts as attended. Excused and cancelled events are left out.
+          Late counts as attended. Excused is left out.
         </Text>
         <TrendChart {...props} />
       </>

@@ -120,11 +120,11 @@ export function ReportOverview(props: ReportViewProps): ReactNode {
           />
         </Card>
         <EventChart events={events} />
-        <SectionChart sections={sections} />
+        <MissedRehearsals {...props} />
       </>
       <>
-        <MissedRehearsals {...props} />
         <NoShowList {...props} />
+        <SectionChart sections={sections} />
       </>
     </TwoPanes>
   );
