@@ -1,2 +1,3 @@
 export { endpoints } from './contracts/index';
+export { guessParts } from './music/guessParts';
 export { parseInstrumentation } from './music/shorthand/parseInstrumentation';

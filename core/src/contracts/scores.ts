@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { groupParams, idSchema, okSchema, pageSchema, textSchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { partNameSchema } from './groups';
+import { workSummarySchema } from './works';
 
 export const MAX_SCORE_MEGABYTES = 100;
 export const MAX_SCORE_PAGES = 1000;
+export const MAX_SCORE_LABEL_LENGTH = 60;
 
 export const partScoreParams = z.object({ partScoreId: idSchema });
 
@@ -32,6 +34,8 @@ const partScoreSchema = scoreFileSchema.extend({
   workId: idSchema,
   workTitle: z.string(),
   composer: z.string(),
+  composerSurname: z.string(),
+  catalogNo: z.string().nullable(),
   /** The first of `parts`; empty once the group has deleted them all. */
   part: z.string(),
   parts: z.array(z.string()),
@@ -51,7 +55,7 @@ export type PartScoreSummary = z.infer<typeof partScoreSummarySchema>;
 export const scoreAssignmentSchema = z.object({
   parts: z.array(partNameSchema).min(1, 'Choose a part.').max(100, 'Choose at most 100 parts.'),
   /** Distinguishes files of the same parts, for example "Oboe 1" and "Oboe 2". May be empty. */
-  label: textSchema(60),
+  label: textSchema(MAX_SCORE_LABEL_LENGTH),
 });
 export type ScoreAssignment = z.infer<typeof scoreAssignmentSchema>;
 
@@ -72,10 +76,7 @@ const scoreUpdateSchema = scoreAssignmentSchema
   .partial();
 export type ScoreUpdate = z.infer<typeof scoreUpdateSchema>;
 
-const scoreWorkSchema = z.object({ id: idSchema, title: z.string(), composer: z.string() });
-export type ScoreWork = z.infer<typeof scoreWorkSchema>;
-
-const libraryWorkSchema = scoreWorkSchema.extend({
+const libraryWorkSchema = workSummarySchema.extend({
   partsWithFiles: z.array(z.string()),
   /** The parts that the work is scored for, as far as that is known. */
   neededParts: z.array(z.string()),
@@ -83,7 +84,7 @@ const libraryWorkSchema = scoreWorkSchema.extend({
 });
 export type LibraryWork = z.infer<typeof libraryWorkSchema>;
 
-const myWorkSchema = scoreWorkSchema.extend({
+const myWorkSchema = workSummarySchema.extend({
   /** The parts that the caller plays in the work. */
   parts: z.array(z.string()),
   scores: z.array(partScoreSummarySchema),

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { chairs, performances, programItems } from '../../db/schema/performances';
 import { repertoire, works } from '../../db/schema/works';
 import { listActiveMembers } from '../members/access';
+import { workSummaryColumns } from '../works/workColumns';
 import { listPartsWithFiles } from './readScores';
 
 /** The works of upcoming programmes come first, by the date of their concert. */
@@ -29,16 +30,14 @@ export async function listLibraryWorks(
     .as('upcoming');
   const rows = await db
     .select({
-      id: works.id,
-      title: works.title,
-      composer: works.composer,
+      ...workSummaryColumns,
       chairParts: upcoming.chairParts,
     })
     .from(repertoire)
     .innerJoin(works, eq(works.id, repertoire.workId))
     .leftJoin(upcoming, eq(upcoming.workId, works.id))
     .where(eq(repertoire.groupId, groupId))
-    .orderBy(upcoming.firstDate, works.composer, works.title);
+    .orderBy(upcoming.firstDate, works.composerSurname, works.title);
   const partsWithFiles = await listPartsWithFiles(context, groupId);
   const members = await listActiveMembers(context, groupId);
   const playedParts = [...new Set(members.flatMap(({ part }) => part ?? []))];

@@ -1,5 +1,6 @@
 import type { Part } from '@ripieno/core/contracts/groups';
-import type { MyScores, MyWork, PartScoreSummary, ScoreWork } from '@ripieno/core/contracts/scores';
+import type { MyScores, MyWork, PartScoreSummary } from '@ripieno/core/contracts/scores';
+import type { WorkSummary } from '@ripieno/core/contracts/works';
 import { getPartCategory } from '@ripieno/core/music/parts';
 import { matchesQuery } from '@ripieno/core/rules/text';
 import { subDays } from 'date-fns/subDays';
@@ -9,6 +10,7 @@ import { chairs, performances, programItems } from '../../db/schema/performances
 import { works } from '../../db/schema/works';
 import { listParts } from '../groups/parts';
 import { canSeePerformance } from '../members/access';
+import { workSummaryColumns } from '../works/workColumns';
 import { listPartScores } from './readScores';
 
 const RECENT_PERFORMANCE_DAYS = 90;
@@ -24,7 +26,7 @@ interface PlayedPart {
 interface ProgrammeRow {
   performanceId: string;
   title: string;
-  work: ScoreWork;
+  work: WorkSummary;
   myChairs: PlayedPart[];
   /** The parts that have chairs in the item; empty while its instrumentation is not set. */
   scoredParts: string[];
@@ -35,7 +37,7 @@ async function listProgrammeRows({ db, clock }: Context, caller: Member): Promis
     .select({
       performanceId: performances.id,
       title: performances.title,
-      work: { id: works.id, title: works.title, composer: works.composer },
+      work: workSummaryColumns,
       myChairs: sql<PlayedPart[]>`coalesce(
         json_agg(json_build_object('part', ${chairs.part}, 'position', ${chairs.position},
           'instrument', ${chairs.instrument}))
@@ -95,16 +97,17 @@ export async function getMyScores(context: Context, caller: Member): Promise<MyS
   const programmeRows = await listProgrammeRows(context, caller);
   const { items: scores } = await listPartScores(context, caller, {});
 
-  const library = new Map<string, { work: ScoreWork; scores: PartScoreSummary[] }>();
+  const library = new Map<string, { work: WorkSummary; scores: PartScoreSummary[] }>();
   for (const score of scores) {
-    const work = { id: score.workId, title: score.workTitle, composer: score.composer };
+    const { workId: id, workTitle: title, composer, composerSurname, catalogNo } = score;
+    const work = { id, title, composer, composerSurname, catalogNo };
     const entry = library.get(work.id) ?? { work, scores: [] };
     entry.scores.push(score);
     library.set(work.id, entry);
   }
 
   function toMyWork(
-    work: ScoreWork,
+    work: WorkSummary,
     playedParts: PlayedPart[],
     scoredParts: string[] = [],
   ): MyWork {

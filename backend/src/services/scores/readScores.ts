@@ -45,6 +45,8 @@ export async function selectScores(
       score: partScores,
       workTitle: works.title,
       composer: works.composer,
+      composerSurname: works.composerSurname,
+      catalogNo: works.catalogNo,
       partNames: assignedParts.names,
     })
     .from(partScores)
@@ -59,7 +61,13 @@ export async function selectScores(
     .innerJoin(files, eq(files.id, scoreVersions.fileId))
     .crossJoinLateral(assignedParts)
     .where(condition)
-    .orderBy(works.composer, works.title, works.id, assignedParts.firstPosition, partScores.label);
+    .orderBy(
+      works.composerSurname,
+      works.title,
+      works.id,
+      assignedParts.firstPosition,
+      partScores.label,
+    );
 
   return rows.map(({ score, partNames, uploadedAt, ...row }) => {
     const assignment = { parts: partNames ?? [], label: score.label };
