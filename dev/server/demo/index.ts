@@ -5,6 +5,7 @@ import { seedAttendance } from './attendance';
 import { seedConcerts } from './concerts';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
+import { seedScores } from './scores';
 import { seedRepertoire } from './works';
 
 /** Seeds an empty database, dated from the context's clock. Other databases are left alone. */
@@ -16,6 +17,7 @@ export function seedDemoOnce(context: Context): Promise<void> {
 
     const groups = await seedGroups(transaction);
     const works = await seedRepertoire(transaction, groups);
+    await seedScores(transaction, groups, works);
     const seasons = await seedSeasons(transaction, groups);
     await seedConcerts(transaction, groups, seasons, works);
     await seedAttendance(transaction, groups, seasons);
