@@ -8,6 +8,7 @@ import { useEventReminders } from '../services/eventReminders';
 import { useEvents } from '../services/events';
 import { useMyGroups } from '../services/groups';
 import { useMembers } from '../services/members';
+import { useFormerGroupCleanup, useScorePrefetch } from '../services/offlineScores';
 import { registerInstallation } from '../services/profile';
 import { startRealtime } from '../services/realtime';
 import { closeAccount } from '../services/session';
@@ -18,6 +19,7 @@ import { useOpenNotification } from './useOpenNotification';
 function GroupOfflineData({ group }: { group: Group }): ReactNode {
   useEvents(group.id, 'upcoming');
   useMembers(group.id);
+  useScorePrefetch(group.id);
   return group.role === 'manager' && <RollCallPrefetch group={group} />;
 }
 
@@ -28,6 +30,7 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   const isExpired = useSessionStore((state) => state.isExpired);
 
   useEventReminders();
+  useFormerGroupCleanup();
   useEffect(() => startRealtime(token, pushGateway), [token, pushGateway]);
   useEffect(() => void registerInstallation(pushGateway), [pushGateway]);
   useEffect(() => pushGateway.onOpen(openNotification), [pushGateway, openNotification]);

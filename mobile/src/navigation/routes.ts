@@ -5,6 +5,7 @@ import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
 import { type ReaderRoutes, readerScreens } from '../screens/reader/routes';
 import { type ScheduleRoutes, scheduleScreens } from '../screens/schedule/routes';
+import { type ScoreRoutes, scoreScreens } from '../screens/scores/routes';
 import type { ScreenTable } from './screenTable';
 
 export type TabRoutes = {
@@ -22,7 +23,8 @@ type StackRoutes =
   & GroupRoutes
   & InboxRoutes
   & ReaderRoutes
-  & ScheduleRoutes;
+  & ScheduleRoutes
+  & ScoreRoutes;
 
 export const stackScreens: ScreenTable<StackRoutes> = {
   ...accountScreens,
@@ -31,6 +33,7 @@ export const stackScreens: ScreenTable<StackRoutes> = {
   ...inboxScreens,
   ...readerScreens,
   ...scheduleScreens,
+  ...scoreScreens,
 };
 
 export type RootRoutes = StackRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };

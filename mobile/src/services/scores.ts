@@ -20,6 +20,11 @@ export function usePartScore(partScoreId: string): Resource<PartScore> {
   return useApiQuery(endpoints.getPartScore, { params: { partScoreId } }, { isStored: true });
 }
 
+/** The works of the member's usual part, then those of each programme; a work may recur. */
+export function listMyWorks({ works, programmes }: MyScores): MyWork[] {
+  return [...works, ...programmes.flatMap((programme) => programme.works)];
+}
+
 /** In playing order. Within a programme, the member's chair takes precedence over their part. */
 export function selectMyWorks(
   { works, programmes }: MyScores,
@@ -44,5 +49,20 @@ export function useEventScores(event: GroupEvent | undefined): PartScoreSummary[
     () =>
       (myScores && event ? selectEventWorks(myScores, event) : []).flatMap(({ scores }) => scores),
     [myScores, event],
+  );
+}
+
+/** The events still to come at which the member has something to play. */
+export function listPlayedEvents(
+  myScores: MyScores,
+  events: GroupEvent[],
+  now: Date,
+): GroupEvent[] {
+  return events.filter(
+    (event) =>
+      event.isCalled &&
+      !event.isCancelled &&
+      new Date(event.endsAt) > now &&
+      selectEventWorks(myScores, event).some(({ scores }) => scores.length > 0),
   );
 }

@@ -1,0 +1,68 @@
+import type { Part } from '@ripieno/core/contracts/groups';
+import { type ScoreAssignment, scoreAssignmentSchema } from '@ripieno/core/contracts/scores';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { MultiChoiceField } from '../../components/fields/ChoiceField';
+import { SubmitButton } from '../../components/fields/SubmitButton';
+import { TextField } from '../../components/fields/TextField';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Column } from '../../components/Stack';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+interface AssignmentSheetProps {
+  parts: Part[];
+  assignment: ScoreAssignment | null;
+  onSubmit: (assignment: ScoreAssignment) => unknown;
+  onClose: () => void;
+  /** Identifies the file, above the fields. */
+  children: ReactNode;
+}
+
+export function AssignmentSheet({
+  parts,
+  assignment,
+  onSubmit,
+  onClose,
+  children,
+}: AssignmentSheetProps): ReactNode {
+  const form = useSchemaForm({
+    schema: scoreAssignmentSchema,
+    defaultValues: { parts: assignment?.parts ?? [], label: assignment?.label ?? '' },
+    async onSubmit(values) {
+      await onSubmit(values);
+      onClose();
+    },
+  });
+  const partsField = form.bindField('parts');
+  const partNames = parts.map(({ name }) => name);
+  const hasAllParts = partsField.value.length === partNames.length;
+
+  return (
+    <Sheet
+      title="Who plays from this?"
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Done" />}
+    >
+      {children}
+      <Column gap="none">
+        <MultiChoiceField
+          label="Parts"
+          options={partNames.map((name) => ({ value: name, label: name }))}
+          {...partsField}
+        />
+        <Column align="flex-start">
+          <Button
+            variant="link"
+            label={hasAllParts ? 'Clear all' : 'Select all'}
+            onPress={() => partsField.onChange(hasAllParts ? [] : partNames)}
+          />
+        </Column>
+      </Column>
+      <TextField
+        label="Name (optional)"
+        hint="For a part with several files: Oboe 1, Oboe 2, Cor anglais."
+        {...form.bindField('label')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,120 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { Group } from '@ripieno/core/contracts/groups';
+import type {
+  LibraryWork,
+  PartScoreSummary,
+  ScoreAssignment,
+} from '@ripieno/core/contracts/scores';
+import { formatCount } from '@ripieno/core/rules/text';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { confirmAction } from '../../components/overlays/confirm';
+import { showToast } from '../../components/overlays/toast';
+import { SectionHeading } from '../../components/SectionHeading';
+import { pickPdfs, useLibraryWorks, usePartScores } from '../../services/library';
+import { type UploadDrafts, useUploadDrafts } from '../../services/uploadDrafts';
+import { listMissingParts } from './coverage';
+import { DraftList } from './DraftList';
+import { DropZone } from './DropZone';
+import { ManagedScoreList, RemovedScoreList } from './ManagedScoreList';
+import { WorkTitleBar } from './WorkTitleBar';
+
+function UploadButton({ uploads }: { uploads: UploadDrafts }): ReactNode {
+  const { drafts, readyDrafts, uploadDrafts } = uploads;
+  const uploadingCount = drafts.filter(({ state }) => state.status === 'uploading').length;
+
+  async function uploadReadyDrafts(): Promise<void> {
+    const savedCount = await uploadDrafts(readyDrafts);
+    if (savedCount > 0) showToast(`${formatCount(savedCount, 'file')} uploaded.`);
+  }
+
+  return (
+    <Button
+      label={
+        uploadingCount > 0
+          ? `Uploading, ${uploadingCount} to go`
+          : `Upload ${formatCount(readyDrafts.length, 'file')}`
+      }
+      isBusy={uploadingCount > 0}
+      isDisabled={uploadingCount === 0 && readyDrafts.length === 0}
+      onPress={uploadReadyDrafts}
+    />
+  );
+}
+
+interface MissingPartsProps {
+  group: Group;
+  work: LibraryWork;
+  onChooseFile: (assignment: ScoreAssignment) => Promise<void>;
+}
+
+function MissingParts({ group, work, onChooseFile }: MissingPartsProps): ReactNode {
+  const partNames = listMissingParts(work, group.parts);
+  if (partNames.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Missing" note={formatCount(partNames.length, 'part')} />
+      <ChipRow>
+        {partNames.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            icon="add"
+            onPress={() => onChooseFile({ parts: [name], label: '' })}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
+
+/** A manager's view of one work's files. */
+export function WorkFilesEditor({ group, workId }: { group: Group; workId: string }): ReactNode {
+  const navigation = useNavigation();
+  const scores = usePartScores(group.id, workId, 'all');
+  const work = useLibraryWorks(group.id).data?.find(({ id }) => id === workId);
+  const uploads = useUploadDrafts(group, workId);
+  const hasDrafts = uploads.drafts.length > 0;
+
+  usePreventRemove(hasDrafts, ({ data }) => {
+    void confirmAction({
+      title: 'Leave these files?',
+      message: `${formatCount(uploads.drafts.length, 'file has', 'files have')} not been saved yet.`,
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  async function chooseFile(assignment: ScoreAssignment): Promise<void> {
+    uploads.addFiles(await pickPdfs({ multiple: false }), assignment);
+  }
+
+  function renderContent(allScores: PartScoreSummary[]): ReactNode {
+    const currentScores = allScores.filter((score) => !score.isRemoved);
+    return (
+      <>
+        {hasDrafts && <DraftList parts={group.parts} scores={currentScores} uploads={uploads} />}
+        <DropZone hasDrafts={hasDrafts} onAddFiles={uploads.addFiles} />
+        {!hasDrafts && (
+          <>
+            {work && <MissingParts group={group} work={work} onChooseFile={chooseFile} />}
+            <ManagedScoreList group={group} scores={currentScores} onChooseFile={chooseFile} />
+            <RemovedScoreList scores={allScores.filter((score) => score.isRemoved)} />
+          </>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <DetailFrame
+      header={<WorkTitleBar groupId={group.id} workId={workId} work={work} />}
+      footer={hasDrafts && <UploadButton uploads={uploads} />}
+      resource={scores}
+    >
+      {renderContent}
+    </DetailFrame>
+  );
+}
