@@ -10,7 +10,7 @@ import {
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
-import { EVENT_CHANGE_TOPICS, eventInputSchema } from './events';
+import { EVENT_CHANGE_TOPICS, eventInputSchema, eventUpdateSchema } from './events';
 import { partSchema } from './groups';
 import {
   performanceParams,
@@ -22,7 +22,7 @@ import {
 const concertItemSchema = programmeItemSchema.extend({
   /** The length set for this concert; null when `durationMinutes` follows the repertoire. */
   customDurationMinutes: z.number().nullable(),
-  /** The movements in the group's repertoire entry. */
+  /** The movements in the group's repertoire entry, each title with its number. */
   availableMovements: z.array(
     z.object({ title: z.string(), durationMinutes: z.number().nullable() }),
   ),
@@ -82,6 +82,7 @@ export const concertInputSchema = eventInputSchema
     endsAt: true,
     callAt: true,
     venue: true,
+    address: true,
     dress: true,
     isAnnounced: true,
     clientId: true,
@@ -95,6 +96,7 @@ export type ConcertInput = z.infer<typeof concertInputSchema>;
 
 const concertUpdateSchema = concertInputSchema
   .omit({ isAnnounced: true, clientId: true })
+  .extend({ isNewVenue: eventUpdateSchema.shape.isNewVenue })
   .partial();
 export type ConcertUpdate = z.infer<typeof concertUpdateSchema>;
 

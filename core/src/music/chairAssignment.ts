@@ -23,7 +23,7 @@ export function listHolderIds(sections: Section[]): string[] {
 }
 
 /** Those on the roster for `part` who have not said no and hold no chair in `sections`. */
-function listFreePlayers(players: Player[], part: string, sections: Section[]): Player[] {
+export function listFreePlayers(players: Player[], part: string, sections: Section[]): Player[] {
   const holderIds = new Set(listHolderIds(sections));
   return players.filter(
     (player) =>

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { invalidateTopics } from '../offline/queryClient';
 import { usePushGateway } from '../ports/pushGateway';
 import { RollCallPrefetch } from '../screens/attendance/RollCallPrefetch';
+import { ConcertPrefetch } from '../screens/concerts/ConcertPrefetch';
 import { useBookmarks } from '../services/bookmarks';
 import { useEventReminders } from '../services/eventReminders';
 import { useEvents } from '../services/events';
@@ -20,7 +21,12 @@ function GroupOfflineData({ group }: { group: Group }): ReactNode {
   useEvents(group.id, 'upcoming');
   useMembers(group.id);
   useScorePrefetch(group.id);
-  return group.role === 'manager' && <RollCallPrefetch group={group} />;
+  return (
+    <>
+      <ConcertPrefetch groupId={group.id} />
+      {group.role === 'manager' && <RollCallPrefetch group={group} />}
+    </>
+  );
 }
 
 /** Mounted while a user is signed in. Runs the socket, notifications and offline prefetching. */

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { type AccountRoutes, accountScreens } from '../screens/account/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
+import { type ConcertRoutes, concertScreens } from '../screens/concerts/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
 import { type ReaderRoutes, readerScreens } from '../screens/reader/routes';
@@ -20,6 +21,7 @@ export type TabRoutes = {
 type StackRoutes =
   & AccountRoutes
   & AttendanceRoutes
+  & ConcertRoutes
   & GroupRoutes
   & InboxRoutes
   & ReaderRoutes
@@ -29,6 +31,7 @@ type StackRoutes =
 export const stackScreens: ScreenTable<StackRoutes> = {
   ...accountScreens,
   ...attendanceScreens,
+  ...concertScreens,
   ...groupScreens,
   ...inboxScreens,
   ...readerScreens,

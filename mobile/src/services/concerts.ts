@@ -1,7 +1,33 @@
 import { endpoints } from '@ripieno/core';
-import type { Concert } from '@ripieno/core/contracts/concerts';
+import type {
+  Assignment,
+  InstrumentationInput,
+  SectionOrder,
+} from '@ripieno/core/contracts/chairs';
+import type {
+  Concert,
+  ConcertInput,
+  ConcertQuery,
+  ConcertSummary,
+  ConcertUpdate,
+} from '@ripieno/core/contracts/concerts';
+import type { PerformanceRecordEntry, PerformerList } from '@ripieno/core/contracts/performers';
+import type { NewProgrammeItem, ProgrammeItemUpdate } from '@ripieno/core/contracts/programmes';
 import { useMemo } from 'react';
-import { type Resource, useApiQuery } from '../offline/queries';
+import { shareDownload } from '../api/shareDownload';
+import { sendWrite } from '../offline/directWrites';
+import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
+
+export function useConcerts(
+  groupId: string,
+  period: ConcertQuery['period'],
+): Resource<ConcertSummary[]> {
+  return useApiPages(
+    endpoints.listConcerts,
+    { params: { groupId }, query: { period } },
+    { isStored: period === 'upcoming' },
+  );
+}
 
 export function useConcert(performanceId: string): Resource<Concert> {
   return useApiQuery(endpoints.getConcert, { params: { performanceId } }, { isStored: true });
@@ -16,4 +42,96 @@ export function useLiveConcert(performanceId: string): Resource<Concert> {
     [concert.data, players],
   );
   return { ...concert, data };
+}
+
+export function createConcert(groupId: string, body: ConcertInput): Promise<Concert> {
+  return sendWrite(endpoints.createConcert, { params: { groupId }, body });
+}
+
+export async function updateConcert(performanceId: string, body: ConcertUpdate): Promise<void> {
+  await sendWrite(endpoints.updateConcert, { params: { performanceId }, body });
+}
+
+export async function deleteConcert(performanceId: string): Promise<void> {
+  await sendWrite(endpoints.deleteConcert, { params: { performanceId } });
+}
+
+export async function setConcertPublication(
+  performanceId: string,
+  isPublic: boolean,
+): Promise<void> {
+  await sendWrite(endpoints.setConcertPublication, {
+    params: { performanceId },
+    body: { isPublic },
+  });
+}
+
+export async function addProgrammeItem(
+  performanceId: string,
+  body: NewProgrammeItem,
+): Promise<void> {
+  await sendWrite(endpoints.addProgrammeItem, { params: { performanceId }, body });
+}
+
+export async function updateProgrammeItem(
+  performanceId: string,
+  itemId: string,
+  body: ProgrammeItemUpdate,
+): Promise<void> {
+  await sendWrite(endpoints.updateProgrammeItem, { params: { performanceId, itemId }, body });
+}
+
+export async function removeProgrammeItem(performanceId: string, itemId: string): Promise<void> {
+  await sendWrite(endpoints.removeProgrammeItem, { params: { performanceId, itemId } });
+}
+
+export async function orderProgramme(performanceId: string, itemIds: string[]): Promise<void> {
+  await sendWrite(endpoints.orderProgramme, { params: { performanceId }, body: { itemIds } });
+}
+
+export async function saveInstrumentation(
+  performanceId: string,
+  body: InstrumentationInput,
+): Promise<void> {
+  await sendWrite(endpoints.saveInstrumentation, { params: { performanceId }, body });
+}
+
+export async function fillChairs(performanceId: string, itemId?: string): Promise<void> {
+  await sendWrite(endpoints.fillChairs, { params: { performanceId }, body: { itemId } });
+}
+
+export async function assignChair(performanceId: string, body: Assignment): Promise<void> {
+  await sendWrite(endpoints.assignChair, { params: { performanceId }, body });
+}
+
+export async function orderSection(performanceId: string, body: SectionOrder): Promise<void> {
+  await sendWrite(endpoints.orderSection, { params: { performanceId }, body });
+}
+
+export function shareProgramme({ id: performanceId, title }: Concert): Promise<void> {
+  return shareDownload(
+    endpoints.downloadProgramme,
+    { params: { performanceId } },
+    `${title} programme.pdf`,
+  );
+}
+
+export function usePerformanceRecord(): Resource<PerformanceRecordEntry[]> {
+  return useApiPages(endpoints.listPerformanceRecord, { query: {} }, { isStored: true });
+}
+
+export function usePerformerList(performanceId: string): Resource<PerformerList> {
+  return useApiQuery(endpoints.getPerformerList, { params: { performanceId } });
+}
+
+export async function savePerformer(
+  performanceId: string,
+  userId: string,
+  part: string | null,
+): Promise<void> {
+  await sendWrite(endpoints.savePerformer, { params: { performanceId, userId }, body: { part } });
+}
+
+export async function removePerformer(performanceId: string, userId: string): Promise<void> {
+  await sendWrite(endpoints.removePerformer, { params: { performanceId, userId } });
 }

@@ -38,14 +38,24 @@ function listItemRows({ db }: Context, performanceIds: string[]): Promise<ItemRo
     .orderBy(programItems.position);
 }
 
+/** The number tells apart movements with the same title, such as two Allegros. */
+function listNumberedMovements({ entry }: ItemRow): Movements {
+  return (entry?.movements ?? []).map(({ title, durationMinutes }, index) => ({
+    title: /^(No\. ?\d+|(\d+|[IVXL]+)[.)]) /.test(title) ? title : `${index + 1}. ${title}`,
+    durationMinutes,
+  }));
+}
+
 /** Null when the length is unknown, which it is if any chosen movement has none. */
-function getDurationMinutes({ item, entry }: ItemRow): number | null {
+function getDurationMinutes(row: ItemRow): number | null {
+  const { item, entry } = row;
   if (item.durationMinutes !== null) return item.durationMinutes;
   if (item.movements.length === 0) return entry?.durationMinutes ?? null;
 
+  const movements = listNumberedMovements(row);
   let totalMinutes = 0;
   for (const title of item.movements) {
-    const minutes = entry?.movements.find((movement) => movement.title === title)?.durationMinutes;
+    const minutes = movements.find((movement) => movement.title === title)?.durationMinutes;
     if (!minutes) return null;
     totalMinutes += minutes;
   }
@@ -97,7 +107,7 @@ export async function listConcertItems(
     return {
       ...toProgrammeItem(row),
       customDurationMinutes: item.durationMinutes,
-      availableMovements: entry?.movements ?? [],
+      availableMovements: listNumberedMovements(row),
       instrumentation: item.instrumentation || suggestedText,
       sections,
     };

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FormStatus } from '../../hooks/useSchemaForm';
 import { SubmitButton } from '../fields/SubmitButton';
-import { confirmAction } from '../overlays/confirm';
+import { confirmDiscard } from '../overlays/confirmDiscard';
 import type { FrameProps } from './ScreenFrame';
 import { ScrollFrame } from './ScrollFrame';
 
@@ -22,12 +22,7 @@ export function FormFrame({
   const navigation = useNavigation();
 
   usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) => {
-    void confirmAction({
-      title: 'Discard your changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
   // The invalid field may have scrolled out of view.

@@ -1,0 +1,107 @@
+import type { InstrumentCategory } from '@ripieno/core/music/instruments';
+import type { LineupSection } from '@ripieno/core/music/lineup';
+import { getPartCategory } from '@ripieno/core/music/parts';
+import { joinDetails } from '@ripieno/core/rules/text';
+import { Fragment, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { ListCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { describeSections } from '../chairLabels';
+import { summarizeList } from '../labels';
+import { GapMarker } from './GapMarker';
+import { listScopeSections, type Scope } from './scope';
+
+const CATEGORY_LABELS: Record<InstrumentCategory, string> = {
+  woodwind: 'Woodwind',
+  brass: 'Brass',
+  percussion: 'Percussion',
+  strings: 'Strings',
+  voice: 'Voices',
+  other: 'Other parts',
+};
+
+const MARKER_SIZE = 28;
+const NARROW_WINDOW_WIDTH = 360;
+
+/** The first players and gaps of a section, and its count. */
+function SectionMarkers({
+  section,
+  category,
+}: {
+  section: LineupSection;
+  category: InstrumentCategory;
+}): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const { players, gapPositions, neededCount } = section;
+  const slotCount = width / fontScale < NARROW_WINDOW_WIDTH ? 2 : 4;
+  const totalCount = players.length + gapPositions.length;
+  const markerCount = totalCount > slotCount ? slotCount - 1 : totalCount;
+  const shownPlayers = players.slice(0, markerCount - Math.min(gapPositions.length, 1));
+  return (
+    <Row>
+      <Row gap="xs" aria-hidden>
+        {shownPlayers.map(({ userId, displayName }) => (
+          <Avatar key={userId} name={displayName} size={MARKER_SIZE} tone={category} />
+        ))}
+        {gapPositions.slice(0, markerCount - shownPlayers.length).map((position) => (
+          <GapMarker key={position} size={MARKER_SIZE} />
+        ))}
+        {totalCount > markerCount && (
+          <Text variant="badge" color="secondary">
+            +{totalCount - markerCount}
+          </Text>
+        )}
+      </Row>
+      <Badge
+        tone={gapPositions.length > 0 ? 'negative' : 'positive'}
+        label={`${neededCount - gapPositions.length}/${neededCount}`}
+      />
+    </Row>
+  );
+}
+
+interface SectionListProps extends Scope {
+  lineup: LineupSection[];
+  onOpen: (part: string) => void;
+}
+
+/** Needed against assigned for each part, under the headings of a score. */
+export function SectionList({ lineup, onOpen, ...scope }: SectionListProps): ReactNode {
+  const getCategory = ({ part }: LineupSection): InstrumentCategory =>
+    getPartCategory(scope.concert.parts, part);
+
+  function describeSection({ part, declinedPlayers }: LineupSection): string {
+    const declinedNames = summarizeList(
+      declinedPlayers.map(({ displayName }) => displayName),
+      1,
+    );
+    return joinDetails(
+      declinedNames && `${declinedNames} said no`,
+      describeSections(listScopeSections(scope, part)),
+    );
+  }
+
+  return Array.from(new Set(lineup.map(getCategory)), (category) => (
+    <Fragment key={category}>
+      <SectionHeading title={CATEGORY_LABELS[category]} />
+      <ListCard>
+        {lineup
+          .filter((section) => getCategory(section) === category)
+          .map((section) => (
+            <ListRow
+              key={section.part}
+              title={section.part}
+              subtitle={describeSection(section)}
+              trailing={<SectionMarkers section={section} category={category} />}
+              onPress={() => onOpen(section.part)}
+            />
+          ))}
+      </ListCard>
+    </Fragment>
+  ));
+}
