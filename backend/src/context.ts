@@ -1,6 +1,6 @@
 import type { Role } from '@ripieno/core/contracts/groups';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from './db/database';
+import { type Database, withTransaction } from './db/database';
 import type { Clock } from './ports/clock';
 import type { MailSender } from './ports/mailSender';
 import type { SmsSender } from './ports/smsSender';
@@ -40,5 +40,5 @@ export function runTransaction<Result>(
   context: Context,
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction((db) => operation({ ...context, db }));
+  return withTransaction(context.db, (db) => operation({ ...context, db }));
 }

@@ -18,3 +18,32 @@ export function createPool(connectionString: string, log: FastifyBaseLogger): pg
 export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
 }
+
+const handlesByClient = new WeakMap<pg.PoolClient, Database>();
+const handlesByTransaction = new WeakMap<Database, Database>();
+
+/** A handle that runs queries where `db` does, and outlives it if `db` is a transaction. */
+export function getReusableHandle(db: Database): Database {
+  return handlesByTransaction.get(db) ?? db;
+}
+
+/** `db.transaction`, on a connection whose handle, and so its prepared queries, is reused. */
+export async function withTransaction<Result>(
+  db: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const pool = '$client' in db ? db.$client : null;
+  if (!(pool instanceof pg.Pool)) return db.transaction(operation);
+
+  const client = await pool.connect();
+  const handle = handlesByClient.get(client) ?? createDatabase(client);
+  handlesByClient.set(client, handle);
+  try {
+    return await handle.transaction((transaction) => {
+      handlesByTransaction.set(transaction, handle);
+      return operation(transaction);
+    });
+  } finally {
+    client.release();
+  }
+}

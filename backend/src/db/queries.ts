@@ -1,15 +1,16 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from './database';
+import { type Database, getReusableHandle } from './database';
 
-/** Builds a hot query's SQL once per database handle instead of once per request. */
+/** Builds a hot query's SQL once per pool or connection instead of once per request. */
 export function definePreparedQuery<Query>(
   prepare: (db: Database) => Query,
 ): (db: Database) => Query {
   const queries = new WeakMap<Database, Query>();
   return (db) => {
-    const query = queries.get(db) ?? prepare(db);
-    queries.set(db, query);
+    const handle = getReusableHandle(db);
+    const query = queries.get(handle) ?? prepare(handle);
+    queries.set(handle, query);
     return query;
   };
 }

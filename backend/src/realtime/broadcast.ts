@@ -2,6 +2,7 @@ import type { ServerMessage } from '@ripieno/core/contracts/socket';
 import type { Topic } from '@ripieno/core/contracts/topics';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { definePreparedQuery } from '../db/queries';
 
 export const BROADCAST_CHANNEL = 'ripieno';
 
@@ -18,12 +19,17 @@ export type Broadcast =
   | { kind: 'notification'; notificationId: string }
   | { kind: 'sessionRevoked'; userId: string; tokenHash: string };
 
+const getNotifyQuery = definePreparedQuery((db) =>
+  db
+    .select({ result: sql`pg_notify(${BROADCAST_CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
+    .prepare('notify'),
+);
+
 /** Inside a transaction, PostgreSQL delivers the broadcasts on commit and never on rollback. */
 export async function broadcast({ db }: Context, ...broadcasts: Broadcast[]): Promise<void> {
   const payloads = broadcasts.map((entry) => JSON.stringify(entry));
-  await db.execute(
-    sql`select pg_notify(${BROADCAST_CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) as payload`,
-  );
+  await getNotifyQuery(db).execute({ payloads });
 }
 
 /** Tells the devices of a group's members, or of one user, to refetch `topics`. */

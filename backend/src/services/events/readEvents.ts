@@ -1,14 +1,9 @@
 import type { Page } from '@ripieno/core/contracts/common';
-import {
-  type EventQuery,
-  type GroupEvent,
-  MAX_EVENT_DAYS,
-  type RsvpAnswer,
-} from '@ripieno/core/contracts/events';
+import { type EventQuery, type GroupEvent, MAX_EVENT_DAYS } from '@ripieno/core/contracts/events';
 import { subHours } from 'date-fns/subHours';
-import { and, asc, desc, eq, gt, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
-import { definePreparedQuery } from '../../db/queries';
+import { definePreparedQuery, getOnlyRow } from '../../db/queries';
 import { eventParts, type EventRow, events, rsvps } from '../../db/schema/events';
 import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
@@ -16,34 +11,69 @@ import { NotFoundError } from '../../errors';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
 import { canSeeEvent, isCalledToEvent, isMemberRsvp } from './audience';
-import { toRsvpCounts } from './rsvpCounts';
+import { type StoredCounts, toRsvpCounts } from './rsvpCounts';
 
 const DEFAULT_PAGE_SIZE = 200;
 
-interface MemberEventRow {
-  event: EventRow;
+type FormattedField = 'startsAt' | 'endsAt' | 'callAt' | 'rsvpCounts';
+
+/** An element of the JSON array that `eventColumns` produces. Times are in epoch milliseconds. */
+interface MemberEventRow extends Omit<GroupEvent, FormattedField>, StoredCounts {
+  startsAt: number;
+  endsAt: number;
+  callAt: number | null;
   timeZone: string;
-  audienceParts: string[] | null;
-  isCalled: boolean;
-  myAnswer: RsvpAnswer | null;
-  myReason: string | null;
 }
+
+function toEpochMs(column: SQLWrapper): SQL {
+  return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
+}
+
+const eventColumns: Record<keyof MemberEventRow, SQLWrapper> = {
+  id: events.id,
+  groupId: events.groupId,
+  seriesId: events.seriesId,
+  type: events.type,
+  title: events.title,
+  startsAt: toEpochMs(events.startsAt),
+  endsAt: toEpochMs(events.endsAt),
+  callAt: toEpochMs(events.callAt),
+  timeZone: groups.timeZone,
+  replyBy: events.replyBy,
+  venue: events.venue,
+  address: events.address,
+  dress: events.dress,
+  notes: events.notes,
+  plan: events.plan,
+  audience: events.audience,
+  audienceParts: sql`case when ${events.audience} = 'parts'
+    then to_json(array(select ${eventParts.part} from ${eventParts} where ${eventParts.eventId} = ${events.id}))
+    else '[]' end`,
+  performanceId: events.performanceId,
+  isCancelled: events.isCancelled,
+  cancelReason: events.cancelReason,
+  calledCount: events.calledCount,
+  yesCount: events.yesCount,
+  maybeCount: events.maybeCount,
+  noCount: events.noCount,
+  isCalled: isCalledToEvent,
+  myAnswer: rsvps.answer,
+  myReason: sql`coalesce(${rsvps.reason}, '')`,
+};
 
 type EventReader = (context: Context, values: Record<string, unknown>) => Promise<MemberEventRow[]>;
 
-/** Prepares a read of the events that the placeholder `userId` may see. */
+/**
+ * Prepares a read of the events that the placeholder `userId` may see. They arrive as one JSON
+ * value, because decoding a schedule cell by cell costs several times as much as the query.
+ */
 function defineEventReader(name: string, filter: SQL | undefined, order = asc): EventReader {
-  const getQuery = definePreparedQuery((db) =>
-    db
-      .select({
-        event: events,
-        timeZone: groups.timeZone,
-        audienceParts: sql<string[] | null>`case when ${events.audience} = 'parts' then array(
-          select ${eventParts.part} from ${eventParts} where ${eventParts.eventId} = ${events.id}) end`,
-        isCalled: sql<boolean>`${isCalledToEvent}`,
-        myAnswer: rsvps.answer,
-        myReason: rsvps.reason,
-      })
+  const selection = Object.fromEntries(
+    Object.entries(eventColumns).map(([key, column]) => [key, sql`${column}`.as(key)]),
+  );
+  const getQuery = definePreparedQuery((db) => {
+    const page = db
+      .select(selection)
       .from(events)
       .innerJoin(memberships, and(canSeeEvent, eq(memberships.userId, sql.placeholder('userId'))))
       .innerJoin(groups, eq(groups.id, memberships.groupId))
@@ -51,9 +81,14 @@ function defineEventReader(name: string, filter: SQL | undefined, order = asc): 
       .where(filter)
       .orderBy(order(events.startsAt), order(events.id))
       .limit(sql.placeholder('rowLimit'))
-      .prepare(name),
-  );
-  return ({ db }, values) => getQuery(db).execute({ rowLimit: null, ...values });
+      .as('page');
+    return db
+      .select({ rows: sql<MemberEventRow[] | null>`json_agg(page)` })
+      .from(page)
+      .prepare(name);
+  });
+  return async ({ db }, values) =>
+    getOnlyRow(await getQuery(db).execute({ rowLimit: null, ...values })).rows ?? [];
 }
 
 const keyset = sql`(${events.startsAt}, ${events.id})`;
@@ -75,16 +110,14 @@ const readEventsById = defineEventReader(
   sql`${events.id} = any(${sql.placeholder('eventIds')})`,
 );
 
-function toGroupEvent({ event, timeZone, ...row }: MemberEventRow): GroupEvent {
+function toGroupEvent(row: MemberEventRow): GroupEvent {
+  const formatTime = (epochMs: number): string => formatGroupTime(new Date(epochMs), row.timeZone);
   return {
-    ...event,
     ...row,
-    startsAt: formatGroupTime(event.startsAt, timeZone),
-    endsAt: formatGroupTime(event.endsAt, timeZone),
-    callAt: event.callAt && formatGroupTime(event.callAt, timeZone),
-    audienceParts: row.audienceParts ?? [],
-    rsvpCounts: toRsvpCounts(event),
-    myReason: row.myReason ?? '',
+    startsAt: formatTime(row.startsAt),
+    endsAt: formatTime(row.endsAt),
+    callAt: row.callAt === null ? null : formatTime(row.callAt),
+    rsvpCounts: toRsvpCounts(row),
   };
 }
 
@@ -102,7 +135,7 @@ export async function listEvents(
   const values = { userId, groupId, now, cursorTime, cursorId, rowLimit: limit + 1 };
   return buildPage(await readRows(context, values), limit, {
     toItem: toGroupEvent,
-    toKeyset: ({ event }) => [event.startsAt, event.id],
+    toKeyset: ({ startsAt, id }) => [new Date(startsAt), id],
   });
 }
 

@@ -8,9 +8,9 @@ import { memberships } from '../../db/schema/memberships';
 import { isCalledToEvent, isMemberRsvp } from './audience';
 import { applyAbsences } from './awayAnswers';
 
-export function toRsvpCounts(
-  event: Pick<EventRow, 'calledCount' | 'yesCount' | 'maybeCount' | 'noCount'>,
-): RsvpCounts {
+export type StoredCounts = Pick<EventRow, 'calledCount' | 'yesCount' | 'maybeCount' | 'noCount'>;
+
+export function toRsvpCounts(event: StoredCounts): RsvpCounts {
   const { calledCount, yesCount: yes, maybeCount: maybe, noCount: no } = event;
   return { yes, maybe, no, noReply: calledCount - yes - maybe - no };
 }

@@ -1,6 +1,6 @@
-import type { RsvpInput, RsvpResult } from '@ripieno/core/contracts/events';
+import type { RsvpAnswer, RsvpInput, RsvpResult } from '@ripieno/core/contracts/events';
 import { isRsvpLocked } from '@ripieno/core/rules/locks';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { definePreparedQuery, isLaterEdit } from '../../db/queries';
 import { type EventRow, events, rsvps } from '../../db/schema/events';
@@ -10,7 +10,7 @@ import { broadcast } from '../../realtime/broadcast';
 import { capEditTime, claimClientId } from '../shared/operations';
 import { canSeeEvent, isCalledToEvent } from './audience';
 import { getEvent } from './readEvents';
-import { refreshRsvpCounts } from './rsvpCounts';
+import { toRsvpCounts } from './rsvpCounts';
 
 export function assertAnswersOpen(
   { startsAt, isCancelled }: Pick<EventRow, 'startsAt' | 'isCancelled'>,
@@ -37,6 +37,56 @@ const getLockQuery = definePreparedQuery((db) =>
     .prepare('lock_event_for_rsvp'),
 );
 
+/**
+ * Stores an answer unless a later one exists, and moves it between the event's counts. Recounting
+ * would read the whole roster for every tap. It returns no row when nothing changed.
+ */
+const getAnswerQuery = definePreparedQuery((db) => {
+  const edit = {
+    answer: sql`${sql.placeholder('answer')}`,
+    reason: sql`${sql.placeholder('reason')}`,
+    isAway: false,
+    editedAt: sql`${sql.placeholder('editedAt')}`,
+    clientId: sql`${sql.placeholder('clientId')}`,
+  };
+  const saved = db.$with('saved').as(
+    db
+      .insert(rsvps)
+      .values({ eventId: sql.placeholder('eventId'), userId: sql.placeholder('userId'), ...edit })
+      .onConflictDoUpdate({
+        target: [rsvps.eventId, rsvps.userId],
+        set: edit,
+        setWhere: isLaterEdit(rsvps),
+      })
+      .returning({ userId: rsvps.userId, answer: rsvps.answer }),
+  );
+  // A statement does not see its own insert, so `rsvps` still holds the previous answer here.
+  const adjustCount = (column: SQLWrapper, answer: RsvpAnswer): SQL =>
+    sql`${column} + (${saved.answer} = ${answer})::int - (${rsvps.answer} is not distinct from ${answer})::int`;
+  return db
+    .with(saved)
+    .update(events)
+    .set({
+      yesCount: adjustCount(events.yesCount, 'yes'),
+      maybeCount: adjustCount(events.maybeCount, 'maybe'),
+      noCount: adjustCount(events.noCount, 'no'),
+    })
+    .from(saved)
+    .innerJoin(memberships, eq(memberships.userId, saved.userId))
+    .leftJoin(
+      rsvps,
+      and(eq(rsvps.eventId, sql.placeholder('eventId')), eq(rsvps.userId, saved.userId)),
+    )
+    .where(and(eq(events.id, sql.placeholder('eventId')), isCalledToEvent))
+    .returning({
+      calledCount: events.calledCount,
+      yesCount: events.yesCount,
+      maybeCount: events.maybeCount,
+      noCount: events.noCount,
+    })
+    .prepare('save_rsvp');
+});
+
 export function saveRsvp(
   context: Context,
   caller: Member,
@@ -53,23 +103,14 @@ export function saveRsvp(
     assertAnswersOpen(event, context.clock.now());
     if (!event.isCalled) throw new RuleError('not_called', 'You aren’t called to this event.');
 
-    const edit = {
-      ...input,
-      reason: input.answer === 'yes' ? '' : (input.reason ?? ''),
-      isAway: false,
-      editedAt: capEditTime(context, input.editedAt),
-    };
-    await transaction.db
-      .insert(rsvps)
-      .values({ eventId, userId, ...edit })
-      .onConflictDoUpdate({
-        target: [rsvps.eventId, rsvps.userId],
-        set: edit,
-        setWhere: isLaterEdit(rsvps),
-      });
-    await refreshRsvpCounts(transaction, [eventId]);
+    const myAnswer = input.answer;
+    const myReason = myAnswer === 'yes' ? '' : (input.reason ?? '');
+    const editedAt = capEditTime(context, input.editedAt);
+    const values = { ...input, userId, eventId, reason: myReason, editedAt };
+    const [counts] = await getAnswerQuery(transaction.db).execute(values);
+    if (!counts) return getEvent(transaction, caller, eventId);
 
-    const { rsvpCounts, myAnswer, myReason } = await getEvent(transaction, caller, eventId);
+    const rsvpCounts = toRsvpCounts(counts);
     await broadcast(
       transaction,
       {

@@ -8,12 +8,34 @@ export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
   return Math.round(tzOffset(timeZone, instant));
 }
 
-/** Formats `instant` with the offset of `timeZone`, for example `2027-07-06T19:30:00+01:00`. */
-export function formatGroupTime(instant: Date, timeZone: string): string {
+function computeGroupTime(instant: Date, timeZone: string): string {
   const offsetMs = getUtcOffsetMinutes(instant, timeZone) * millisecondsInMinute;
   const wallClock = new Date(instant.getTime() + offsetMs).toISOString().slice(0, 19);
   const offset = getWallTime(new Date(Math.abs(offsetMs)).toISOString());
   return `${wallClock}${offsetMs < 0 ? '-' : '+'}${offset}`;
+}
+
+const MAX_CACHED_TIMES = 20_000;
+const cachedTimesByZone = new Map<string, Map<number, string>>();
+let cachedTimeCount = 0;
+
+/**
+ * Formats `instant` with the offset of `timeZone`, for example `2027-07-06T19:30:00+01:00`. Results
+ * are cached, because an offset lookup goes through `Intl` and every member reads the same times.
+ */
+export function formatGroupTime(instant: Date, timeZone: string): string {
+  const cachedText = cachedTimesByZone.get(timeZone)?.get(instant.getTime());
+  if (cachedText) return cachedText;
+
+  if (cachedTimeCount >= MAX_CACHED_TIMES) {
+    cachedTimesByZone.clear();
+    cachedTimeCount = 0;
+  }
+  const text = computeGroupTime(instant, timeZone);
+  const cachedTimes = cachedTimesByZone.get(timeZone) ?? new Map<number, string>();
+  cachedTimesByZone.set(timeZone, cachedTimes.set(instant.getTime(), text));
+  cachedTimeCount += 1;
+  return text;
 }
 
 /** The wall clock of `instant` in `timeZone`, as `YYYY-MM-DDTHH:mm:ss`. */

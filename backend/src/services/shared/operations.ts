@@ -1,6 +1,19 @@
 import { min } from 'date-fns/min';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { definePreparedQuery } from '../../db/queries';
 import { clientOperations } from '../../db/schema/operations';
+
+const getClaimQuery = definePreparedQuery((db) =>
+  db
+    .insert(clientOperations)
+    .select(
+      sql`select ${sql.placeholder('userId')}::uuid, unnest(${sql.placeholder('clientIds')}::text[])`,
+    )
+    .onConflictDoNothing()
+    .returning({ clientId: clientOperations.clientId })
+    .prepare('claim_client_ids'),
+);
 
 /**
  * Records `clientIds` in the transaction of their effect and returns those not seen before. A
@@ -11,12 +24,9 @@ export async function claimClientIds(
   userId: string,
   clientIds: string[],
 ): Promise<Set<string>> {
-  const rows = await transaction.db
-    .insert(clientOperations)
-    // Sorted, so that overlapping batches take their locks in the same order.
-    .values(clientIds.toSorted().map((clientId) => ({ userId, clientId })))
-    .onConflictDoNothing()
-    .returning({ clientId: clientOperations.clientId });
+  // Sorted, so that overlapping batches take their locks in the same order.
+  const values = { userId, clientIds: clientIds.toSorted() };
+  const rows = await getClaimQuery(transaction.db).execute(values);
   return new Set(rows.map((row) => row.clientId));
 }
 
