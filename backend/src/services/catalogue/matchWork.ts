@@ -1,10 +1,11 @@
 import { extractTitleFeatures, type TitleFeatures } from './titleFeatures';
 
-export interface MatchableWork {
+interface MatchableWork {
   title: string;
   catalogNo?: string | null;
   subtitle?: string;
   otherTitles?: string[];
+  genre?: string | null;
 }
 
 // The overture or suite of an opera often shares its catalogue number, but is another work.
@@ -44,7 +45,7 @@ function listMissingWords(features: TitleFeatures, other: TitleFeatures): string
 }
 
 /** The strength of the evidence that two titles name one work; 0 when they may not. */
-function scoreMatch(first: TitleFeatures, second: TitleFeatures): number {
+function scoreMatch(first: TitleFeatures, second: TitleFeatures, hasSameGenre: boolean): number {
   if (hasConflict(first, second)) return 0;
   const sharesCatalogNumber = first.catalogNumbers.some((number) =>
     second.catalogNumbers.includes(number),
@@ -57,12 +58,13 @@ function scoreMatch(first: TitleFeatures, second: TitleFeatures): number {
     return hasSameWords && first.mainWords.length > 0 && first.number === second.number ? 1 : 0;
   }
   if (hasSameWords) return first.number === second.number ? 4 : 3;
-  const isLongerForm =
-    (onlyInFirst.length === 0 || onlyInSecond.length === 0) &&
-    !first.isExcerpt &&
-    !second.isExcerpt &&
-    ![...onlyInFirst, ...onlyInSecond].some((word) => PORTION_WORDS.includes(word));
-  return isLongerForm ? 2 : 0;
+  const isLongerForm = onlyInFirst.length === 0 || onlyInSecond.length === 0;
+  const mayBePortion =
+    first.isExcerpt ||
+    second.isExcerpt ||
+    [...onlyInFirst, ...onlyInSecond].some((word) => PORTION_WORDS.includes(word));
+  // An orchestral "Carnival" is the Carnival Overture, whereas "Egmont" is a stage work.
+  return isLongerForm && (hasSameGenre || !mayBePortion) ? 2 : 0;
 }
 
 /**
@@ -79,13 +81,17 @@ export function createWorkMatcher<Candidate extends MatchableWork>(
   return (work) => {
     const workTitles = listTitleFeatures(work);
     const [best, runnerUp] = entries
-      .map(({ candidate, titles }) => ({
-        candidate,
-        score: Math.max(
-          ...titles.flatMap((title) => workTitles.map((workTitle) => scoreMatch(workTitle, title))),
-        ),
-      }))
-      .filter(({ score }) => score > 0)
+      .flatMap(({ candidate, titles }) => {
+        const hasSameGenre = Boolean(work.genre) && work.genre === candidate.genre;
+        const titleScore = Math.max(
+          ...titles.flatMap((title) =>
+            workTitles.map((workTitle) => scoreMatch(workTitle, title, hasSameGenre)),
+          ),
+        );
+        // The genre breaks ties, such as between the piano and orchestral versions of a work.
+        const genreScore = hasSameGenre ? 0.5 : 0;
+        return titleScore > 0 ? [{ candidate, score: titleScore + genreScore }] : [];
+      })
       .sort((first, second) => second.score - first.score);
     return best?.score === runnerUp?.score ? undefined : best?.candidate;
   };

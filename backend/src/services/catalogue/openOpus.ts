@@ -59,7 +59,7 @@ function splitTitle(dumpTitle: string): Pick<WorkFields, 'title' | 'catalogNo'> 
   const titleSegments: string[] = [];
   const catalogSegments: string[] = [];
   let isCatalogSegment = false;
-  for (const [index, segment] of dumpTitle.split(/ ?, /).entries()) {
+  for (const [index, segment] of dumpTitle.split(/ ?,+ |,(?=[A-Z])/).entries()) {
     isCatalogSegment =
       index > 0 &&
       (CATALOG_SEGMENT.test(segment) || (isCatalogSegment && NUMBER_SEGMENT.test(segment)));
@@ -75,6 +75,7 @@ function splitTitle(dumpTitle: string): Pick<WorkFields, 'title' | 'catalogNo'> 
       .join(', ')
       .replace(/\bop\b/g, 'Op')
       .replace(/,? no\./g, ' No.')
+      .replace(/\b([A-Z][a-z]*[A-Z]+)\.?(?=\d)/g, '$1 ')
       .replace(/(?<=[A-Za-z])\.(?=\S)/g, '. '),
   };
 }

@@ -28,6 +28,8 @@ const KEY_WITH_MODE = /\b(?:in )?([a-g])(?:[- ]?(flat|sharp|b|#))? (major|minor|
 const KEY_WITHOUT_MODE =
   /(?:\bin|,(?= [a-g][- ](?:flat|sharp))) ([a-g])(?:[- ]?(flat|sharp|b|#))?(?= *(?:,|$|for\b))/;
 const REMARK = /\([^()]*\)|\[[^[\]]*\]|["“„][^"“”]*["“”]/g;
+const FORM_WORD =
+  /\d|\b(concert|sonat|sinfoni|symphon|suite|serenade|duo|trio|qu(ar|in)tet|se[xp]tet|octet|roman[cz]e|rondo|adagio|andante|allegro|variations|music|piece|divertimento)/;
 const ARRANGER = /\((?:arr|orch|ed)\b[^()]*\)|\barr\b[^,(]*/g;
 
 // prettier-ignore
@@ -35,17 +37,34 @@ const STOP_WORDS = new Set([
   'the', 'a', 'an', 'of', 'and', 'for', 'in', 'on', 'to', 'by', 'from', 'with', 'at',
   'le', 'la', 'les', 'l', 'd', 'de', 'du', 'et', 'il', 'di', 'el', 'der', 'die', 'das', 'ein', 'und',
 ]);
+// prettier-ignore
+const NUMBER_WORDS = [
+  ['one'], ['two', 'deux', 'zwei'], ['three', 'trois', 'drei'], ['four', 'quatre', 'vier'],
+  ['five', 'cinq', 'funf'], ['six', 'sechs'], ['seven', 'sept', 'sieben'], ['eight', 'huit', 'acht'],
+];
 const ACCIDENTALS: Record<string, string> = { b: 'flat', '#': 'sharp' };
 const PREFIX_SPELLINGS: Record<string, string> = { opus: 'op', kv: 'k' };
 
 function listWords(text: string): string[] {
   const words = text.replace(/['’]s\b/g, 's').match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words.filter((word) => !STOP_WORDS.has(word));
+  return words
+    .filter((word) => !STOP_WORDS.has(word))
+    .map((word) =>
+      String(NUMBER_WORDS.findIndex((spellings) => spellings.includes(word)) + 1 || word),
+    );
 }
 
 function formatCatalogNumber([, prefix = '', value = '', subNumber]: RegExpExecArray): string {
   const normalizedValue = value.replace(/ ?[:/.] ?/g, '/') + (subNumber ? `/${subNumber}` : '');
   return `${PREFIX_SPELLINGS[prefix] ?? prefix}:${normalizedValue}`;
+}
+
+/** In "Schelomo, for cello" the scoring is a remark; in "Sonata, for cello" it tells works apart. */
+function bracketScoring(text: string): string {
+  const [, name = '', scoring, rest] =
+    /^([^,]+), ((?:\p{L}+ ){0,2}for [^("“]*)(.*)$/u.exec(text) ?? [];
+  const isRemark = scoring && !FORM_WORD.test(name) && !/suite|overture|\bno\b/.test(scoring);
+  return isRemark ? `${name} (${scoring}) ${rest}` : text;
 }
 
 export function extractTitleFeatures(title: string): TitleFeatures {
@@ -54,7 +73,7 @@ export function extractTitleFeatures(title: string): TitleFeatures {
     .replace(/♯/g, ' sharp')
     .replace(/\s+/g, ' ')
     .replace(ARRANGER, '');
-  const text = foldedTitle.replace(CATALOG_NUMBER, ',');
+  const text = bracketScoring(foldedTitle.replace(CATALOG_NUMBER, ','));
   const mainText = text.replace(REMARK, ',');
   const numberMatch = NUMBER.exec(mainText) ?? NUMBER_AFTER_FORM.exec(mainText);
   const keyMatch = KEY_WITH_MODE.exec(mainText) ?? KEY_WITHOUT_MODE.exec(mainText);

@@ -1,7 +1,7 @@
 const TRAILING_ARTICLE = /^([^,:(]+), (THE|AN?|LES?|LA|IL|EL|DER|DIE|DAS|EIN|L')(?=$|[,:]| [([])/;
 const UPPER_CASE_WORD = /^([IVX]+|BWV|HWV|WWV|TWV|WAB|RV|KV|BB|FP)$/;
 const MINOR_WORD =
-  /(?<=[\p{L}\d] )(An|And|At|By|For|From|In|Of|On|Or|The|To|With|De|Di|Du|Et|Und)(?= )/gu;
+  /(?<=[\p{L}\d] )(A(?! Flat| Major| Minor)|An|And|At|By|For|From|In|Of|On|Or|The|To|With|De|Di|Du|Et|Und)(?= )/gu;
 const KEY_WORDS = /(?<=\b[A-G])([ -](Flat|Sharp|Major|Minor))+\b/g;
 
 /** Rewrites an archive's "BARD, THE, OP. 64" as "The Bard, Op. 64". Mixed-case titles are kept. */
