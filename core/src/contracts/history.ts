@@ -1,14 +1,5 @@
 import { z } from 'zod';
-import {
-  dateSchema,
-  groupParams,
-  idSchema,
-  okSchema,
-  pageQuerySchema,
-  pageSchema,
-  requiredTextSchema,
-  textSchema,
-} from './common';
+import { dateSchema, groupParams, idSchema, requiredTextSchema, textSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { workSummarySchema } from './works';
 
@@ -40,12 +31,6 @@ const concertHeadingSchema = z.object({
   conductor: z.string(),
 });
 export type ConcertHeading = z.infer<typeof concertHeadingSchema>;
-
-const pastConcertSchema = concertHeadingSchema.extend({
-  id: idSchema,
-  works: z.array(workSummarySchema),
-});
-export type PastConcert = z.infer<typeof pastConcertSchema>;
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 const dateOrderSchema = z.enum(DATE_ORDERS);
@@ -91,20 +76,9 @@ const historyPreviewSchema = z.object({
 });
 export type HistoryPreview = z.infer<typeof historyPreviewSchema>;
 
-const performanceParams = z.object({ performanceId: idSchema });
 const HISTORY_TOPICS = ['performances', 'repertoire', 'browse', 'works'] as const;
 
 export const historyEndpoints = {
-  listPastConcerts: defineEndpoint({
-    method: 'GET',
-    path: '/groups/:groupId/past-concerts',
-    summary: 'List the concerts that were entered or imported as history, newest first',
-    access: 'manager',
-    topic: 'performances',
-    params: groupParams,
-    query: pageQuerySchema,
-    response: pageSchema(pastConcertSchema),
-  }),
   createPastConcert: defineEndpoint({
     method: 'POST',
     path: '/groups/:groupId/past-concerts',
@@ -113,37 +87,7 @@ export const historyEndpoints = {
     topic: 'performances',
     params: groupParams,
     body: pastConcertInputSchema,
-    response: pastConcertSchema,
-    invalidates: HISTORY_TOPICS,
-  }),
-  getPastConcert: defineEndpoint({
-    method: 'GET',
-    path: '/past-concerts/:performanceId',
-    summary: 'Read a concert that was entered as history',
-    access: 'manager',
-    topic: 'performances',
-    params: performanceParams,
-    response: pastConcertSchema,
-  }),
-  updatePastConcert: defineEndpoint({
-    method: 'PUT',
-    path: '/past-concerts/:performanceId',
-    summary: 'Correct a concert that was entered as history',
-    access: 'manager',
-    topic: 'performances',
-    params: performanceParams,
-    body: pastConcertInputSchema,
-    response: pastConcertSchema,
-    invalidates: HISTORY_TOPICS,
-  }),
-  deletePastConcert: defineEndpoint({
-    method: 'DELETE',
-    path: '/past-concerts/:performanceId',
-    summary: 'Delete a concert that was entered as history',
-    access: 'manager',
-    topic: 'performances',
-    params: performanceParams,
-    response: okSchema,
+    response: z.object({ id: idSchema }),
     invalidates: HISTORY_TOPICS,
   }),
   downloadHistoryTemplate: defineEndpoint({

@@ -10,6 +10,7 @@ import { memberships } from '../../db/schema/memberships';
 import { chairs } from '../../db/schema/performances';
 import { ConflictError, FieldError, NotFoundError, RuleError } from '../../errors';
 import { reindexGroup } from '../browse/reindexGroup';
+import { recordPerformers } from '../concerts/recordPerformers';
 import { propagateRosterChange } from '../members/membership';
 import { lockGroup } from './lockGroup';
 import { listParts } from './parts';
@@ -112,6 +113,7 @@ export function deletePart(
     const part = getPart(groupParts, partId);
     const otherParts = groupParts.filter((other) => other !== part);
     const replacement = replacementId ? getPart(otherParts, replacementId).name : null;
+    await recordPerformers(transaction, groupId);
     await assertPartUnused(transaction, groupId, part.name);
     await db
       .update(memberships)

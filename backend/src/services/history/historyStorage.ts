@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ConcertHeading, PastConcertInput } from '@ripieno/core/contracts/history';
 import { foldText } from '@ripieno/core/rules/text';
 import { getWallDate, getWallTime } from '@ripieno/core/rules/wallClock';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import type { groups } from '../../db/schema/groups';
 import { performances, programItems } from '../../db/schema/performances';
@@ -22,10 +22,7 @@ export function getConcertInstant({ date, time }: Occasion, timeZone: string): D
     : getGroupDayStart(date, timeZone);
 }
 
-export function splitConcertInstant(
-  instant: Date,
-  timeZone: string,
-): Pick<Occasion, 'date' | 'time'> {
+function splitConcertInstant(instant: Date, timeZone: string): Pick<Occasion, 'date' | 'time'> {
   const groupTime = formatGroupTime(instant, timeZone);
   const time = getWallTime(groupTime);
   return { date: getWallDate(groupTime), time: time === UNKNOWN_TIME ? '' : time };
@@ -39,18 +36,15 @@ function isSameOccasion(first: Occasion, second: Occasion): boolean {
   return isSameVenue && foldText(first.title) === foldText(second.title);
 }
 
-/** Returns a test of whether the group already has a concert, apart from `exceptId`. */
+/** Returns a test of whether the group already has a concert. */
 export async function loadDuplicateCheck(
   { db }: Context,
   { groupId, timeZone }: Member,
-  exceptId?: string,
 ): Promise<(concert: Occasion) => boolean> {
   const rows = await db
     .select({ title: performances.title, venue: performances.venue, instant: performances.date })
     .from(performances)
-    .where(
-      and(eq(performances.groupId, groupId), exceptId ? ne(performances.id, exceptId) : undefined),
-    );
+    .where(eq(performances.groupId, groupId));
   const occasionsByDate = new Map<string, Occasion[]>();
   for (const { instant, ...row } of rows) {
     const occasion = { ...row, ...splitConcertInstant(instant, timeZone) };

@@ -40,7 +40,7 @@ export async function addToRepertoire(
     select ${groupId}, id, ${status}, duration_minutes, movements, instrumentation
     from ${works} where ${isRequested} order by id
     on conflict do nothing`);
-  await broadcastInvalidation(transaction, { groupId }, ['repertoire']);
+  await broadcastInvalidation(transaction, { groupId }, ['repertoire', 'scores']);
 }
 
 export async function assertInRepertoire(

@@ -1,0 +1,115 @@
+import { MAX_MOVEMENT_COUNT, movementInputSchema } from '@ripieno/core/contracts/repertoire';
+import type { Movement } from '@ripieno/core/contracts/works';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { SubmitButton } from '../../components/fields/SubmitButton';
+import { TextField } from '../../components/fields/TextField';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlays/Sheet';
+import { ReorderList } from '../../components/ReorderList';
+import { type FieldBinding, useSchemaForm } from '../../hooks/useSchemaForm';
+import { formatLength } from '../works/labels';
+import { minutesTextSchema } from './minutesText';
+
+interface MovementSheetProps {
+  /** Undefined for a new movement. */
+  movement: Movement | undefined;
+  otherTitles: string[];
+  /** Receives nothing when the movement is removed. */
+  onReplace: (...movements: Movement[]) => void;
+  onClose: () => void;
+}
+
+function MovementSheet({
+  movement,
+  otherTitles,
+  onReplace,
+  onClose,
+}: MovementSheetProps): ReactNode {
+  const form = useSchemaForm({
+    schema: movementInputSchema
+      .extend({ durationMinutes: minutesTextSchema })
+      .refine(({ title }) => !otherTitles.includes(title), {
+        path: ['title'],
+        error: 'Another movement has this name. Add its number, such as “IV. Allegro”.',
+      }),
+    defaultValues: {
+      title: movement?.title ?? '',
+      durationMinutes: String(movement?.durationMinutes ?? ''),
+    },
+    onSubmit: (savedMovement) => onReplace(savedMovement),
+  });
+  return (
+    <Sheet
+      title={movement ? 'Edit movement' : 'New movement'}
+      onClose={onClose}
+      footer={
+        <>
+          <SubmitButton form={form} label="Done" />
+          {movement && (
+            <Button variant="danger" label="Remove movement" onPress={() => onReplace()} />
+          )}
+        </>
+      }
+    >
+      <TextField
+        label="Movement"
+        autoFocus={!movement}
+        autoCorrect={false}
+        {...form.bindField('title')}
+      />
+      <TextField label="Minutes" inputMode="numeric" {...form.bindField('durationMinutes')} />
+    </Sheet>
+  );
+}
+
+export function MovementsEditor({
+  value: movements,
+  onChange,
+}: FieldBinding<Movement[]>): ReactNode {
+  /** One past the last index while a movement is being added. */
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  function replaceMovement(index: number, replacements: Movement[]): void {
+    onChange([...movements.slice(0, index), ...replacements, ...movements.slice(index + 1)]);
+    setEditedIndex(null);
+  }
+
+  return (
+    <Card>
+      {movements.length > 0 && (
+        <ReorderList
+          items={movements}
+          getKey={({ title }) => title}
+          getLabel={({ title }) => title}
+          onReorder={onChange}
+          renderItem={(movement, index) => (
+            <ListRow
+              title={movement.title}
+              subtitle={formatLength(movement)}
+              onPress={() => setEditedIndex(index)}
+            />
+          )}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="add"
+        label="Add a movement"
+        isDisabled={movements.length >= MAX_MOVEMENT_COUNT}
+        onPress={() => setEditedIndex(movements.length)}
+      />
+      {editedIndex !== null && (
+        <MovementSheet
+          movement={movements[editedIndex]}
+          otherTitles={movements
+            .filter((_movement, index) => index !== editedIndex)
+            .map(({ title }) => title)}
+          onReplace={(...replacements) => replaceMovement(editedIndex, replacements)}
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group, Part } from '@ripieno/core/contracts/groups';
+import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Row } from '../../components/Stack';
+import { ResourceView } from '../../components/states/ResourceView';
+import { Text } from '../../components/Text';
+import { usePartScores } from '../../services/library';
+
+export function listPartsWithFiles(
+  group: Group,
+  scores: PartScoreSummary[],
+  workId: string,
+): Part[] {
+  const partNames = scores.filter((score) => score.workId === workId).flatMap(({ parts }) => parts);
+  return group.parts.filter(({ name }) => partNames.includes(name));
+}
+
+export function PartFilesSection({ group, workId }: { group: Group; workId: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeading
+        title="Parts with files"
+        action={{
+          label: group.role === 'manager' ? 'Manage files' : 'Open files',
+          onPress: () => navigation.navigate('WorkFiles', { groupId: group.id, workId }),
+        }}
+      />
+      <ResourceView resource={usePartScores(group.id, workId)} skeletonCardCount={1}>
+        {(scores) => {
+          const filedParts = listPartsWithFiles(group, scores, workId);
+          const otherNames = group.parts
+            .filter((part) => !filedParts.includes(part))
+            .map(({ name }) => name);
+          if (filedParts.length === 0)
+            return (
+              <Card>
+                <Text color="secondary">No files have been uploaded yet.</Text>
+              </Card>
+            );
+          return (
+            <Card>
+              <Row wraps>
+                {filedParts.map(({ id, name }) => (
+                  <Badge key={id} tone="positive" icon="checkmark" label={name} />
+                ))}
+              </Row>
+              {otherNames.length > 0 && (
+                <Text variant="detail" color="secondary">
+                  No file: {otherNames.join(', ')}
+                </Text>
+              )}
+            </Card>
+          );
+        }}
+      </ResourceView>
+    </>
+  );
+}
