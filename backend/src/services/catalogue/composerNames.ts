@@ -49,7 +49,9 @@ export function parseComposerName(text: string): Omit<ComposerName, 'aliases'> {
 }
 
 function splitName(name: string): { words: string[]; generation: string | undefined } {
-  const words = (foldText(name).match(/\p{L}+/gu) ?? []).filter((word) => !IGNORED_WORDS.has(word));
+  const words = (foldText(name.replace(/\bv\./, 'van')).match(/\p{L}+/gu) ?? []).filter(
+    (word) => !IGNORED_WORDS.has(word),
+  );
   const generation = GENERATIONS.get(words.at(-1) ?? '');
   return { words: generation ? words.slice(0, -1) : words, generation };
 }

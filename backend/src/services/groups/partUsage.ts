@@ -29,7 +29,7 @@ export async function assertPartUnused(
   if (concert) {
     throw new RuleError(
       'part_in_use',
-      `“${concert.title}” has chairs for ${part}. Remove them first.`,
+      `“${concert.title}” has chairs for ${part}. Remove them, or wait until two weeks after the concert.`,
     );
   }
 

@@ -76,9 +76,10 @@ export async function promoteWorks(transaction: Context, ownWorks: WorkRow[]): P
     ownWorks.map((work) => work.composer),
   );
   const composerIndex = await loadComposerIndex(transaction);
-  const rows = ownWorks.map((work) =>
-    buildWorkRow(work, composerIndex.findComposer(work.composer) ?? work.composer, work),
-  );
+  const rows = ownWorks.map((work) => ({
+    ...buildWorkRow(work, composerIndex.findComposer(work.composer) ?? work.composer, work),
+    id: work.id,
+  }));
   await transaction.db.execute(sql`
     with promoted as (
       select *, row_number() over (partition by "identityKey") = 1 and not exists (
