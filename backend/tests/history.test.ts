@@ -30,7 +30,7 @@ const listHistory = async () =>
   (
     await server.anonymous.call(endpoints.searchGroupPerformances, {
       params: group.params,
-      query: { when: 'past' },
+      query: { period: 'past' },
     })
   ).items;
 const createPastConcert = (body) =>

@@ -127,8 +127,8 @@ describe('a work’s performances', () => {
         hoursFromNow: days * 24,
       });
     }
-    expect(await listTitles(work, { when: 'upcoming' })).toEqual(['Day 2', 'Day 9']);
-    expect(await listTitles(work, { when: 'past' })).toEqual(['Day -2', 'Day -9']);
+    expect(await listTitles(work, { period: 'upcoming' })).toEqual(['Day 2', 'Day 9']);
+    expect(await listTitles(work, { period: 'past' })).toEqual(['Day -2', 'Day -9']);
   });
 
   test('leave out drafts and unlisted groups', async () => {

@@ -89,7 +89,7 @@ export type ComposerQuery = z.infer<typeof composerQuerySchema>;
 
 const workPerformanceQuerySchema = searchQuerySchema
   .omit({ q: true })
-  .extend({ when: z.enum(['upcoming', 'past']).default('upcoming') });
+  .extend({ period: z.enum(['upcoming', 'past']).default('upcoming') });
 export type WorkPerformanceQuery = z.infer<typeof workPerformanceQuerySchema>;
 
 const workParams = z.object({ workId: idSchema });

@@ -35,7 +35,7 @@ export async function getWork(
 export async function listWorkPerformances(
   context: Context,
   workId: string,
-  { when, region, cursor, limit = DEFAULT_PAGE_SIZE }: WorkPerformanceQuery,
+  { period, region, cursor, limit = DEFAULT_PAGE_SIZE }: WorkPerformanceQuery,
 ): Promise<Page<WorkPerformance>> {
   const { db, clock } = context;
   const { identityKey } = await getWork(context, workId);
@@ -44,7 +44,7 @@ export async function listWorkPerformances(
     .from(programItems)
     .innerJoin(works, eq(works.id, programItems.workId))
     .where(eq(works.identityKey, identityKey));
-  const isUpcoming = when === 'upcoming';
+  const isUpcoming = period === 'upcoming';
   const order = [performanceSearch.date, performanceSearch.performanceId];
   const keyset = decodeCursor(timeCursorSchema, cursor);
   const rows = await db

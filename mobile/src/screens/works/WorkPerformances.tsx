@@ -13,20 +13,20 @@ import { useBrowseStore } from '../../stores/browse';
 
 interface WorkPerformancesProps {
   workId: string;
-  when: 'upcoming' | 'past';
+  period: 'upcoming' | 'past';
 }
 
 /** The public performances of a work in Browse's region. */
-export function WorkPerformances({ workId, when }: WorkPerformancesProps): ReactNode {
+export function WorkPerformances({ workId, period }: WorkPerformancesProps): ReactNode {
   const navigation = useNavigation();
   const region = useBrowseStore((state) => state.region);
-  const performances = useWorkPerformances(workId, { when, region });
+  const performances = useWorkPerformances(workId, { period, region });
   const nobody = region ? `No group in ${region}` : 'No group';
   if (performances.data?.length === 0) {
     return (
       <Card>
         <Text color="secondary">
-          {when === 'upcoming'
+          {period === 'upcoming'
             ? `${nobody} has announced it yet.`
             : `${nobody} has it in its history yet.`}
         </Text>
@@ -44,7 +44,7 @@ export function WorkPerformances({ workId, when }: WorkPerformancesProps): React
                 <DateTile
                   date={performance.date}
                   caption="month"
-                  tone={when === 'upcoming' ? 'warning' : 'neutral'}
+                  tone={period === 'upcoming' ? 'warning' : 'neutral'}
                 />
               }
               title={performance.groupName}

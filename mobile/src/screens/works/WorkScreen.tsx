@@ -81,9 +81,9 @@ function WorkDetails({ work }: { work: WorkDetail }): ReactNode {
         <SectionHeading title="Who is playing it" />
         <RegionChip />
       </Row>
-      <WorkPerformances workId={work.id} when="upcoming" />
+      <WorkPerformances workId={work.id} period="upcoming" />
       <SectionHeading title="Who has played it" />
-      <WorkPerformances workId={work.id} when="past" />
+      <WorkPerformances workId={work.id} period="past" />
       <MovementsSection movements={work.movements} />
       <InstrumentationSection shorthand={work.instrumentation} />
       {composer && (
