@@ -3,10 +3,13 @@ import { type AccountRoutes, accountScreens } from '../screens/account/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
 import { type ConcertRoutes, concertScreens } from '../screens/concerts/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
+import { type HistoryRoutes, historyScreens } from '../screens/history/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
 import { type ReaderRoutes, readerScreens } from '../screens/reader/routes';
+import { type RepertoireRoutes, repertoireScreens } from '../screens/repertoire/routes';
 import { type ScheduleRoutes, scheduleScreens } from '../screens/schedule/routes';
 import { type ScoreRoutes, scoreScreens } from '../screens/scores/routes';
+import { type WorkRoutes, workScreens } from '../screens/works/routes';
 import type { ScreenTable } from './screenTable';
 
 export type TabRoutes = {
@@ -23,20 +26,26 @@ type StackRoutes =
   & AttendanceRoutes
   & ConcertRoutes
   & GroupRoutes
+  & HistoryRoutes
   & InboxRoutes
   & ReaderRoutes
+  & RepertoireRoutes
   & ScheduleRoutes
-  & ScoreRoutes;
+  & ScoreRoutes
+  & WorkRoutes;
 
 export const stackScreens: ScreenTable<StackRoutes> = {
   ...accountScreens,
   ...attendanceScreens,
   ...concertScreens,
   ...groupScreens,
+  ...historyScreens,
   ...inboxScreens,
   ...readerScreens,
+  ...repertoireScreens,
   ...scheduleScreens,
   ...scoreScreens,
+  ...workScreens,
 };
 
 export type RootRoutes = StackRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };
