@@ -46,7 +46,7 @@ const publicPerformanceSchema = performanceBaseSchema.extend({
     town: true,
     logoRef: true,
   }),
-  programme: z.array(programmeItemSchema.extend({ isInCatalogue: z.boolean() })),
+  programme: z.array(programmeItemSchema),
   performers: z.array(performerSectionSchema),
 });
 export type PublicPerformance = z.infer<typeof publicPerformanceSchema>;

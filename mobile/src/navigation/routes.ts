@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { type AccountRoutes, accountScreens } from '../screens/account/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
+import { type BrowseRoutes, browseScreens } from '../screens/browse/routes';
 import { type ConcertRoutes, concertScreens } from '../screens/concerts/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type HistoryRoutes, historyScreens } from '../screens/history/routes';
@@ -24,6 +25,7 @@ export type TabRoutes = {
 type StackRoutes =
   & AccountRoutes
   & AttendanceRoutes
+  & BrowseRoutes
   & ConcertRoutes
   & GroupRoutes
   & HistoryRoutes
@@ -37,6 +39,7 @@ type StackRoutes =
 export const stackScreens: ScreenTable<StackRoutes> = {
   ...accountScreens,
   ...attendanceScreens,
+  ...browseScreens,
   ...concertScreens,
   ...groupScreens,
   ...historyScreens,

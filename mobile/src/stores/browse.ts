@@ -1,12 +1,18 @@
+import type { PerformanceQuery } from '@ripieno/core/contracts/publicPerformances';
+import type { GroupFilterName, GroupQuery } from '@ripieno/core/contracts/search';
 import { create } from 'zustand';
 
 export type BrowseSegment = 'performances' | 'works' | 'groups' | 'recruitment';
+
+export type PerformanceFilters = Pick<PerformanceQuery, 'period' | 'from' | 'to'>;
 
 interface BrowseState {
   segment: BrowseSegment;
   /** The search text and the region apply to every segment. */
   text: string;
   region: string | undefined;
+  groupFilters: Pick<GroupQuery, Exclude<GroupFilterName, 'region'>>;
+  performanceFilters: PerformanceFilters;
 }
 
 /** Lives outside the screen, so that a search survives going back and signing in. */
@@ -14,4 +20,13 @@ export const useBrowseStore = create<BrowseState>(() => ({
   segment: 'groups',
   text: '',
   region: undefined,
+  groupFilters: {},
+  performanceFilters: { period: 'upcoming' },
 }));
+
+/** `value` is one of the filter's facet values, or undefined to turn the filter off. */
+export function setGroupFilter(name: GroupFilterName, value: string | undefined): void {
+  useBrowseStore.setState(({ groupFilters }) =>
+    name === 'region' ? { region: value } : { groupFilters: { ...groupFilters, [name]: value } },
+  );
+}

@@ -40,6 +40,8 @@ export type TextVariant = keyof typeof textVariants;
 export const gradients = {
   primary: ['#4F46E5', '#6D3FE0'],
   hero: ['#3730A3', '#7C3AED'],
+  /** Keeps white text readable even on a white photo. */
+  photoScrim: ['rgba(15, 18, 38, 0.5)', 'rgba(15, 18, 38, 0.62)'],
 } as const;
 
 /** `solid` is a fill under white text; `text` is readable on `tint`, on cards and on the backdrop. */

@@ -6,12 +6,11 @@ import { formatWorkTitle } from '@ripieno/core/music/workTitles';
 import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
 import type { Context, UserCaller } from '../../context';
-import { equalsAny, getOnlyRow } from '../../db/queries';
+import { getOnlyRow } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { performances } from '../../db/schema/performances';
-import { works } from '../../db/schema/works';
 import { renderCalendar } from '../../documents/calendar';
 import { NotFoundError } from '../../errors';
 import type { Download } from '../../media/transfer';
@@ -77,22 +76,6 @@ function toSections(performers: PerformerRow[], showsNames: boolean): PerformerS
   return [...sectionsByPart.values()];
 }
 
-async function listPublicProgramme(
-  context: Context,
-  performanceId: string,
-): Promise<PublicPerformance['programme']> {
-  const items = await listProgramme(context, performanceId);
-  const workIds = items.flatMap(({ work }) => work?.id ?? []);
-  const catalogueWorks = await context.db
-    .select({ id: works.id })
-    .from(works)
-    .where(and(equalsAny(works.id, workIds), eq(works.scope, 'catalogue')));
-  return items.map((item) => ({
-    ...item,
-    isInCatalogue: catalogueWorks.some(({ id }) => id === item.work?.id),
-  }));
-}
-
 export async function getPerformance(
   context: Context,
   caller: UserCaller | null,
@@ -105,7 +88,7 @@ export async function getPerformance(
     group,
     date: formatGroupTime(performance.date, group.timeZone),
     isUpcoming: performance.date > context.clock.now(),
-    programme: await listPublicProgramme(context, performanceId),
+    programme: await listProgramme(context, performanceId),
     performers: toSections(await listPerformers(context, performanceId), caller !== null),
   };
 }

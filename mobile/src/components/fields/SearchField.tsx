@@ -16,9 +16,17 @@ interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   autoFocus?: boolean;
+  /** A control at the end of the field. */
+  accessory?: ReactNode;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  autoFocus,
+  accessory,
+}: SearchFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
@@ -50,6 +58,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
           <Icon name="close-circle" size={18} color="secondary" />
         </Touchable>
       )}
+      {accessory}
     </Row>
   );
 }

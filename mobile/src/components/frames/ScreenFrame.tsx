@@ -19,6 +19,22 @@ export interface FrameProps {
   offlineMessage?: string;
 }
 
+export function FooterBar({
+  isWide,
+  children,
+}: {
+  isWide?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const paddingHorizontal = useGutter(isWide);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return (
+    <FrostedBar style={[styles.footer, { paddingHorizontal, paddingBottom }]}>
+      {children}
+    </FrostedBar>
+  );
+}
+
 /** Backdrop, safe areas, header, offline indicator and footer, around content that fills the rest. */
 export function ScreenFrame({
   header,
@@ -41,16 +57,7 @@ export function ScreenFrame({
         <Column gap="none" fills>
           {children}
         </Column>
-        {footer ? (
-          <FrostedBar
-            style={[
-              styles.footer,
-              { paddingHorizontal, paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            ]}
-          >
-            {footer}
-          </FrostedBar>
-        ) : null}
+        {footer ? <FooterBar isWide={isWide}>{footer}</FooterBar> : null}
       </KeyboardAvoidingView>
     </Column>
   );

@@ -2,6 +2,7 @@ import type { Profile } from '@ripieno/core/contracts/accounts';
 import { findInstrumentByName, INSTRUMENTS } from '@ripieno/core/music/instruments';
 import { listTemplateParts, PART_TEMPLATE_IDS } from '@ripieno/core/music/partTemplates';
 import type { ReactNode } from 'react';
+import { RegionField } from '../../components/fields/RegionField';
 import { SuggestField } from '../../components/fields/SuggestField';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { TextField } from '../../components/fields/TextField';
@@ -43,12 +44,7 @@ export function ProfileFields({ form }: { form: SchemaForm<Profile> }): ReactNod
         suggestions={listPartSuggestions(form.values.instrument)}
         {...form.bindField('part')}
       />
-      <TextField
-        label="Region"
-        autoCapitalize="words"
-        hint="For finding groups and concerts near you."
-        {...form.bindField('region')}
-      />
+      <RegionField hint="For finding groups and concerts near you." {...form.bindField('region')} />
       <SwitchField
         label="Show my name in programmes"
         hint="Signed-in people see your name and part on published concerts."

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { RoundButton } from '../../components/RoundButton';
@@ -54,6 +55,12 @@ export function SignInScreen(): ReactNode {
         <Card style={styles.card}>
           <SignInSteps />
         </Card>
+        <Button
+          variant="link"
+          icon="search"
+          label="Find a group or a concert"
+          onPress={() => navigation.navigate('PublicBrowse', undefined, { pop: true })}
+        />
       </Column>
     </ScrollFrame>
   );

@@ -1,16 +1,82 @@
-import type { ReactNode } from 'react';
-import { ScrollFrame } from '../../components/frames/ScrollFrame';
-import { Placeholder } from '../../components/states/Placeholder';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { toOptions } from '../../components/fields/option';
+import { SearchField } from '../../components/fields/SearchField';
+import { ScreenFrame } from '../../components/frames/ScreenFrame';
+import { TitleBar } from '../../components/frames/TitleBar';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { TabHeader } from '../../navigation/TabHeader';
+import { type BrowseSegment, useBrowseStore } from '../../stores/browse';
+import { useUserId } from '../../stores/session';
+import { WorksSegment } from '../works/WorksSegment';
+import { AllFiltersButton } from './groups/AllFiltersButton';
+import { GroupsSegment } from './groups/GroupsSegment';
+import { PerformancesSegment } from './performances/PerformancesSegment';
+
+const SEGMENT_OPTIONS = toOptions({
+  performances: 'Performances',
+  works: 'Works',
+  groups: 'Groups',
+});
+
+const SEGMENTS: Partial<Record<BrowseSegment, { searchLabel: string; Results: ComponentType }>> = {
+  performances: { searchLabel: 'Search performances', Results: PerformancesSegment },
+  works: { searchLabel: 'Search composers and works', Results: WorksSegment },
+  groups: { searchLabel: 'Name, town, composer or work', Results: GroupsSegment },
+};
+
+function BrowseFrame({ titleBar }: { titleBar: ReactNode }): ReactNode {
+  const segment = useBrowseStore((state) => state.segment);
+  const Results = SEGMENTS[segment]?.Results ?? GroupsSegment;
+  const header = (
+    <>
+      {titleBar}
+      <SegmentedTabs
+        options={SEGMENT_OPTIONS}
+        value={segment}
+        onChange={(value) => useBrowseStore.setState({ segment: value })}
+      />
+      <BrowseSearchField segment={segment} />
+    </>
+  );
+  return (
+    <ScreenFrame header={header}>
+      <Results />
+    </ScreenFrame>
+  );
+}
+
+function BrowseSearchField({ segment }: { segment: BrowseSegment }): ReactNode {
+  const text = useBrowseStore((state) => state.text);
+  return (
+    <SearchField
+      label={SEGMENTS[segment]?.searchLabel ?? 'Search'}
+      value={text}
+      onChange={(value) => useBrowseStore.setState({ text: value })}
+      accessory={segment === 'groups' && <AllFiltersButton />}
+    />
+  );
+}
 
 export function BrowseScreen(): ReactNode {
-  return (
-    <ScrollFrame header={<TabHeader title="Browse" />}>
-      <Placeholder
-        icon="compass-outline"
-        title="Nothing to browse"
-        message="No concerts have been published."
-      />
-    </ScrollFrame>
+  return <BrowseFrame titleBar={<TabHeader title="Browse" />} />;
+}
+
+/** Browse without the tabs, which need an account. */
+export function PublicBrowseScreen(): ReactNode {
+  const navigation = useNavigation();
+  const isSignedOut = useUserId() === null;
+  const titleBar = (
+    <TitleBar title="Browse">
+      {isSignedOut && (
+        <Button
+          variant="link"
+          label="Sign in"
+          onPress={() => navigation.navigate('SignIn', undefined, { pop: true })}
+        />
+      )}
+    </TitleBar>
   );
+  return <BrowseFrame titleBar={titleBar} />;
 }

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { toOptions } from '../../components/fields/option';
+import { RegionField } from '../../components/fields/RegionField';
 import { SelectField } from '../../components/fields/SelectField';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { TextField } from '../../components/fields/TextField';
@@ -76,7 +77,7 @@ export function CreateGroupScreen(): ReactNode {
         />
       </Card>
       <Card>
-        <TextField label="Region" autoCapitalize="words" {...form.bindField('region')} />
+        <RegionField {...form.bindField('region')} />
         <TextField label="Introduction" multiline {...form.bindField('intro')} />
         <SwitchField
           label="List in search"

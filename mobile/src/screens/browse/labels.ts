@@ -1,0 +1,56 @@
+import type {
+  AuditionPolicy,
+  GroupLevel,
+  GroupSummary,
+  WantedPart,
+  Weekday,
+} from '@ripieno/core/contracts/groupPages';
+import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
+
+export const WEEKDAY_LABELS: Record<Weekday, string> = {
+  monday: 'Mondays',
+  tuesday: 'Tuesdays',
+  wednesday: 'Wednesdays',
+  thursday: 'Thursdays',
+  friday: 'Fridays',
+  saturday: 'Saturdays',
+  sunday: 'Sundays',
+};
+
+export const LEVEL_LABELS: Record<GroupLevel, string> = {
+  beginner: 'Beginner',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+  mixed: 'All levels',
+};
+
+export const AUDITION_LABELS: Record<AuditionPolicy, string> = {
+  none: 'No audition',
+  informal: 'Informal audition',
+  required: 'By audition',
+};
+
+export function getMemberNoun({ type }: Pick<GroupSummary, 'type'>): string {
+  return type === 'choir' ? 'singer' : 'player';
+}
+
+export function describeRehearsalDays(days: Weekday[]): string {
+  return days.map((day) => WEEKDAY_LABELS[day]).join(days.length === 2 ? ' and ' : ', ');
+}
+
+/** For the middle of a sentence: "Violin II" gives "violin II", and "E♭ bass" stays as it is. */
+export function uncapitalize(name: string): string {
+  return name.replace(/^(?!English|French)[A-Z](?=[a-z]{2})/, (letter) => letter.toLowerCase());
+}
+
+/** For example "Wants oboe" or "Guest oboe, 6 Feb". */
+export function describeWantedPart({ part, isGuest, date }: WantedPart): string {
+  if (!isGuest) return `Wants ${uncapitalize(part)}`;
+  return `Guest ${uncapitalize(part)}${date ? `, ${formatDate(date, 'd MMM')}` : ''}`;
+}
+
+/** Null for a concert that was entered without a time. */
+export function getKnownTime(date: string): string | null {
+  const time = getWallTime(date);
+  return time === '00:00' ? null : time;
+}
