@@ -15,6 +15,17 @@ export const WEEKDAYS = [
 ] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
+/** Shown by the app, and indexed so that a typed day finds the groups that rehearse on it. */
+export const WEEKDAY_LABELS: Record<Weekday, string> = {
+  monday: 'Mondays',
+  tuesday: 'Tuesdays',
+  wednesday: 'Wednesdays',
+  thursday: 'Thursdays',
+  friday: 'Fridays',
+  saturday: 'Saturdays',
+  sunday: 'Sundays',
+};
+
 export const GROUP_LEVELS = ['beginner', 'intermediate', 'advanced', 'mixed'] as const;
 export type GroupLevel = (typeof GROUP_LEVELS)[number];
 

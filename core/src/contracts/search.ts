@@ -37,7 +37,10 @@ export type GroupQuery = z.infer<typeof groupQuerySchema>;
 
 /** Why a group matched the search text. */
 const groupMatchSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['name', 'location', 'vacancy', 'intro']), text: z.string() }),
+  z.object({
+    kind: z.enum(['name', 'location', 'vacancy', 'day', 'type', 'intro']),
+    text: z.string(),
+  }),
   z.object({ kind: z.enum(['pastWork', 'upcomingWork']), text: z.string(), date: timestampSchema }),
 ]);
 export type GroupMatch = z.infer<typeof groupMatchSchema>;

@@ -45,7 +45,7 @@ async function createLogin(
   return getOnlyRow(await db.insert(users).values(row).returning());
 }
 
-async function createPlayers(
+export async function createPlayers(
   { db, clock }: Context,
   countByPart: Record<string, number>,
 ): Promise<Person[]> {
@@ -64,19 +64,19 @@ async function createPlayers(
 }
 
 /** The first of `people` is the manager. */
-async function seedGroup(
+export async function seedGroup(
   context: Context,
   {
     ageInDays,
     ...input
-  }: Pick<GroupInput, 'name' | 'type' | 'intro' | 'partTemplate'> & { ageInDays: number },
+  }: Pick<GroupInput, 'name' | 'type' | 'intro'> & Partial<GroupInput> & { ageInDays: number },
   people: Person[],
 ): Promise<DemoGroup> {
   const { id: groupId, timeZone } = await createGroup(context, getOnlyRow(people).id, {
-    ...input,
     region: REGION,
     timeZone: 'Europe/London',
     currency: 'GBP',
+    ...input,
   });
   const members = people.map(({ id: userId, displayName, part }, index): DemoMember => {
     const role = index === 0 ? 'manager' : 'member';

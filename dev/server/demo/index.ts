@@ -3,6 +3,7 @@ import { users } from '@ripieno/backend/db/schema/accounts';
 import { sql } from 'drizzle-orm';
 import { seedAttendance } from './attendance';
 import { seedConcerts } from './concerts';
+import { seedDirectory } from './directory';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
 import { seedScores } from './scores';
@@ -21,5 +22,6 @@ export function seedDemoOnce(context: Context): Promise<void> {
     const seasons = await seedSeasons(transaction, groups);
     await seedConcerts(transaction, groups, seasons, works);
     await seedAttendance(transaction, groups, seasons);
+    await seedDirectory(transaction, groups);
   });
 }

@@ -1,3 +1,4 @@
+import { WEEKDAY_LABELS } from '@ripieno/core/contracts/groupPages';
 import type { GroupMatch } from '@ripieno/core/contracts/search';
 import { formatShortWorkTitle, formatWorkTitle } from '@ripieno/core/music/workTitles';
 import { getExcerpt, listExactMatches, scoreMatch } from '@ripieno/core/rules/searchMatches';
@@ -25,14 +26,22 @@ function findBestMatch<Candidate>(
   return candidates[scores.indexOf(Math.max(1, ...scores))];
 }
 
-/** The terms that the group's name, location and wanted parts do not account for. */
+/** The short facts of a group's page that the index holds. */
+function listFacts(group: GroupSummaryRow): GroupMatch[] {
+  return [
+    { kind: 'name', text: group.name },
+    { kind: 'location', text: [...new Set([group.town, group.region])].filter(Boolean).join(', ') },
+    ...group.wantedParts.map(({ part }): GroupMatch => ({ kind: 'vacancy', text: part })),
+    ...group.rehearsalDays.map((day): GroupMatch => ({ kind: 'day', text: WEEKDAY_LABELS[day] })),
+    { kind: 'type', text: group.type },
+  ];
+}
+
+/** The terms that must have matched in the group's music or introduction. */
 function listRemainingTerms(group: GroupSummaryRow, query: TextQuery): TextQuery {
-  const text = [
-    group.name,
-    group.town,
-    group.region,
-    ...group.wantedParts.map(({ part }) => part),
-  ].join(' ');
+  const text = listFacts(group)
+    .map((fact) => fact.text)
+    .join(' ');
   const matchedWords = listExactMatches(text, listWords(query));
   return query.filter(({ word }) => !matchedWords.includes(word));
 }
@@ -72,12 +81,7 @@ function describeWork(work: ProgrammedWork, words: string[]): string {
 }
 
 function explainByProfile(group: GroupSummaryRow, words: string[]): GroupMatch {
-  const matches: GroupMatch[] = [
-    { kind: 'name', text: group.name },
-    { kind: 'location', text: [...new Set([group.town, group.region])].filter(Boolean).join(', ') },
-    ...group.wantedParts.map(({ part }) => ({ kind: 'vacancy' as const, text: part })),
-    { kind: 'intro', text: group.intro },
-  ];
+  const matches: GroupMatch[] = [...listFacts(group), { kind: 'intro', text: group.intro }];
   const match = findBestMatch(matches, ({ text }) => text, words);
   return match && match.kind !== 'intro'
     ? match

@@ -1,3 +1,4 @@
+import { WEEKDAY_LABELS } from '@ripieno/core/contracts/groupPages';
 import { getRegionKey } from '@ripieno/core/rules/regions';
 import { foldText } from '@ripieno/core/rules/text';
 import { and, desc, eq, not, notExists, sql } from 'drizzle-orm';
@@ -95,9 +96,11 @@ async function getProfileText(transaction: Context, group: GroupRow): Promise<st
   const wantedParts = await listWantedParts(transaction, [group.id]);
   return [
     group.name,
+    group.type,
     group.region,
     group.intro,
     profile?.town,
+    ...(profile?.rehearsalDays ?? []).map((day) => WEEKDAY_LABELS[day]),
     ...wantedParts.map(({ part }) => part),
   ].join(' ');
 }

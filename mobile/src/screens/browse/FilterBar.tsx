@@ -14,21 +14,26 @@ interface FilterBarProps {
   children?: ReactNode;
 }
 
-/** A segment's row of filters, starting with the region. It scrolls sideways on a phone. */
-export function FilterBar({
+export function RegionChip({
   renderRegionSheet = (onClose) => <RegionSheet onClose={onClose} />,
-  children,
-}: FilterBarProps): ReactNode {
+}: Pick<FilterBarProps, 'renderRegionSheet'>): ReactNode {
   const region = useBrowseStore((state) => state.region);
+  return (
+    <FilterChip
+      label="Region"
+      valueLabel={region}
+      onClear={() => useBrowseStore.setState({ region: undefined })}
+      renderSheet={renderRegionSheet}
+    />
+  );
+}
+
+/** A segment's row of filters, starting with the region. It scrolls sideways on a phone. */
+export function FilterBar({ renderRegionSheet, children }: FilterBarProps): ReactNode {
   const gutterStyle = { paddingHorizontal: useGutter() };
   const chips = (
     <>
-      <FilterChip
-        label="Region"
-        valueLabel={region}
-        onClear={() => useBrowseStore.setState({ region: undefined })}
-        renderSheet={renderRegionSheet}
-      />
+      <RegionChip renderRegionSheet={renderRegionSheet} />
       {children}
     </>
   );

@@ -1,21 +1,12 @@
-import type {
-  AuditionPolicy,
-  GroupLevel,
-  GroupSummary,
-  WantedPart,
-  Weekday,
+import {
+  type AuditionPolicy,
+  type GroupLevel,
+  type GroupSummary,
+  type WantedPart,
+  type Weekday,
+  WEEKDAY_LABELS,
 } from '@ripieno/core/contracts/groupPages';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
-
-export const WEEKDAY_LABELS: Record<Weekday, string> = {
-  monday: 'Mondays',
-  tuesday: 'Tuesdays',
-  wednesday: 'Wednesdays',
-  thursday: 'Thursdays',
-  friday: 'Fridays',
-  saturday: 'Saturdays',
-  sunday: 'Sundays',
-};
 
 export const LEVEL_LABELS: Record<GroupLevel, string> = {
   beginner: 'Beginner',

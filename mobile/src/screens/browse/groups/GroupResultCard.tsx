@@ -41,6 +41,10 @@ function MatchReason({ match, query }: { match: GroupMatch; query: string }): Re
       return <>Based in {text}</>;
     case 'vacancy':
       return <>Has a vacancy for {text}</>;
+    case 'day':
+      return <>Rehearses on {text}</>;
+    case 'type':
+      return <>An amateur {text}</>;
     case 'intro':
       return <>“{text}”</>;
     case 'pastWork':

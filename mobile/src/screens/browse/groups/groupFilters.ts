@@ -1,8 +1,9 @@
+import { WEEKDAY_LABELS } from '@ripieno/core/contracts/groupPages';
 import type { GroupFacet, GroupFilterName, GroupQuery } from '@ripieno/core/contracts/search';
 import { getInstrument } from '@ripieno/core/music/instruments';
 import { useBrowseStore } from '../../../stores/browse';
 import { GROUP_TYPE_LABELS } from '../../groups/labels';
-import { AUDITION_LABELS, LEVEL_LABELS, uncapitalize, WEEKDAY_LABELS } from '../labels';
+import { AUDITION_LABELS, LEVEL_LABELS, uncapitalize } from '../labels';
 import { useBrowseSearch } from '../useBrowseSearch';
 
 export const FILTER_LABELS: Record<GroupFilterName, string> = {

@@ -1,3 +1,4 @@
+import { WEEKDAY_LABELS } from '@ripieno/core/contracts/groupPages';
 import type { Part } from '@ripieno/core/contracts/groups';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
@@ -10,7 +11,7 @@ import { SwitchField } from '../../../components/fields/SwitchField';
 import { TextField } from '../../../components/fields/TextField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
-import { AUDITION_LABELS, LEVEL_LABELS, WEEKDAY_LABELS } from '../labels';
+import { AUDITION_LABELS, LEVEL_LABELS } from '../labels';
 import type { PageFormValues } from './pageForm';
 
 const UNSTATED_OPTION = { value: null, label: 'Don’t say' };
