@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { endpoints } from '@ripieno/core';
 import {
   API_PREFIX,
+  type DownloadEndpoint,
   type Endpoint,
   type EndpointResponse,
   type JsonEndpoint,
@@ -76,6 +77,10 @@ export class StandInServer {
     this.responses.set(endpoint, response);
   }
 
+  setDownload(endpoint: DownloadEndpoint, content: string): void {
+    this.responses.set(endpoint, content);
+  }
+
   /** Applies to `endpoint`, or without one to every endpoint and new socket. Null clears it. */
   setFault(fault: Fault | null, endpoint?: Endpoint): void {
     this.faults.set(endpoint, fault);
@@ -122,6 +127,8 @@ export class StandInServer {
     if (fault?.kind === 'refuse')
       return sendJson(fault.status, { code: 'refused', message: fault.message });
     if (fault?.kind === 'delay') await sleep(fault.delayMs);
+    if ('download' in endpoint && preset)
+      return response.writeHead(200, { 'x-server-time': Date.now() }).end(preset);
 
     const schema = 'response' in endpoint ? endpoint.response : undefined;
     const body = preset

@@ -6,6 +6,7 @@ import { App } from '../../src/App';
 import { credentialStorage } from '../../src/offline/credentialStorage';
 import { closeAccount } from '../../src/services/session';
 import { useConnectionStore } from '../../src/stores/connection';
+import { deviceFiles } from './blobUtil';
 import { buildPage, event, group, user } from './records';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -56,8 +57,10 @@ export async function launchApp({ isSignedIn = true } = {}) {
 /** Discards everything in memory and launches again from what the device has stored. */
 export async function restartApp() {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const storedFiles = [...deviceFiles];
   cleanup();
   await closeAccount();
   await AsyncStorage.multiSet(storedEntries);
+  for (const [path, content] of storedFiles) deviceFiles.set(path, content);
   await launchApp();
 }
