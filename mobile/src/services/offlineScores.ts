@@ -4,6 +4,7 @@ import type { MyScores, PartScoreSummary } from '@ripieno/core/contracts/scores'
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { getBackoffDelayMs } from '../api/backoff';
 import { getServerNow } from '../api/serverClock';
 import { retainGroupFiles, setPinned, setUpcomingScores } from '../offline/fileCache';
 import { findCachedFile, MAX_CACHE_BYTES, useFileCacheStore } from '../offline/fileCacheStore';
@@ -17,7 +18,8 @@ import { cacheScoreFile } from './scoreFiles';
 import { listPlayedEvents, selectEventWorks, useMyScores } from './scores';
 
 const PREFETCH_HORIZON_DAYS = 60;
-const RETRY_INTERVAL_MS = 60_000;
+// Bounded, because on a full device every attempt downloads the whole file and then fails.
+const MAX_RETRY_COUNT = 4;
 const NEW_FILE_DAYS = 30;
 
 export interface ScoreStatus {
@@ -74,17 +76,22 @@ function startPrefetch(scores: PartScoreSummary[]): () => void {
   let isStopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function prefetchScores(): Promise<void> {
+  async function prefetchScores(retryCount: number): Promise<void> {
     for (const score of scores) {
       await prefetchScore(score).catch(() => undefined);
       if (isStopped) return;
     }
-    if (scores.some(({ fileRef }) => !findCachedFile(useFileCacheStore.getState(), fileRef))) {
-      retryTimer = setTimeout(() => void prefetchScores(), RETRY_INTERVAL_MS);
-    }
+    const isComplete = scores.every(({ fileRef }) =>
+      findCachedFile(useFileCacheStore.getState(), fileRef),
+    );
+    if (isComplete || retryCount === MAX_RETRY_COUNT) return;
+    retryTimer = setTimeout(
+      () => void prefetchScores(retryCount + 1),
+      getBackoffDelayMs(retryCount),
+    );
   }
 
-  void prefetchScores();
+  void prefetchScores(0);
   return () => {
     isStopped = true;
     clearTimeout(retryTimer);

@@ -3,7 +3,7 @@ import { MAX_SCORE_MEGABYTES, type ScoreAssignment } from '@ripieno/core/contrac
 import { matchScoreFile } from '@ripieno/core/music/matchScoreFile';
 import { getAssignmentKey } from '@ripieno/core/music/scoreAssignments';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { getErrorMessage, isRefusal } from '../api/errors';
 import { type PickedPdf, uploadPartScore } from './library';
 
@@ -27,6 +27,7 @@ export interface UploadDrafts {
   drafts: UploadDraft[];
   /** Assigned, not uploading, not refused and in conflict with no other draft. */
   readyDrafts: UploadDraft[];
+  uploadingCount: number;
   /** Without `assignment`, each file is matched by its name. */
   addFiles: (files: PickedPdf[], assignment?: ScoreAssignment) => void;
   assignDraft: (draft: UploadDraft, assignment: ScoreAssignment) => void;
@@ -63,6 +64,13 @@ export function useUploadDrafts(group: Group, workId: string): UploadDrafts {
   const [drafts, setDrafts] = useState<UploadDraft[]>([]);
   // Uploads run one at a time, so that on a slow connection each finishes instead of all stalling.
   const lastUploadRef = useRef(Promise.resolve(false));
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function patchDraft({ id }: UploadDraft, changes: Partial<UploadDraft>): void {
     setDrafts((current) =>
@@ -79,6 +87,8 @@ export function useUploadDrafts(group: Group, workId: string): UploadDrafts {
       patchDraft(draft, { state: { status: 'uploading', progress } });
     setProgress(0);
     lastUploadRef.current = lastUploadRef.current.then(async () => {
+      // Leaving the screen, or signing out, abandons the uploads that have not started.
+      if (!isMountedRef.current) return false;
       try {
         await uploadPartScore(group.id, { workId, part: parts, label }, draft.file, setProgress);
         discardDraft(draft);
@@ -101,6 +111,7 @@ export function useUploadDrafts(group: Group, workId: string): UploadDrafts {
         !isRefused(draft) &&
         !hasConflict(draft, drafts),
     ),
+    uploadingCount: drafts.filter(({ state }) => state.status === 'uploading').length,
     discardDraft,
     addFiles(files, assignment) {
       const newDrafts = files.map((file) => ({

@@ -1,6 +1,6 @@
 import type { Page } from '@ripieno/core/contracts/common';
 import type { LibraryWork } from '@ripieno/core/contracts/scores';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { eq, gte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { chairs, performances, programItems } from '../../db/schema/performances';
 import { repertoire, works } from '../../db/schema/works';
@@ -8,16 +8,20 @@ import { listActiveMembers } from '../members/access';
 import { workSummaryColumns } from '../works/workColumns';
 import { listPartsWithFiles } from './readScores';
 
-/** The works of upcoming programmes come first, by the date of their concert. */
+/**
+ * The works of upcoming programmes come first. A work needs the parts that it has had chairs for
+ * or, without any, every part that someone in the group plays.
+ */
 export async function listLibraryWorks(
   context: Context,
   groupId: string,
 ): Promise<Page<LibraryWork>> {
   const { db, clock } = context;
-  const upcoming = db
+  const isUpcoming = gte(performances.date, clock.now());
+  const programmed = db
     .select({
       workId: programItems.workId,
-      firstDate: sql`min(${performances.date})`.as('first_date'),
+      nextDate: sql`min(${performances.date}) filter (where ${isUpcoming})`.as('next_date'),
       chairParts: sql<string[] | null>`array_remove(array_agg(distinct ${chairs.part}), null)`.as(
         'chair_parts',
       ),
@@ -25,26 +29,27 @@ export async function listLibraryWorks(
     .from(performances)
     .innerJoin(programItems, eq(programItems.performanceId, performances.id))
     .leftJoin(chairs, eq(chairs.programItemId, programItems.id))
-    .where(and(eq(performances.groupId, groupId), gte(performances.date, clock.now())))
+    .where(eq(performances.groupId, groupId))
     .groupBy(programItems.workId)
-    .as('upcoming');
+    .as('programmed');
   const rows = await db
     .select({
       ...workSummaryColumns,
-      chairParts: upcoming.chairParts,
+      chairParts: programmed.chairParts,
+      nextDate: programmed.nextDate,
     })
     .from(repertoire)
     .innerJoin(works, eq(works.id, repertoire.workId))
-    .leftJoin(upcoming, eq(upcoming.workId, works.id))
+    .leftJoin(programmed, eq(programmed.workId, works.id))
     .where(eq(repertoire.groupId, groupId))
-    .orderBy(upcoming.firstDate, works.composerSurname, works.title);
+    .orderBy(programmed.nextDate, works.composerSurname, works.title);
   const partsWithFiles = await listPartsWithFiles(context, groupId);
   const members = await listActiveMembers(context, groupId);
   const playedParts = [...new Set(members.flatMap(({ part }) => part ?? []))];
 
-  const items = rows.map(({ chairParts, ...work }) => ({
+  const items = rows.map(({ chairParts, nextDate, ...work }) => ({
     ...work,
-    isProgrammed: chairParts !== null,
+    isProgrammed: nextDate !== null,
     partsWithFiles: partsWithFiles.get(work.id) ?? [],
     neededParts: chairParts?.length ? chairParts : playedParts,
   }));

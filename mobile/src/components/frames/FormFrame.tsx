@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { FormStatus } from '../../hooks/useSchemaForm';
 import { SubmitButton } from '../fields/SubmitButton';
 import { confirmDiscard } from '../overlays/confirmDiscard';
@@ -19,11 +19,10 @@ export function FormFrame({
   children,
   ...frameProps
 }: FormFrameProps): ReactNode {
-  const navigation = useNavigation();
-
-  usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useDiscardConfirmation(
+    form.isDirty && !form.isSubmitting,
+    'What you entered here hasn’t been saved.',
+  );
 
   // The invalid field may have scrolled out of view.
   const errorMessage = form.hasFieldErrors ? 'Check the marked fields.' : form.errorMessage;

@@ -26,7 +26,15 @@ export function AllWorksList({ group, query }: { group: Group; query: string }):
       resource={{ ...myScores, data: works }}
       getKey={(work) => work.id}
       empty={query ? NO_MATCHES : NO_FILES}
-      intro={<SectionHeading title="Works with files" />}
+      intro={
+        <SectionHeading
+          title="Works with files"
+          action={{
+            label: 'Repertoire',
+            onPress: () => navigation.navigate('Repertoire', { groupId: group.id }),
+          }}
+        />
+      }
       renderItem={(work) => (
         <ListCard>
           <ListRow

@@ -34,8 +34,16 @@ export function AssignmentSheet({
     },
   });
   const partsField = form.bindField('parts');
+  const labelField = form.bindField('label');
   const partNames = parts.map(({ name }) => name);
   const hasAllParts = partsField.value.length === partNames.length;
+
+  function changeParts(selectedParts: string[]): void {
+    partsField.onChange(selectedParts);
+    // A file that moves from the oboes to the clarinets must not stay named "Oboe 2".
+    const hasOriginalPart = assignment?.parts.some((part) => selectedParts.includes(part));
+    if (!hasOriginalPart && labelField.value === assignment?.label) labelField.onChange('');
+  }
 
   return (
     <Sheet
@@ -49,19 +57,20 @@ export function AssignmentSheet({
           label="Parts"
           options={partNames.map((name) => ({ value: name, label: name }))}
           {...partsField}
+          onChange={changeParts}
         />
         <Column align="flex-start">
           <Button
             variant="link"
             label={hasAllParts ? 'Clear all' : 'Select all'}
-            onPress={() => partsField.onChange(hasAllParts ? [] : partNames)}
+            onPress={() => changeParts(hasAllParts ? [] : partNames)}
           />
         </Column>
       </Column>
       <TextField
         label="Name (optional)"
         hint="For a part with several files: Oboe 1, Oboe 2, Cor anglais."
-        {...form.bindField('label')}
+        {...labelField}
       />
     </Sheet>
   );

@@ -28,6 +28,14 @@ interface DraftProps {
   existingScore: PartScoreSummary | undefined;
 }
 
+/** Adds the parts where the label does not say them, as in "Cor anglais (Oboe)". */
+function describeAssignment(assignment: UploadDraft['assignment']): string {
+  if (!assignment) return 'Choose a part';
+  const { parts, label } = assignment;
+  if (!label || parts.every((part) => label.includes(part))) return formatScoreName(assignment);
+  return `${label} (${formatScoreName({ parts, label: '' })})`;
+}
+
 function renderDraftStatus({ draft, uploads, existingScore }: DraftProps): ReactNode {
   const { state, file } = draft;
   if (state.status === 'uploading') {
@@ -69,7 +77,7 @@ function DraftRow({ onEdit, ...props }: DraftProps & { onEdit: () => void }): Re
   const { state, file, assignment } = draft;
   const status = renderDraftStatus(props);
   const rowProps = {
-    title: assignment ? formatScoreName(assignment) : 'Choose a part',
+    title: describeAssignment(assignment),
     subtitle: file.name,
   };
   const isReady = uploads.readyDrafts.includes(draft) && state.status === 'idle';

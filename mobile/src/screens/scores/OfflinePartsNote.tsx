@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
-import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconText } from '../../components/IconText';
@@ -12,8 +11,8 @@ import { useEventScores } from '../../services/scores';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 
 function describeOfflineParts(cachedCount: number, totalCount: number): string {
-  if (cachedCount < totalCount)
-    return `${cachedCount} of ${formatCount(totalCount, 'part')} ready offline`;
+  if (cachedCount === 0) return 'Your music isn’t downloaded yet';
+  if (cachedCount < totalCount) return `${cachedCount} of ${totalCount} parts ready offline`;
   return totalCount === 1
     ? 'Your part is ready offline'
     : `Your ${totalCount} parts are ready offline`;

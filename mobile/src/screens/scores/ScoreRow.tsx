@@ -7,13 +7,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon, type IconName } from '../../components/Icon';
-import { showToast } from '../../components/overlays/toast';
-import { RoundButton } from '../../components/RoundButton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { type ScoreStatus, setScorePinned, useScoreStatus } from '../../services/offlineScores';
+import { type ScoreStatus, useScoreStatus } from '../../services/offlineScores';
 import { spacing } from '../../theme/tokens';
+import { PinButton } from './PinButton';
 import { ScoreCover } from './ScoreCover';
 
 interface ScoreRowProps {
@@ -44,17 +43,12 @@ export function ScoreRow({ group, score, eventId, omitsWork, onPress }: ScoreRow
     navigation.navigate('Reader', { partScoreId: score.id, eventId });
   }
 
-  function togglePin(): void {
-    setScorePinned(score, !status.isPinned);
-    if (!status.isPinned) showToast('Pinned. This part stays on this device.');
-  }
-
   return (
     <Row>
       <Touchable onPress={onPress ?? openReader} style={styles.target}>
         <ScoreCover workId={score.workId} tone={getPartCategory(group.parts, score.part)} />
         <Column gap="none" fills>
-          <Text variant={omitsWork ? 'strong' : 'name'}>
+          <Text variant={omitsWork ? 'heading' : 'name'} style={styles.title}>
             {omitsWork ? score.name : score.workTitle}
           </Text>
           <Text variant="detail" color="secondary">
@@ -73,12 +67,7 @@ export function ScoreRow({ group, score, eventId, omitsWork, onPress }: ScoreRow
           </Row>
         </Column>
       </Touchable>
-      <RoundButton
-        surface="card"
-        icon={status.isPinned ? 'pin' : 'pin-outline'}
-        label={`${status.isPinned ? 'Unpin' : 'Pin'} ${score.workTitle}, ${score.name}`}
-        onPress={togglePin}
-      />
+      <PinButton score={score} isPinned={status.isPinned} />
     </Row>
   );
 }
@@ -91,6 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  title: { fontSize: 16, lineHeight: 21 },
   status: { marginTop: 2 },
   availability: { flexShrink: 1 },
 });

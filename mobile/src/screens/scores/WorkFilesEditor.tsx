@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
 import type {
   LibraryWork,
@@ -10,9 +9,9 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DetailFrame } from '../../components/frames/DetailFrame';
-import { confirmAction } from '../../components/overlays/confirm';
 import { showToast } from '../../components/overlays/toast';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { pickPdfs, useLibraryWorks, usePartScores } from '../../services/library';
 import { type UploadDrafts, useUploadDrafts } from '../../services/uploadDrafts';
 import { listMissingParts } from './coverage';
@@ -22,8 +21,7 @@ import { ManagedScoreList, RemovedScoreList } from './ManagedScoreList';
 import { WorkTitleBar } from './WorkTitleBar';
 
 function UploadButton({ uploads }: { uploads: UploadDrafts }): ReactNode {
-  const { drafts, readyDrafts, uploadDrafts } = uploads;
-  const uploadingCount = drafts.filter(({ state }) => state.status === 'uploading').length;
+  const { readyDrafts, uploadingCount, uploadDrafts } = uploads;
 
   async function uploadReadyDrafts(): Promise<void> {
     const savedCount = await uploadDrafts(readyDrafts);
@@ -38,7 +36,6 @@ function UploadButton({ uploads }: { uploads: UploadDrafts }): ReactNode {
           : `Upload ${formatCount(readyDrafts.length, 'file')}`
       }
       isBusy={uploadingCount > 0}
-      isDisabled={uploadingCount === 0 && readyDrafts.length === 0}
       onPress={uploadReadyDrafts}
     />
   );
@@ -72,20 +69,15 @@ function MissingParts({ group, work, onChooseFile }: MissingPartsProps): ReactNo
 
 /** A manager's view of one work's files. */
 export function WorkFilesEditor({ group, workId }: { group: Group; workId: string }): ReactNode {
-  const navigation = useNavigation();
   const scores = usePartScores(group.id, workId, 'all');
   const work = useLibraryWorks(group.id).data?.find(({ id }) => id === workId);
   const uploads = useUploadDrafts(group, workId);
   const hasDrafts = uploads.drafts.length > 0;
 
-  usePreventRemove(hasDrafts, ({ data }) => {
-    void confirmAction({
-      title: 'Leave these files?',
-      message: `${formatCount(uploads.drafts.length, 'file has', 'files have')} not been saved yet.`,
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useDiscardConfirmation(
+    hasDrafts,
+    `${formatCount(uploads.drafts.length, 'file has', 'files have')} not been uploaded.`,
+  );
 
   async function chooseFile(assignment: ScoreAssignment): Promise<void> {
     uploads.addFiles(await pickPdfs({ multiple: false }), assignment);
@@ -111,7 +103,11 @@ export function WorkFilesEditor({ group, workId }: { group: Group; workId: strin
   return (
     <DetailFrame
       header={<WorkTitleBar groupId={group.id} workId={workId} work={work} />}
-      footer={hasDrafts && <UploadButton uploads={uploads} />}
+      footer={
+        uploads.readyDrafts.length + uploads.uploadingCount > 0 && (
+          <UploadButton uploads={uploads} />
+        )
+      }
       resource={scores}
     >
       {renderContent}

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@ripieno/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cacheFile } from '../src/offline/fileCache';
+import { MAX_CACHE_BYTES, selectEvictions, useFileCacheStore } from '../src/offline/fileCacheStore';
+import { signOut } from '../src/services/session';
+import { launchApp, restartApp, standIn } from './support/app';
+import { deviceFiles } from './support/blobUtil';
+import { buildPage, event, group, user } from './support/records';
+
+const PDF_CONTENT = '%PDF-1.7 nocturne %%EOF';
+
+const work = {
+  id: randomUUID(),
+  title: 'Nocturne',
+  composer: 'Ada Marsh',
+  composerSurname: 'Marsh',
+  catalogNo: null,
+};
+
+const buildFile = () => ({
+  fileRef: randomUUID(),
+  fileName: 'violin 2.pdf',
+  byteCount: PDF_CONTENT.length,
+  pageCount: 1,
+  pageSizes: [{ width: 595, height: 842 }],
+  uploadedAt: user.createdAt,
+});
+
+const score = {
+  ...work,
+  ...buildFile(),
+  id: randomUUID(),
+  groupId: group.id,
+  workId: work.id,
+  workTitle: work.title,
+  part: 'Violin II',
+  parts: ['Violin II'],
+  label: '',
+  name: 'Violin II',
+  replacedAt: null,
+  isRemoved: false,
+  earlierFiles: [],
+};
+const scorePath = `/documents/scores/${user.id}/${score.fileRef}.pdf`;
+
+async function openScoresTab() {
+  fireEvent.press(await screen.findByRole('tab', { name: 'Scores' }));
+}
+
+async function launchWithPrefetchedScore() {
+  const plan = [{ time: null, workId: work.id, title: work.title, note: '' }];
+  standIn.setResponse(endpoints.listEvents, buildPage({ ...event, plan }));
+  await launchApp();
+  await openScoresTab();
+  await screen.findByText('Ready offline');
+}
+
+beforeEach(() => {
+  const myWork = { ...work, parts: score.parts, scores: [score], isTacet: false };
+  standIn.setResponse(endpoints.getMyScores, { works: [myWork], programmes: [] });
+  standIn.setResponse(endpoints.listPartScores, buildPage(score));
+  standIn.setResponse(endpoints.getPartScore, score);
+  standIn.setDownload(endpoints.getFile, PDF_CONTENT);
+});
+
+test('the next rehearsal’s part is prefetched and survives an offline restart', async () => {
+  await launchWithPrefetchedScore();
+  standIn.setFault({ kind: 'drop' });
+  await restartApp();
+  await openScoresTab();
+
+  expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+  expect([...deviceFiles]).toEqual([[scorePath, PDF_CONTENT]]);
+});
+
+test('pinning a part downloads it', async () => {
+  await launchApp();
+  await openScoresTab();
+  await screen.findByText('Not downloaded');
+  fireEvent.press(screen.getByRole('button', { name: 'Pin Nocturne, Violin II' }));
+
+  expect(await screen.findByText('Ready offline · Pinned')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a truncated download', () => standIn.setDownload(endpoints.getFile, PDF_CONTENT.slice(0, 9))],
+  ['a captive portal', () => standIn.setFault({ kind: 'captivePortal' }, endpoints.getFile)],
+  [
+    'an error response',
+    () => standIn.setFault({ kind: 'refuse', status: 500, message: 'Failed.' }, endpoints.getFile),
+  ],
+])('%s stores nothing and leaves the cached copy', async (_description, injectFault) => {
+  await launchWithPrefetchedScore();
+  injectFault();
+
+  await expect(
+    cacheFile({ ...buildFile(), partScoreId: score.id, groupId: group.id }),
+  ).rejects.toThrow();
+  expect([...deviceFiles]).toEqual([[scorePath, PDF_CONTENT]]);
+});
+
+test('a partial download of a killed app is deleted at the next launch', async () => {
+  deviceFiles.set(scorePath.replace('.pdf', '.partial.pdf'), '%PDF');
+  await launchApp();
+
+  await waitFor(() => expect(deviceFiles.size).toBe(0));
+});
+
+test('signing out deletes the files', async () => {
+  await launchWithPrefetchedScore();
+  await signOut();
+
+  expect(deviceFiles.size).toBe(0);
+});
+
+test('a download that ends after sign-out is discarded', async () => {
+  await launchApp();
+  await openScoresTab();
+  standIn.setFault({ kind: 'delay', delayMs: 300 }, endpoints.getFile);
+  const download = cacheFile({ ...buildFile(), partScoreId: score.id, groupId: group.id });
+  await signOut();
+  await download;
+
+  expect(deviceFiles.size).toBe(0);
+});
+
+describe('eviction from a full cache', () => {
+  const byteCount = MAX_CACHE_BYTES / 5;
+  const files = ['pinned', 'upcoming', 'open', 'older', 'newer'].map((id, openedAt) => ({
+    fileRef: id,
+    partScoreId: id,
+    groupId: group.id,
+    byteCount,
+    openedAt,
+  }));
+  const state = {
+    ...useFileCacheStore.getInitialState(),
+    files: files.reverse(),
+    pins: [{ partScoreId: 'pinned', groupId: group.id }],
+    upcomingScoreIds: { [group.id]: ['upcoming'] },
+    openRefs: ['open'],
+  };
+  const listEvictedRefs = (incomingBytes) =>
+    selectEvictions(state, incomingBytes).map(({ fileRef }) => fileRef);
+
+  test('starts with the least recently opened file and stops at the cap', () => {
+    expect(listEvictedRefs(byteCount)).toEqual(['older']);
+  });
+
+  test('never takes a pinned, upcoming or open file', () => {
+    expect(listEvictedRefs(MAX_CACHE_BYTES)).toEqual(['older', 'newer']);
+  });
+});
