@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cacheFile } from '../src/offline/fileCache';
@@ -7,41 +6,8 @@ import { signOut } from '../src/services/session';
 import { launchApp, restartApp, standIn } from './support/app';
 import { deviceFiles } from './support/blobUtil';
 import { buildPage, event, group, user } from './support/records';
+import { buildScoreFile, PDF_CONTENT, score, work } from './support/scoreRecords';
 
-const PDF_CONTENT = '%PDF-1.7 nocturne %%EOF';
-
-const work = {
-  id: randomUUID(),
-  title: 'Nocturne',
-  composer: 'Ada Marsh',
-  composerSurname: 'Marsh',
-  catalogNo: null,
-};
-
-const buildFile = () => ({
-  fileRef: randomUUID(),
-  fileName: 'violin 2.pdf',
-  byteCount: PDF_CONTENT.length,
-  pageCount: 1,
-  pageSizes: [{ width: 595, height: 842 }],
-  uploadedAt: user.createdAt,
-});
-
-const score = {
-  ...work,
-  ...buildFile(),
-  id: randomUUID(),
-  groupId: group.id,
-  workId: work.id,
-  workTitle: work.title,
-  part: 'Violin II',
-  parts: ['Violin II'],
-  label: '',
-  name: 'Violin II',
-  replacedAt: null,
-  isRemoved: false,
-  earlierFiles: [],
-};
 const scorePath = `/documents/scores/${user.id}/${score.fileRef}.pdf`;
 
 async function openScoresTab() {
@@ -95,7 +61,7 @@ test.each([
   injectFault();
 
   await expect(
-    cacheFile({ ...buildFile(), partScoreId: score.id, groupId: group.id }),
+    cacheFile({ ...buildScoreFile(), partScoreId: score.id, groupId: group.id }),
   ).rejects.toThrow();
   expect([...deviceFiles]).toEqual([[scorePath, PDF_CONTENT]]);
 });
@@ -118,7 +84,7 @@ test('a download that ends after sign-out is discarded', async () => {
   await launchApp();
   await openScoresTab();
   standIn.setFault({ kind: 'delay', delayMs: 300 }, endpoints.getFile);
-  const download = cacheFile({ ...buildFile(), partScoreId: score.id, groupId: group.id });
+  const download = cacheFile({ ...buildScoreFile(), partScoreId: score.id, groupId: group.id });
   await signOut();
   await download;
 

@@ -1,15 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { confirmAction } from '../components/overlays/confirm';
+import { confirmDiscard } from '../components/overlays/confirmDiscard';
 
-/** Asks before the screen closes while `hasChanges`. `message` names what would be lost. */
-export function useDiscardConfirmation(hasChanges: boolean, message: string): void {
+/** Asks before the screen closes while `hasChanges`. */
+export function useDiscardConfirmation(hasChanges: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasChanges, ({ data }) => {
-    void confirmAction({
-      title: 'Discard your changes?',
-      message,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 }

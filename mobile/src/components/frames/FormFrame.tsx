@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { FormStatus } from '../../hooks/useSchemaForm';
 import { SubmitButton } from '../fields/SubmitButton';
-import { confirmDiscard } from '../overlays/confirmDiscard';
 import type { FrameProps } from './ScreenFrame';
 import { ScrollFrame } from './ScrollFrame';
 
@@ -19,10 +18,7 @@ export function FormFrame({
   children,
   ...frameProps
 }: FormFrameProps): ReactNode {
-  useDiscardConfirmation(
-    form.isDirty && !form.isSubmitting,
-    'What you entered here hasn’t been saved.',
-  );
+  useDiscardConfirmation(form.isDirty && !form.isSubmitting);
 
   // The invalid field may have scrolled out of view.
   const errorMessage = form.hasFieldErrors ? 'Check the marked fields.' : form.errorMessage;

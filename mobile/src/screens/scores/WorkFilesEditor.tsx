@@ -74,10 +74,7 @@ export function WorkFilesEditor({ group, workId }: { group: Group; workId: strin
   const uploads = useUploadDrafts(group, workId);
   const hasDrafts = uploads.drafts.length > 0;
 
-  useDiscardConfirmation(
-    hasDrafts,
-    `${formatCount(uploads.drafts.length, 'file has', 'files have')} not been uploaded.`,
-  );
+  useDiscardConfirmation(hasDrafts);
 
   async function chooseFile(assignment: ScoreAssignment): Promise<void> {
     uploads.addFiles(await pickPdfs({ multiple: false }), assignment);
