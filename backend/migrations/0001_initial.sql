@@ -1,4 +1,6 @@
 CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'late', 'absent', 'excused');--> statement-breakpoint
+CREATE TYPE "public"."charge_status" AS ENUM('open', 'paid', 'waived');--> statement-breakpoint
+CREATE TYPE "public"."dues_action_kind" AS ENUM('bill', 'rename', 'changeAmount', 'changeDueDate', 'pay', 'undoPayment', 'waive', 'undoWaiver', 'remind');--> statement-breakpoint
 CREATE TYPE "public"."event_audience" AS ENUM('everyone', 'parts', 'people');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('rehearsal', 'performance');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
@@ -92,6 +94,50 @@ CREATE TABLE "attendance" (
 	"edited_at" timestamp (3) with time zone NOT NULL,
 	"client_id" text NOT NULL,
 	CONSTRAINT "attendance_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"due_date" date NOT NULL,
+	"status" charge_status DEFAULT 'open' NOT NULL,
+	"paid_at" date,
+	"method" text,
+	"reminded_at" timestamp (3) with time zone,
+	CONSTRAINT "charges_user_unique" UNIQUE("item_id","user_id"),
+	CONSTRAINT "charges_amount_positive" CHECK ("charges"."amount_minor" > 0),
+	CONSTRAINT "charges_payment_matches_status" CHECK (num_nonnulls("charges"."paid_at", "charges"."method") = case "charges"."status" when 'paid' then 2 else 0 end)
+);
+--> statement-breakpoint
+CREATE TABLE "dues_actions" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "dues_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"item_id" uuid NOT NULL,
+	"charge_ids" uuid[] NOT NULL,
+	"kind" "dues_action_kind" NOT NULL,
+	"actor_id" uuid,
+	"client_id" text,
+	"name" text,
+	"amount_minor" bigint,
+	"due_date" date,
+	"paid_at" date,
+	"method" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dues_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"due_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dues_settings" (
+	"group_id" uuid PRIMARY KEY NOT NULL,
+	"payment_instructions" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "absences" (
@@ -492,6 +538,12 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREI
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_item_id_dues_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."dues_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues_actions" ADD CONSTRAINT "dues_actions_item_id_dues_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."dues_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues_actions" ADD CONSTRAINT "dues_actions_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues_items" ADD CONSTRAINT "dues_items_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues_settings" ADD CONSTRAINT "dues_settings_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -558,6 +610,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_part_id_index" ON "attendance" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "attendance_recorded_by_index" ON "attendance" USING btree ("recorded_by");--> statement-breakpoint
+CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "dues_actions_item_id_index" ON "dues_actions" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "dues_actions_actor_id_client_id_index" ON "dues_actions" USING btree ("actor_id","client_id");--> statement-breakpoint
+CREATE INDEX "dues_items_group_id_index" ON "dues_items" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "absences_user_id_index" ON "absences" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_starts_at_id_index" ON "events" USING btree ("group_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_group_id_ends_at_index" ON "events" USING btree ("group_id","ends_at");--> statement-breakpoint

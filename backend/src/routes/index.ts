@@ -3,6 +3,7 @@ import { annotationRoutes } from './annotations';
 import { attendanceRoutes } from './attendance';
 import { browseRoutes } from './browse';
 import { concertRoutes } from './concerts';
+import { duesRoutes } from './dues';
 import { eventRoutes } from './events';
 import { fileRoutes } from './files';
 import { groupRoutes } from './groups';
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...attendanceRoutes,
   ...browseRoutes,
   ...concertRoutes,
+  ...duesRoutes,
   ...eventRoutes,
   ...fileRoutes,
   ...groupRoutes,

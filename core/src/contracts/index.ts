@@ -3,6 +3,7 @@ import { annotationEndpoints } from './annotations';
 import { attendanceEndpoints } from './attendance';
 import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
+import { duesEndpoints } from './dues';
 import { eventEndpoints } from './events';
 import { fileEndpoints } from './files';
 import { groupPageEndpoints } from './groupPages';
@@ -27,6 +28,7 @@ export const endpoints = {
   ...attendanceEndpoints,
   ...calendarFeedEndpoints,
   ...concertEndpoints,
+  ...duesEndpoints,
   ...eventEndpoints,
   ...fileEndpoints,
   ...groupEndpoints,

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { seedAttendance } from './attendance';
 import { seedConcerts } from './concerts';
 import { seedDirectory } from './directory';
+import { seedDues } from './dues';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
 import { seedScores } from './scores';
@@ -22,6 +23,7 @@ export function seedDemoOnce(context: Context): Promise<void> {
     const seasons = await seedSeasons(transaction, groups);
     await seedConcerts(transaction, groups, seasons, works);
     await seedAttendance(transaction, groups, seasons);
+    await seedDues(transaction, groups);
     await seedDirectory(transaction, groups);
   });
 }

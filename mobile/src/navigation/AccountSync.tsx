@@ -5,6 +5,7 @@ import { usePushGateway } from '../ports/pushGateway';
 import { RollCallPrefetch } from '../screens/attendance/RollCallPrefetch';
 import { ConcertPrefetch } from '../screens/concerts/ConcertPrefetch';
 import { useBookmarks } from '../services/bookmarks';
+import { useMyDues } from '../services/dues';
 import { useEventReminders } from '../services/eventReminders';
 import { useEvents } from '../services/events';
 import { useMyGroups } from '../services/groups';
@@ -36,6 +37,7 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   const isExpired = useSessionStore((state) => state.isExpired);
 
   useEventReminders();
+  useMyDues();
   useFormerGroupCleanup();
   useEffect(() => startRealtime(token, pushGateway), [token, pushGateway]);
   useEffect(() => void registerInstallation(pushGateway), [pushGateway]);

@@ -3,6 +3,7 @@ import { type AccountRoutes, accountScreens } from '../screens/account/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
 import { type BrowseRoutes, browseScreens } from '../screens/browse/routes';
 import { type ConcertRoutes, concertScreens } from '../screens/concerts/routes';
+import { type DuesRoutes, duesScreens } from '../screens/dues/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type HistoryRoutes, historyScreens } from '../screens/history/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
@@ -27,6 +28,7 @@ type StackRoutes =
   & AttendanceRoutes
   & BrowseRoutes
   & ConcertRoutes
+  & DuesRoutes
   & GroupRoutes
   & HistoryRoutes
   & InboxRoutes
@@ -41,6 +43,7 @@ export const stackScreens: ScreenTable<StackRoutes> = {
   ...attendanceScreens,
   ...browseScreens,
   ...concertScreens,
+  ...duesScreens,
   ...groupScreens,
   ...historyScreens,
   ...inboxScreens,

@@ -32,6 +32,7 @@ export async function propagateRosterChange(transaction: Context, groupId: strin
     'events',
     'rsvps',
     'attendance',
+    'dues',
     'performances',
     'stage',
     'scores',

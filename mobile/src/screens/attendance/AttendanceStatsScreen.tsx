@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { Period } from '@ripieno/core/contracts/attendance';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { joinDetails } from '@ripieno/core/rules/text';
-import { getDateAtOffset } from '@ripieno/core/rules/wallClock';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { toOptions } from '../../components/fields/option';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
@@ -11,7 +10,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Placeholder } from '../../components/states/Placeholder';
 import { ResourceView } from '../../components/states/ResourceView';
-import { useNow } from '../../hooks/useNow';
+import { useGroupToday } from '../../hooks/useGroupToday';
 import { openTab } from '../../navigation/rootNavigationRef';
 import {
   exportAttendance,
@@ -85,7 +84,7 @@ function ReportPane({
 }
 
 function GroupAttendance({ group }: { group: Group }): ReactNode {
-  const today = getDateAtOffset(useNow(), group.utcOffsetMinutes);
+  const today = useGroupToday(group);
   const [period, setPeriod] = useState<Period>({});
   const [managerTab, setManagerTab] = useState<Tab>('overview');
   const isManager = group.role === 'manager';

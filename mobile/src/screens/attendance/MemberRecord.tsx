@@ -3,12 +3,11 @@ import { formatRate, MARK_LABELS } from '@ripieno/core/rules/attendance';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { SeriesChart } from '../../components/charts/SeriesChart';
 import { ExpandableListCard } from '../../components/ExpandableListCard';
-import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Column, Row } from '../../components/Stack';
@@ -26,16 +25,11 @@ interface MemberRecordProps {
 
 function RateCard({ attendance: { rate, groupRate, tally }, isOwn }: MemberRecordProps): ReactNode {
   return (
-    <HeroCard>
-      <Column gap="xs">
-        <Text variant="overline" color="onSolid">
-          {isOwn ? 'My attendance' : 'Attendance'}
-        </Text>
-        <Text variant="title" color="onSolid" style={styles.rate}>
-          {formatRate(rate)}
-        </Text>
-        <Text color="onSolid">{`Group average ${formatRate(groupRate)}`}</Text>
-      </Column>
+    <HeroFigure
+      label={isOwn ? 'My attendance' : 'Attendance'}
+      value={formatRate(rate)}
+      detail={`Group average ${formatRate(groupRate)}`}
+    >
       <Row gap="xs" wraps>
         {MARKS.map((mark) => (
           <Badge
@@ -45,7 +39,7 @@ function RateCard({ attendance: { rate, groupRate, tally }, isOwn }: MemberRecor
           />
         ))}
       </Row>
-    </HeroCard>
+    </HeroFigure>
   );
 }
 
@@ -126,5 +120,3 @@ export function MemberRecord(props: MemberRecordProps): ReactNode {
     </TwoPanes>
   );
 }
-
-const styles = StyleSheet.create({ rate: { fontSize: 40, lineHeight: 48 } });

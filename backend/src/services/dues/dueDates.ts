@@ -1,0 +1,14 @@
+import { shiftDate } from '@ripieno/core/rules/wallClock';
+import type { Context } from '../../context';
+import { FieldError } from '../../errors';
+import { getGroupDate, getGroupDayStart } from '../shared/groupTime';
+
+export function getOverdueAt(dueDate: string, timeZone: string): string {
+  return getGroupDayStart(shiftDate(dueDate, 1), timeZone).toISOString();
+}
+
+export function assertDueDate({ clock }: Context, dueDate: string, timeZone: string): void {
+  if (dueDate < getGroupDate(clock.now(), timeZone)) {
+    throw new FieldError('dueDate', 'The due date must be today or later.');
+  }
+}

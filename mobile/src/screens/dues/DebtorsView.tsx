@@ -1,0 +1,142 @@
+import type { Charge } from '@ripieno/core/contracts/dues';
+import type { Group } from '@ripieno/core/contracts/groups';
+import { getChargeState, sortByUrgency } from '@ripieno/core/rules/dues';
+import { formatCount, joinDetails, matchesQuery } from '@ripieno/core/rules/text';
+import { type ReactNode, useState } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { ExpandableListCard } from '../../components/ExpandableListCard';
+import { SearchField } from '../../components/fields/SearchField';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Column } from '../../components/Stack';
+import { Placeholder } from '../../components/states/Placeholder';
+import { ResourceView } from '../../components/states/ResourceView';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useCharges } from '../../services/dues';
+import { ChargeRow } from './ChargeRow';
+import { describeOwner, formatChargeTotal, STATE_TONES } from './labels';
+import { ManageChargeSheet } from './ManageChargeSheet';
+
+/** One person's unpaid charges, oldest first. */
+type Debt = [Charge, ...Charge[]];
+
+/** Whoever has owed for longest comes first. */
+function groupByDebtor(unpaidCharges: Charge[]): Debt[] {
+  const debtsByUserId = new Map<string, Debt>();
+  for (const charge of sortByUrgency(unpaidCharges)) {
+    const debt = debtsByUserId.get(charge.userId);
+    if (debt) debt.push(charge);
+    else debtsByUserId.set(charge.userId, [charge]);
+  }
+  return [...debtsByUserId.values()];
+}
+
+function DebtorRow({
+  debt,
+  now,
+  onPress,
+}: {
+  debt: Debt;
+  now: Date;
+  onPress: () => void;
+}): ReactNode {
+  const [oldestCharge] = debt;
+  const overdueCount = debt.filter((charge) => getChargeState(charge, now) === 'overdue').length;
+  return (
+    <ListRow
+      leading={<Avatar name={oldestCharge.displayName} />}
+      title={oldestCharge.displayName}
+      subtitle={joinDetails(describeOwner(oldestCharge), formatCount(debt.length, 'charge'))}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Text variant="strong">{formatChargeTotal(debt)}</Text>
+          {overdueCount > 0 && (
+            <Badge tone={STATE_TONES.overdue} label={`${overdueCount} overdue`} />
+          )}
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** Who still owes, across all items. */
+export function DebtorsView({ group }: { group: Group }): ReactNode {
+  const now = useNow();
+  const resource = useCharges(group.id, { status: 'open' });
+  const [query, setQuery] = useState('');
+  const [openUserId, setOpenUserId] = useState<string | null>(null);
+  const [openChargeId, setOpenChargeId] = useState<string | null>(null);
+
+  const debts = groupByDebtor(resource.data ?? []);
+  const matches = debts.filter(([{ displayName, part }]) =>
+    matchesQuery(`${displayName} ${part ?? ''}`, query),
+  );
+  const openDebt = debts.find(([{ userId }]) => userId === openUserId);
+  const openCharge = resource.data?.find(({ id }) => id === openChargeId);
+
+  function showCharge({ id }: Charge): void {
+    setOpenUserId(null);
+    setOpenChargeId(id);
+  }
+
+  function showDebt(debt: Debt): void {
+    if (debt.length === 1) showCharge(debt[0]);
+    else setOpenUserId(debt[0].userId);
+  }
+
+  return (
+    <>
+      <SearchField label="Name or part" value={query} onChange={setQuery} />
+      <ResourceView resource={resource}>
+        {() =>
+          matches.length === 0 ? (
+            <Placeholder
+              icon="checkmark-done-outline"
+              title="Nothing is owed"
+              message={
+                query
+                  ? 'Nobody who matches has an unpaid charge.'
+                  : 'Every charge is paid or waived.'
+              }
+            />
+          ) : (
+            <ExpandableListCard initialRowCount={50}>
+              {matches.map((debt) => (
+                <DebtorRow
+                  key={debt[0].userId}
+                  debt={debt}
+                  now={now}
+                  onPress={() => showDebt(debt)}
+                />
+              ))}
+            </ExpandableListCard>
+          )
+        }
+      </ResourceView>
+      {openDebt && (
+        <Sheet title={openDebt[0].displayName} onClose={() => setOpenUserId(null)}>
+          <Column gap="none">
+            {openDebt.map((charge) => (
+              <ChargeRow
+                key={charge.id}
+                charge={charge}
+                now={now}
+                onPress={() => showCharge(charge)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+      {openCharge && (
+        <ManageChargeSheet
+          group={group}
+          charge={openCharge}
+          onClose={() => setOpenChargeId(null)}
+        />
+      )}
+    </>
+  );
+}

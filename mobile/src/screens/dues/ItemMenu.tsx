@@ -1,0 +1,72 @@
+import type { Charge, DuesItem } from '@ripieno/core/contracts/dues';
+import type { Group } from '@ripieno/core/contracts/groups';
+import { type ReactNode, useState } from 'react';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlays/Sheet';
+import { RoundButton } from '../../components/RoundButton';
+import { Column } from '../../components/Stack';
+import { goBack } from '../../navigation/rootNavigationRef';
+import { confirmWithdrawal } from './confirmedActions';
+import { CorrectItemSheet, ExtendBillSheet } from './ItemSheets';
+
+interface ItemMenuProps {
+  group: Group;
+  item: DuesItem;
+  charges: Charge[];
+}
+
+/** A title bar button for the changes that concern a whole item. */
+export function ItemMenu(props: ItemMenuProps): ReactNode {
+  const { group, item, charges } = props;
+  const [openSheet, setOpenSheet] = useState<'menu' | 'correct' | 'extend' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const unpaidCharges = charges.filter(({ status }) => status === 'open');
+
+  async function withdrawUnpaidCharges(): Promise<void> {
+    closeSheet();
+    const isWithdrawn = await confirmWithdrawal(
+      { groupId: group.id, itemId: item.id },
+      unpaidCharges,
+    );
+    if (isWithdrawn && unpaidCharges.length === charges.length) goBack();
+  }
+
+  return (
+    <>
+      <RoundButton
+        icon="ellipsis-horizontal"
+        label="Change this bill"
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <Sheet title={item.name} onClose={closeSheet}>
+          <Column gap="none">
+            <ListRow
+              leading={<IconTile icon="pencil-outline" />}
+              title="Correct this bill"
+              subtitle="Its name, amount or due date"
+              onPress={() => setOpenSheet('correct')}
+            />
+            <ListRow
+              leading={<IconTile icon="person-add-outline" />}
+              title="Bill someone else"
+              subtitle="For a late joiner"
+              onPress={() => setOpenSheet('extend')}
+            />
+            {unpaidCharges.length > 0 && (
+              <ListRow
+                leading={<IconTile icon="trash-outline" tone="negative" />}
+                title="Withdraw unpaid charges"
+                subtitle="For a bill sent by mistake"
+                onPress={withdrawUnpaidCharges}
+              />
+            )}
+          </Column>
+        </Sheet>
+      )}
+      {openSheet === 'correct' && <CorrectItemSheet {...props} onClose={closeSheet} />}
+      {openSheet === 'extend' && <ExtendBillSheet {...props} onClose={closeSheet} />}
+    </>
+  );
+}

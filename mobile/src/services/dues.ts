@@ -1,0 +1,90 @@
+import { endpoints } from '@ripieno/core';
+import type {
+  BillInput,
+  Charge,
+  ChargeChange,
+  ChargeQuery,
+  DuesAccount,
+  DuesAction,
+  DuesExportTable,
+  DuesReport,
+  ExtraBillInput,
+  ItemCorrection,
+} from '@ripieno/core/contracts/dues';
+import type { Group } from '@ripieno/core/contracts/groups';
+import { shareDownload } from '../api/shareDownload';
+import { sendWrite } from '../offline/directWrites';
+import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
+
+/** Identifies a dues item. Any of its charges will do. */
+export type ItemRef = { groupId: string; itemId: string };
+
+export function useMyDues(): Resource<DuesAccount[]> {
+  return useApiPages(endpoints.listMyDues, {}, { isStored: true });
+}
+
+export function useCharges(groupId: string, query: ChargeQuery): Resource<Charge[]> {
+  return useApiPages(endpoints.listCharges, { params: { groupId }, query });
+}
+
+export function useChargeHistory(chargeId: string): Resource<DuesAction[]> {
+  return useApiPages(endpoints.listChargeHistory, { params: { chargeId } });
+}
+
+export function useDuesReport(groupId: string): Resource<DuesReport> {
+  return useApiQuery(endpoints.getDuesReport, { params: { groupId } });
+}
+
+export async function createBill(groupId: string, body: BillInput): Promise<Charge[]> {
+  return (await sendWrite(endpoints.createBill, { params: { groupId }, body })).items;
+}
+
+export async function extendBill(
+  { groupId, itemId }: ItemRef,
+  body: ExtraBillInput,
+): Promise<Charge[]> {
+  return (await sendWrite(endpoints.extendBill, { params: { groupId, itemId }, body })).items;
+}
+
+export async function changeCharges(
+  { groupId, itemId }: ItemRef,
+  charges: Charge[],
+  change: ChargeChange,
+): Promise<void> {
+  const chargeIds = charges.map((charge) => charge.id);
+  await sendWrite(endpoints.changeCharges, {
+    params: { groupId, itemId },
+    body: { chargeIds, change },
+  });
+}
+
+export async function correctDuesItem(
+  { groupId, itemId }: ItemRef,
+  body: ItemCorrection,
+): Promise<void> {
+  await sendWrite(endpoints.correctDuesItem, { params: { groupId, itemId }, body });
+}
+
+/** Resolves to the number of members who were reminded. */
+export async function sendDuesReminders(groupId: string, itemId?: string): Promise<number> {
+  return (await sendWrite(endpoints.sendDuesReminders, { params: { groupId }, body: { itemId } }))
+    .remindedCount;
+}
+
+export async function savePaymentInstructions(
+  groupId: string,
+  paymentInstructions: string,
+): Promise<void> {
+  await sendWrite(endpoints.savePaymentInstructions, {
+    params: { groupId },
+    body: { paymentInstructions },
+  });
+}
+
+export function exportDues(group: Group, table: DuesExportTable): Promise<void> {
+  return shareDownload(
+    endpoints.exportDues,
+    { params: { groupId: group.id }, query: { table } },
+    `${group.name} dues (${table}).csv`,
+  );
+}
