@@ -85,6 +85,26 @@ CREATE TABLE "strokes" (
 	CONSTRAINT "strokes_annotation_id_stroke_id_pk" PRIMARY KEY("annotation_id","stroke_id")
 );
 --> statement-breakpoint
+CREATE TABLE "announcement_parts" (
+	"announcement_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	CONSTRAINT "announcement_parts_announcement_id_part_pk" PRIMARY KEY("announcement_id","part")
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"tokens" "tsvector" NOT NULL,
+	"is_for_everyone" boolean NOT NULL,
+	"author_id" uuid,
+	"client_id" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"is_pinned" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -386,6 +406,7 @@ CREATE TABLE "notices" (
 	"deadline" date NOT NULL,
 	"closes_at" timestamp (3) with time zone NOT NULL,
 	"description" text NOT NULL,
+	"tokens" "tsvector" DEFAULT '' NOT NULL,
 	"status" "notice_status" DEFAULT 'open' NOT NULL
 );
 --> statement-breakpoint
@@ -534,6 +555,10 @@ ALTER TABLE "annotations" ADD CONSTRAINT "annotations_part_score_id_part_scores_
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strokes" ADD CONSTRAINT "strokes_annotation_id_annotations_id_fk" FOREIGN KEY ("annotation_id") REFERENCES "public"."annotations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_parts" ADD CONSTRAINT "announcement_parts_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_parts" ADD CONSTRAINT "announcement_parts_group_id_part_parts_group_id_name_fk" FOREIGN KEY ("group_id","part") REFERENCES "public"."parts"("group_id","name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -607,6 +632,9 @@ ALTER TABLE "repertoire" ADD CONSTRAINT "repertoire_work_id_works_id_fk" FOREIGN
 ALTER TABLE "works" ADD CONSTRAINT "works_composer_id_composers_id_fk" FOREIGN KEY ("composer_id") REFERENCES "public"."composers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "works" ADD CONSTRAINT "works_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "announcements_group_id_is_pinned_sent_at_id_index" ON "announcements" USING btree ("group_id","is_pinned","sent_at","id");--> statement-breakpoint
+CREATE INDEX "announcements_author_id_client_id_index" ON "announcements" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "announcements_pinned_unique" ON "announcements" USING btree ("group_id") WHERE "announcements"."is_pinned";--> statement-breakpoint
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_part_id_index" ON "attendance" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "attendance_recorded_by_index" ON "attendance" USING btree ("recorded_by");--> statement-breakpoint

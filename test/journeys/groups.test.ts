@@ -7,6 +7,7 @@ import {
   pressButton,
   selectOption,
   selectTab,
+  signInByCode,
   test,
 } from '../support/journey';
 
@@ -92,7 +93,55 @@ test('a removed member loses the group at once', async ({ server, openDevice }) 
     user: group.manager,
     path: `/groups/${group.id}/members`,
   });
-  await pressButton(managerPhone, `Remove ${member.displayName}`);
+  await pressButton(managerPhone, new RegExp(member.displayName));
+  await pressButton(managerPhone, 'Remove from group');
   await pressButton(managerPhone, 'Remove member');
+  await expect(findText(phone, 'Find your seat')).toBeVisible();
+});
+
+test('an invite link fills in its code after sign-in', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  const managerPhone = await openDevice({
+    user: group.manager,
+    path: `/groups/${group.id}/invite`,
+  });
+  await pressButton(managerPhone, /^Share a link/);
+  await expect(findText(managerPhone, 'Link copied')).toBeVisible();
+  const phone = await openDevice({
+    path: await managerPhone.evaluate(() => navigator.clipboard.readText()),
+  });
+  await signInByCode(phone, server, (await createUser(server)).email);
+  await expect(phone.getByLabel('Invite code')).toHaveValue(group.inviteCode);
+});
+
+test('the last manager hands the group over and then leaves', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  const successor = await createMember(server, group);
+  const path = `/groups/${group.id}/membership`;
+  const phone = await openDevice({ user: group.manager, path });
+  await pressButton(phone, 'Hand over the group');
+  await selectOption(phone, new RegExp(successor.displayName));
+  await pressButton(phone, 'Hand over');
+  await expect(findText(phone, 'Nothing planned yet')).toBeVisible();
+  await phone.goto(path);
+  await pressButton(phone, 'Leave group');
+  await pressButton(phone, 'Leave');
+
+  await expect(findText(phone, 'Find your seat')).toBeVisible();
+  expect((await successor.call(endpoints.listMyGroups, {})).items).toMatchObject([
+    { role: 'manager', memberCount: 1 },
+  ]);
+});
+
+test('a sole member renames the group and then dissolves it', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  const phone = await openDevice({ user: group.manager, path: `/groups/${group.id}/manage` });
+  await pressButton(phone, 'Settings');
+  await fillField(phone, 'Group name', 'Short-lived Band');
+  await pressButton(phone, 'Save settings');
+  await pressButton(phone, 'Settings');
+  await pressButton(phone, 'Hand over, leave or dissolve');
+  await pressButton(phone, 'Dissolve group');
+  await pressButton(phone.getByRole('dialog', { name: 'Dissolve Short-lived Band?' }), 'Dissolve');
   await expect(findText(phone, 'Find your seat')).toBeVisible();
 });

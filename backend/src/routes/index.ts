@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { annotationRoutes } from './annotations';
+import { announcementRoutes } from './announcements';
 import { attendanceRoutes } from './attendance';
 import { browseRoutes } from './browse';
 import { concertRoutes } from './concerts';
@@ -9,7 +10,9 @@ import { fileRoutes } from './files';
 import { groupRoutes } from './groups';
 import { historyRoutes } from './history';
 import { inboxRoutes } from './inbox';
+import { managementRoutes } from './management';
 import { memberRoutes } from './members';
+import { recruitmentRoutes } from './recruitment';
 import { repertoireRoutes } from './repertoire';
 import type { Route } from './route';
 import { scoreRoutes } from './scores';
@@ -33,4 +36,7 @@ export const routes: Route[] = [
   ...scoreRoutes,
   ...stageRoutes,
   ...workRoutes,
+  ...announcementRoutes,
+  ...managementRoutes,
+  ...recruitmentRoutes,
 ];

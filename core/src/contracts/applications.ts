@@ -4,6 +4,7 @@ import { defineEndpoint } from './endpoint';
 import { partNameSchema } from './groups';
 import { invitationSchema } from './members';
 import { NOTICE_KINDS } from './notices';
+import { performerEndpoints } from './performers';
 
 export const APPLICATION_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const;
 
@@ -88,6 +89,15 @@ export const applicationEndpoints = {
     topic: 'applications',
     params: groupParams,
     response: pageSchema(applicationSchema),
+  }),
+  listApplicantRecord: defineEndpoint({
+    method: 'GET',
+    path: '/applications/:applicationId/performances',
+    summary: 'List the published performances of a pending applicant',
+    access: 'manager',
+    topic: 'performances',
+    params: applicationParams,
+    response: performerEndpoints.listPerformanceRecord.response,
   }),
   decideApplication: defineEndpoint({
     method: 'PATCH',

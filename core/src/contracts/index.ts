@@ -1,5 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { annotationEndpoints } from './annotations';
+import { announcementEndpoints } from './announcements';
+import { applicationEndpoints } from './applications';
 import { attendanceEndpoints } from './attendance';
 import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
@@ -10,7 +12,9 @@ import { groupPageEndpoints } from './groupPages';
 import { groupEndpoints } from './groups';
 import { historyEndpoints } from './history';
 import { inboxEndpoints } from './inbox';
+import { managementEndpoints } from './management';
 import { memberEndpoints } from './members';
+import { noticeEndpoints } from './notices';
 import { partEndpoints } from './parts';
 import { performerEndpoints } from './performers';
 import { publicPerformanceEndpoints } from './publicPerformances';
@@ -45,4 +49,8 @@ export const endpoints = {
   ...searchEndpoints,
   ...stageEndpoints,
   ...workEndpoints,
+  ...announcementEndpoints,
+  ...applicationEndpoints,
+  ...managementEndpoints,
+  ...noticeEndpoints,
 };

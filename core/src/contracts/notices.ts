@@ -12,6 +12,7 @@ import {
 import { defineEndpoint } from './endpoint';
 import { EVENT_TYPES } from './events';
 import { groupSchema, partNameSchema } from './groups';
+import { searchQuerySchema } from './search';
 
 export const NOTICE_KINDS = ['member', 'guest'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
@@ -55,9 +56,7 @@ export type NoticeInput = z.infer<typeof noticeInputSchema>;
 const noticeUpdateSchema = noticeInputSchema.extend({ status: z.enum(NOTICE_STATUSES) }).partial();
 export type NoticeUpdate = z.infer<typeof noticeUpdateSchema>;
 
-const noticeQuerySchema = pageQuerySchema.extend({
-  q: textSchema(100).optional(),
-  region: textSchema(80).optional(),
+const noticeQuerySchema = searchQuerySchema.extend({
   kind: z.enum(NOTICE_KINDS).optional(),
   /** A part or instrument name, such as "Oboe". */
   part: textSchema(60).optional(),

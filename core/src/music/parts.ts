@@ -1,6 +1,11 @@
 import type { Part } from '../contracts/groups';
 import { foldText } from '../rules/text';
-import { findInstrumentByName, getInstrument, type InstrumentCategory } from './instruments';
+import {
+  findInstrumentByName,
+  getInstrument,
+  type Instrument,
+  type InstrumentCategory,
+} from './instruments';
 
 const NUMBER_SPELLINGS = [
   ['1', 'i', '1st', 'first'],
@@ -18,6 +23,14 @@ export function getPartNumber(partName: string): number | null {
   return index === -1 ? null : index + 1;
 }
 
+/** The part is tried first, because a singer's instrument is only "Voice". */
+export function findProfileInstrument(profile: {
+  instrument: string;
+  part: string;
+}): Instrument | undefined {
+  return findInstrumentByName(profile.part) ?? findInstrumentByName(profile.instrument);
+}
+
 /** Chooses the part of a group that fits a user's profile; null when none does. */
 export function suggestPart(
   parts: Part[],
@@ -26,7 +39,7 @@ export function suggestPart(
   const exactMatch = parts.find((part) => foldText(part.name) === foldText(profile.part));
   if (exactMatch) return exactMatch.name;
 
-  const instrument = findInstrumentByName(profile.part) ?? findInstrumentByName(profile.instrument);
+  const instrument = findProfileInstrument(profile);
   const candidates = parts.filter((part) => part.instrument === instrument?.id);
   const partNumber = getPartNumber(profile.part);
   const match = candidates.find((part) => getPartNumber(part.name) === partNumber) ?? candidates[0];

@@ -7,3 +7,8 @@ export const INVITE_CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
 export function normalizeInviteCode(text: string): string {
   return text.replace(/[\s\-\u2010-\u2015]/g, '').toUpperCase();
 }
+
+/** The app path that opens "Join a group" with `code` filled in. */
+export function getInvitePath(code: string): string {
+  return `/join/${code}`;
+}

@@ -1,12 +1,15 @@
 import { type Context, runTransaction } from '@ripieno/backend/context';
 import { users } from '@ripieno/backend/db/schema/accounts';
+import { inboxItems } from '@ripieno/backend/db/schema/inbox';
 import { sql } from 'drizzle-orm';
+import { seedAnnouncements } from './announcements';
 import { seedAttendance } from './attendance';
 import { seedConcerts } from './concerts';
 import { seedDirectory } from './directory';
 import { seedDues } from './dues';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
+import { seedRecruitment } from './recruitment';
 import { seedScores } from './scores';
 import { seedRepertoire } from './works';
 
@@ -25,5 +28,9 @@ export function seedDemoOnce(context: Context): Promise<void> {
     await seedAttendance(transaction, groups, seasons);
     await seedDues(transaction, groups);
     await seedDirectory(transaction, groups);
+    await seedRecruitment(transaction, groups, seasons);
+    await seedAnnouncements(transaction, groups);
+    // Otherwise mail for the seeded inbox items would bury the first sign-in code in the outbox.
+    await transaction.db.update(inboxItems).set({ mailedAt: context.clock.now() });
   });
 }

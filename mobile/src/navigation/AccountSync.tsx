@@ -12,6 +12,7 @@ import { useMyGroups } from '../services/groups';
 import { useMembers } from '../services/members';
 import { useFormerGroupCleanup, useScorePrefetch } from '../services/offlineScores';
 import { registerInstallation } from '../services/profile';
+import { useMissedNotifications } from '../services/pushDelivery';
 import { startRealtime } from '../services/realtime';
 import { closeAccount } from '../services/session';
 import { useSessionStore } from '../stores/session';
@@ -37,6 +38,7 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   const isExpired = useSessionStore((state) => state.isExpired);
 
   useEventReminders();
+  useMissedNotifications();
   useMyDues();
   useFormerGroupCleanup();
   useEffect(() => startRealtime(token, pushGateway), [token, pushGateway]);

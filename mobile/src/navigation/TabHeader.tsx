@@ -5,14 +5,14 @@ import { RoundButton } from '../components/RoundButton';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useInbox } from '../services/inbox';
+import { useUnreadItems } from '../services/inbox';
 import { useUser } from '../services/profile';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
 import { GroupSwitcher } from './GroupSwitcher';
 
 function InboxButton(): ReactNode {
   const navigation = useNavigation();
-  const unreadCount = useInbox().data?.filter((item) => !item.isRead).length ?? 0;
+  const unreadCount = useUnreadItems().length;
   return (
     <RoundButton
       icon="notifications-outline"

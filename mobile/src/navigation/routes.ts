@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { type AccountRoutes, accountScreens } from '../screens/account/routes';
+import { type AnnouncementRoutes, announcementScreens } from '../screens/announcements/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
 import { type BrowseRoutes, browseScreens } from '../screens/browse/routes';
 import { type ConcertRoutes, concertScreens } from '../screens/concerts/routes';
@@ -8,6 +9,7 @@ import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type HistoryRoutes, historyScreens } from '../screens/history/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
 import { type ReaderRoutes, readerScreens } from '../screens/reader/routes';
+import { type RecruitmentRoutes, recruitmentScreens } from '../screens/recruitment/routes';
 import { type RepertoireRoutes, repertoireScreens } from '../screens/repertoire/routes';
 import { type ScheduleRoutes, scheduleScreens } from '../screens/schedule/routes';
 import { type ScoreRoutes, scoreScreens } from '../screens/scores/routes';
@@ -29,6 +31,8 @@ type StackRoutes =
   & BrowseRoutes
   & ConcertRoutes
   & DuesRoutes
+  & AnnouncementRoutes
+  & RecruitmentRoutes
   & GroupRoutes
   & HistoryRoutes
   & InboxRoutes
@@ -44,6 +48,8 @@ export const stackScreens: ScreenTable<StackRoutes> = {
   ...browseScreens,
   ...concertScreens,
   ...duesScreens,
+  ...announcementScreens,
+  ...recruitmentScreens,
   ...groupScreens,
   ...historyScreens,
   ...inboxScreens,

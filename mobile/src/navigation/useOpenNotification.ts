@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { PushHandler } from '../ports/pushGateway';
-import { markInboxRead } from '../services/inbox';
+import { markItemRead } from '../services/inbox';
 import { setActiveGroupId } from '../stores/preferences';
 
 /** Opens what a notification or inbox item is about, in its own group, and marks it as read. */
@@ -11,8 +11,7 @@ export function useOpenNotification(): PushHandler {
     ({ id, groupId, link }) => {
       if (groupId) setActiveGroupId(groupId);
       linkTo(link);
-      // Offline, the item simply stays unread.
-      markInboxRead([id]).catch(() => undefined);
+      markItemRead(id);
     },
     [linkTo],
   );

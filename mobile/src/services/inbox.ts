@@ -11,3 +11,12 @@ export function useInbox(): Resource<InboxItem[]> {
 export async function markInboxRead(ids?: string[]): Promise<void> {
   await sendWrite(endpoints.markInboxRead, { body: { ids } });
 }
+
+export function useUnreadItems(): InboxItem[] {
+  return useInbox().data?.filter((item) => !item.isRead) ?? [];
+}
+
+/** Marks an item that the user has opened. Offline, it simply stays unread. */
+export function markItemRead(id: string): void {
+  markInboxRead([id]).catch(() => undefined);
+}

@@ -1,5 +1,10 @@
 import { endpoints } from '@ripieno/core';
-import type { Invitation, JoinInput, Membership } from '@ripieno/core/contracts/members';
+import type {
+  Invitation,
+  JoinInput,
+  Membership,
+  MemberUpdate,
+} from '@ripieno/core/contracts/members';
 import { callApi } from '../api/client';
 import { sendWrite } from '../offline/directWrites';
 import { type Resource, useApiPages } from '../offline/queries';
@@ -20,4 +25,16 @@ export async function joinGroup(body: JoinInput): Promise<void> {
 
 export async function removeMember(groupId: string, userId: string): Promise<void> {
   await sendWrite(endpoints.removeMember, { params: { groupId, userId } });
+}
+
+export function updateMember(
+  groupId: string,
+  userId: string,
+  body: MemberUpdate,
+): Promise<Membership> {
+  return sendWrite(endpoints.updateMember, { params: { groupId, userId }, body });
+}
+
+export async function handOverGroup(groupId: string, userId: string): Promise<void> {
+  await sendWrite(endpoints.handOverGroup, { params: { groupId }, body: { userId } });
 }

@@ -9,6 +9,7 @@ import type { PushGateway } from '../ports/pushGateway';
 import { setOnline } from '../stores/connection';
 import { patchCachedEvent } from './events';
 import { handleInkMessage, syncInk } from './inkSync';
+import { deliverOnce } from './pushDelivery';
 import { mergeCachedMarks, refetchRollCall } from './rollCall';
 
 function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
@@ -41,7 +42,7 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
       return;
     case 'inboxItem':
       void invalidateTopics(['inbox']);
-      void pushGateway.deliver(message.item);
+      deliverOnce(pushGateway, [message.item], 'socket');
       return;
   }
 }

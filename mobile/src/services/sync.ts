@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { invalidateTopics } from '../offline/queryClient';
 import { type QueuedWrite, useQueueStore } from '../offline/queueStore';
 
 export { dismissRefusedWrite } from '../offline/writeQueue';
@@ -21,4 +22,8 @@ export function useSyncStatus(): SyncStatus {
 
 export function useRefusedWrites(): QueuedWrite[] {
   return useQueueStore((state) => state.refusedWrites);
+}
+
+export function refreshAll(): Promise<void> {
+  return invalidateTopics();
 }

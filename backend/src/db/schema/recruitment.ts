@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, parentColumn } from '../columns';
+import { searchVectorColumn } from '../searchColumns';
 import { users } from './accounts';
 import { events } from './events';
 import { groups, parts, referencePart } from './groups';
@@ -31,6 +32,7 @@ export const notices = pgTable(
     /** The end of `deadline` in the group's time zone. */
     closesAt: instantColumn().notNull(),
     description: text().notNull(),
+    tokens: searchVectorColumn().notNull().default(''),
     status: noticeStatus().notNull().default('open'),
   },
   (table) => [index().on(table.groupId), index().on(table.closesAt)],

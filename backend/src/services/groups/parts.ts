@@ -19,3 +19,14 @@ export function resolvePartName(groupParts: Part[], name: string, field = 'part'
   if (!match) throw new FieldError(field, `“${name}” is not one of this group’s parts.`);
   return match.name;
 }
+
+/** `resolvePartName` for a list, without duplicates. */
+export async function resolvePartNames(
+  context: Context,
+  groupId: string,
+  names: string[],
+  field: string,
+): Promise<string[]> {
+  const groupParts = await listParts(context, groupId);
+  return [...new Set(names.map((name) => resolvePartName(groupParts, name, field)))];
+}

@@ -40,17 +40,25 @@ async function findInvitingGroup(
   return row.group;
 }
 
+export async function buildInvitation(
+  context: Context,
+  userId: string,
+  { id, name, type, region }: typeof groups.$inferSelect,
+): Promise<Invitation & { id: string }> {
+  const parts = await listParts(context, id);
+  const suggestedPart = suggestPart(parts, await getUser(context, userId));
+  return { id, name, type, region, parts, suggestedPart };
+}
+
 export async function previewInvitation(
   context: Context,
   userId: string,
   code: string,
 ): Promise<Invitation & { id: string }> {
-  const { id, name, type, region } = await throttleFailures(context, INVITE_THROTTLE, userId, () =>
+  const group = await throttleFailures(context, INVITE_THROTTLE, userId, () =>
     findInvitingGroup(context, userId, code),
   );
-  const parts = await listParts(context, id);
-  const suggestedPart = suggestPart(parts, await getUser(context, userId));
-  return { id, name, type, region, parts, suggestedPart };
+  return buildInvitation(context, userId, group);
 }
 
 export async function joinGroup(

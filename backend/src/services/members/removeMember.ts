@@ -1,3 +1,4 @@
+import { topicSchema } from '@ripieno/core/contracts/topics';
 import { and, eq } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { memberships } from '../../db/schema/memberships';
@@ -24,7 +25,7 @@ export async function endMembership(
   if (rowCount === 0) throw new NotFoundError('member');
   await releaseFutureChairs(transaction, groupId, userId);
   await freeFutureSeats(transaction, groupId, userId);
-  await broadcastInvalidation(transaction, { userId }, ['groups']);
+  await broadcastInvalidation(transaction, { userId }, topicSchema.options);
 }
 
 export function removeMember(context: Context, caller: Member, userId: string): Promise<void> {

@@ -55,7 +55,7 @@ export function AccountScreen(): ReactNode {
                     title={group.name}
                     titleVariant="name"
                     subtitle={describeMembership(group)}
-                    onPress={() => navigation.navigate('Members', { groupId: group.id })}
+                    onPress={() => navigation.navigate('Membership', { groupId: group.id })}
                   />
                 ))}
               </ListCard>

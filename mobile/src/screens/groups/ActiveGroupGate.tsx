@@ -50,16 +50,24 @@ function VisitorActions(): ReactNode {
 /** For a tab that needs a group. A user who has none gets the ways to find one. */
 export function ActiveGroupGate({
   title,
+  visitorContent,
   children,
 }: {
   title: string;
+  /** Follows the ways to find a group. */
+  visitorContent?: ReactNode;
   children: (group: Group) => ReactNode;
 }): ReactNode {
   const group = useActiveGroup();
   if (group.data) return <Fragment key={group.data.id}>{children(group.data)}</Fragment>;
   return (
     <DetailFrame header={<TabHeader title={title} />} resource={group}>
-      {() => <VisitorActions />}
+      {() => (
+        <>
+          <VisitorActions />
+          {visitorContent}
+        </>
+      )}
     </DetailFrame>
   );
 }

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { openTab } from '../../navigation/rootNavigationRef';
 import { joinGroup, previewInvitation } from '../../services/members';
+import { usePushPermission } from '../../services/pushPermission';
 import { GROUP_TYPE_LABELS } from './labels';
 
 type CheckedInvitation = Invitation & { code: string };
@@ -59,10 +60,12 @@ function CodeStep({
 
 function PartStep({ invitation }: { invitation: CheckedInvitation }): ReactNode {
   const [part, setPart] = useState(invitation.suggestedPart);
+  const { requestPermission } = usePushPermission();
 
   async function handleJoin(): Promise<void> {
     await joinGroup({ code: invitation.code, part });
     openTab('Home');
+    void requestPermission();
   }
 
   return (

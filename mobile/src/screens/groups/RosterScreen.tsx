@@ -2,84 +2,102 @@ import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
 import type { Membership } from '@ripieno/core/contracts/members';
 import { getPartCategory, groupByPart } from '@ripieno/core/music/parts';
-import type { ReactNode } from 'react';
+import { formatCount, matchesQuery } from '@ripieno/core/rules/text';
+import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
+import { SearchField } from '../../components/fields/SearchField';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { ListRow } from '../../components/ListRow';
-import { confirmAction } from '../../components/overlays/confirm';
 import { RoundButton } from '../../components/RoundButton';
 import { SectionHeading } from '../../components/SectionHeading';
-import { removeMember, useMembers } from '../../services/members';
+import { useMembers } from '../../services/members';
 import { useUserId } from '../../stores/session';
 import { GroupGate } from './GroupGate';
 import { describeMembership } from './labels';
-
-async function confirmRemoval({ groupId, userId, displayName }: Membership): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: `Remove ${displayName}?`,
-    message:
-      'They lose the schedule and the music at once, and can’t rejoin with the current code.',
-    confirmLabel: 'Remove member',
-  });
-  if (isConfirmed) await removeMember(groupId, userId);
-}
+import { MemberSheet } from './MemberSheet';
 
 function Roster({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
-  const userId = useUserId();
+  const myUserId = useUserId();
   const members = useMembers(group.id);
+  const [query, setQuery] = useState('');
+  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
+
   const isManager = group.role === 'manager';
-  return (
-    <ListFrame
-      header={
-        <TitleBar title="Members" subtitle={group.name}>
-          {isManager && (
-            <RoundButton
-              icon="person-add-outline"
-              label="Invite members"
-              onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+  const selectedMember = members.data?.find(({ userId }) => userId === selectedUserId);
+  const matches = members.data?.filter((member) =>
+    matchesQuery(`${member.displayName} ${describeMembership(member)}`, query),
+  );
+  const guestsToReview = matches?.filter((member) => isManager && member.isGuestReviewDue) ?? [];
+
+  function getPressHandler({ userId }: Membership): (() => void) | undefined {
+    if (userId === myUserId) return () => navigation.navigate('Membership', { groupId: group.id });
+    return isManager ? () => setSelectedUserId(userId) : undefined;
+  }
+
+  function renderSection(title: string, sectionMembers: Membership[]): ReactNode {
+    return (
+      <>
+        <SectionHeading title={title} note={String(sectionMembers.length)} />
+        <ListCard>
+          {sectionMembers.map((member) => (
+            <ListRow
+              key={member.id}
+              leading={
+                <Avatar
+                  name={member.displayName}
+                  tone={getPartCategory(group.parts, member.part)}
+                />
+              }
+              title={member.displayName}
+              subtitle={describeMembership({ ...member, part: null })}
+              onPress={getPressHandler(member)}
             />
-          )}
-        </TitleBar>
-      }
-      resource={{ ...members, data: members.data && groupByPart(group.parts, members.data) }}
-      getKey={({ part }) => part ?? ''}
-      empty={{
-        icon: 'people-outline',
-        title: 'No members',
-        message: 'Share the invite code to bring people in.',
-      }}
-      renderItem={({ part, items }) => (
-        <>
-          <SectionHeading title={part ?? 'No part yet'} note={String(items.length)} />
-          <ListCard>
-            {items.map((member) => (
-              <ListRow
-                key={member.id}
-                leading={
-                  <Avatar name={member.displayName} tone={getPartCategory(group.parts, part)} />
-                }
-                title={member.displayName}
-                subtitle={describeMembership({ ...member, part: null })}
-                accessory={
-                  isManager &&
-                  member.userId !== userId && (
-                    <RoundButton
-                      surface="card"
-                      icon="person-remove-outline"
-                      label={`Remove ${member.displayName}`}
-                      onPress={() => confirmRemoval(member)}
-                    />
-                  )
-                }
-              />
-            ))}
-          </ListCard>
-        </>
+          ))}
+        </ListCard>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ListFrame
+        header={
+          <>
+            <TitleBar title={formatCount(group.memberCount, 'member')} subtitle={group.name}>
+              {isManager && (
+                <RoundButton
+                  icon="person-add-outline"
+                  label="Invite members"
+                  onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+                />
+              )}
+            </TitleBar>
+            <SearchField label="Search by name or part" value={query} onChange={setQuery} />
+          </>
+        }
+        intro={
+          guestsToReview.length > 0 && renderSection('Guests to keep or release', guestsToReview)
+        }
+        resource={{ ...members, data: matches && groupByPart(group.parts, matches) }}
+        getKey={({ part }) => part ?? ''}
+        empty={{
+          icon: 'search-outline',
+          title: 'Nobody matches',
+          message: 'Check the spelling, or search for a part.',
+        }}
+        renderItem={({ part, items }) => renderSection(part ?? 'No part yet', items)}
+      />
+      {selectedMember && (
+        <MemberSheet
+          member={selectedMember}
+          parts={group.parts}
+          onClose={() => setSelectedUserId(null)}
+        />
       )}
-    />
+    </>
   );
 }
 

@@ -1,16 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
-import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { MenuCard } from '../../components/MenuCard';
+import { Column, Row } from '../../components/Stack';
+import { TwoPanes } from '../../components/TwoPanes';
 import { useNow } from '../../hooks/useNow';
 import { TabHeader } from '../../navigation/TabHeader';
 import { useUser } from '../../services/profile';
+import { refreshAll } from '../../services/sync';
+import { AttendanceTile } from '../attendance/AttendanceTile';
+import { NextConcertCard } from '../concerts/NextConcertCard';
+import { DuesTile } from '../dues/DuesTile';
 import { ActiveGroupGate } from '../groups/ActiveGroupGate';
+import { useWaitingJobs } from '../groups/useWaitingJobs';
+import { PermissionBanner } from '../inbox/PermissionBanner';
 import { NextEventCard } from '../schedule/NextEventCard';
+import { FirstSteps } from './FirstSteps';
+import { HomeAnnouncements, HomeUpdates } from './HomeInbox';
 
 function useGreeting(): string {
   const hour = useNow().getHours();
@@ -19,19 +26,67 @@ function useGreeting(): string {
   return givenName ? `${greeting}, ${givenName}` : greeting;
 }
 
+function ManagerSection({ group }: { group: Group }): ReactNode {
+  const navigation = useNavigation();
+  const count = useWaitingJobs(group.id).length;
+  return (
+    <>
+      <MenuCard
+        items={[
+          {
+            icon: 'grid-outline',
+            title: 'Manage the group',
+            count,
+            onPress: () => navigation.navigate('Manage', { groupId: group.id }),
+          },
+        ]}
+      />
+      <FirstSteps group={group} />
+    </>
+  );
+}
+
 function GroupHome({ group, title }: { group: Group; title: string }): ReactNode {
   const navigation = useNavigation();
+  const groupId = group.id;
   return (
-    <ScrollFrame header={<TabHeader title={title} />}>
-      <NextEventCard group={group} />
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="people-outline" />}
-          title="Members"
-          subtitle={formatCount(group.memberCount, 'member')}
-          onPress={() => navigation.navigate('Members', { groupId: group.id })}
-        />
-      </ListCard>
+    <ScrollFrame header={<TabHeader title={title} />} onRefresh={refreshAll} isWide>
+      <TwoPanes>
+        <Column>
+          <NextEventCard group={group} />
+          <Row wraps align="stretch">
+            <AttendanceTile group={group} />
+            <DuesTile group={group} />
+          </Row>
+          {group.role === 'manager' && <ManagerSection group={group} />}
+          <PermissionBanner />
+          <HomeAnnouncements groupId={groupId} />
+        </Column>
+        <Column>
+          <NextConcertCard group={group} />
+          <HomeUpdates activeGroupId={groupId} />
+          <MenuCard
+            heading={group.name}
+            items={[
+              {
+                icon: 'people-outline',
+                title: 'Members',
+                onPress: () => navigation.navigate('Members', { groupId }),
+              },
+              {
+                icon: 'musical-notes-outline',
+                title: 'Repertoire',
+                onPress: () => navigation.navigate('Repertoire', { groupId }),
+              },
+              {
+                icon: 'globe-outline',
+                title: 'Group page and history',
+                onPress: () => navigation.navigate('GroupPage', { groupId }),
+              },
+            ]}
+          />
+        </Column>
+      </TwoPanes>
     </ScrollFrame>
   );
 }
@@ -39,7 +94,7 @@ function GroupHome({ group, title }: { group: Group; title: string }): ReactNode
 export function HomeScreen(): ReactNode {
   const title = useGreeting();
   return (
-    <ActiveGroupGate title={title}>
+    <ActiveGroupGate title={title} visitorContent={<HomeUpdates />}>
       {(group) => <GroupHome group={group} title={title} />}
     </ActiveGroupGate>
   );

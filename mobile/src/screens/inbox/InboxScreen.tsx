@@ -1,41 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
-import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
-import { useOpenNotification } from '../../navigation/useOpenNotification';
 import { markInboxRead, useInbox } from '../../services/inbox';
+import { InboxRow } from './InboxRow';
+import { PermissionBanner } from './PermissionBanner';
 
 export function InboxScreen(): ReactNode {
-  const openNotification = useOpenNotification();
+  const navigation = useNavigation();
+  const inbox = useInbox();
+  const hasUnreadItems = inbox.data?.some((item) => !item.isRead);
   return (
     <ListFrame
       header={
-        <TitleBar title="Inbox">
-          <RoundButton
-            icon="checkmark-done"
-            label="Mark all as read"
-            onPress={() => markInboxRead()}
-          />
-        </TitleBar>
+        <>
+          <TitleBar title="Inbox" subtitle="All your groups">
+            {hasUnreadItems && (
+              <RoundButton
+                icon="checkmark-done"
+                label="Mark all as read"
+                onPress={() => markInboxRead()}
+              />
+            )}
+            <RoundButton
+              icon="options-outline"
+              label="Notification settings"
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          </TitleBar>
+          <PermissionBanner />
+        </>
       }
-      resource={useInbox()}
+      resource={inbox}
       getKey={(item) => item.id}
       empty={{
         icon: 'notifications-outline',
         title: 'All quiet',
-        message: 'News from your groups arrives here.',
+        message: 'Announcements, changes of plan and alerts for your favourite works arrive here.',
       }}
       renderItem={(item) => (
         <ListCard>
-          <ListRow
-            title={item.title}
-            subtitle={item.body}
-            trailing={item.isRead ? undefined : <Badge label="New" tone="accent" />}
-            onPress={() => openNotification(item)}
-          />
+          <InboxRow item={item} />
         </ListCard>
       )}
     />

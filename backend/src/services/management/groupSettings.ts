@@ -1,0 +1,37 @@
+import type { Group } from '@ripieno/core/contracts/groups';
+import type { GroupSettings } from '@ripieno/core/contracts/management';
+import { eq } from 'drizzle-orm';
+import { type Context, type Member, runTransaction } from '../../context';
+import { groups } from '../../db/schema/groups';
+import { broadcastInvalidation } from '../../realtime/broadcast';
+import { reindexGroup } from '../browse/reindexGroup';
+import { assertCurrency, assertTimeZone } from '../groups/locale';
+import { lockGroup } from '../groups/lockGroup';
+import { getMyGroup } from '../groups/myGroups';
+import { moveNoticeDeadlines } from '../recruitment/writeNotices';
+
+export function updateGroupSettings(
+  context: Context,
+  { userId, groupId }: Member,
+  update: Partial<GroupSettings>,
+): Promise<Group> {
+  return runTransaction(context, async (transaction) => {
+    const before = await lockGroup(transaction, groupId);
+    const { name, type, timeZone, currency } = { ...before, ...update };
+    assertTimeZone(timeZone);
+    assertCurrency(currency);
+    await transaction.db
+      .update(groups)
+      .set({ name, type, timeZone, currency })
+      .where(eq(groups.id, groupId));
+    if (timeZone !== before.timeZone) await moveNoticeDeadlines(transaction, groupId, timeZone);
+    await reindexGroup(transaction, groupId);
+    await broadcastInvalidation(transaction, { groupId }, [
+      'groups',
+      'events',
+      'performances',
+      'dues',
+    ]);
+    return getMyGroup(transaction, userId, groupId);
+  });
+}

@@ -1,0 +1,110 @@
+import type { Application, Decision } from '@ripieno/core/contracts/applications';
+import { and, eq } from 'drizzle-orm';
+import { type Context, runTransaction } from '../../context';
+import { events } from '../../db/schema/events';
+import { memberships } from '../../db/schema/memberships';
+import { applications, notices } from '../../db/schema/recruitment';
+import { ConflictError, NotFoundError } from '../../errors';
+import { broadcastInvalidation } from '../../realtime/broadcast';
+import { assignGuestToChair } from '../concerts/writeChairs';
+import { lockGroup } from '../groups/lockGroup';
+import { listParts, resolvePartName } from '../groups/parts';
+import { notifyUsers } from '../inbox/notifyUsers';
+import { isActiveMemberOf } from '../members/access';
+import { activateMembership } from '../members/membership';
+import { getApplication } from './readApplications';
+
+/** Ends a pending application under the group's lock, so that only one of two racing outcomes holds. */
+async function endApplication(
+  transaction: Context,
+  { id, groupId, userId }: Application,
+  outcome: Pick<Application, 'status'> & { reply?: string },
+): Promise<void> {
+  await lockGroup(transaction, groupId);
+  const { status } = await getApplication(transaction, id);
+  if (status !== 'pending') throw new ConflictError(`This application has already been ${status}.`);
+  await transaction.db.update(applications).set(outcome).where(eq(applications.id, id));
+  await broadcastInvalidation(transaction, { groupId }, ['applications']);
+  await broadcastInvalidation(transaction, { userId }, ['applications']);
+}
+
+export function withdrawApplication(
+  context: Context,
+  userId: string,
+  applicationId: string,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const application = await getApplication(transaction, applicationId);
+    if (application.userId !== userId) throw new NotFoundError('application');
+    await endApplication(transaction, application, { status: 'withdrawn' });
+  });
+}
+
+async function admitGuest(
+  transaction: Context,
+  { id, groupId, userId }: Application,
+  part: string | null,
+): Promise<void> {
+  const [event] = await transaction.db
+    .select({ performanceId: events.performanceId })
+    .from(applications)
+    .innerJoin(notices, eq(notices.id, applications.noticeId))
+    .innerJoin(events, eq(events.id, notices.eventId))
+    .where(eq(applications.id, id));
+  const performanceId = event?.performanceId ?? null;
+  const [current] = await transaction.db
+    .select()
+    .from(memberships)
+    .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
+  // A guest of two concerts at once is tied to neither, so that they keep both.
+  const hasOtherEngagement =
+    current && !current.isGuestReviewDue && current.guestPerformanceId !== performanceId;
+
+  await activateMembership(transaction, {
+    groupId,
+    userId,
+    part,
+    role: 'member',
+    isGuest: true,
+    guestPerformanceId: hasOtherEngagement ? null : performanceId,
+  });
+  if (performanceId && part)
+    await assignGuestToChair(transaction, { groupId, performanceId, userId, part });
+}
+
+export function decideApplication(
+  context: Context,
+  applicationId: string,
+  { status, reply = '', part }: Decision,
+): Promise<Application> {
+  return runTransaction(context, async (transaction) => {
+    const application = await getApplication(transaction, applicationId);
+    const { groupId, groupName, userId } = application;
+    await endApplication(transaction, application, { status, reply });
+
+    if (status === 'declined') {
+      await notifyUsers(transaction, [userId], {
+        kind: 'decision',
+        title: `${groupName} has declined your application`,
+        body: reply || 'They can’t offer you a place this time.',
+        link: '/applications',
+      });
+      return { ...application, status, reply };
+    }
+
+    const partName =
+      part === undefined
+        ? application.part
+        : part && resolvePartName(await listParts(transaction, groupId), part);
+    if (application.kind === 'guest') await admitGuest(transaction, application, partName);
+    else await activateMembership(transaction, { groupId, userId, part: partName, role: 'member' });
+    await notifyUsers(transaction, [userId], {
+      kind: 'decision',
+      groupId,
+      title: `Welcome to ${groupName}`,
+      body: reply || 'Your application was accepted. Your dates and music are ready.',
+      link: '/schedule',
+    });
+    return { ...application, status, reply };
+  });
+}

@@ -1,0 +1,106 @@
+import type { Notice, NoticeInput, NoticeUpdate } from '@ripieno/core/contracts/notices';
+import { shiftDate } from '@ripieno/core/rules/wallClock';
+import { and, eq } from 'drizzle-orm';
+import { type Context, type Member, runTransaction } from '../../context';
+import { getOnlyRow } from '../../db/queries';
+import { events } from '../../db/schema/events';
+import { noticeParts, notices } from '../../db/schema/recruitment';
+import { FieldError } from '../../errors';
+import { broadcastInvalidation } from '../../realtime/broadcast';
+import { reindexGroup } from '../browse/reindexGroup';
+import { lockGroup } from '../groups/lockGroup';
+import { resolvePartNames } from '../groups/parts';
+import { buildSearchVector } from '../search/searchVector';
+import { getGroupDayStart } from '../shared/groupTime';
+import { getNoticeRow, toNotice } from './readNotices';
+
+function getClosingTime(deadline: string, timeZone: string): Date {
+  return getGroupDayStart(shiftDate(deadline, 1), timeZone);
+}
+
+function assertDeadlineAhead({ clock }: Context, deadline: string, timeZone: string): void {
+  if (getClosingTime(deadline, timeZone) <= clock.now()) {
+    throw new FieldError('deadline', 'Choose today or a later deadline.');
+  }
+}
+
+/** Inserts the notice, or replaces the one with `input.id`. Call it under `lockGroup`. */
+async function storeNotice(
+  transaction: Context,
+  { groupId, timeZone }: Member,
+  input: NoticeInput & Partial<Pick<Notice, 'id' | 'status'>>,
+): Promise<Notice> {
+  const { db } = transaction;
+  const partNames = await resolvePartNames(transaction, groupId, input.parts, 'parts');
+  if (
+    input.eventId &&
+    (await db.$count(events, and(eq(events.id, input.eventId), eq(events.groupId, groupId)))) === 0
+  ) {
+    throw new FieldError('eventId', 'Choose one of this group’s events.');
+  }
+  const row = {
+    ...input,
+    groupId,
+    closesAt: getClosingTime(input.deadline, timeZone),
+    tokens: buildSearchVector([input.description, ...partNames]),
+  };
+  const { id: noticeId } = getOnlyRow(
+    await db
+      .insert(notices)
+      .values(row)
+      .onConflictDoUpdate({ target: notices.id, set: row })
+      .returning({ id: notices.id }),
+  );
+  await db.delete(noticeParts).where(eq(noticeParts.noticeId, noticeId));
+  if (partNames.length > 0)
+    await db.insert(noticeParts).values(partNames.map((part) => ({ noticeId, groupId, part })));
+  await reindexGroup(transaction, groupId);
+  await broadcastInvalidation(transaction, { groupId }, ['notices']);
+  return toNotice(await getNoticeRow(transaction, noticeId));
+}
+
+export function createNotice(
+  context: Context,
+  caller: Member,
+  input: NoticeInput,
+): Promise<Notice> {
+  return runTransaction(context, async (transaction) => {
+    assertDeadlineAhead(context, input.deadline, caller.timeZone);
+    await lockGroup(transaction, caller.groupId);
+    return storeNotice(transaction, caller, input);
+  });
+}
+
+export function updateNotice(
+  context: Context,
+  caller: Member,
+  noticeId: string,
+  update: NoticeUpdate,
+): Promise<Notice> {
+  return runTransaction(context, async (transaction) => {
+    await lockGroup(transaction, caller.groupId);
+    const before = toNotice(await getNoticeRow(transaction, noticeId));
+    const after = { ...before, ...update };
+    if (after.deadline !== before.deadline || update.status === 'open') {
+      assertDeadlineAhead(context, after.deadline, caller.timeZone);
+    }
+    return storeNotice(transaction, caller, after);
+  });
+}
+
+/** Keeps each deadline at the end of its day when the group's time zone changes. */
+export async function moveNoticeDeadlines(
+  { db }: Context,
+  groupId: string,
+  timeZone: string,
+): Promise<void> {
+  for (const { id, deadline } of await db
+    .select()
+    .from(notices)
+    .where(eq(notices.groupId, groupId))) {
+    await db
+      .update(notices)
+      .set({ closesAt: getClosingTime(deadline, timeZone) })
+      .where(eq(notices.id, id));
+  }
+}

@@ -1,0 +1,214 @@
+import { endpoints } from '@ripieno/core';
+import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
+import {
+  createEvent,
+  createGroup,
+  createMember,
+  createUser,
+} from '@ripieno/test/support/factories';
+import {
+  applyToGroup,
+  createGuest,
+  createNotice,
+  decideApplication,
+} from '@ripieno/test/support/recruitment';
+import { createWork } from '@ripieno/test/support/works';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { requestGuestReviewsJob } from '../src/services/members/guestReview';
+import { server } from './server';
+
+let group, applicant;
+beforeEach(async () => {
+  group = await createGroup(server, { timeZone: 'Asia/Seoul' });
+  applicant = await createUser(server, { instrument: 'Oboe' });
+});
+
+const withdraw = (application, user = applicant) =>
+  user.call(endpoints.withdrawApplication, { params: { applicationId: application.id } });
+const listStatuses = async () =>
+  (await applicant.call(endpoints.listMyApplications, {})).items.map(({ status }) => status);
+const listInbox = async (user) => (await user.call(endpoints.listInbox, { query: {} })).items;
+const listGroups = async (user) => (await user.call(endpoints.listMyGroups, {})).items;
+const listEventTitles = async (user) =>
+  (await user.call(endpoints.listEvents, { params: group.params, query: {} })).items.map(
+    ({ title }) => title,
+  );
+
+describe('applying', () => {
+  test('a double tap creates one application', async () => {
+    const results = await Promise.allSettled([
+      applyToGroup(applicant, group),
+      applyToGroup(applicant, group),
+    ]);
+    expect(results.map((result) => result.reason?.code).sort()).toEqual([
+      'already_applied',
+      undefined,
+    ]);
+    expect(await listStatuses()).toEqual(['pending']);
+  });
+
+  test('a notice and the group each take one pending application', async () => {
+    const notice = await createNotice(server, group);
+    await applyToGroup(applicant, group, { noticeId: notice.id });
+    await applyToGroup(applicant, group);
+    expect(await listStatuses()).toEqual(['pending', 'pending']);
+  });
+
+  test('a deadline includes its day in the group’s time zone', async () => {
+    const { id: noticeId } = await createNotice(server, group, { deadline: '2027-01-20' });
+    server.clock.setTime('2027-01-20T23:59:59+09:00');
+    await applyToGroup(applicant, group, { noticeId });
+    server.clock.advanceTime({ seconds: 1 });
+    await expect(applyToGroup(await createUser(server), group, { noticeId })).rejects.toThrow(
+      'The deadline for this notice has passed.',
+    );
+  });
+
+  test('a closed notice is refused', async () => {
+    const { id: noticeId } = await createNotice(server, group);
+    await group.manager.call(endpoints.updateNotice, {
+      params: { noticeId },
+      body: { status: 'closed' },
+    });
+    await expect(applyToGroup(applicant, group, { noticeId })).rejects.toThrow(
+      'This notice has been closed.',
+    );
+  });
+
+  test('a member cannot apply', async () => {
+    await expect(applyToGroup(group.manager, group)).rejects.toMatchObject({
+      code: 'already_member',
+    });
+  });
+
+  test('an unlisted group takes no applications', async () => {
+    await expect(
+      applyToGroup(applicant, await createGroup(server, { isPublic: false })),
+    ).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('only the applicant can withdraw', async () => {
+    await expect(
+      withdraw(await applyToGroup(applicant, group), group.manager),
+    ).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('joining by code settles pending applications', async () => {
+    await applyToGroup(applicant, group);
+    await applicant.call(endpoints.joinGroup, { body: { code: group.inviteCode } });
+    expect(await listStatuses()).toEqual(['accepted']);
+  });
+});
+
+describe('deciding', () => {
+  test('acceptance creates a membership on the chosen part, even after the deadline', async () => {
+    const notice = await createNotice(server, group);
+    const application = await applyToGroup(applicant, group, { noticeId: notice.id });
+    server.clock.advanceTime({ days: 20 });
+    await decideApplication(group, application.id, { part: 'Bassoon' });
+    expect(await listGroups(applicant)).toMatchObject([
+      { id: group.id, part: 'Bassoon', isGuest: false },
+    ]);
+  });
+
+  test('a declined applicant receives the reply', async () => {
+    const application = await applyToGroup(applicant, group);
+    await decideApplication(group, application.id, { status: 'declined', reply: 'Try in autumn.' });
+    expect(await listInbox(applicant)).toMatchObject([
+      { kind: 'decision', body: 'Try in autumn.' },
+    ]);
+    expect(await listGroups(applicant)).toEqual([]);
+  });
+
+  test('accepting races with withdrawing to one consistent outcome', async () => {
+    const application = await applyToGroup(applicant, group);
+    const results = await Promise.allSettled([
+      decideApplication(group, application.id),
+      withdraw(application),
+    ]);
+    const isAccepted = results[0].status === 'fulfilled';
+    expect(results[isAccepted ? 1 : 0].reason).toMatchObject({ status: 409 });
+    expect(await listStatuses()).toEqual([isAccepted ? 'accepted' : 'withdrawn']);
+    expect(await listGroups(applicant)).toHaveLength(isAccepted ? 1 : 0);
+  });
+});
+
+describe('the applicant’s record', () => {
+  async function listRecordTitles(profile) {
+    const formerGroup = await createGroup(server);
+    const player = await createMember(server, formerGroup, { part: 'Oboe', ...profile });
+    const work = await createWork(formerGroup);
+    for (const title of ['Published', 'Draft']) {
+      const concert = await createConcert(server, formerGroup, { title, hoursFromNow: 24 });
+      await insertProgrammeItem(server, concert, work.id, { Oboe: [player.id] });
+      await formerGroup.manager.call(endpoints.setConcertPublication, {
+        params: concert.params,
+        body: { isPublic: title === 'Published' },
+      });
+    }
+    server.clock.advanceTime({ days: 2 });
+    const params = { applicationId: (await applyToGroup(player, group)).id };
+    return (await group.manager.call(endpoints.listApplicantRecord, { params })).items.map(
+      ({ title }) => title,
+    );
+  }
+
+  test('holds only published concerts', async () => {
+    expect(await listRecordTitles({})).toEqual(['Published']);
+  });
+
+  test('is empty for an applicant who hides their name', async () => {
+    expect(await listRecordTitles({ isNamePublic: false })).toEqual([]);
+  });
+});
+
+describe('guests', () => {
+  let concert;
+  beforeEach(async () => {
+    concert = await createConcert(server, group, { title: 'Concert', hoursFromNow: 72 });
+    await createEvent(server, group, { title: 'Dress', performanceId: concert.id });
+    await createEvent(server, group, { title: 'Other', hoursFromNow: 200 });
+  });
+
+  test('a guest sees only the events of their performance', async () => {
+    expect(await listEventTitles(await createGuest(server, group, concert.eventId))).toEqual([
+      'Dress',
+      'Concert',
+    ]);
+  });
+
+  test('a guest notice without an event gives a whole membership marked as guest', async () => {
+    const guest = await createGuest(server, group, null);
+    expect(await listGroups(guest)).toMatchObject([{ isGuest: true }]);
+    expect(await listEventTitles(guest)).toHaveLength(3);
+  });
+
+  test('a guest cannot make themselves a full member', async () => {
+    const guest = await createGuest(server, group, concert.eventId);
+    const input = { params: { ...group.params, userId: guest.id }, body: { isGuest: false } };
+    await expect(guest.call(endpoints.updateMember, input)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('a kept guest sees every event', async () => {
+    const guest = await createGuest(server, group, concert.eventId);
+    await group.manager.call(endpoints.updateMember, {
+      params: { ...group.params, userId: guest.id },
+      body: { isGuest: false },
+    });
+    expect(await listEventTitles(guest)).toHaveLength(3);
+  });
+
+  test('managers are asked once, after the concert, to keep or release guests', async () => {
+    await createGuest(server, group, concert.eventId);
+    const requestCounts = [];
+    for (const days of [0, 4, 1]) {
+      server.clock.advanceTime({ days });
+      await requestGuestReviewsJob.run(server.context, null);
+      requestCounts.push(
+        (await listInbox(group.manager)).filter(({ title }) => title === 'Keep or release 1 guest')
+          .length,
+      );
+    }
+    expect(requestCounts).toEqual([0, 1, 1]);
+  });
+});

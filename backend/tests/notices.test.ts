@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@ripieno/core';
+import { createEvent, createGroup, createUser } from '@ripieno/test/support/factories';
+import { createNotice } from '@ripieno/test/support/recruitment';
+import { beforeEach, expect, test } from 'vitest';
+import { server } from './server';
+
+let group;
+beforeEach(async () => {
+  group = await createGroup(server, { region: randomUUID() });
+});
+
+const searchNotices = (query, user = server.anonymous) =>
+  user.call(endpoints.searchNotices, { query: { region: group.region, ...query } });
+const listFoundParts = async (query) =>
+  (await searchNotices(query)).items.flatMap(({ parts }) => parts);
+const updateNotice = (notice, body) =>
+  group.manager.call(endpoints.updateNotice, { params: { noticeId: notice.id }, body });
+const getNotice = (notice) =>
+  server.anonymous.call(endpoints.getNotice, { params: { noticeId: notice.id } });
+
+test.each([
+  [{ q: 'dvorak' }, ['Violin II']],
+  [{ q: 'harbour tuba' }, ['Tuba']],
+  [{ kind: 'guest' }, ['Tuba']],
+  [{ part: 'Violin' }, ['Violin II']],
+  [{ region: 'Elsewhere' }, []],
+])('the board filters by %j', async (query, expected) => {
+  await createNotice(server, group, { parts: ['Violin II'], description: 'For Dvořák' });
+  await createNotice(server, group, { parts: ['Tuba'], kind: 'guest' });
+  expect(await listFoundParts(query)).toEqual(expected);
+});
+
+test('the user’s instrument comes first, across pages', async () => {
+  await createNotice(server, group, { parts: ['Tuba'], deadline: '2027-01-15' });
+  await createNotice(server, group, { parts: ['Oboe'], deadline: '2027-03-01' });
+  const oboist = await createUser(server, { instrument: 'Oboe' });
+  const firstPage = await searchNotices({ limit: 1 }, oboist);
+  const secondPage = await searchNotices({ limit: 1, cursor: firstPage.nextCursor }, oboist);
+  expect([...firstPage.items, ...secondPage.items]).toMatchObject([
+    { parts: ['Oboe'] },
+    { parts: ['Tuba'] },
+  ]);
+});
+
+test('a closed notice leaves the board and returns when reopened', async () => {
+  const notice = await createNotice(server, group);
+  await updateNotice(notice, { status: 'closed' });
+  expect(await listFoundParts({})).toEqual([]);
+  await updateNotice(notice, { status: 'open' });
+  expect(await listFoundParts({})).toEqual(['Oboe']);
+});
+
+test('reopening needs a deadline that has not passed', async () => {
+  const notice = await createNotice(server, group);
+  server.clock.advanceTime({ days: 9 });
+  await expect(updateNotice(notice, { status: 'open' })).rejects.toHaveProperty('fields.deadline');
+});
+
+test('an unlisted group’s notice is in no search and behind no link', async () => {
+  const notice = await createNotice(
+    server,
+    await createGroup(server, { region: group.region, isPublic: false }),
+  );
+  expect(await listFoundParts({})).toEqual([]);
+  await expect(getNotice(notice)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a notice shows the dates of its performance but not the title of a draft', async () => {
+  const concert = await createEvent(server, group, {
+    type: 'performance',
+    title: 'Secret',
+    hoursFromNow: 72,
+  });
+  await createEvent(server, group, { performanceId: concert.performanceId });
+  await createEvent(server, group);
+  const notice = await getNotice(
+    await createNotice(server, group, { kind: 'guest', eventId: concert.id }),
+  );
+  expect(notice.dates.map(({ type }) => type)).toEqual(['rehearsal', 'performance']);
+  expect(JSON.stringify(notice)).not.toContain('Secret');
+});
+
+test('another group’s event is refused', async () => {
+  const event = await createEvent(server, await createGroup(server));
+  await expect(createNotice(server, group, { eventId: event.id })).rejects.toHaveProperty(
+    'fields.eventId',
+  );
+});

@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export function openNotificationSettings(): Promise<void> {
+  return Linking.openSettings();
+}

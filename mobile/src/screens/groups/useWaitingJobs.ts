@@ -1,0 +1,51 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { formatCount } from '@ripieno/core/rules/text';
+import { useCallback } from 'react';
+import type { MenuItem } from '../../components/MenuCard';
+import { useManagerSummary } from '../../services/management';
+
+/** What is waiting for a group's managers, each item leading to its screen. */
+export function useWaitingJobs(groupId: string): MenuItem[] {
+  const navigation = useNavigation();
+  const { data: summary, refetch } = useManagerSummary(groupId);
+  // The summary spans many topics, so it is refetched when a screen returns to view.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  if (!summary) return [];
+
+  const {
+    pendingApplicationCount,
+    guestReviewCount,
+    unmarkedEventIds,
+    draftConcertCount,
+    overdueChargeCount,
+  } = summary;
+  const [eventId] = unmarkedEventIds;
+  const jobs: (MenuItem | false)[] = [
+    pendingApplicationCount > 0 && {
+      icon: 'person-add-outline',
+      title: `${formatCount(pendingApplicationCount, 'application')} to answer`,
+      onPress: () => navigation.navigate('Applications', { groupId }),
+    },
+    eventId !== undefined && {
+      icon: 'checkbox-outline',
+      title: `${formatCount(unmarkedEventIds.length, 'roll call')} to take`,
+      onPress: () => navigation.navigate('RollCall', { eventId }),
+    },
+    guestReviewCount > 0 && {
+      icon: 'people-outline',
+      title: `${formatCount(guestReviewCount, 'guest')} to keep or release`,
+      onPress: () => navigation.navigate('Members', { groupId }),
+    },
+    draftConcertCount > 0 && {
+      icon: 'ticket-outline',
+      title: `${formatCount(draftConcertCount, 'concert')} not published`,
+      onPress: () => navigation.navigate('Concerts', { groupId }),
+    },
+    overdueChargeCount > 0 && {
+      icon: 'wallet-outline',
+      title: formatCount(overdueChargeCount, 'overdue charge'),
+      onPress: () => navigation.navigate('DuesAdmin', { groupId }),
+    },
+  ];
+  return jobs.filter((job) => job !== false);
+}

@@ -1,0 +1,51 @@
+import {
+  type Application,
+  type Decision,
+  decisionSchema,
+} from '@ripieno/core/contracts/applications';
+import type { Part } from '@ripieno/core/contracts/groups';
+import type { ReactNode } from 'react';
+import { PartField } from '../../components/fields/PartField';
+import { SubmitButton } from '../../components/fields/SubmitButton';
+import { TextField } from '../../components/fields/TextField';
+import { Sheet } from '../../components/overlays/Sheet';
+import { showToast } from '../../components/overlays/toast';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { decideApplication } from '../../services/applications';
+
+interface DecisionSheetProps {
+  application: Application;
+  status: Decision['status'];
+  parts: Part[];
+  onClose: () => void;
+}
+
+export function DecisionSheet({
+  application,
+  status,
+  parts,
+  onClose,
+}: DecisionSheetProps): ReactNode {
+  const verb = status === 'accepted' ? 'Accept' : 'Decline';
+  const form = useSchemaForm({
+    schema: decisionSchema,
+    defaultValues: { status, part: application.part, reply: '' },
+    async onSubmit(decision) {
+      await decideApplication(application.id, decision);
+      showToast(`${application.displayName} has been told`);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={`${verb} ${application.displayName}?`}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={`${verb} application`} />}
+    >
+      {status === 'accepted' && (
+        <PartField label="Their part" parts={parts} {...form.bindField('part')} />
+      )}
+      <TextField label="Reply (optional)" multiline {...form.bindField('reply')} />
+    </Sheet>
+  );
+}
