@@ -47,7 +47,7 @@ export function buildConcert(countsByPart) {
         displayName: userId,
         part,
         answer: null,
-        isActive: true,
+        isCalled: true,
       })),
     ),
   };

@@ -11,6 +11,7 @@ import { seedSeasons } from './events';
 import { seedGroups } from './groups';
 import { seedRecruitment } from './recruitment';
 import { seedScores } from './scores';
+import { seedStagePlans } from './stage';
 import { seedRepertoire } from './works';
 
 /** Seeds an empty database, dated from the context's clock. Other databases are left alone. */
@@ -25,6 +26,7 @@ export function seedDemoOnce(context: Context): Promise<void> {
     await seedScores(transaction, groups, works);
     const seasons = await seedSeasons(transaction, groups);
     await seedConcerts(transaction, groups, seasons, works);
+    await seedStagePlans(transaction, groups);
     await seedAttendance(transaction, groups, seasons);
     await seedDues(transaction, groups);
     await seedDirectory(transaction, groups);

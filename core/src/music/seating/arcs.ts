@@ -7,6 +7,8 @@ import type { SeatingSection } from './roles';
 const ARC_SPACING = 1.35;
 const DESK_PARTNER_SPACING = 0.78;
 const SECTION_GAP = 0.15;
+/** A larger row starts further back, where the arcs are longer. */
+const MAX_ROW_ARC_COUNT = 8;
 
 interface Span {
   arcIndex: number;
@@ -101,12 +103,11 @@ function countArcs(
   { maxAngle, maxWidth = Infinity }: RowOptions,
   arcIndex: number,
 ): number {
-  const maxArcCount = Math.max(...row.map(({ section }) => countColumns(section, 1)));
   const availableWidth = Math.min(
     toRadians(maxAngle) * getArcRadius(layout, arcIndex),
-    Math.max(maxWidth, measureRow(row, maxArcCount)),
+    Math.max(maxWidth, measureRow(row, MAX_ROW_ARC_COUNT)),
   );
-  for (let arcCount = 1; arcCount <= maxArcCount; arcCount++) {
+  for (let arcCount = 1; arcCount <= MAX_ROW_ARC_COUNT; arcCount++) {
     if (measureRow(row, arcCount) <= availableWidth) return arcCount;
   }
   return Infinity;

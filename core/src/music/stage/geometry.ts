@@ -125,7 +125,8 @@ export function listOverlappingSeats(markers: Marker[]): Marker[] {
 
 /** Text is exempt, because it may name something beside the stage. */
 export function listOffStageMarkers(markers: Marker[], { width, depth }: Stage): Marker[] {
-  const tolerance = 0.005;
+  // Positions are rounded to the centimetre.
+  const tolerance = 0.007;
   return markers.filter((marker) => {
     const { minX, maxX, minY, maxY } = getMarkerBox(marker);
     const overhang = Math.max(-width / 2 - minX, maxX - width / 2, -minY, maxY - depth);

@@ -41,7 +41,7 @@ function listAssignedSections(staffing: Staffing): Omit<StageSection, 'instrumen
 }
 
 function listRosterSections({ parts, players }: Staffing): Omit<StageSection, 'instrument'>[] {
-  const available = players.filter(({ isActive, answer }) => isActive && answer !== 'no');
+  const available = players.filter(({ isCalled, answer }) => isCalled && answer !== 'no');
   return parts.map(({ name }) => ({
     part: name,
     players: available.filter(({ part }) => part === name),
