@@ -9,26 +9,41 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { TabHeader } from '../../navigation/TabHeader';
 import { type BrowseSegment, useBrowseStore } from '../../stores/browse';
 import { useUserId } from '../../stores/session';
+import { RecruitmentSegment } from '../recruitment/RecruitmentSegment';
 import { WorksSegment } from '../works/WorksSegment';
 import { AllFiltersButton } from './groups/AllFiltersButton';
 import { GroupsSegment } from './groups/GroupsSegment';
 import { PerformancesSegment } from './performances/PerformancesSegment';
 
-const SEGMENT_OPTIONS = toOptions({
+const SEGMENT_OPTIONS = toOptions<BrowseSegment>({
   performances: 'Performances',
   works: 'Works',
   groups: 'Groups',
+  recruitment: 'Recruitment',
 });
 
-const SEGMENTS: Partial<Record<BrowseSegment, { searchLabel: string; Results: ComponentType }>> = {
+const SEGMENTS: Record<BrowseSegment, { searchLabel: string; Results: ComponentType }> = {
   performances: { searchLabel: 'Search performances', Results: PerformancesSegment },
   works: { searchLabel: 'Search composers and works', Results: WorksSegment },
   groups: { searchLabel: 'Name, town, composer or work', Results: GroupsSegment },
+  recruitment: { searchLabel: 'Search by part or group', Results: RecruitmentSegment },
 };
+
+function BrowseSearchField({ segment }: { segment: BrowseSegment }): ReactNode {
+  const text = useBrowseStore((state) => state.text);
+  return (
+    <SearchField
+      label={SEGMENTS[segment].searchLabel}
+      value={text}
+      onChange={(value) => useBrowseStore.setState({ text: value })}
+      accessory={segment === 'groups' && <AllFiltersButton />}
+    />
+  );
+}
 
 function BrowseFrame({ titleBar }: { titleBar: ReactNode }): ReactNode {
   const segment = useBrowseStore((state) => state.segment);
-  const Results = SEGMENTS[segment]?.Results ?? GroupsSegment;
+  const { Results } = SEGMENTS[segment];
   const header = (
     <>
       {titleBar}
@@ -44,18 +59,6 @@ function BrowseFrame({ titleBar }: { titleBar: ReactNode }): ReactNode {
     <ScreenFrame header={header}>
       <Results />
     </ScreenFrame>
-  );
-}
-
-function BrowseSearchField({ segment }: { segment: BrowseSegment }): ReactNode {
-  const text = useBrowseStore((state) => state.text);
-  return (
-    <SearchField
-      label={SEGMENTS[segment]?.searchLabel ?? 'Search'}
-      value={text}
-      onChange={(value) => useBrowseStore.setState({ text: value })}
-      accessory={segment === 'groups' && <AllFiltersButton />}
-    />
   );
 }
 

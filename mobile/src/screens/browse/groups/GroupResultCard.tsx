@@ -18,12 +18,10 @@ import {
 } from '../labels';
 import { MatchedText } from '../MatchedText';
 
-const MAX_WANTED_BADGES = 2;
-
 interface GroupResultCardProps {
   group: GroupResult;
   query: string;
-  /** A wanted part with this key is shown first. */
+  /** Of several wanted parts, the one with this key is named. */
   preferredPartKey: string | undefined;
 }
 
@@ -59,18 +57,14 @@ function MatchReason({ match, query }: { match: GroupMatch; query: string }): Re
 }
 
 function GroupBadges({ group, preferredPartKey }: Omit<GroupResultCardProps, 'query'>): ReactNode {
-  const wantedParts = [
-    ...group.wantedParts.filter(({ key }) => key === preferredPartKey),
-    ...group.wantedParts.filter(({ key }) => key !== preferredPartKey),
-  ];
+  const { wantedParts } = group;
+  const wantedPart = wantedParts.find(({ key }) => key === preferredPartKey) ?? wantedParts[0];
+  const otherPartsSuffix = wantedParts.length > 1 ? ` +${wantedParts.length - 1}` : '';
   return (
     <Row wraps>
       {!group.isActive && <Badge tone="warning" label="Dormant" />}
-      {wantedParts.slice(0, MAX_WANTED_BADGES).map((wantedPart) => (
-        <Badge key={wantedPart.part} tone="positive" label={describeWantedPart(wantedPart)} />
-      ))}
-      {wantedParts.length > MAX_WANTED_BADGES && (
-        <Badge tone="positive" label={`+${wantedParts.length - MAX_WANTED_BADGES} more`} />
+      {wantedPart && (
+        <Badge tone="positive" label={describeWantedPart(wantedPart) + otherPartsSuffix} />
       )}
       {group.audition && <Badge tone="accent" label={AUDITION_LABELS[group.audition]} />}
       {group.concertCount > 0 && <Badge label={formatCount(group.concertCount, 'concert')} />}

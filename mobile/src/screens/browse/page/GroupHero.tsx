@@ -8,7 +8,7 @@ import { Picture } from '../../../components/Picture';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { PictureSource } from '../../../services/pictures';
-import { gradients, spacing } from '../../../theme/tokens';
+import { gradients } from '../../../theme/tokens';
 import { GROUP_TYPE_LABELS } from '../../groups/labels';
 import { GroupLogo } from '../GroupLogo';
 import { getMemberNoun } from '../labels';
@@ -54,7 +54,7 @@ export function GroupHero({ page, logo, cover, style }: GroupHeroProps): ReactNo
           </Text>
         </Column>
       </Row>
-      <Row wraps style={styles.figures}>
+      <Row gap="xl" wraps>
         {figures.map(({ count, noun }) => (
           <Column key={noun} gap="none" accessible>
             <Text variant="subtitle" color="onSolid">
@@ -70,7 +70,4 @@ export function GroupHero({ page, logo, cover, style }: GroupHeroProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
-  belowPhoto: { marginTop: 64 },
-  figures: { columnGap: spacing.xl },
-});
+const styles = StyleSheet.create({ belowPhoto: { marginTop: 64 } });

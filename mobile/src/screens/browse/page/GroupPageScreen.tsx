@@ -10,6 +10,8 @@ import { TwoPanes } from '../../../components/TwoPanes';
 import { shareLink } from '../../../navigation/shareLink';
 import { refreshBrowse, useGroupPage } from '../../../services/browse';
 import { useGroup } from '../../../services/groups';
+import { ApplyButton } from '../../recruitment/ApplyButton';
+import { GroupNoticeList } from '../../recruitment/GroupNoticeList';
 import { AboutCard } from './AboutCard';
 import { CoverFrame } from './CoverFrame';
 import { ComposerChart, SectionChart } from './GroupCharts';
@@ -43,7 +45,7 @@ function GroupPageView({ page }: { page: GroupPage }): ReactNode {
       renderCover={(style) => (
         <GroupHero page={page} logo={page.logoRef} cover={page.coverRef} style={style} />
       )}
-      footer={isManager && editButton}
+      footer={isManager ? editButton : <ApplyButton groupId={groupId} />}
       onRefresh={refreshBrowse}
     >
       {!page.isPublic && (
@@ -63,6 +65,7 @@ function GroupPageView({ page }: { page: GroupPage }): ReactNode {
           <RecentHistory groupId={groupId} />
           {isManager && <HistoryActions groupId={groupId} />}
           <SectionChart page={page} />
+          {page.isPublic && <GroupNoticeList groupId={groupId} />}
         </>
       </TwoPanes>
     </CoverFrame>
