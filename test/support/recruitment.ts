@@ -1,7 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import type { Application, ApplicationInput, Decision } from '@ripieno/core/contracts/applications';
 import type { Notice, NoticeInput } from '@ripieno/core/contracts/notices';
-import { shiftDate } from '@ripieno/core/rules/wallClock';
+import { getWallDate, shiftDate } from '@ripieno/core/rules/wallClock';
 import { createUser, type TestGroup, type TestUser } from './factories';
 import type { TestServer } from './testServer';
 
@@ -11,7 +11,7 @@ export function createNotice(
   group: TestGroup,
   input: Partial<NoticeInput> = {},
 ): Promise<Notice> {
-  const deadline = shiftDate(server.clock.now().toISOString(), 7);
+  const deadline = shiftDate(getWallDate(server.clock.now().toISOString()), 7);
   return group.manager.call(endpoints.createNotice, {
     params: group.params,
     body: { kind: 'member', parts: ['Oboe'], description: 'Come and play.', deadline, ...input },
