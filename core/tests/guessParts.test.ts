@@ -71,7 +71,10 @@ test.each([
   ['03 Clarinet.pdf', 'clarinet'],
   ['3 Oboe 1.pdf', 'oboe 1'],
   ['Cello (2).pdf', 'cello'],
-])('the title, index or copy number in %s is ignored', (fileName, expected) => {
+  ['Viola_A4.pdf', 'viola'],
+  ['Trombone 1 (bass clef).pdf', 'trombone 1'],
+  ['Euphonium B.C..pdf', 'euphonium'],
+])('the title, index, format or clef in %s is ignored', (fileName, expected) => {
   expect(formatGuess(fileName)).toBe(expected);
 });
 

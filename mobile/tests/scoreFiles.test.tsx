@@ -4,11 +4,14 @@ import { cacheFile } from '../src/offline/fileCache';
 import { MAX_CACHE_BYTES, selectEvictions, useFileCacheStore } from '../src/offline/fileCacheStore';
 import { signOut } from '../src/services/session';
 import { launchApp, restartApp, standIn } from './support/app';
-import { deviceFiles } from './support/blobUtil';
+import { blobUtil, deviceFiles } from './support/blobUtil';
 import { buildPage, event, group, user } from './support/records';
 import { buildScoreFile, PDF_CONTENT, score, work } from './support/scoreRecords';
 
 const scorePath = `/documents/scores/${user.id}/${score.fileRef}.pdf`;
+
+const cacheNewFile = () =>
+  cacheFile({ ...buildScoreFile(), partScoreId: score.id, groupId: group.id });
 
 async function openScoresTab() {
   fireEvent.press(await screen.findByRole('tab', { name: 'Scores' }));
@@ -40,11 +43,14 @@ test('the next rehearsal’s part is prefetched and survives an offline restart'
   expect([...deviceFiles]).toEqual([[scorePath, PDF_CONTENT]]);
 });
 
-test('pinning a part downloads it', async () => {
+test('a pinned part is downloaded and stays pinned after a restart', async () => {
   await launchApp();
   await openScoresTab();
   await screen.findByText('Not downloaded');
   fireEvent.press(screen.getByRole('button', { name: 'Pin Nocturne, Violin II' }));
+  await screen.findByText('Ready offline · Pinned');
+  await restartApp();
+  await openScoresTab();
 
   expect(await screen.findByText('Ready offline · Pinned')).toBeOnTheScreen();
 });
@@ -60,10 +66,17 @@ test.each([
   await launchWithPrefetchedScore();
   injectFault();
 
-  await expect(
-    cacheFile({ ...buildScoreFile(), partScoreId: score.id, groupId: group.id }),
-  ).rejects.toThrow();
+  await expect(cacheNewFile()).rejects.toThrow();
   expect([...deviceFiles]).toEqual([[scorePath, PDF_CONTENT]]);
+});
+
+test('a full device says so instead of downloading', async () => {
+  await launchApp();
+  await openScoresTab();
+  jest.spyOn(blobUtil.fs, 'df').mockResolvedValueOnce({ internal_free: '5' });
+
+  await expect(cacheNewFile()).rejects.toThrow('There is no room');
+  expect(standIn.listRequests(endpoints.getFile)).toEqual([]);
 });
 
 test('a partial download of a killed app is deleted at the next launch', async () => {
@@ -84,7 +97,7 @@ test('a download that ends after sign-out is discarded', async () => {
   await launchApp();
   await openScoresTab();
   standIn.setFault({ kind: 'delay', delayMs: 300 }, endpoints.getFile);
-  const download = cacheFile({ ...buildScoreFile(), partScoreId: score.id, groupId: group.id });
+  const download = cacheNewFile();
   await signOut();
   await download;
 

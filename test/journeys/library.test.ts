@@ -1,5 +1,6 @@
 import { endpoints } from '@ripieno/core';
-import { createGroup, createMember } from '../support/factories';
+import { createConcert, insertProgrammeItem } from '../support/concerts';
+import { createGroup } from '../support/factories';
 import { expect, findText, pressButton, test } from '../support/journey';
 import { createPdf, uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
@@ -141,8 +142,10 @@ test('a removed file is missing in the grid until it is restored', async ({
   openDevice,
 }) => {
   const group = await createGroup(server);
-  await createMember(server, group, { part: 'Violin I' });
-  await uploadScore(group);
+  const { workId } = await uploadScore(group);
+  await insertProgrammeItem(server, await createConcert(server, group), workId, {
+    'Violin I': [null],
+  });
   const page = await openDevice({ user: group.manager, path: `/groups/${group.id}/library` });
   await pressButton(page, /Complete/);
   await pressButton(page, /^Violin I 3 pages/);

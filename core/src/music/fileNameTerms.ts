@@ -29,6 +29,7 @@ const FILE_ALIASES: Partial<Record<InstrumentId, string[]>> = {
   'bass clarinet': ['bass cl', 'bass clar'],
   'bass trombone': ['bass tbn', 'bass trb'],
   'bass guitar': ['basso elettrico', 'basse electrique', 'guitare basse', 'bassgitarre'],
+  tuba: ['tuba bass', 'tuba basse', 'tuba bassa'],
   timpani: ['tympani'],
   percussion: ['bass drum', 'snare drum', 'side drum', 'gran cassa', 'grosse caisse', 'caisse claire', 'grosse trommel', 'kleine trommel', 'tambourine', 'glockenspiel', 'xylophone', 'vibraphone', 'marimba', 'mallets'],
   'double bass': ['bassi', 'contrabassi', 'kontrabasse', 'contrabassen', 'contrabajo'],

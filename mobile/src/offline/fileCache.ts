@@ -1,18 +1,16 @@
-import { parseJson } from '@ripieno/core/rules/json';
 import { type AccountStorage, createAccountStorage } from './accountStorage';
 import {
   type CachedFile,
   type FileIndex,
-  fileIndexSchema,
   findCachedFile,
+  type Pin,
   selectEvictions,
   useFileCacheStore,
 } from './fileCacheStore';
 import { createFileStore, type FileStore, type OpenFile } from './fileStore';
+import { readFileIndex, writeIndexChanges } from './storedFileIndex';
 
-const INDEX_KEY = 'index';
-
-export type RemoteFile = Omit<CachedFile, 'openedAt'>;
+type RemoteFile = Omit<CachedFile, 'openedAt'>;
 
 interface CacheSession {
   fileStore: FileStore;
@@ -35,10 +33,9 @@ function updateIndex(
   update: (index: FileIndex) => Partial<FileIndex>,
 ): void {
   if (session !== activeSession) return;
+  const previousIndex = getState();
   setState(update);
-  const { files, pins } = getState();
-  // If this write fails, the next start deletes the unlisted files and they are downloaded again.
-  session.storage.setItem(INDEX_KEY, JSON.stringify({ files, pins })).catch(() => undefined);
+  void writeIndexChanges(session.storage, previousIndex, getState());
 }
 
 async function deleteFiles(session: CacheSession, fileRefs: string[]): Promise<void> {
@@ -49,19 +46,23 @@ async function deleteFiles(session: CacheSession, fileRefs: string[]): Promise<v
   await Promise.allSettled(fileRefs.map((fileRef) => session.fileStore.deleteFile(fileRef)));
 }
 
+/** Unavailable storage must not prevent sign-in or sign-out; a download reports its own failure. */
+function listStoredRefs(fileStore: FileStore): Promise<string[]> {
+  return fileStore.listFileRefs().catch(() => []);
+}
+
 /** Loads an account's index and reconciles it with the files that are really on the device. */
 export async function startFileCache(userId: string): Promise<void> {
   const storage = createAccountStorage(userId, 'cache/files');
   const fileStore = createFileStore(userId);
-  const index = parseJson(fileIndexSchema, (await storage.getItem(INDEX_KEY)) ?? '');
-  // Unavailable storage must not prevent sign-in; each download reports its own failure.
-  const storedRefs = await fileStore.listFileRefs().catch((): string[] => []);
+  const index = await readFileIndex(storage);
+  const storedRefs = await listStoredRefs(fileStore);
 
   activeSession = { fileStore, storage, downloads: new Map() };
   setState({
     ...getInitialState(),
-    files: index?.files.filter(({ fileRef }) => storedRefs.includes(fileRef)) ?? [],
-    pins: index?.pins ?? [],
+    files: index.files.filter(({ fileRef }) => storedRefs.includes(fileRef)),
+    pins: index.pins,
   });
   const unlistedRefs = storedRefs.filter((fileRef) => !findCachedFile(getState(), fileRef));
   await deleteFiles(activeSession, unlistedRefs);
@@ -71,10 +72,9 @@ export async function startFileCache(userId: string): Promise<void> {
 export async function clearFileCache(): Promise<void> {
   const session = activeSession;
   if (!session) return;
-  const fileRefs = getState().files.map(({ fileRef }) => fileRef);
   activeSession = null;
   setState(getInitialState());
-  await deleteFiles(session, fileRefs);
+  await deleteFiles(session, await listStoredRefs(session.fileStore));
 }
 
 async function downloadFile(session: CacheSession, file: RemoteFile): Promise<void> {
@@ -133,7 +133,7 @@ export async function openCachedFile(fileRef: string): Promise<OpenFile | null> 
   };
 }
 
-export function setPinned(pin: FileIndex['pins'][number], isPinned: boolean): void {
+export function setPinned(pin: Pin, isPinned: boolean): void {
   updateIndex(getSession(), ({ pins }) => {
     const otherPins = pins.filter(({ partScoreId }) => partScoreId !== pin.partScoreId);
     return { pins: isPinned ? [...otherPins, pin] : otherPins };

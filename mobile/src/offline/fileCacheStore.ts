@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 export const MAX_CACHE_BYTES = 500 * 1024 * 1024;
 
-const cachedFileSchema = z.object({
+export const cachedFileSchema = z.object({
   fileRef: z.string(),
   partScoreId: z.string(),
   groupId: z.string(),
@@ -13,12 +13,14 @@ const cachedFileSchema = z.object({
 });
 export type CachedFile = z.infer<typeof cachedFileSchema>;
 
+export const pinSchema = z.object({ partScoreId: z.string(), groupId: z.string() });
+export type Pin = z.infer<typeof pinSchema>;
+
 /** The part of the state that outlives a restart. */
-export const fileIndexSchema = z.object({
-  files: z.array(cachedFileSchema),
-  pins: z.array(z.object({ partScoreId: z.string(), groupId: z.string() })),
-});
-export type FileIndex = z.infer<typeof fileIndexSchema>;
+export interface FileIndex {
+  files: CachedFile[];
+  pins: Pin[];
+}
 
 export interface FileCacheState extends FileIndex {
   downloadingRefs: string[];

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { downloadToPath } from '../api/downloadToPath';
 import { UnreachableError } from '../api/errors';
+import { STORAGE_FULL_ERROR } from './storageFullError';
 
 export interface OpenFile {
   /** A `file://` URI on a phone, and a `blob:` URL in a browser. */
@@ -39,6 +40,10 @@ export function createFileStore(userId: string): FileStore {
     },
 
     async downloadFile(fileRef, byteCount) {
+      // iOS reports `free`, and Android `internal_free`.
+      const diskSpace = await fs.df();
+      if (Number(diskSpace.free ?? diskSpace.internal_free) < byteCount) throw STORAGE_FULL_ERROR;
+
       const partialPath = getPath(`${fileRef}.partial`);
       try {
         await downloadToPath(endpoints.getFile, { params: { fileRef } }, partialPath);

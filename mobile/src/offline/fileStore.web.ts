@@ -3,6 +3,7 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 import { downloadBlob } from '../api/downloadBlob';
 import { UnreachableError } from '../api/errors';
 import type * as Native from './fileStore';
+import { STORAGE_FULL_ERROR } from './storageFullError';
 
 export const createFileStore: typeof Native.createFileStore = (userId) => {
   const store = createStore('ripieno-files', 'files');
@@ -18,7 +19,10 @@ export const createFileStore: typeof Native.createFileStore = (userId) => {
       const blob = await downloadBlob(endpoints.getFile, { params: { fileRef } });
       if (blob.size !== byteCount) throw new UnreachableError();
       // Safari cannot store a Blob in a private window, but it can store its bytes.
-      await set(prefix + fileRef, await blob.arrayBuffer(), store);
+      await set(prefix + fileRef, await blob.arrayBuffer(), store).catch((error: unknown) => {
+        const isQuotaError = error instanceof DOMException && error.name === 'QuotaExceededError';
+        throw isQuotaError ? STORAGE_FULL_ERROR : error;
+      });
     },
 
     async openFile(fileRef) {

@@ -6,6 +6,7 @@ export const deviceFiles = new Map();
 
 const fs = {
   dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
+  df: async () => ({ free: 2 ** 30 }),
   exists: async (path) => deviceFiles.has(path),
   mkdir: async () => {},
   ls: async (directory) =>
