@@ -71,6 +71,8 @@ export const STAMPS = {
   fortissimo: { label: 'Fortissimo', path: composeDynamic('f', 'f') },
   crescendo: { label: 'Crescendo', path: 'M14,-5L-14,0L14,5' },
   diminuendo: { label: 'Diminuendo', path: 'M-14,-5L14,0L-14,5' },
+  accent: { label: 'Accent', path: 'M-6,-3.5L6,0L-6,3.5' },
+  caesura: { label: 'Tramlines', path: 'M-7,8L1,-8M-1,8L7,-8' },
   fermata: { label: 'Pause', path: 'M-10,5C-9,-9 9,-9 10,5M-0.7,3.5L0,2.8L0.7,3.5L0,4.2L-0.7,3.5' },
 };
 export type StampName = keyof typeof STAMPS;

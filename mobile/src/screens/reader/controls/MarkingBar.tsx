@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { RoundButton } from '../../../components/RoundButton';
 import { Row } from '../../../components/Stack';
 import { useIsWideWindow } from '../../../hooks/useLayout';
-import { HIGHLIGHTER_COLORS, PEN_COLORS } from '../../../theme/inkColors';
+import { getDisplayColor, HIGHLIGHTER_COLORS, PEN_COLORS } from '../../../theme/inkColors';
 import {
   COLUMN_WIDTH,
   MIN_TARGET_SIZE,
@@ -73,7 +73,7 @@ const PaletteRow = memo(function PaletteRow({
       {(tool === 'highlighter' ? HIGHLIGHTER_COLORS : PEN_COLORS).map((color) => (
         <ColorButton
           key={color.value}
-          color={color}
+          color={{ ...color, value: getDisplayColor(color.value, settings.isDimmed) }}
           isSelected={color.value === settings[settingName]}
           onPress={() => selectColor(color.value)}
         />
@@ -111,22 +111,21 @@ export function MarkingBar({
   const styles = useStyles();
   const { isStylusOnly } = useReaderSettings();
   const isWide = useIsWideWindow();
-  const surface = isWide ? 'card' : 'backdrop';
 
   const actions = (
     <Row justify="space-between" style={styles.actions}>
-      <Row gap="xs">
-        <TurnButton paging={paging} direction={-1} surface={surface} />
-        <TurnButton paging={paging} direction={1} surface={surface} />
+      <Row gap="xs" style={styles.actionGroup}>
+        <TurnButton paging={paging} direction={-1} />
+        <TurnButton paging={paging} direction={1} />
       </Row>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.actionGroup}>
         {isStylusOnly ? (
           <Chip label="Stylus only" icon="options-outline" onPress={onOpenOptions} />
         ) : (
           <RoundButton
             label="Sizes and stamps"
             icon="options-outline"
-            surface={surface}
+            surface="card"
             onPress={onOpenOptions}
           />
         )}
@@ -155,6 +154,8 @@ export function MarkingBar({
 
 const useStyles = defineStyles(({ colors }) => ({
   actions: { pointerEvents: 'box-none' },
+  // Opaque, because a zoomed page passes underneath.
+  actionGroup: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
   done: { minHeight: MIN_TARGET_SIZE, borderRadius: radii.pill },
   divider: { width: 1, height: 24, marginHorizontal: spacing.xs, backgroundColor: colors.divider },
 }));

@@ -14,14 +14,10 @@ export function PageIndicator({
   page: ReaderPage;
   onPress: () => void;
 }): ReactNode {
-  const { right, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { pageCount } = page.part.file.data ?? page.part.score;
   return (
-    <Touchable
-      aria-label="Show controls"
-      onPress={onPress}
-      style={[styles.target, { right, bottom }]}
-    >
+    <Touchable aria-label="Show controls" onPress={onPress} style={[styles.target, { bottom }]}>
       <Badge icon="ellipsis-horizontal" label={`${page.page} / ${pageCount}`} />
     </Touchable>
   );
@@ -30,6 +26,8 @@ export function PageIndicator({
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
+    // In the middle, clear of the corners where a player taps to turn.
+    alignSelf: 'center',
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'flex-end',
     padding: spacing.sm,

@@ -46,12 +46,12 @@ export function ReadingBar({
   return (
     <ToolbarFrame maxWidth={460}>
       <Row gap="xs">
-        <TurnButton paging={paging} direction={-1} surface="card" />
+        <TurnButton paging={paging} direction={-1} />
         <BarAction label="Pages" icon="grid-outline" onPress={onOpenPages} />
         <BarAction label="View" icon="options-outline" onPress={onOpenView} />
-        <BarAction label="Play" icon="expand-outline" onPress={onFullScreen} />
+        <BarAction label="Read" icon="expand-outline" onPress={onFullScreen} />
         <BarAction label="Mark" icon="pencil" onPress={onMark} isPrimary />
-        <TurnButton paging={paging} direction={1} surface="card" />
+        <TurnButton paging={paging} direction={1} />
       </Row>
     </ToolbarFrame>
   );

@@ -29,7 +29,7 @@ export function TextMarkSheet({
       footer={<SubmitButton form={form} label="Add text" />}
     >
       <TextField
-        label="Text"
+        label="Text to write"
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -5,15 +5,14 @@ import type { Paging } from '../viewport/usePaging';
 interface TurnButtonProps {
   paging: Paging;
   direction: 1 | -1;
-  surface: 'backdrop' | 'card';
 }
 
-export function TurnButton({ paging, direction, surface }: TurnButtonProps): ReactNode {
+export function TurnButton({ paging, direction }: TurnButtonProps): ReactNode {
   return (
     <RoundButton
       label={direction === 1 ? 'Next page' : 'Previous page'}
       icon={direction === 1 ? 'arrow-forward' : 'arrow-back'}
-      surface={surface}
+      surface="card"
       isDisabled={!paging.canTurn(direction)}
       onPress={() => paging.turnPage(direction)}
     />

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type TouchData } from 'react-native-gesture-handler';
 import { createGestureTracker, type GestureTargets, type Pointer } from './pointerGestures';
-import { useStylusTest, useWheel } from './pointerInput';
+import { useBrowserEvents, useStylusTest } from './pointerInput';
 
 interface GestureSurfaceProps {
   targets: GestureTargets;
@@ -24,7 +24,7 @@ export function GestureSurface({
   const [tracker] = useState(createGestureTracker);
   const isStylusEvent = useStylusTest();
 
-  useWheel(viewRef, (from, to, scale) => {
+  useBrowserEvents(viewRef, (from, to, scale) => {
     const framing = targets.startFraming();
     framing.move(from, to, scale);
     framing.commit();

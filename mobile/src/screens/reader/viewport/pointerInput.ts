@@ -10,10 +10,10 @@ export function useStylusTest(): StylusTest {
   return (event) => event.pointerType === PointerType.STYLUS;
 }
 
-type WheelHook = (
+type BrowserEventsHook = (
   viewRef: RefObject<View | null>,
   onWheel: (from: Point, to: Point, scale: number) => void,
 ) => void;
 
-/** Reports a mouse wheel or trackpad as a pan or zoom. Phones have neither. */
-export const useWheel: WheelHook = () => undefined;
+/** In a browser, suppresses its own touch actions and reports a wheel as a pan or zoom. */
+export const useBrowserEvents: BrowserEventsHook = () => undefined;

@@ -16,7 +16,7 @@ export const useStylusTest: typeof Native.useStylusTest = () => {
   return () => pointerTypeRef.current === 'pen';
 };
 
-export const useWheel: typeof Native.useWheel = (viewRef, onWheel) => {
+export const useBrowserEvents: typeof Native.useBrowserEvents = (viewRef, onWheel) => {
   const handleWheel = useEffectEvent((event: WheelEvent) => {
     event.preventDefault();
     const { offsetX: x, offsetY: y, deltaX, deltaY } = event;
@@ -27,8 +27,11 @@ export const useWheel: typeof Native.useWheel = (viewRef, onWheel) => {
   useEffect(() => {
     // In a browser, a View's ref is its DOM element.
     const element = viewRef.current as unknown as HTMLElement;
-    const listener = (event: WheelEvent): void => handleWheel(event);
-    element.addEventListener('wheel', listener, { passive: false });
-    return () => element.removeEventListener('wheel', listener);
+    const controller = new AbortController();
+    const options = { passive: false, signal: controller.signal };
+    element.addEventListener('wheel', (event) => handleWheel(event), options);
+    // The click that follows a tap would land on the sheet or bar that the tap has just opened.
+    element.addEventListener('touchstart', (event) => event.preventDefault(), options);
+    return () => controller.abort();
   }, [viewRef]);
 };

@@ -1,9 +1,14 @@
 import type { ScorePage } from '@ripieno/core/contracts/annotations';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { saveLastPage } from '../../../services/lastPages';
 import { findPageIndex, type ReaderPage } from '../readerPages';
-import { getTurnedPosition, normalizePosition, type PageLayout } from './pageLayout';
+import {
+  getTurnedPosition,
+  normalizePosition,
+  type PageLayout,
+  type ReadingPosition,
+} from './pageLayout';
 import { getBoundingRect, isInView, listPlacedPages, type PlacedPage } from './placedPages';
 import { type FramingControl, useFraming } from './useFraming';
 
@@ -24,23 +29,29 @@ export interface Paging {
 export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: PageLayout): Paging {
   const { arrangement, area } = layout;
   const [requested, setRequested] = useState({ ...initialPage, isHalfTurned: false });
-  const position = normalizePosition(
-    { index: findPageIndex(pages, requested), isHalfTurned: requested.isHalfTurned },
-    arrangement,
-    pages.length,
-  );
+  // Two pedal presses can arrive before the first has rendered.
+  const requestedRef = useRef(requested);
+
+  function resolvePosition({ isHalfTurned, ...scorePage }: typeof requested): ReadingPosition {
+    const index = findPageIndex(pages, scorePage);
+    return normalizePosition({ index, isHalfTurned }, arrangement, pages.length);
+  }
+
+  const position = resolvePosition(requested);
   const settledIndex = useDebouncedValue(position.index, NEIGHBOUR_DELAY_MS);
   const placedPages = listPlacedPages(pages, position, settledIndex, layout);
   const shownPages = placedPages.filter(({ visibility }) => isInView(visibility));
   const framing = useFraming(area, getBoundingRect(shownPages.map(({ rect }) => rect)));
 
   function requestPage({ partScoreId, page }: ScorePage, isHalfTurned: boolean): void {
-    setRequested({ partScoreId, page, isHalfTurned });
+    requestedRef.current = { partScoreId, page, isHalfTurned };
+    setRequested(requestedRef.current);
     saveLastPage({ partScoreId, page });
   }
 
   function turnPage(direction: 1 | -1): void {
-    const turned = getTurnedPosition(position, direction, arrangement, pages.length);
+    const latestPosition = resolvePosition(requestedRef.current);
+    const turned = getTurnedPosition(latestPosition, direction, arrangement, pages.length);
     const page = turned && pages[turned.index];
     if (!page) return;
     if (arrangement === 'fitWidth') framing.scrollToEdge(direction === 1 ? 'top' : 'bottom');
