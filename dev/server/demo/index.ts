@@ -9,6 +9,7 @@ import { seedDirectory } from './directory';
 import { seedDues } from './dues';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
+import { seedInk } from './ink';
 import { seedRecruitment } from './recruitment';
 import { seedScores } from './scores';
 import { seedStagePlans } from './stage';
@@ -23,7 +24,8 @@ export function seedDemoOnce(context: Context): Promise<void> {
 
     const groups = await seedGroups(transaction);
     const works = await seedRepertoire(transaction, groups);
-    await seedScores(transaction, groups, works);
+    const scores = await seedScores(transaction, groups, works);
+    await seedInk(transaction, groups, scores);
     const seasons = await seedSeasons(transaction, groups);
     await seedConcerts(transaction, groups, seasons, works);
     await seedStagePlans(transaction, groups);

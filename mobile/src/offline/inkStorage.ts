@@ -2,7 +2,7 @@ import { annotationSchema } from '@ripieno/core/contracts/annotations';
 import { parseJson } from '@ripieno/core/rules/json';
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { createAccountStorage } from './accountStorage';
+import { type AccountStorage, createAccountStorage } from './accountStorage';
 
 const inkPageSchema = annotationSchema.pick({ page: true, revision: true, strokes: true });
 
@@ -30,10 +30,15 @@ function sumRevisions(pages: InkPages): number {
 
 function createInkStorage(userId: string): InkStorage {
   const revisionStorage = createAccountStorage(userId, 'cache/inkRevisions');
+  const getPageStorage = (partScoreId: string): AccountStorage =>
+    createAccountStorage(userId, `cache/ink/${partScoreId}`);
   const loadPromises = new Map<string, Promise<void>>();
 
   async function readPages(partScoreId: string): Promise<void> {
-    const entries = await createAccountStorage(userId, `cache/ink/${partScoreId}`).entries();
+    // An unreadable copy counts as empty, and is downloaded again.
+    const entries = await getPageStorage(partScoreId)
+      .entries()
+      .catch(() => []);
     const pages = entries.flatMap(([, text]) => parseJson(inkPageSchema, text) ?? []);
     if (storage !== openStorage) return;
     useInkStore.setState({
@@ -54,10 +59,9 @@ function createInkStorage(userId: string): InkStorage {
       if (storage !== openStorage || revision <= (previousPages?.[page]?.revision ?? 0)) return;
       const pages = { ...previousPages, [page]: { page, revision, strokes } };
       useInkStore.setState({ [partScoreId]: pages });
-      const pageStorage = createAccountStorage(userId, `cache/ink/${partScoreId}`);
       // The server has this page, so a full device loses only the offline copy.
       await Promise.allSettled([
-        pageStorage.setItem(String(page), JSON.stringify(pages[page])),
+        getPageStorage(partScoreId).setItem(String(page), JSON.stringify(pages[page])),
         revisionStorage.setItem(partScoreId, String(sumRevisions(pages))),
       ]);
     },

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { usePreferencesStore } from '../stores/preferences';
 import { fontFamilies } from './fonts';
+import { useForcedDarkStore } from './forcedDarkTheme';
 import { darkTheme, lightTheme, type Theme } from './tokens';
 import { ThemeContext } from './useTheme';
 
@@ -41,8 +42,9 @@ function createPaperTheme({ isDark, colors, tones }: Theme): PaperProps['theme']
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const systemScheme = useColorScheme();
   const preference = usePreferencesStore((state) => state.theme);
-  const theme =
-    (preference === 'system' ? systemScheme : preference) === 'dark' ? darkTheme : lightTheme;
+  const isForcedDark = useForcedDarkStore((state) => state.requestCount > 0);
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = isForcedDark || scheme === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>

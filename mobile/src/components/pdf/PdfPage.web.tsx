@@ -1,8 +1,13 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { drawPdfPage, releaseCanvas, retainPdfDocument } from './pdfjs.web';
-import type { PdfPageProps } from './PdfPage';
+import { drawPdfPage, loadPdfjs, releaseCanvas, retainPdfDocument } from './pdfjs.web';
+import type * as Native from './PdfPage';
 
-export function PdfPage({ uri, page, width, height, onError }: PdfPageProps): ReactNode {
+export const preloadPdfRenderer: typeof Native.preloadPdfRenderer = () => {
+  // After a failure, the first page tries again and reports its own error.
+  loadPdfjs().catch(() => undefined);
+};
+
+export function PdfPage({ uri, page, width, height, onError }: Native.PdfPageProps): ReactNode {
   const frameRef = useRef<HTMLDivElement>(null);
   const pixelWidth = Math.round(width * window.devicePixelRatio);
 

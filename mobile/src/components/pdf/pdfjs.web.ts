@@ -1,22 +1,27 @@
-import type { PDFDocumentProxy, PDFWorker } from 'pdfjs-dist';
+import type * as Pdfjs from 'pdfjs-dist';
 
 const ASSET_PATH = '/pdfjs';
 
 interface OpenDocument {
-  promise: Promise<PDFDocumentProxy>;
+  promise: Promise<Pdfjs.PDFDocumentProxy>;
   referenceCount: number;
 }
 
 const openDocuments = new Map<string, OpenDocument>();
 
 /** Shared and never stopped, because starting another would need the network for its script. */
-let worker: PDFWorker | undefined;
+let worker: Pdfjs.PDFWorker | undefined;
 
-async function loadDocument(uri: string): Promise<PDFDocumentProxy> {
+export async function loadPdfjs(): Promise<typeof Pdfjs> {
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   pdfjs.GlobalWorkerOptions.workerSrc = `${ASSET_PATH}/pdf.worker.min.mjs`;
   worker ??= new pdfjs.PDFWorker();
-  return pdfjs.getDocument({
+  return pdfjs;
+}
+
+async function loadDocument(uri: string): Promise<Pdfjs.PDFDocumentProxy> {
+  const { getDocument } = await loadPdfjs();
+  return getDocument({
     url: uri,
     worker,
     wasmUrl: `${ASSET_PATH}/wasm/`,

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '../../components/Backdrop';
+import { useForcedDarkTheme } from '../../theme/forcedDarkTheme';
 import { PAGE_COLORS } from '../../theme/inkColors';
 import { FileState } from './controls/FileState';
 import { MarkingBar } from './controls/MarkingBar';
@@ -85,6 +86,7 @@ export function Reader({ parts, initialPage, onSelectFile }: ReaderProps): React
   };
 
   useDisplayAwake(isFocused);
+  useForcedDarkTheme(isFocused && isDimmed);
   usePedal(isFocused && !sheet && !marking.isAwaitingText, advanceView);
   // On iOS a swipe to the previous page would otherwise close the reader.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);

@@ -6,12 +6,9 @@ import { useEvent } from '../../services/events';
 import { syncInk } from '../../services/inkSync';
 import { useLastPage } from '../../services/lastPages';
 import { useEventScores, usePartScore } from '../../services/scores';
-import { darkTheme } from '../../theme/tokens';
-import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { PartLoader } from './PartLoader';
 import { Reader } from './Reader';
 import type { PartFiles } from './readerPages';
-import { useReaderSettings } from './settings';
 
 const NO_PROGRAMME: PartScoreSummary[] = [];
 const LOADING_FILES: PartFiles = {
@@ -27,8 +24,6 @@ interface OpenPartsProps {
 
 /** Opens the file of every part, so that the next work's first page can be drawn ahead. */
 function OpenParts({ score, programme, initialPage }: OpenPartsProps): ReactNode {
-  const theme = useTheme();
-  const { isDimmed } = useReaderSettings();
   const [filesById, setFilesById] = useState<Record<string, PartFiles>>({});
   const [earlierFileRefs, setEarlierFileRefs] = useState<Record<string, string | undefined>>({});
 
@@ -41,7 +36,7 @@ function OpenParts({ score, programme, initialPage }: OpenPartsProps): ReactNode
   }, [score, programme, filesById]);
 
   return (
-    <ThemeContext value={isDimmed ? darkTheme : theme}>
+    <>
       {parts.map(({ score: { id } }) => (
         <PartLoader
           key={id}
@@ -55,7 +50,7 @@ function OpenParts({ score, programme, initialPage }: OpenPartsProps): ReactNode
         initialPage={{ partScoreId: score.id, page: initialPage }}
         onSelectFile={(partScoreId, fileRef) => setEarlierFileRefs({ [partScoreId]: fileRef })}
       />
-    </ThemeContext>
+    </>
   );
 }
 

@@ -87,8 +87,8 @@ const useStyles = defineStyles(({ colors, tones, cardShadow }) => ({
   whole: { boxShadow: cardShadow },
   topHalf: {},
   bottomHalf: {},
-  // PDFKit draws tiles on demand, so on iOS a page stays faintly in view, under the current one.
-  ahead: { opacity: Platform.OS === 'ios' ? 0.02 : 0 },
+  // Under the current page. A fully transparent view would be drawn only when it appears.
+  ahead: { opacity: 0.02 },
   behind: { opacity: 0 },
   content: { position: 'absolute', left: 0, transformOrigin: 'top left' },
   paper: { backgroundColor: PAGE_COLORS.paper },
