@@ -11,18 +11,17 @@ import { NotFoundError } from '../../errors';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
 import { canSeeEvent, isCalledToEvent, isMemberRsvp } from './audience';
-import { type StoredCounts, toRsvpCounts } from './rsvpCounts';
+import { storedCounts, type StoredCounts, toRsvpCounts } from './rsvpCounts';
 
 const DEFAULT_PAGE_SIZE = 200;
 
-type FormattedField = 'startsAt' | 'endsAt' | 'callAt' | 'rsvpCounts';
-
 /** An element of the JSON array that `eventColumns` produces. Times are in epoch milliseconds. */
-interface MemberEventRow extends Omit<GroupEvent, FormattedField>, StoredCounts {
+interface MemberEventRow extends Omit<GroupEvent, 'startsAt' | 'endsAt' | 'callAt' | 'rsvpCounts'> {
   startsAt: number;
   endsAt: number;
   callAt: number | null;
   timeZone: string;
+  rsvpCounts: StoredCounts;
 }
 
 function toEpochMs(column: SQLWrapper): SQL {
@@ -52,10 +51,7 @@ const eventColumns: Record<keyof MemberEventRow, SQLWrapper> = {
   performanceId: events.performanceId,
   isCancelled: events.isCancelled,
   cancelReason: events.cancelReason,
-  calledCount: events.calledCount,
-  yesCount: events.yesCount,
-  maybeCount: events.maybeCount,
-  noCount: events.noCount,
+  rsvpCounts: storedCounts,
   isCalled: isCalledToEvent,
   myAnswer: rsvps.answer,
   myReason: sql`coalesce(${rsvps.reason}, '')`,
@@ -110,14 +106,15 @@ const readEventsById = defineEventReader(
   sql`${events.id} = any(${sql.placeholder('eventIds')})`,
 );
 
+/** Only replaces keys of `row`: in V8, adding one after a spread is a slow path. */
 function toGroupEvent(row: MemberEventRow): GroupEvent {
-  const formatTime = (epochMs: number): string => formatGroupTime(new Date(epochMs), row.timeZone);
+  const { startsAt, endsAt, callAt, timeZone } = row;
   return {
     ...row,
-    startsAt: formatTime(row.startsAt),
-    endsAt: formatTime(row.endsAt),
-    callAt: row.callAt === null ? null : formatTime(row.callAt),
-    rsvpCounts: toRsvpCounts(row),
+    startsAt: formatGroupTime(new Date(startsAt), timeZone),
+    endsAt: formatGroupTime(new Date(endsAt), timeZone),
+    callAt: callAt === null ? null : formatGroupTime(new Date(callAt), timeZone),
+    rsvpCounts: toRsvpCounts(row.rsvpCounts),
   };
 }
 

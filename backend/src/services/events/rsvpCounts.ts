@@ -1,18 +1,19 @@
 import type { RsvpCounts } from '@ripieno/core/contracts/events';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
-import { type EventRow, events, rsvps } from '../../db/schema/events';
+import { events, rsvps } from '../../db/schema/events';
 import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { isCalledToEvent, isMemberRsvp } from './audience';
 import { applyAbsences } from './awayAnswers';
 
-export type StoredCounts = Pick<EventRow, 'calledCount' | 'yesCount' | 'maybeCount' | 'noCount'>;
+export type StoredCounts = [called: number, yes: number, maybe: number, no: number];
 
-export function toRsvpCounts(event: StoredCounts): RsvpCounts {
-  const { calledCount, yesCount: yes, maybeCount: maybe, noCount: no } = event;
-  return { yes, maybe, no, noReply: calledCount - yes - maybe - no };
+export const storedCounts: SQL<StoredCounts> = sql`array[${events.calledCount}, ${events.yesCount}, ${events.maybeCount}, ${events.noCount}]`;
+
+export function toRsvpCounts([called, yes, maybe, no]: StoredCounts): RsvpCounts {
+  return { yes, maybe, no, noReply: called - yes - maybe - no };
 }
 
 /** The caller must already hold the events' row locks, so that this statement sees every answer. */

@@ -10,7 +10,7 @@ import { broadcast } from '../../realtime/broadcast';
 import { capEditTime, claimClientId } from '../shared/operations';
 import { canSeeEvent, isCalledToEvent } from './audience';
 import { getEvent } from './readEvents';
-import { toRsvpCounts } from './rsvpCounts';
+import { storedCounts, toRsvpCounts } from './rsvpCounts';
 
 export function assertAnswersOpen(
   { startsAt, isCancelled }: Pick<EventRow, 'startsAt' | 'isCancelled'>,
@@ -78,12 +78,7 @@ const getAnswerQuery = definePreparedQuery((db) => {
       and(eq(rsvps.eventId, sql.placeholder('eventId')), eq(rsvps.userId, saved.userId)),
     )
     .where(and(eq(events.id, sql.placeholder('eventId')), isCalledToEvent))
-    .returning({
-      calledCount: events.calledCount,
-      yesCount: events.yesCount,
-      maybeCount: events.maybeCount,
-      noCount: events.noCount,
-    })
+    .returning({ counts: storedCounts })
     .prepare('save_rsvp');
 });
 
@@ -107,10 +102,10 @@ export function saveRsvp(
     const myReason = myAnswer === 'yes' ? '' : (input.reason ?? '');
     const editedAt = capEditTime(context, input.editedAt);
     const values = { ...input, userId, eventId, reason: myReason, editedAt };
-    const [counts] = await getAnswerQuery(transaction.db).execute(values);
-    if (!counts) return getEvent(transaction, caller, eventId);
+    const [saved] = await getAnswerQuery(transaction.db).execute(values);
+    if (!saved) return getEvent(transaction, caller, eventId);
 
-    const rsvpCounts = toRsvpCounts(counts);
+    const rsvpCounts = toRsvpCounts(saved.counts);
     await broadcast(
       transaction,
       {

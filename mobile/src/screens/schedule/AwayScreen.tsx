@@ -8,14 +8,13 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { confirmAction } from '../../components/overlays/confirm';
-import { Sheet } from '../../components/overlays/Sheet';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useEvents } from '../../services/events';
@@ -56,11 +55,7 @@ function AbsenceSheet({ groups, onClose }: { groups: Group[]; onClose: () => voi
     ...groups.map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
-    <Sheet
-      title="When are you away?"
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Save dates" />}
-    >
+    <FormSheet title="When are you away?" onClose={onClose} form={form} submitLabel="Save dates">
       <DateTimeField mode="date" label="First day" {...form.bindField('startsOn')} />
       <DateTimeField
         mode="date"
@@ -82,7 +77,7 @@ function AbsenceSheet({ groups, onClose }: { groups: Group[]; onClose: () => voi
           message={`This answers no to ${formatCount(eventCount, 'event')}, and to any added later.`}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
@@ -13,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import { openTab } from '../../navigation/rootNavigationRef';
 import { useEvents } from '../../services/events';
+import { OfflinePartsNote } from '../scores/OfflinePartsNote';
 import { describeCountdown, describeEventTime, EVENT_TYPE_LABELS } from './labels';
 import { RsvpButtons } from './RsvpButtons';
 import { hasEnded } from './timeline';
@@ -53,10 +55,16 @@ function EventHero({
             color="onSolid"
             text={describeEventTime(event, group.timeZone)}
           />
+          <IconText
+            icon="alarm-outline"
+            color="onSolid"
+            text={event.callAt && `Call ${getWallTime(event.callAt)}`}
+          />
           <IconText icon="location-outline" color="onSolid" text={event.venue} />
         </Column>
       </Touchable>
       <RsvpButtons event={event} isOnHero />
+      <OfflinePartsNote event={event} />
     </HeroCard>
   );
 }

@@ -2,10 +2,9 @@ import { type GroupEvent, type RsvpAnswer, rsvpReasonSchema } from '@ripieno/cor
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { SuggestField } from '../../components/fields/SuggestField';
 import { IconText } from '../../components/IconText';
-import { Sheet } from '../../components/overlays/Sheet';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { Touchable } from '../../components/Touchable';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveRsvp } from '../../services/events';
@@ -30,10 +29,11 @@ function ReasonSheet({ event, answer, onClose }: ReasonProps & { onClose: () => 
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={answer === 'no' ? 'Why can’t you come?' : 'What does it depend on?'}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save reason" />}
+      form={form}
+      submitLabel="Save reason"
     >
       <SuggestField
         label="Reason"
@@ -42,7 +42,7 @@ function ReasonSheet({ event, answer, onClose }: ReasonProps & { onClose: () => 
         onSubmitEditing={() => void form.submit()}
         {...form.bindField('reason')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -9,6 +9,8 @@ import { TwoPanes } from '../../../components/TwoPanes';
 import { useNow } from '../../../hooks/useNow';
 import { useClashes } from '../../../services/events';
 import { canTakeAttendance } from '../../../services/rollCall';
+import { ProgrammeCard } from '../../concerts/ProgrammeCard';
+import { MyPartsList } from '../../scores/MyPartsList';
 import { ClashBanner } from '../ClashBanner';
 import { EventGate, type EventProps } from '../EventGate';
 import { EventFacts, EventHeadline } from './EventSummary';
@@ -21,6 +23,7 @@ function EventOverview({ event, group }: EventProps): ReactNode {
   const now = useNow();
   const clashes = useClashes().get(event.id);
   const isManager = group.role === 'manager';
+  const { performanceId } = event;
   const params = { eventId: event.id };
 
   const header = (
@@ -55,6 +58,10 @@ function EventOverview({ event, group }: EventProps): ReactNode {
           {clashes && <ClashBanner clashes={clashes} />}
           <EventFacts event={event} group={group} />
           {event.plan.length > 0 && <RehearsalPlan event={event} group={group} />}
+          {performanceId && <ProgrammeCard performanceId={performanceId} />}
+          {!event.plan.some(({ workId }) => workId) && (
+            <MyPartsList group={group} performanceId={performanceId} eventId={event.id} />
+          )}
         </>
         <>
           {!event.isCancelled && <RepliesCard event={event} group={group} />}

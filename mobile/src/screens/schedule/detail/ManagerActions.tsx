@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { eventUpdateSchema, type GroupEvent } from '@ripieno/core/contracts/events';
 import { type ReactNode, useState } from 'react';
 import { ListCard } from '../../../components/Card';
-import { SubmitButton } from '../../../components/fields/SubmitButton';
 import { TextField } from '../../../components/fields/TextField';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/overlays/Sheet';
+import { FormSheet } from '../../../components/overlays/FormSheet';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -63,27 +62,36 @@ function StatusSheet({ event, change, onClose }: StatusSheetProps): ReactNode {
   });
   const noun = form.values.scope === 'following' ? `${followingCount + 1} events` : 'event';
   return (
-    <Sheet
+    <FormSheet
       title={`${verb} ${event.title}?`}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={`${verb} ${noun}`} />}
+      form={form}
+      submitLabel={`${verb} ${noun}`}
     >
       <Text color="secondary">{message}</Text>
       <ScopeField followingCount={followingCount} {...form.bindField('scope')} />
       {change === 'cancel' && (
         <TextField label="Reason (optional)" {...form.bindField('cancelReason')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 
 export function ManagerActions({ event }: { event: GroupEvent }): ReactNode {
   const navigation = useNavigation();
+  const { performanceId } = event;
   const [openChange, setOpenChange] = useState<StatusChange | null>(null);
   return (
     <>
       <SectionHeading title="Manage" />
       <ListCard>
+        {performanceId && (
+          <ListRow
+            leading={<IconTile icon="musical-notes-outline" tone="warning" />}
+            title="Prepare the concert"
+            onPress={() => navigation.navigate('ConcertPrep', { performanceId })}
+          />
+        )}
         <ListRow
           leading={<IconTile icon="copy-outline" />}
           title="Copy to another date"

@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { PlanItem } from '@ripieno/core/contracts/events';
 import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
 import { joinDetails } from '@ripieno/core/rules/text';
@@ -22,11 +22,11 @@ interface PlanRowProps {
 }
 
 function PlanRow({ eventId, item, scores, hasTimeColumn }: PlanRowProps): ReactNode {
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const [isChoosing, setChoosing] = useState(false);
   const [firstScore] = scores;
   const openScore = (partScoreId: string): void =>
-    linkTo(`/scores/${partScoreId}?eventId=${eventId}`);
+    navigation.navigate('Reader', { partScoreId, eventId });
   const time = hasTimeColumn && (
     <Text variant="strong" color="accent" style={styles.time}>
       {item.time}

@@ -7,10 +7,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { FieldNotes } from '../../../components/fields/FieldNotes';
-import { SubmitButton } from '../../../components/fields/SubmitButton';
 import { TextField } from '../../../components/fields/TextField';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/overlays/Sheet';
+import { FormSheet } from '../../../components/overlays/FormSheet';
 import { ReorderList } from '../../../components/ReorderList';
 import { Row } from '../../../components/Stack';
 import { type FieldBinding, useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -33,15 +32,11 @@ function PlanEntrySheet({ entry, onSave, onRemove, onClose }: PlanEntrySheetProp
   });
   const timeField = form.bindField('time');
   return (
-    <Sheet
+    <FormSheet
       title={onRemove ? 'Edit the plan' : 'Add to the plan'}
       onClose={onClose}
-      footer={
-        <>
-          <SubmitButton form={form} label="Done" />
-          {onRemove && <Button variant="danger" label="Remove from the plan" onPress={onRemove} />}
-        </>
-      }
+      form={form}
+      submitLabel="Done"
     >
       <TextField label="What" {...form.bindField('title')} />
       <TextField
@@ -57,7 +52,8 @@ function PlanEntrySheet({ entry, onSave, onRemove, onClose }: PlanEntrySheetProp
         value={timeField.value ?? ''}
         onChange={(time) => timeField.onChange(time || null)}
       />
-    </Sheet>
+      {onRemove && <Button variant="danger" label="Remove from the plan" onPress={onRemove} />}
+    </FormSheet>
   );
 }
 

@@ -1,0 +1,72 @@
+import { endpoints } from '@ripieno/core';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { signOut } from '../src/services/session';
+import { launchApp, pushGateway, restartApp, standIn } from './support/app';
+import { buildPage, event } from './support/records';
+
+const TWO_HOURS_MS = 7_200_000;
+const attendedEvent = { ...event, myAnswer: 'yes', address: 'Salisbury Road' };
+const expectedReminder = {
+  dueAt: new Date(Date.parse(event.startsAt) - TWO_HOURS_MS),
+  message: expect.objectContaining({
+    title: 'Coming up: Tutti rehearsal',
+    link: `/events/${event.id}`,
+  }),
+};
+
+const waitForReminders = (expected) =>
+  waitFor(() => expect(pushGateway.scheduleReminders).toHaveBeenLastCalledWith(expected));
+
+function setEvent(changes) {
+  for (const endpoint of [endpoints.listEvents, endpoints.listMyEvents]) {
+    standIn.setResponse(endpoint, buildPage({ ...attendedEvent, ...changes }));
+  }
+  standIn.sendMessage({ type: 'invalidate', topics: ['events'] });
+}
+
+beforeEach(async () => {
+  setEvent({});
+  await launchApp();
+  await waitForReminders([expectedReminder]);
+});
+
+test('a call time moves the reminder', async () => {
+  setEvent({ callAt: expectedReminder.dueAt.toISOString() });
+  await waitForReminders([
+    { ...expectedReminder, dueAt: new Date(expectedReminder.dueAt - TWO_HOURS_MS) },
+  ]);
+});
+
+test('a cancellation removes the reminder', async () => {
+  setEvent({ isCancelled: true });
+  await waitForReminders([]);
+});
+
+test('an unsent no removes the reminder', async () => {
+  standIn.setFault({ kind: 'drop' }, endpoints.saveRsvp);
+  fireEvent.press(await screen.findByRole('radio', { name: 'No' }));
+  await waitForReminders([]);
+});
+
+test('signing out clears the reminders', async () => {
+  await signOut();
+  await waitForReminders([]);
+});
+
+test('closing the app keeps the reminders', () => {
+  cleanup();
+  expect(pushGateway.scheduleReminders).toHaveBeenLastCalledWith([expectedReminder]);
+});
+
+test('after a restart with no signal, an event’s address opens the maps app', async () => {
+  await screen.findByText('Tutti rehearsal');
+  standIn.setFault({ kind: 'drop' });
+  await restartApp();
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  fireEvent.press(await screen.findByText('Tutti rehearsal'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Map' }));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    `maps://?q=${encodeURIComponent('St Anne’s Hall, Salisbury Road')}`,
+  );
+});
