@@ -7,12 +7,15 @@ import { invalidateTopics } from '../offline/queryClient';
 import { resumeQueue } from '../offline/writeQueue';
 import type { PushGateway } from '../ports/pushGateway';
 import { setOnline } from '../stores/connection';
+import { useSessionStore } from '../stores/session';
 import { patchCachedEvent } from './events';
 import { handleInkMessage, syncInk } from './inkSync';
 import { deliverOnce } from './pushDelivery';
 import { mergeCachedMarks, refetchRollCall } from './rollCall';
 
 function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
+  // The socket outlives a sign-out until React has unmounted its owner.
+  if (!useSessionStore.getState().credentials) return;
   switch (message.type) {
     case 'ready':
       setOnline(true);

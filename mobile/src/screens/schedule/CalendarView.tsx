@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import { formatCount } from '@ripieno/core/rules/text';
-import { formatDate, getDateAtOffset } from '@ripieno/core/rules/wallClock';
+import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { type DayMarker, MonthCalendar } from '../../components/MonthCalendar';
-import { useNow } from '../../hooks/useNow';
+import { useGroupToday } from '../../hooks/useGroupToday';
 import { useEvents } from '../../services/events';
 import { EventList, type ScheduleViewProps } from './EventList';
 import { getEventTone } from './labels';
@@ -54,7 +54,7 @@ function buildMarkers(events: GroupEvent[]): Map<string, DayMarker> {
 export function CalendarView(props: ScheduleViewProps): ReactNode {
   const { activeGroup, groupId } = props;
   const navigation = useNavigation();
-  const today = getDateAtOffset(useNow(), activeGroup.utcOffsetMinutes);
+  const today = useGroupToday(activeGroup);
   const [month, setMonth] = useState(getMonth(today));
   const [selectedDate, setSelectedDate] = useState<string>();
   const events = useEventsThrough(groupId, month, today);

@@ -2,26 +2,19 @@ import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Part } from '@ripieno/core/contracts/groups';
 import { getPartCategory } from '@ripieno/core/music/parts';
 import { formatCount } from '@ripieno/core/rules/text';
+import { CATEGORY_LABELS } from '../groups/labels';
 import { countCalled } from './labels';
 
-const SECTION_LABELS = {
-  strings: 'Strings',
-  woodwind: 'Woodwind',
-  brass: 'Brass',
-  percussion: 'Percussion',
-  voice: 'Singers',
-};
+const SECTION_CATEGORIES = ['strings', 'woodwind', 'brass', 'percussion', 'voice'] as const;
 const MAX_BADGE_LENGTH = 12;
 
 /** The instrument families of which a group has several parts. */
 export function listSections(parts: Part[]): { label: string; partNames: string[] }[] {
   const names = parts.map(({ name }) => name);
-  return Object.entries(SECTION_LABELS)
-    .map(([category, label]) => ({
-      label,
-      partNames: names.filter((name) => getPartCategory(parts, name) === category),
-    }))
-    .filter(({ partNames }) => partNames.length > 1);
+  return SECTION_CATEGORIES.map((category) => ({
+    label: CATEGORY_LABELS[category],
+    partNames: names.filter((name) => getPartCategory(parts, name) === category),
+  })).filter(({ partNames }) => partNames.length > 1);
 }
 
 /** For example "Strings, Horn" or "5 people". Null when everyone is called. */

@@ -144,6 +144,8 @@ export function toEventUpdate(initial: EventFormValues, edited: EventFormValues)
   ).flat();
   return {
     ...Object.fromEntries(changedFields.map((field) => [field, after[field]])),
+    // The server would move an unnamed reply-by date with the event, away from what the form shows.
+    ...(edited.date !== initial.date && after.replyBy && { replyBy: after.replyBy }),
     scope: edited.scope,
     ...(isVenueEdited(initial, edited) && { isNewVenue: hasNewVenue(initial, edited) }),
   };
