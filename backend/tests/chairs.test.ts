@@ -81,13 +81,13 @@ describe('instrumentation', () => {
 
   test('a part that the group lacks is refused', async () => {
     await expect(saveShorthand(await insertWork(), 'asax')).rejects.toMatchObject({
-      fields: { sections: expect.stringContaining('Alto saxophone') },
+      fields: { sections: expect.stringContaining('Saxophone') },
     });
   });
 
   test('a part that the group lacks is added on request', async () => {
     await saveShorthand(await insertWork(), 'asax', { addsMissingParts: true });
-    expect(await listHolders('Alto saxophone')).toEqual([[null]]);
+    expect(await listHolders('Saxophone')).toEqual([[null]]);
   });
 
   test('a part listed twice is refused', async () => {

@@ -64,7 +64,7 @@ describe('mapping shorthand to parts', () => {
   });
 
   test('an instrument without a part names a new one', () => {
-    expect(planText('asax')).toMatchObject([{ part: 'Alto saxophone' }]);
+    expect(planText('asax')).toMatchObject([{ part: 'Saxophone' }]);
   });
 
   test('a voice divides unless the group has a part for each line', () => {
