@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import { joinDetails } from '@ripieno/core/rules/text';
+import { formatPlace } from '@ripieno/core/rules/venues';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -19,6 +20,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TwoPanes } from '../../components/TwoPanes';
 import { useNow } from '../../hooks/useNow';
+import { openMap } from '../../navigation/openMap';
 import { shareLink } from '../../navigation/shareLink';
 import { shareProgramme } from '../../services/concerts';
 import { useEvent } from '../../services/events';
@@ -84,7 +86,14 @@ function AnswerCard({ eventId }: { eventId: string }): ReactNode {
   if (!event?.isCalled) return null;
   return (
     <Card>
-      <IconText icon="map-outline" color="primary" text={event.address} />
+      {event.address !== '' && (
+        <Row justify="space-between">
+          <Column fills>
+            <IconText icon="map-outline" color="primary" text={event.address} />
+          </Column>
+          <Button variant="link" label="Map" onPress={() => openMap(formatPlace(event))} />
+        </Row>
+      )}
       <IconText icon="information-circle-outline" color="primary" text={event.notes} />
       <RsvpButtons event={event} />
     </Card>

@@ -74,7 +74,10 @@ function ConcertList({ group }: { group: Group }): ReactNode {
     past: {
       title: 'No past concerts',
       message: 'A concert moves here once it has taken place.',
-      action: { label: 'New concert', onPress: () => navigation.navigate('NewConcert', params) },
+      action: {
+        label: 'Add a past concert',
+        onPress: () => navigation.navigate('PastConcertForm', params),
+      },
     },
   }[period];
   return (

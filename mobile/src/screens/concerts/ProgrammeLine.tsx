@@ -25,6 +25,8 @@ export function ProgrammeLine({
 }: ProgrammeLineProps): ReactNode {
   const { work, durationMinutes, movements, soloists, isEncore } = item;
   const length = durationMinutes !== null && formatDuration(durationMinutes);
+  // A no-break space keeps "Op. 95" on one line.
+  const catalogNo = work?.catalogNo?.replace(/\. /g, '.\u00a0');
   return (
     <Row align="flex-start" style={styles.line}>
       {showsTime && (
@@ -36,7 +38,7 @@ export function ProgrammeLine({
         <Text variant="detail" color="secondary">
           {joinDetails(isEncore && 'Encore', work?.composer ?? 'Interval', length)}
         </Text>
-        {work && <Text variant="name">{formatWorkTitle(work)}</Text>}
+        {work && <Text variant="name">{formatWorkTitle({ title: work.title, catalogNo })}</Text>}
         {movements.length > 0 && (
           <Text variant="detail" color="secondary">
             {joinDetails(...movements)}

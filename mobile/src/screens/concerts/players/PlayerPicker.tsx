@@ -14,7 +14,7 @@ interface PlayerPickerProps extends Scope {
   onClose: () => void;
 }
 
-/** Offers the whole roster for a chair: first the part's own players, and free ones before busy ones. */
+/** Offers everyone who has not said no: first the part's own players, and free ones before busy ones. */
 export function PlayerPicker({ chair, onClose, ...scope }: PlayerPickerProps): ReactNode {
   const { concert, item } = scope;
   const programme = listScopeItems(scope);
@@ -23,8 +23,9 @@ export function PlayerPicker({ chair, onClose, ...scope }: PlayerPickerProps): R
     itemId: item?.id,
     userId,
   });
-  const canTakeChair = ({ userId, isActive }: Player): boolean =>
+  const canTakeChair = ({ userId, isActive, answer }: Player): boolean =>
     isActive &&
+    answer !== 'no' &&
     programme.some(({ sections }) =>
       previewAssignment(sections, toAssignment(userId), concert.players),
     );
@@ -38,7 +39,8 @@ export function PlayerPicker({ chair, onClose, ...scope }: PlayerPickerProps): R
         label: player.displayName,
         detail: joinDetails(
           player.part,
-          playedParts.length > 0 ? `Now in ${playedParts.join(', ')}` : 'Free',
+          playedParts.length === 0 && 'Has no chair',
+          playedParts.some((part) => part !== player.part) && `Now in ${playedParts.join(', ')}`,
           describeAnswer(player),
         ),
         sortKey: (player.part === chair.part ? 0 : 2) + Math.min(playedParts.length, 1),
@@ -51,7 +53,7 @@ export function PlayerPicker({ chair, onClose, ...scope }: PlayerPickerProps): R
 
   return (
     <SelectSheet
-      label={`Who plays ${chair.part}?`}
+      label={holder ? `Replace ${holder.displayName}` : `Add to ${chair.part}`}
       options={options}
       value={chair.holderId}
       onChange={(userId) => assignChair(concert.id, toAssignment(userId))}

@@ -1,8 +1,7 @@
 import type { Assignment, Player } from '@ripieno/core/contracts/chairs';
-import { listHolderIds } from '@ripieno/core/music/chairAssignment';
 import type { LineupSection } from '@ripieno/core/music/lineup';
 import { getPartCategory } from '@ripieno/core/music/parts';
-import { formatCount, joinDetails } from '@ripieno/core/rules/text';
+import { joinDetails } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
@@ -19,6 +18,8 @@ import { PlayerPicker } from './PlayerPicker';
 import { listScopeSections, type Scope } from './scope';
 
 const AVATAR_SIZE = 36;
+// Below more rows than this, a gap would be out of view.
+const MAX_ROWS_ABOVE_GAPS = 6;
 
 type ChairAddress = Pick<Assignment, 'holderId' | 'position'>;
 
@@ -34,19 +35,20 @@ export function SectionSheet({ section, onClose, ...scope }: SectionSheetProps):
   const [pickedChair, setPickedChair] = useState<ChairAddress | null>(null);
   const workSections = listScopeSections(scope, part);
   const itemSection = item && workSections[0];
+  const showsGapsFirst = gapPositions[0] === 1 || players.length > MAX_ROWS_ABOVE_GAPS;
   const canAddPlayer =
     gapPositions.length === 0 &&
     (item !== undefined || workSections.some(({ isRosterSized }) => isRosterSized));
 
-  function describePlayer(player: Player, index: number): string {
+  function describePlayer(player: Player): string {
     const chair = item && describeUserChair(concert.parts, item, player.userId);
-    const workCount = workSections.filter((workSection) =>
-      listHolderIds([workSection]).includes(player.userId),
-    ).length;
+    const positions = workSections
+      .map(({ chairs }) => chairs.findIndex(({ userId }) => userId === player.userId) + 1)
+      .filter((position) => position > 0);
     return joinDetails(
-      chair && chair !== part ? chair : `Chair ${index + 1}`,
-      workCount < workSections.length &&
-        `${workCount} of ${formatCount(workSections.length, 'work')}`,
+      chair && chair !== part ? chair : `Chair ${Math.min(...positions)}`,
+      positions.length < workSections.length &&
+        `${positions.length} of ${workSections.length} works`,
       player.part !== part && player.part && `From ${player.part}`,
       player.isGuest && 'Guest',
       player.answer !== 'yes' && describeAnswer(player),
@@ -88,16 +90,16 @@ export function SectionSheet({ section, onClose, ...scope }: SectionSheetProps):
         }
       >
         <Text variant="detail" color="secondary">
-          {item ? `In ${getItemLabel(item)} only.` : 'In every work.'} Tap a name to change who
-          plays, or drag it to change the order.
+          {item ? `In ${getItemLabel(item)} only.` : 'In every work.'} Tap a name to replace it, or
+          drag its handle to change the order.
         </Text>
         <Column gap="none">
-          {gapPositions.map(renderGap)}
+          {showsGapsFirst && gapPositions.map(renderGap)}
           <ReorderList
             items={players}
             getKey={({ userId }) => userId}
             getLabel={({ displayName }) => displayName}
-            renderItem={(player, index) => (
+            renderItem={(player) => (
               <ListRow
                 leading={
                   <Avatar
@@ -107,7 +109,7 @@ export function SectionSheet({ section, onClose, ...scope }: SectionSheetProps):
                   />
                 }
                 title={player.displayName}
-                subtitle={describePlayer(player, index)}
+                subtitle={describePlayer(player)}
                 trailing={false}
                 onPress={() => setPickedChair({ holderId: player.userId })}
               />
@@ -120,6 +122,7 @@ export function SectionSheet({ section, onClose, ...scope }: SectionSheetProps):
               })
             }
           />
+          {!showsGapsFirst && gapPositions.map(renderGap)}
         </Column>
       </Sheet>
       {pickedChair && (

@@ -142,7 +142,7 @@ export function ItemSheet({ concert, item, onClose }: ItemSheetProps): ReactNode
 
   function openRepertoireEntry(workId: string): void {
     onClose();
-    navigation.navigate('WorkFiles', { groupId: concert.groupId, workId });
+    navigation.navigate('RepertoireWork', { groupId: concert.groupId, workId });
   }
 
   const hasMovements = item.availableMovements.length > 0 || movements.length > 0;
@@ -167,7 +167,7 @@ export function ItemSheet({ concert, item, onClose }: ItemSheetProps): ReactNode
             <Button
               variant="secondary"
               icon="list-outline"
-              label="Open its files"
+              label="List its movements"
               onPress={() => openRepertoireEntry(work.id)}
             />
           )}
