@@ -58,6 +58,7 @@ export function ReorderRow(props: ReorderRowProps): ReactNode {
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
 
   const pan = Gesture.Pan()
+    .withTestId(`reorder:${label}`)
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate((event) => {

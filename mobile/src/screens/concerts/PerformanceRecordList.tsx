@@ -20,7 +20,7 @@ function RecordRow({ entry }: { entry: PerformanceRecordEntry }): ReactNode {
   const params = { performanceId: entry.performanceId };
   const openPage = {
     member: () => navigation.navigate('Concert', params),
-    public: undefined,
+    public: () => navigation.navigate('Performance', params),
     none: undefined,
   }[entry.access];
   const lines = [

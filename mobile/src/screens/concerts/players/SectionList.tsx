@@ -11,19 +11,11 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { CATEGORY_LABELS } from '../../groups/labels';
 import { describeSections } from '../chairLabels';
 import { summarizeList } from '../labels';
 import { GapMarker } from './GapMarker';
 import { listScopeSections, type Scope } from './scope';
-
-const CATEGORY_LABELS: Record<InstrumentCategory, string> = {
-  woodwind: 'Woodwind',
-  brass: 'Brass',
-  percussion: 'Percussion',
-  strings: 'Strings',
-  voice: 'Voices',
-  other: 'Other parts',
-};
 
 const MARKER_SIZE = 28;
 const NARROW_WINDOW_WIDTH = 360;

@@ -63,7 +63,7 @@ function PublicationCard({ concert, group }: ConcertProps): ReactNode {
         variant="secondary"
         icon="eye-outline"
         label={isPublic ? 'Open public page' : 'Preview'}
-        onPress={() => navigation.navigate('Concert', { performanceId: concert.id })}
+        onPress={() => navigation.navigate('Performance', { performanceId: concert.id })}
       />
       {isPublic ? (
         <Button
