@@ -13,7 +13,8 @@ const REWRITES: [RegExp, string][] = [
   [/\s+/g, ' '],
   // Keys and labels count nobody.
   [/ in [A-H](?:b|s|[- ]?(?:flat|sharp))?(?![A-Za-z])/g, ''],
-  [/\bB(?:b|[- ]flat) (?=cl|tr|tp|cor)/gi, ''],
+  [/\bB(?:b|[- ]flat) (?=[a-z])(?!bass(?! cl))/gi, ''],
+  [/\bE(?:b|[- ]flat) (?=[a-z])(?!bass|cl|cornet)|\bF (?=horn)/gi, ''],
   [/\b(?:orch(?:estra|estration)?|instrumentation|scoring|woodwinds?|winds|brass) ?:/gi, ';'],
   [/\b(?:and|with|und|et)\b|&/gi, ','],
   [/\b(vn|vl|vln|violin)\.? ?(?:II?|[12])(?=,|;| -|$)/gi, '$1'],
@@ -37,12 +38,12 @@ const REWRITES: [RegExp, string][] = [
 export const STRINGS_PATTERN =
   /^(?:string orch(?:estra)?|strings?|strgs?|strs?|streicher|streichorchester|archi|cordes)(?![a-z])/i;
 
-/** True when `text` starts with something that a percussionist does not play. */
-function startsWithOtherPlayer(text: string, includesKeyboards: boolean): boolean {
+/** True when `text` names another player. Inside the list, timpani and keyboards are percussion too. */
+function startsWithOtherPlayer(text: string, followsListSeparator: boolean): boolean {
   const name = text.replace(/^ ?\d* ?/, '');
   const family = matchInstrumentName(name)?.instrument.family;
   if (STRINGS_PATTERN.test(name) || family === 'harp') return true;
-  return includesKeyboards && (family === 'keyboard' || family === 'other' || family === 'strings');
+  return !followsListSeparator && family !== undefined && !['percussion', 'voice'].includes(family);
 }
 
 /** A hyphen can end the list (`SD-2pft`) or belong to a name in it (`tam-t`). */
@@ -50,8 +51,8 @@ function measurePercussionList(text: string): number {
   const boundaryIndex = text.search(/ -|- |[;:|]/);
   const list = boundaryIndex === -1 ? text : text.slice(0, boundaryIndex);
   for (const { 0: separator, index } of list.matchAll(/[-,/.]/g)) {
-    const isMajorSeparator = separator === '-' || (separator === ',' && boundaryIndex === -1);
-    if (startsWithOtherPlayer(list.slice(index + 1), isMajorSeparator)) return index;
+    const isListSeparator = separator === '/' || (separator === ',' && boundaryIndex !== -1);
+    if (startsWithOtherPlayer(list.slice(index + 1), isListSeparator)) return index;
   }
   return list.length;
 }
@@ -76,9 +77,12 @@ export function normalizeShorthand(text: string, warn: Warn): string {
     text.normalize('NFD'),
   );
   return removePercussionList(rewritten.normalize('NFC'))
-    .replace(/\b(opt(?:ional)?|ad lib(?:itum)?|off-? ?stage)\b\.? ?/gi, (_match, mark: string) => {
-      warn(`Something is marked “${mark}”. Check whether you need those players.`);
-      return '';
-    })
+    .replace(
+      /\b(opt(?:ional)?|ad lib(?:itum)?|(?:off|back)-? ?stage)\b\.? ?/gi,
+      (_match, mark: string) => {
+        warn(`Something is marked “${mark}”. Check whether you need those players.`);
+        return '';
+      },
+    )
     .trim();
 }

@@ -21,7 +21,7 @@ export function parseInstrumentation(text: string): ParsedInstrumentation {
 
   const normalizedText = normalizeShorthand(text, warn);
   const { choirs, soloists, remainingText } = extractVoices(normalizedText, warn);
-  const winds = readWindFigures(tokenizeShorthand(remainingText), warn);
+  const winds = readWindFigures(tokenizeShorthand(remainingText, warn), warn);
   const percussion = readPercussion(winds.remainingTokens, warn);
   const strings = readStrings(
     percussion.remainingTokens,

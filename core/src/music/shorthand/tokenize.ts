@@ -1,5 +1,6 @@
+import type { InstrumentFamily } from '../instruments';
 import { STRINGS_PATTERN } from './normalize';
-import type { Token } from './types';
+import type { Token, Warn } from './types';
 import { matchInstrumentName } from './vocabulary';
 
 /** In order of precedence: `.-` is a dash. */
@@ -27,10 +28,19 @@ function measureBrackets(text: string): number {
   return 0;
 }
 
-/** In `4 2 3 1 timp` the 1 completes a group of four figures; it does not count the timpani. */
-function isAwaitingFourthFigure(tokens: Token[], separator: string): boolean {
-  const figureCount = tokens.length - 1 - tokens.findLastIndex(({ kind }) => kind !== 'figure');
-  return figureCount % 4 === 3 && separator === tokens.at(-1)?.separator;
+/** In `4 2 3 1 timp` and `tmp+2 hp`, the last number belongs to what precedes it, not to the name. */
+function continuesFigures(
+  tokens: Token[],
+  separator: string,
+  family: InstrumentFamily | undefined,
+): boolean {
+  const previous = tokens.at(-1);
+  if (previous?.kind === 'instrument') {
+    return separator === '+' && previous.instrument.family === 'timpani' && family !== 'percussion';
+  }
+  const figures = tokens.slice(tokens.findLastIndex(({ kind }) => kind !== 'figure') + 1);
+  const isGroupComplete = figures.length % 4 === 0 || /^\d{3}/.test(previous?.text ?? '');
+  return !isGroupComplete && (separator === ' ' || separator === figures[1]?.separator);
 }
 
 function readToken(text: string, separator: string, previousTokens: Token[]): Token {
@@ -38,7 +48,8 @@ function readToken(text: string, separator: string, previousTokens: Token[]): To
   const [countText = '', digits = '', space] = /^(\d+)( ?)/.exec(text) ?? [];
   const name = matchInstrumentName(text.slice(countText.length));
   const isCount =
-    /^([1-9]\d?)?$/.test(digits) && !(space && isAwaitingFourthFigure(previousTokens, separator));
+    /^([1-9]\d?)?$/.test(digits) &&
+    !(space && continuesFigures(previousTokens, separator, name?.instrument.family));
   if (name && isCount) {
     const { instrument, isPlural, length } = name;
     const count = digits ? Number(digits) : null;
@@ -50,6 +61,12 @@ function readToken(text: string, separator: string, previousTokens: Token[]): To
       instrument,
       isPlural,
     };
+  }
+
+  // The count of an unknown name, as in `3tb`, must not pass for a figure.
+  const countedWord = /^\d+ ?([a-z]+)\b/i.exec(text);
+  if (countedWord && isCount && !STRINGS_PATTERN.test(countedWord[1] ?? '')) {
+    return { ...base, kind: 'unknown', text: countedWord[0] };
   }
 
   const figure = /^\d+(?:d(\d))?(?:\+(\d)(?!\d| ?[a-z]))?/i.exec(text);
@@ -65,41 +82,49 @@ function readToken(text: string, separator: string, previousTokens: Token[]): To
   return { ...base, kind: 'unknown', text: /^.[^-;:|/+,. ([\d]*/u.exec(text)?.[0] ?? text };
 }
 
-/** True for `2/pic` and `pf/cel`; false for `4231/timp` and `hp/str`. */
-function canBeDoubling(previous: Token | undefined, token: Token): boolean {
-  if (token.kind !== 'instrument' || token.count !== null) return false;
+function isUsualDoubling(token: Token): boolean {
+  if (token.kind !== 'instrument') return false;
   const { family, instrument } = token.instrument;
-  if (previous?.kind === 'instrument')
-    return previous.instrument.family === family && family !== 'percussion';
-  const isAuxiliaryWoodwind =
-    ['flute', 'oboe', 'clarinet', 'bassoon'].includes(family) && instrument !== family;
-  return previous?.kind === 'figure' && isAuxiliaryWoodwind;
+  const isWoodwind = ['flute', 'oboe', 'clarinet', 'bassoon'].includes(family);
+  return isWoodwind ? instrument !== family : instrument === 'celesta';
 }
 
-/** Turns `pf/cel` into `pf(cel)`, unless the line uses slashes to separate its groups. */
-function mergeSlashDoublings(tokens: Token[]): Token[] {
+/** True for `2/pic` and `pf/org`; false for `4231/timp` and `hp/str`. */
+function canBeDoubling(previous: Token | undefined, token: Token): boolean {
+  if (token.kind !== 'instrument' || token.count !== null) return false;
+  const { family } = token.instrument;
+  if (previous?.kind === 'figure') return isUsualDoubling(token) && family !== 'keyboard';
+  return (
+    previous?.kind === 'instrument' &&
+    previous.instrument.family === family &&
+    family !== 'percussion'
+  );
+}
+
+/** Turns `pf/cel` into `pf(cel)`. In a line that slashes divide, only the usual doublings qualify. */
+function mergeSlashDoublings(tokens: Token[], warn: Warn): Token[] {
   const usesSlashSeparators = tokens.some(
     (token, index) => token.separator === '/' && !canBeDoubling(tokens[index - 1], token),
   );
   const mergedTokens: Token[] = [];
   for (const token of tokens) {
     const previous = mergedTokens.at(-1);
-    const isDoubling =
-      token.separator === '/' &&
-      canBeDoubling(previous, token) &&
-      (!usesSlashSeparators || previous?.kind === 'figure');
-    if (previous && isDoubling) {
-      previous.notes.push({ text: token.text, isSquare: false });
-      previous.text += `/${token.text}`;
-    } else {
+    const isCandidate = token.separator === '/' && canBeDoubling(previous, token);
+    if (!previous || !isCandidate || (usesSlashSeparators && !isUsualDoubling(token))) {
       mergedTokens.push(token);
+      continue;
+    }
+    previous.notes.push({ text: token.text, isSquare: false });
+    previous.text += `/${token.text}`;
+    if (usesSlashSeparators && previous.kind === 'instrument') {
+      warn(`“${previous.text}” is shown as a doubling, but could be a separate player.`);
     }
   }
   return mergedTokens;
 }
 
 /** Splits normalized shorthand into figures and names, each with the brackets that follow it. */
-export function tokenizeShorthand(text: string): Token[] {
+export function tokenizeShorthand(text: string, warn: Warn): Token[] {
   const tokens: Token[] = [];
   let rest = text;
   while (rest) {
@@ -125,5 +150,5 @@ export function tokenizeShorthand(text: string): Token[] {
       rest = rest.slice(token.text.length);
     }
   }
-  return mergeSlashDoublings(tokens);
+  return mergeSlashDoublings(tokens, warn);
 }

@@ -33,7 +33,7 @@ const SHORTHAND_SPELLINGS: [InstrumentId, string][] = [
   ['triangle', 'trgl'],
   ['drum set', 'kit'],
   ['harp', 'hf, hfe, hpe'],
-  ['keyboard', 'kybd, keyb, synth'],
+  ['keyboard', 'kybd, keyb, key, synth'],
   ['piano', 'pfte, klav'],
   ['celesta', 'clst'],
   ['harpsichord', 'hpschd, hpscd, hpchd, hps'],
@@ -46,7 +46,7 @@ const SHORTHAND_SPELLINGS: [InstrumentId, string][] = [
 // prettier-ignore
 const RARE_INSTRUMENTS: [string, InstrumentFamily, string?][] = [
   ['Heckelphone', 'oboe', 'heck'], ['Sarrusophone', 'bassoon', 'sarr'],
-  ['Wagner tuba', 'horn', 'wag tb, wagner tb, wtba, wtuba'],
+  ['Wagner tuba', 'horn', 'wag tb, wag tuba, wagner tb, wtba, wtuba'],
   ['Ophicleide', 'tuba', 'oph'], ['Cimbasso', 'tuba'], ['Serpent', 'tuba', 'serp'],
   ['Harmonium', 'keyboard', 'harm'],
   ['Accordion', 'other', 'acc, accord'], ['Cimbalom', 'other'], ['Mandolin', 'other', 'mand'],
