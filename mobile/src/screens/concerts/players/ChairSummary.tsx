@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { fillSections, listHolderIds } from '@ripieno/core/music/chairAssignment';
 import type { LineupSection } from '@ripieno/core/music/lineup';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -9,6 +11,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { fillChairs } from '../../../services/concerts';
+import { spacing } from '../../../theme/tokens';
 import { countChairs, listGapLabels } from '../chairLabels';
 import { summarizeList } from '../labels';
 import { listScopeItems, type Scope } from './scope';
@@ -26,6 +29,7 @@ function listUnassignedNames({ concert }: Scope): string[] {
 }
 
 export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSection[] }): ReactNode {
+  const navigation = useNavigation();
   const { concert, item } = scope;
   const isUpcoming = new Date(concert.endsAt) > useNow();
   const { neededCount, gapCount } = countChairs(lineup);
@@ -37,6 +41,17 @@ export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSecti
         JSON.stringify(fillSections(sections, concert)) !== JSON.stringify(sections),
     );
   const unassignedNames = isUpcoming && !canFill ? listUnassignedNames(scope) : [];
+
+  function findGuests(): void {
+    const parts = lineup
+      .filter(({ gapPositions }) => gapPositions.length > 0)
+      .map(({ part }) => part);
+    navigation.navigate('NoticeForm', {
+      groupId: concert.groupId,
+      eventId: concert.eventId ?? undefined,
+      parts: parts.join('|'),
+    });
+  }
 
   return (
     <Card>
@@ -53,6 +68,9 @@ export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSecti
           <Text variant="detail" color="secondary">
             Short: {summarizeList(listGapLabels(concert.parts, lineup), 5)}
           </Text>
+          {isUpcoming && (
+            <Button variant="link" label="Find guests" onPress={findGuests} style={styles.link} />
+          )}
         </Row>
       )}
       {unassignedNames.length > 0 && (
@@ -70,3 +88,5 @@ export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSecti
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -spacing.md } });
