@@ -63,6 +63,9 @@ test('a concert’s part downloads ahead and opens offline', async ({ server, op
   await insertProgrammeItem(server, await createConcert(server, group), score.workId);
   const page = await openDevice({ user, path: '/scores' });
   await expect(findText(page, 'Your part is ready offline')).toBeVisible();
+  await expect
+    .poll(() => page.workers()[0]?.evaluate(() => 'pdfjsWorker' in globalThis))
+    .toBe(true);
 
   await page.setOffline(true);
   await pressButton(page, /^Your part is ready offline/);

@@ -1,5 +1,6 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import { type ReactNode, useEffect } from 'react';
+import { preloadPdfRenderer } from '../components/pdf/PdfPage';
 import { invalidateTopics } from '../offline/queryClient';
 import { usePushGateway } from '../ports/pushGateway';
 import { RollCallPrefetch } from '../screens/attendance/RollCallPrefetch';
@@ -10,7 +11,11 @@ import { useEventReminders } from '../services/eventReminders';
 import { useEvents } from '../services/events';
 import { useMyGroups } from '../services/groups';
 import { useMembers } from '../services/members';
-import { useFormerGroupCleanup, useScorePrefetch } from '../services/offlineScores';
+import {
+  useFormerGroupCleanup,
+  useHasCachedScores,
+  useScorePrefetch,
+} from '../services/offlineScores';
 import { registerInstallation } from '../services/profile';
 import { useMissedNotifications } from '../services/pushDelivery';
 import { startRealtime } from '../services/realtime';
@@ -35,6 +40,7 @@ function GroupOfflineData({ group }: { group: Group }): ReactNode {
 export function AccountSync({ token }: { token: string }): ReactNode {
   const pushGateway = usePushGateway();
   const openNotification = useOpenNotification();
+  const hasCachedScores = useHasCachedScores();
   const isExpired = useSessionStore((state) => state.isExpired);
 
   useEventReminders();
@@ -45,6 +51,10 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   useEffect(() => void registerInstallation(pushGateway), [pushGateway]);
   useEffect(() => pushGateway.onOpen(openNotification), [pushGateway, openNotification]);
   useEffect(() => pushGateway.onReceive(() => void invalidateTopics(['inbox'])), [pushGateway]);
+  useEffect(() => {
+    // A browser loads its renderer on demand, which would be too late once it is offline.
+    if (hasCachedScores) preloadPdfRenderer();
+  }, [hasCachedScores]);
   useEffect(() => {
     if (isExpired) void closeAccount();
   }, [isExpired]);

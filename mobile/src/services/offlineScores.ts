@@ -52,6 +52,10 @@ export function useCachedScoreCount(scores: PartScoreSummary[]): number {
   );
 }
 
+export function useHasCachedScores(): boolean {
+  return useFileCacheStore(({ files }) => files.length > 0);
+}
+
 /** `useScorePrefetch` downloads a pinned score and keeps it current. */
 export function setScorePinned({ id, groupId }: PartScoreSummary, isPinned: boolean): void {
   setPinned({ partScoreId: id, groupId }, isPinned);
