@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@ripieno/core';
 import { getEndpointKey } from '@ripieno/core/contracts/endpoint';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
 import { launchApp, restartApp, standIn } from './support/app';
 import { buildPage, event } from './support/records';
@@ -38,7 +38,7 @@ function setPastEvent(pastEvent) {
 
 async function openRollCall() {
   await screen.findByRole('tab', { name: 'Schedule' });
-  rootNavigationRef.navigate('RollCall', { eventId: event.id });
+  act(() => rootNavigationRef.navigate('RollCall', { eventId: event.id }));
   await screen.findByText(/of 2 marked/);
 }
 

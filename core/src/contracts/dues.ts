@@ -138,6 +138,13 @@ export type BillInput = z.infer<typeof billSchema>;
 export const extraBillSchema = billSchema.omit({ item: true, currency: true });
 export type ExtraBillInput = z.infer<typeof extraBillSchema>;
 
+const billReceiptSchema = z.object({
+  /** Null for the repeat of a bill whose item has since been withdrawn. */
+  itemId: idSchema.nullable(),
+  chargeCount: z.number(),
+});
+export type BillReceipt = z.infer<typeof billReceiptSchema>;
+
 export const paymentSchema = z.object({
   paidAt: dateSchema,
   method: requiredTextSchema(40, 'Choose how it was paid.'),
@@ -204,7 +211,7 @@ export const duesEndpoints = {
     topic: 'dues',
     params: groupParams,
     body: billSchema,
-    response: pageSchema(chargeSchema),
+    response: billReceiptSchema,
     invalidates: ['dues'],
   }),
   extendBill: defineEndpoint({
@@ -215,7 +222,7 @@ export const duesEndpoints = {
     topic: 'dues',
     params: itemParams,
     body: extraBillSchema,
-    response: pageSchema(chargeSchema),
+    response: billReceiptSchema,
     invalidates: ['dues'],
   }),
   changeCharges: defineEndpoint({

@@ -1,3 +1,4 @@
+import { listCharges } from '@ripieno/backend/services/dues/readCharges';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@ripieno/backend/context';
 import { createBill } from '@ripieno/backend/services/dues/billing';
@@ -52,13 +53,15 @@ async function seedBill(
 ): Promise<void> {
   const billingContext = createPastContext(context, plan.ageInDays);
   const billingDate = getGroupDate(billingContext.clock.now(), manager.timeZone);
-  const { items: charges } = await createBill(billingContext, manager, {
+  const { itemId } = await createBill(billingContext, manager, {
     item: plan.item,
     amountMinor: plan.amountMinor,
     dueDate: shiftDate(billingDate, PAYMENT_DAYS),
     userIds: members.map(({ userId }) => userId),
     clientId: randomUUID(),
   });
+  if (!itemId) throw new Error(`createBill returned no itemId for "${plan.item}"`);
+  const { items: charges } = await listCharges(context, manager, { itemId });
 
   const transfer: ChargeChange = {
     kind: 'pay',
@@ -80,11 +83,9 @@ async function seedBill(
   for (const [change] of changeShares) {
     const chosenCharges = charges.filter(({ displayName }) => chooseChange(displayName) === change);
     const chargeIds = chosenCharges.map(({ id }) => id);
-    if (chosenCharges[0])
-      await changeCharges(confirmationContext, manager, chosenCharges[0].itemId, {
-        chargeIds,
-        change,
-      });
+    if (chargeIds.length > 0) {
+      await changeCharges(confirmationContext, manager, itemId, { chargeIds, change });
+    }
   }
 }
 

@@ -205,7 +205,7 @@ const useStyles = defineStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.surface,
   },
   sticky: { position: 'sticky' as ViewStyle['position'], left: 0 },

@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import type {
   BillInput,
+  BillReceipt,
   Charge,
   ChargeChange,
   ChargeQuery,
@@ -16,7 +17,7 @@ import { shareDownload } from '../api/shareDownload';
 import { sendWrite } from '../offline/directWrites';
 import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
 
-/** Identifies a dues item. Any of its charges will do. */
+/** Identifies a dues item. A `Charge` is assignable to it. */
 export type ItemRef = { groupId: string; itemId: string };
 
 export function useMyDues(): Resource<DuesAccount[]> {
@@ -35,15 +36,15 @@ export function useDuesReport(groupId: string): Resource<DuesReport> {
   return useApiQuery(endpoints.getDuesReport, { params: { groupId } });
 }
 
-export async function createBill(groupId: string, body: BillInput): Promise<Charge[]> {
-  return (await sendWrite(endpoints.createBill, { params: { groupId }, body })).items;
+export function createBill(groupId: string, body: BillInput): Promise<BillReceipt> {
+  return sendWrite(endpoints.createBill, { params: { groupId }, body });
 }
 
-export async function extendBill(
+export function extendBill(
   { groupId, itemId }: ItemRef,
   body: ExtraBillInput,
-): Promise<Charge[]> {
-  return (await sendWrite(endpoints.extendBill, { params: { groupId, itemId }, body })).items;
+): Promise<BillReceipt> {
+  return sendWrite(endpoints.extendBill, { params: { groupId, itemId }, body });
 }
 
 export async function changeCharges(

@@ -73,7 +73,7 @@ export const duesActions = pgTable(
     chargeIds: uuid().array().notNull(),
     kind: duesActionKind().notNull(),
     actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    /** Lets a repeated bill respond with the charges of the first. */
+    /** Lets a repeated bill respond with the receipt of the first. */
     clientId: text(),
     name: text(),
     amountMinor: bigint({ mode: 'number' }),

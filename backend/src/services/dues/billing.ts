@@ -1,5 +1,4 @@
-import type { Page } from '@ripieno/core/contracts/common';
-import type { BillInput, Charge, ExtraBillInput } from '@ripieno/core/contracts/dues';
+import type { BillInput, BillReceipt, ExtraBillInput } from '@ripieno/core/contracts/dues';
 import { formatMoney } from '@ripieno/core/rules/money';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { and, eq, sql } from 'drizzle-orm';
@@ -10,7 +9,6 @@ import { memberships } from '../../db/schema/memberships';
 import { ConflictError, FieldError } from '../../errors';
 import { isActiveMemberOf } from '../members/access';
 import { claimClientId } from '../shared/operations';
-import { buildSinglePage } from '../shared/pagination';
 import { assertDueDate } from './dueDates';
 import { recordAction } from './history';
 import { selectCharges } from './readCharges';
@@ -41,24 +39,22 @@ async function insertCharges(
   });
 }
 
-async function listBilledCharges(
-  context: Context,
-  caller: Member,
-  clientId: string,
-): Promise<Page<Charge>> {
-  const isBilled = sql`${charges.id} in (
-    select unnest(${duesActions.chargeIds}) from ${duesActions}
-    where ${duesActions.actorId} = ${caller.userId} and ${duesActions.clientId} = ${clientId})`;
-  return buildSinglePage(
-    await selectCharges(context, and(isBilled, eq(duesItems.groupId, caller.groupId))),
-  );
+async function getReceipt({ db }: Context, caller: Member, clientId: string): Promise<BillReceipt> {
+  const [receipt] = await db
+    .select({
+      itemId: duesActions.itemId,
+      chargeCount: sql<number>`cardinality(${duesActions.chargeIds})`,
+    })
+    .from(duesActions)
+    .where(and(eq(duesActions.actorId, caller.userId), eq(duesActions.clientId, clientId)));
+  return receipt ?? { itemId: null, chargeCount: 0 };
 }
 
 export function createBill(
   context: Context,
   caller: Member,
   input: BillInput,
-): Promise<Page<Charge>> {
+): Promise<BillReceipt> {
   const { item: name, amountMinor, dueDate, clientId } = input;
   return runDuesWrite(context, caller, async (transaction, { id: groupId, currency }) => {
     if (await claimClientId(transaction, caller.userId, clientId)) {
@@ -75,7 +71,7 @@ export function createBill(
       );
       await insertCharges(transaction, caller, item, input);
     }
-    return listBilledCharges(transaction, caller, clientId);
+    return getReceipt(transaction, caller, clientId);
   });
 }
 
@@ -84,7 +80,7 @@ export function extendBill(
   caller: Member,
   itemId: string,
   input: ExtraBillInput,
-): Promise<Page<Charge>> {
+): Promise<BillReceipt> {
   return runDuesWrite(context, caller, async (transaction) => {
     if (await claimClientId(transaction, caller.userId, input.clientId)) {
       const item = await getItem(transaction, caller.groupId, itemId);
@@ -100,6 +96,6 @@ export function extendBill(
       }
       await insertCharges(transaction, caller, item, input);
     }
-    return listBilledCharges(transaction, caller, input.clientId);
+    return getReceipt(transaction, caller, input.clientId);
   });
 }

@@ -33,7 +33,9 @@ function ItemChart({ items }: { items: DuesItem[] }): ReactNode {
             </Column>
             <Text variant="label">{formatMoney(totals.billed, currency)}</Text>
           </Row>
-          <ProgressBar label={name} total={maxBilled} segments={listStateSlices(totals)} />
+          <Column style={{ width: `${(100 * totals.billed) / maxBilled}%` }}>
+            <ProgressBar label={name} total={totals.billed} segments={listStateSlices(totals)} />
+          </Column>
         </Column>
       ))}
       <ChartLegend entries={STATE_SERIES} />

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
+import { MenuCard, type MenuItem } from '../../components/MenuCard';
 import { useMyDues } from '../../services/dues';
 import { formatChargeTotal } from './labels';
 
@@ -11,24 +8,14 @@ import { formatChargeTotal } from './labels';
 export function FormerGroupDues(): ReactNode {
   const navigation = useNavigation();
   const accounts = useMyDues().data?.filter(({ isMember }) => !isMember) ?? [];
-  if (accounts.length === 0) return null;
-  return (
-    <>
-      <SectionHeading title="Dues in past groups" />
-      <ListCard>
-        {accounts.map(({ groupId, groupName, charges }) => {
-          const unpaidTotal = formatChargeTotal(charges.filter(({ status }) => status === 'open'));
-          return (
-            <ListRow
-              key={groupId}
-              leading={<IconTile icon="wallet-outline" />}
-              title={groupName}
-              subtitle={unpaidTotal ? `${unpaidTotal} to pay` : 'Nothing to pay'}
-              onPress={() => navigation.navigate('MyDues', { groupId })}
-            />
-          );
-        })}
-      </ListCard>
-    </>
-  );
+  const items = accounts.map(({ groupId, groupName, charges }): MenuItem => {
+    const unpaidTotal = formatChargeTotal(charges.filter(({ status }) => status === 'open'));
+    return {
+      icon: 'wallet-outline',
+      title: groupName,
+      subtitle: `${unpaidTotal || 'Nothing'} to pay`,
+      onPress: () => navigation.navigate('MyDues', { groupId }),
+    };
+  });
+  return <MenuCard heading="Dues in past groups" items={items} />;
 }

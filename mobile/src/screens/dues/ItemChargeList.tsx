@@ -14,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 import { ChargeRow } from './ChargeRow';
-import { describeOwner } from './labels';
+import { describeOwner, describePayment } from './labels';
 
 const STATUS_LABELS: Record<ChargeStatus, { tab: string; heading: string; empty: string }> = {
   open: { tab: 'Unpaid', heading: 'Who still owes', empty: 'Nobody owes anything for this.' },
@@ -98,7 +98,7 @@ export function ItemChargeList({
                     charge={charge}
                     now={now}
                     title={charge.displayName}
-                    subtitle={status === 'paid' ? undefined : describeOwner(charge)}
+                    subtitle={describePayment(charge) || describeOwner(charge)}
                     onPress={() => onOpenCharge(charge.id)}
                   />
                 </Column>

@@ -74,9 +74,9 @@ export function ExtendBillSheet({
       clientId,
     },
     async onSubmit(bill) {
-      const newCharges = await extendBill({ groupId: group.id, itemId: item.id }, bill);
+      const { chargeCount } = await extendBill({ groupId: group.id, itemId: item.id }, bill);
       onClose();
-      showToast(`${formatCount(newCharges.length, 'member')} billed`);
+      showToast(`${formatCount(chargeCount, 'member')} billed`);
     },
   });
   return (

@@ -62,7 +62,7 @@ function Balance({ currency, charges, now }: BalanceProps): ReactNode {
           <StatTile
             key={state}
             icon={icon}
-            tone={STATE_TONES[state]}
+            tone={getStateAmount(totals, state) > 0 ? STATE_TONES[state] : 'neutral'}
             value={formatMoney(getStateAmount(totals, state), currency)}
             label={CHARGE_STATE_LABELS[state]}
           />

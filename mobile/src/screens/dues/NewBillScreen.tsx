@@ -40,9 +40,9 @@ function BillForm({ group, members }: { group: Group; members: Membership[] }): 
       clientId,
     },
     async onSubmit(bill) {
-      const charges = await createBill(groupId, { ...bill, userIds });
-      showToast(`${formatCount(charges.length, 'member')} billed`);
-      if (charges[0]) replaceScreen('DuesItem', { groupId, itemId: charges[0].itemId });
+      const { itemId, chargeCount } = await createBill(groupId, { ...bill, userIds });
+      showToast(`${formatCount(chargeCount, 'member')} billed`);
+      if (itemId) replaceScreen('DuesItem', { groupId, itemId });
       else goBack();
     },
   });

@@ -46,8 +46,13 @@ export function describeItemTerms({ amountMinor, currency, dueDate }: DuesItem):
   return `${formatMoney(amountMinor, currency)} · due ${formatDuesDate(dueDate)}`;
 }
 
-export function describeChargeDates({ dueDate, paidAt, method }: Charge): string {
-  return paidAt ? joinDetails(formatDuesDate(paidAt), method) : `Due ${formatDuesDate(dueDate)}`;
+/** Empty for a charge that is not paid. */
+export function describePayment({ paidAt, method }: Charge): string {
+  return joinDetails(paidAt && `Paid ${formatDuesDate(paidAt)}`, method);
+}
+
+export function describeChargeDates(charge: Charge): string {
+  return `Due ${formatDuesDate(charge.dueDate)}\n${describePayment(charge)}`.trim();
 }
 
 export function describeOwner({ part, isActive }: Charge): string {
