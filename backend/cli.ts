@@ -1,12 +1,17 @@
 import Fastify from 'fastify';
 import type { Command } from './src/commands/command';
 import { importOpenOpusCommand } from './src/commands/importOpenOpus';
+import { addModeratorCommand, removeModeratorCommand } from './src/commands/moderators';
 import { createDatabase, createPool } from './src/db/database';
 import { migrateDatabase } from './src/db/migrate';
 import { loadStarterCatalogue } from './src/services/catalogue/starterCatalogue';
 import { readDatabaseUrl } from './src/settings';
 
-const COMMANDS = new Map<string, Command>([['import-open-opus', importOpenOpusCommand]]);
+const COMMANDS = new Map<string, Command>([
+  ['add-moderator', addModeratorCommand],
+  ['remove-moderator', removeModeratorCommand],
+  ['import-open-opus', importOpenOpusCommand],
+]);
 
 function formatUsage(): string {
   const lines = Array.from(COMMANDS, ([name, { parameters, summary }]) => {

@@ -1,10 +1,11 @@
 CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'late', 'absent', 'excused');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('spam', 'abuse', 'privacy', 'other');--> statement-breakpoint
 CREATE TYPE "public"."charge_status" AS ENUM('open', 'paid', 'waived');--> statement-breakpoint
 CREATE TYPE "public"."dues_action_kind" AS ENUM('bill', 'rename', 'changeAmount', 'changeDueDate', 'pay', 'undoPayment', 'waive', 'undoWaiver', 'remind');--> statement-breakpoint
 CREATE TYPE "public"."event_audience" AS ENUM('everyone', 'parts', 'people');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('rehearsal', 'performance');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
-CREATE TYPE "public"."file_kind" AS ENUM('score', 'groupPicture');--> statement-breakpoint
+CREATE TYPE "public"."file_kind" AS ENUM('score', 'groupPicture', 'avatar', 'postPhoto');--> statement-breakpoint
 CREATE TYPE "public"."audition_policy" AS ENUM('none', 'informal', 'required');--> statement-breakpoint
 CREATE TYPE "public"."group_level" AS ENUM('beginner', 'intermediate', 'advanced', 'mixed');--> statement-breakpoint
 CREATE TYPE "public"."group_type" AS ENUM('orchestra', 'choir', 'ensemble');--> statement-breakpoint
@@ -46,6 +47,8 @@ CREATE TABLE "users" (
 	"instrument" text DEFAULT '' NOT NULL,
 	"part" text DEFAULT '' NOT NULL,
 	"region" text DEFAULT '' NOT NULL,
+	"avatar_ref" uuid,
+	"is_moderator" boolean DEFAULT false NOT NULL,
 	"is_name_public" boolean DEFAULT true NOT NULL,
 	"push_token" text,
 	"muted_kinds" text[] DEFAULT '{}' NOT NULL,
@@ -114,6 +117,44 @@ CREATE TABLE "attendance" (
 	"edited_at" timestamp (3) with time zone NOT NULL,
 	"client_id" text NOT NULL,
 	CONSTRAINT "attendance_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_user_id_pk" PRIMARY KEY("user_id","blocked_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"group_id" uuid,
+	"body" text NOT NULL,
+	"photo_ref" uuid,
+	"photo_aspect_ratio" real,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"client_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"comment_id" uuid,
+	"reporter_id" uuid,
+	"content_id" uuid NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"is_open" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "reports_reporter_unique" UNIQUE("content_id","reporter_id")
 );
 --> statement-breakpoint
 CREATE TABLE "charges" (
@@ -379,6 +420,20 @@ CREATE TABLE "program_items" (
 	"instrumentation" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "practice_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"minutes" integer NOT NULL,
+	"pieces" text NOT NULL,
+	"note" text NOT NULL,
+	"client_ids" text[] DEFAULT '{}' NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "practice_entries_date_unique" UNIQUE("user_id","date"),
+	CONSTRAINT "practice_entries_minutes_in_day" CHECK ("practice_entries"."minutes" between 0 and 1440)
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -550,6 +605,7 @@ CREATE TABLE "works" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_avatar_ref_files_id_fk" FOREIGN KEY ("avatar_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotations" ADD CONSTRAINT "annotations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotations" ADD CONSTRAINT "annotations_part_score_id_part_scores_id_fk" FOREIGN KEY ("part_score_id") REFERENCES "public"."part_scores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -563,6 +619,16 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREI
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_photo_ref_files_id_fk" FOREIGN KEY ("photo_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_item_id_dues_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."dues_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dues_actions" ADD CONSTRAINT "dues_actions_item_id_dues_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."dues_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -602,6 +668,7 @@ ALTER TABLE "performers" ADD CONSTRAINT "performers_performance_id_performances_
 ALTER TABLE "performers" ADD CONSTRAINT "performers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_items" ADD CONSTRAINT "program_items_performance_id_performances_id_fk" FOREIGN KEY ("performance_id") REFERENCES "public"."performances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_items" ADD CONSTRAINT "program_items_work_id_works_id_fk" FOREIGN KEY ("work_id") REFERENCES "public"."works"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_entries" ADD CONSTRAINT "practice_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -638,6 +705,15 @@ CREATE UNIQUE INDEX "announcements_pinned_unique" ON "announcements" USING btree
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_part_id_index" ON "attendance" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "attendance_recorded_by_index" ON "attendance" USING btree ("recorded_by");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_group_id_created_at_id_index" ON "posts" USING btree ("group_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_public_feed_index" ON "posts" USING btree ("created_at","id") WHERE "posts"."group_id" is null;--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_photo_index" ON "posts" USING btree ("photo_ref") WHERE "posts"."photo_ref" is not null;--> statement-breakpoint
+CREATE INDEX "reports_post_id_index" ON "reports" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "reports_comment_id_index" ON "reports" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "dues_actions_item_id_index" ON "dues_actions" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "dues_actions_actor_id_client_id_index" ON "dues_actions" USING btree ("actor_id","client_id");--> statement-breakpoint

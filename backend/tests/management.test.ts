@@ -118,7 +118,9 @@ test('a removed member’s socket receives nothing more from the group', async (
   await sendAnnouncement(otherGroup, { title: 'Marker' });
 
   const listAnnouncementMessages = () =>
-    socket.messages.filter((message) => /announcement/.test(JSON.stringify(message)));
+    socket.messages.filter(
+      ({ item, topics }) => item?.kind === 'announcement' || topics?.join() === 'announcements',
+    );
   await expect
     .poll(listAnnouncementMessages)
     .toMatchObject([{ item: { title: 'Marker' } }, { type: 'invalidate' }]);

@@ -50,6 +50,7 @@ test('a bill that got no response is sent again with the same clientId', async (
     status: 'active',
     isGuest: false,
     isGuestReviewDue: false,
+    avatarRef: null,
     joinedAt: user.createdAt,
   };
   standIn.setResponse(endpoints.listMembers, buildPage(membership));

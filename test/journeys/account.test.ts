@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import { endpoints } from '@ripieno/core';
 import {
   createEvent,
@@ -110,4 +111,21 @@ test('another account on the same device neither sees nor sends unsent work', as
     params: { eventId: event.id },
   });
   expect(rsvpCounts.yes).toBe(0);
+});
+
+test('a user downloads their data and deletes their account', async ({ server, openDevice }) => {
+  const user = await createUser(server);
+  const phone = await openDevice({ user, path: '/profile/delete' });
+  const [download] = await Promise.all([
+    phone.waitForEvent('download'),
+    pressButton(phone, 'Download my data first'),
+  ]);
+  expect(await json(await download.createReadStream())).toMatchObject({
+    profile: { authSubject: user.email },
+  });
+
+  await pressButton(phone, 'Delete my account');
+  await pressButton(phone, 'Delete for good');
+  await expect(phone.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(user.call(endpoints.getUser, {})).rejects.toMatchObject({ status: 401 });
 });

@@ -1,6 +1,9 @@
 import { endpoints } from '@ripieno/core';
+import { setAvatar } from '../services/accounts/avatar';
+import { deleteAccount } from '../services/accounts/deleteAccount';
+import { exportAccount } from '../services/accounts/exportAccount';
 import { getUser, updateUser } from '../services/accounts/profile';
-import { deleteSession } from '../services/accounts/sessions';
+import { deleteAllSessions, deleteSession } from '../services/accounts/sessions';
 import { getSignInMethods, sendSignInCode, signIn } from '../services/accounts/signIn';
 import { bindEndpoint, type Route } from './route';
 
@@ -12,5 +15,20 @@ export const accountRoutes: Route[] = [
   bindEndpoint(endpoints.getUser, ({ context, caller }) => getUser(context, caller.userId)),
   bindEndpoint(endpoints.updateUser, ({ context, caller, body }) =>
     updateUser(context, caller.userId, body),
+  ),
+  bindEndpoint(endpoints.deleteAllSessions, ({ context, caller }) =>
+    deleteAllSessions(context, caller.userId),
+  ),
+  bindEndpoint(endpoints.uploadAvatar, ({ context, caller, file }) =>
+    setAvatar(context, caller.userId, file),
+  ),
+  bindEndpoint(endpoints.deleteAvatar, ({ context, caller }) =>
+    setAvatar(context, caller.userId, null),
+  ),
+  bindEndpoint(endpoints.exportAccount, ({ context, caller }) =>
+    exportAccount(context, caller.userId),
+  ),
+  bindEndpoint(endpoints.deleteAccount, ({ context, caller }) =>
+    deleteAccount(context, caller.userId),
   ),
 ];

@@ -3,6 +3,7 @@ import { annotationRoutes } from './annotations';
 import { announcementRoutes } from './announcements';
 import { attendanceRoutes } from './attendance';
 import { browseRoutes } from './browse';
+import { communityRoutes } from './community';
 import { concertRoutes } from './concerts';
 import { duesRoutes } from './dues';
 import { eventRoutes } from './events';
@@ -12,6 +13,7 @@ import { historyRoutes } from './history';
 import { inboxRoutes } from './inbox';
 import { managementRoutes } from './management';
 import { memberRoutes } from './members';
+import { practiceRoutes } from './practice';
 import { recruitmentRoutes } from './recruitment';
 import { repertoireRoutes } from './repertoire';
 import type { Route } from './route';
@@ -39,4 +41,6 @@ export const routes: Route[] = [
   ...announcementRoutes,
   ...managementRoutes,
   ...recruitmentRoutes,
+  ...communityRoutes,
+  ...practiceRoutes,
 ];

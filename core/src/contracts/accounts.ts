@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { idSchema, okSchema, requiredTextSchema, textSchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
+import { PICTURE_UPLOAD } from './pictures';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const FORMER_MEMBER_NAME = 'Former member';
 
 export const userSchema = z.object({
   id: idSchema,
@@ -13,6 +15,7 @@ export const userSchema = z.object({
   instrument: z.string(),
   part: z.string(),
   region: z.string(),
+  avatarRef: z.string().nullable(),
   isNamePublic: z.boolean(),
   pushToken: z.string().nullable(),
   createdAt: timestampSchema,
@@ -109,5 +112,48 @@ export const accountEndpoints = {
     body: userUpdateSchema,
     response: userSchema,
     invalidates: ['account', 'members'],
+  }),
+  deleteAllSessions: defineEndpoint({
+    method: 'DELETE',
+    path: '/auth/sessions',
+    summary: 'Sign out on every device',
+    access: 'user',
+    topic: 'account',
+    response: okSchema,
+  }),
+  uploadAvatar: defineEndpoint({
+    method: 'PUT',
+    path: '/me/avatar',
+    summary: 'Set my profile photo',
+    access: 'user',
+    topic: 'account',
+    upload: PICTURE_UPLOAD,
+    response: userSchema,
+    invalidates: ['account', 'members', 'posts'],
+  }),
+  deleteAvatar: defineEndpoint({
+    method: 'DELETE',
+    path: '/me/avatar',
+    summary: 'Remove my profile photo',
+    access: 'user',
+    topic: 'account',
+    response: userSchema,
+    invalidates: ['account', 'members', 'posts'],
+  }),
+  exportAccount: defineEndpoint({
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Download my data',
+    access: 'user',
+    topic: 'account',
+    download: 'application/json; charset=utf-8',
+  }),
+  deleteAccount: defineEndpoint({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete my account',
+    access: 'user',
+    topic: 'account',
+    response: okSchema,
   }),
 };

@@ -14,9 +14,12 @@ import { historyEndpoints } from './history';
 import { inboxEndpoints } from './inbox';
 import { managementEndpoints } from './management';
 import { memberEndpoints } from './members';
+import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { partEndpoints } from './parts';
 import { performerEndpoints } from './performers';
+import { postEndpoints } from './posts';
+import { practiceEndpoints } from './practice';
 import { publicPerformanceEndpoints } from './publicPerformances';
 import { repertoireEndpoints } from './repertoire';
 import { replyEndpoints } from './replies';
@@ -53,4 +56,7 @@ export const endpoints = {
   ...applicationEndpoints,
   ...managementEndpoints,
   ...noticeEndpoints,
+  ...moderationEndpoints,
+  ...postEndpoints,
+  ...practiceEndpoints,
 };

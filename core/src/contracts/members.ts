@@ -11,6 +11,7 @@ const membershipSchema = z.object({
   groupId: idSchema,
   userId: idSchema,
   displayName: z.string(),
+  avatarRef: z.string().nullable(),
   role: roleSchema,
   part: z.string().nullable(),
   status: z.enum(MEMBERSHIP_STATUSES),

@@ -3,9 +3,15 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Removes NUL and lone surrogates, which PostgreSQL cannot store, and composes accents. */
+/**
+ * Removes NUL and lone surrogates, which PostgreSQL cannot store, composes accents, and undoes the
+ * CRLF line breaks of multipart encoding.
+ */
 export function sanitizeText(text: string): string {
-  return text.replace(/[\0\ud800-\udfff]/gu, '').normalize('NFC');
+  return text
+    .replace(/[\0\ud800-\udfff]/gu, '')
+    .replace(/\r\n/g, '\n')
+    .normalize('NFC');
 }
 
 // Latin letters that have no Unicode decomposition.

@@ -4,12 +4,14 @@ import { inboxItems } from '@ripieno/backend/db/schema/inbox';
 import { sql } from 'drizzle-orm';
 import { seedAnnouncements } from './announcements';
 import { seedAttendance } from './attendance';
+import { seedCommunity } from './community';
 import { seedConcerts } from './concerts';
 import { seedDirectory } from './directory';
 import { seedDues } from './dues';
 import { seedSeasons } from './events';
 import { seedGroups } from './groups';
 import { seedInk } from './ink';
+import { seedPractice } from './practice';
 import { seedRecruitment } from './recruitment';
 import { seedScores } from './scores';
 import { seedStagePlans } from './stage';
@@ -34,6 +36,8 @@ export function seedDemoOnce(context: Context): Promise<void> {
     await seedDirectory(transaction, groups);
     await seedRecruitment(transaction, groups, seasons);
     await seedAnnouncements(transaction, groups);
+    await seedPractice(transaction, groups);
+    await seedCommunity(transaction, groups);
     // Otherwise mail for the seeded inbox items would bury the first sign-in code in the outbox.
     await transaction.db.update(inboxItems).set({ mailedAt: context.clock.now() });
   });

@@ -7,6 +7,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MARK_ACCENT_COLOR } from '../theme/mark';
 import { MIN_TARGET_SIZE, radii, spacing, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
@@ -19,9 +20,14 @@ const MAX_DOT_COUNT = 3;
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.4;
 
+/** Hex alphas. They skip the middle, where neither dark nor white text has enough contrast. */
+const SHADE_ALPHAS = ['38', '70', 'DD', 'FF'];
+
 export interface DayMarker {
   /** One dot for each tone. The first also tints the day. */
   tones: Tone[];
+  /** From 0 to 1: fills the day more strongly as it grows. */
+  shade?: number;
   /** What the dots mean, for screen readers: "2 events". */
   label: string;
 }
@@ -34,6 +40,8 @@ interface MonthCalendarProps {
   markers: ReadonlyMap<string, DayMarker>;
   selectedDate?: string | null;
   onSelectDate: (date: string) => void;
+  /** `ring` leaves the selected day's shade visible. */
+  selection?: 'fill' | 'ring';
   /** Later days and months are disabled. */
   maxDate?: string;
 }
@@ -52,6 +60,8 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
   const tone = marker?.tones[0];
   const isSelected = date === calendar.selectedDate;
   const isToday = date === calendar.today;
+  const isFilled = isSelected && calendar.selection !== 'ring';
+  const shadeIndex = Math.ceil(Math.min(marker?.shade ?? 0, 1) * SHADE_ALPHAS.length) - 1;
   const labels = [
     formatDate(date, 'EEEE d MMMM'),
     isToday && 'today',
@@ -70,12 +80,18 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
           styles.day,
           tone && { backgroundColor: tones[tone].tint },
           isToday && { borderColor: tones.accent.text },
-          isSelected && { backgroundColor: tones.accent.solid },
+          shadeIndex >= 0 && { backgroundColor: tones.accent.solid + SHADE_ALPHAS[shadeIndex] },
+          isSelected &&
+            (isFilled
+              ? { backgroundColor: tones.accent.solid }
+              : { borderColor: MARK_ACCENT_COLOR }),
         ]}
       >
         <Text
           variant={marker || isToday || isSelected ? 'strong' : 'detail'}
-          color={isSelected ? 'onSolid' : (tone ?? 'primary')}
+          color={
+            isFilled || shadeIndex >= SHADE_ALPHAS.length / 2 ? 'onSolid' : (tone ?? 'primary')
+          }
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {formatDate(date, 'd')}
@@ -86,7 +102,7 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
               key={index}
               style={[
                 styles.dot,
-                { backgroundColor: isSelected ? colors.onSolid : tones[dotTone].text },
+                { backgroundColor: isFilled ? colors.onSolid : tones[dotTone].text },
               ]}
             />
           ))}

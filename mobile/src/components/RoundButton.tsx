@@ -7,8 +7,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface RoundButtonProps extends Required<ButtonAction> {
-  /** What the button lies on. */
-  surface?: 'backdrop' | 'card' | 'hero';
+  /** What the button lies on; `none` draws no circle. */
+  surface?: 'backdrop' | 'card' | 'hero' | 'none';
   hasDot?: boolean;
   isDisabled?: boolean;
 }
@@ -28,7 +28,7 @@ export function RoundButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, styles[surface]]}
+      style={[styles.button, surface !== 'none' && styles[surface]]}
     >
       <Icon name={icon} color={surface === 'hero' ? 'onSolid' : 'primary'} />
       {hasDot && <View style={styles.dot} />}

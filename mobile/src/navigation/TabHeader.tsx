@@ -37,7 +37,7 @@ export function TabHeader({ title, action }: { title: string; action?: ReactNode
       </Column>
       {action || <InboxButton />}
       <Touchable aria-label="Profile" onPress={() => navigation.navigate('Profile')}>
-        <Avatar name={user?.displayName ?? ''} size={MIN_TARGET_SIZE} />
+        <Avatar name={user?.displayName ?? ''} photoRef={user?.avatarRef} size={MIN_TARGET_SIZE} />
       </Touchable>
     </Row>
   );

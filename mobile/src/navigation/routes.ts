@@ -3,11 +3,13 @@ import { type AccountRoutes, accountScreens } from '../screens/account/routes';
 import { type AnnouncementRoutes, announcementScreens } from '../screens/announcements/routes';
 import { type AttendanceRoutes, attendanceScreens } from '../screens/attendance/routes';
 import { type BrowseRoutes, browseScreens } from '../screens/browse/routes';
+import { type CommunityRoutes, communityScreens } from '../screens/community/routes';
 import { type ConcertRoutes, concertScreens } from '../screens/concerts/routes';
 import { type DuesRoutes, duesScreens } from '../screens/dues/routes';
 import { type GroupRoutes, groupScreens } from '../screens/groups/routes';
 import { type HistoryRoutes, historyScreens } from '../screens/history/routes';
 import { type InboxRoutes, inboxScreens } from '../screens/inbox/routes';
+import { type PracticeRoutes, practiceScreens } from '../screens/practice/routes';
 import { type ReaderRoutes, readerScreens } from '../screens/reader/routes';
 import { type RecruitmentRoutes, recruitmentScreens } from '../screens/recruitment/routes';
 import { type RepertoireRoutes, repertoireScreens } from '../screens/repertoire/routes';
@@ -33,6 +35,8 @@ type StackRoutes =
   & DuesRoutes
   & AnnouncementRoutes
   & RecruitmentRoutes
+  & CommunityRoutes
+  & PracticeRoutes
   & GroupRoutes
   & HistoryRoutes
   & InboxRoutes
@@ -50,6 +54,8 @@ export const stackScreens: ScreenTable<StackRoutes> = {
   ...duesScreens,
   ...announcementScreens,
   ...recruitmentScreens,
+  ...communityScreens,
+  ...practiceScreens,
   ...groupScreens,
   ...historyScreens,
   ...inboxScreens,

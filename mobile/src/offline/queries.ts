@@ -17,7 +17,7 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 import { callApi } from '../api/client';
 import { isRefusal } from '../api/errors';
-import { queryClient, type QueryDescriptor } from './queryClient';
+import { listCachedResponses, queryClient, type QueryDescriptor } from './queryClient';
 
 const UNSTORED_LIFETIME_MS = 10 * 60_000;
 
@@ -113,4 +113,15 @@ export function prefetchStoredQuery<E extends JsonEndpoint>(
   input: EndpointInput<E>,
 ): Promise<void> {
   return queryClient.prefetchQuery(getFetchOptions(endpoint, input, true));
+}
+
+/** Until `resource` has loaded, shows the same record from a cached page of `listEndpoint`. */
+export function withListedFallback<Item extends { id: string }>(
+  resource: Resource<Item>,
+  listEndpoint: JsonEndpoint & { response: z.ZodType<Page<Item>> },
+  id: string,
+): Resource<Item> {
+  if (resource.data || isRefusal(resource.error)) return resource;
+  const listedItems = listCachedResponses(listEndpoint).flatMap((page) => page.items);
+  return { ...resource, data: listedItems.find((item) => item.id === id) };
 }

@@ -4,10 +4,8 @@ import type {
   AnnouncementInput,
   Recipient,
 } from '@ripieno/core/contracts/announcements';
-import { isRefusal } from '../api/errors';
 import { sendWrite } from '../offline/directWrites';
-import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
-import { listCachedResponses } from '../offline/queryClient';
+import { type Resource, useApiPages, useApiQuery, withListedFallback } from '../offline/queries';
 
 export function useAnnouncements(groupId: string, q = ''): Resource<Announcement[]> {
   const options = { isStored: q === '', keepsPreviousData: true };
@@ -17,11 +15,7 @@ export function useAnnouncements(groupId: string, q = ''): Resource<Announcement
 /** An announcement of a cached list opens at once, and offline. */
 export function useAnnouncement(announcementId: string): Resource<Announcement> {
   const resource = useApiQuery(endpoints.getAnnouncement, { params: { announcementId } });
-  if (resource.data || isRefusal(resource.error)) return resource;
-  const listedItems = listCachedResponses(endpoints.listAnnouncements).flatMap(
-    (page) => page.items,
-  );
-  return { ...resource, data: listedItems.find(({ id }) => id === announcementId) };
+  return withListedFallback(resource, endpoints.listAnnouncements, announcementId);
 }
 
 export function useRecipients(announcementId: string): Resource<Recipient[]> {

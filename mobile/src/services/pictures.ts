@@ -15,3 +15,5 @@ export function getImageSource(source: PictureSource): ImageSource {
     headers: getAuthHeaders(getSessionToken()),
   };
 }
+
+export type { PickedFile };

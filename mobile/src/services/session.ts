@@ -75,3 +75,17 @@ export async function signOut(): Promise<void> {
   callApi(endpoints.deleteSession, {}).catch(() => undefined);
   await closeAccount();
 }
+
+export async function signOutEverywhere(): Promise<void> {
+  await callApi(endpoints.deleteAllSessions, {});
+  await closeAccount();
+}
+
+export async function deleteAccount(): Promise<void> {
+  const { credentials } = useSessionStore.getState();
+  await callApi(endpoints.deleteAccount, {});
+  await closeAccount();
+  // The socket may have reported the revoked session first.
+  useSessionStore.setState({ isExpired: false });
+  if (credentials) await createAccountStorage(credentials.userId, 'queue').clear();
+}

@@ -2,6 +2,7 @@ import type { WriteHandler } from '../offline/writeQueue';
 import { bookmarkWriteHandler } from './bookmarks';
 import { rsvpWriteHandler } from './events';
 import { inkWriteHandler } from './inkSync';
+import { practiceWriteHandlers } from './practice';
 import { marksWriteHandler } from './rollCall';
 import { stageWriteHandler } from './stage';
 
@@ -10,6 +11,7 @@ export const writeHandlers: WriteHandler[] = [
   bookmarkWriteHandler,
   inkWriteHandler,
   marksWriteHandler,
+  ...practiceWriteHandlers,
   rsvpWriteHandler,
   stageWriteHandler,
 ];

@@ -12,6 +12,7 @@ export const user = {
   instrument: 'Violin',
   part: 'Violin II',
   region: 'Bristol',
+  avatarRef: null,
   isNamePublic: true,
   pushToken: null,
   createdAt: formatHoursFromNow(-100),

@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@ripieno/core/contracts/inbox';
-import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, parentColumn } from '../columns';
+import { files } from './files';
 
 export const users = pgTable('users', {
   id: idColumn(),
@@ -10,6 +11,8 @@ export const users = pgTable('users', {
   instrument: text().notNull().default(''),
   part: text().notNull().default(''),
   region: text().notNull().default(''),
+  avatarRef: uuid().references(() => files.id),
+  isModerator: boolean().notNull().default(false),
   isNamePublic: boolean().notNull().default(true),
   pushToken: text(),
   mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),

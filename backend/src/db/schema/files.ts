@@ -1,7 +1,7 @@
 import { integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../columns';
 
-export const fileKind = pgEnum('file_kind', ['score', 'groupPicture']);
+export const fileKind = pgEnum('file_kind', ['score', 'groupPicture', 'avatar', 'postPhoto']);
 
 /** An immutable file of the media store. `id` is the API's `fileRef`. */
 export const files = pgTable('files', {

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import { type Context, runTransaction, type UserCaller } from '../../context';
 import { definePreparedQuery } from '../../db/queries';
 import { sessions } from '../../db/schema/accounts';
@@ -52,9 +52,23 @@ export async function authenticateToken(context: Context, token: string): Promis
   return { userId: session.userId, tokenHash };
 }
 
-export function deleteSession(context: Context, caller: UserCaller): Promise<void> {
+function revokeSessions(context: Context, condition: SQL): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await transaction.db.delete(sessions).where(eq(sessions.tokenHash, caller.tokenHash));
-    await broadcast(transaction, { kind: 'sessionRevoked', ...caller });
+    const revoked = await transaction.db
+      .delete(sessions)
+      .where(condition)
+      .returning({ userId: sessions.userId, tokenHash: sessions.tokenHash });
+    await broadcast(
+      transaction,
+      ...revoked.map((session) => ({ kind: 'sessionRevoked' as const, ...session })),
+    );
   });
+}
+
+export function deleteSession(context: Context, { tokenHash }: UserCaller): Promise<void> {
+  return revokeSessions(context, eq(sessions.tokenHash, tokenHash));
+}
+
+export function deleteAllSessions(context: Context, userId: string): Promise<void> {
+  return revokeSessions(context, eq(sessions.userId, userId));
 }

@@ -1,7 +1,9 @@
 import type { SQL } from 'drizzle-orm';
 import type { Context, UserCaller } from '../../context';
 import type { StoredFile } from '../../db/schema/files';
+import { assertCanReadAvatar, isAvatarInUse } from '../accounts/avatarAccess';
 import { assertCanReadGroupPicture, isGroupPictureInUse } from '../browse/groupPictureAccess';
+import { assertCanReadPostPhoto, isPostPhotoInUse } from '../community/photoAccess';
 import { assertCanReadScoreFile, isScoreFileInUse } from '../scores/scoreAccess';
 
 interface FileKindRules {
@@ -24,5 +26,16 @@ export const FILE_KINDS: Record<StoredFile['kind'], FileKindRules> = {
     isInUse: isGroupPictureInUse,
     // Not `public`: a shared cache would keep serving the picture of a group that is then unlisted.
     cacheControl: 'private, max-age=86400, immutable',
+  },
+  avatar: {
+    assertCanRead: assertCanReadAvatar,
+    isInUse: isAvatarInUse,
+    cacheControl: 'private, max-age=86400, immutable',
+  },
+  // A group's photo must not stay in a shared device's HTTP cache.
+  postPhoto: {
+    assertCanRead: assertCanReadPostPhoto,
+    isInUse: isPostPhotoInUse,
+    cacheControl: 'no-store',
   },
 };

@@ -15,6 +15,7 @@ const getRosterQuery = definePreparedQuery((db) =>
       id: memberships.id,
       userId: memberships.userId,
       displayName: users.displayName,
+      avatarRef: users.avatarRef,
       role: memberships.role,
       part: memberships.part,
       status: memberships.status,

@@ -25,6 +25,19 @@ function listPartSuggestions(instrumentName: string): string[] {
   ).map(({ name }) => name);
 }
 
+export function NameVisibilityField(binding: {
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+}): ReactNode {
+  return (
+    <SwitchField
+      label="Show my name in programmes"
+      hint="Signed-in people see your name and part on published concerts."
+      {...binding}
+    />
+  );
+}
+
 export function ProfileFields({ form }: { form: SchemaForm<Profile> }): ReactNode {
   return (
     <>
@@ -45,11 +58,7 @@ export function ProfileFields({ form }: { form: SchemaForm<Profile> }): ReactNod
         {...form.bindField('part')}
       />
       <RegionField hint="For finding groups and concerts near you." {...form.bindField('region')} />
-      <SwitchField
-        label="Show my name in programmes"
-        hint="Signed-in people see your name and part on published concerts."
-        {...form.bindField('isNamePublic')}
-      />
+      <NameVisibilityField {...form.bindField('isNamePublic')} />
     </>
   );
 }

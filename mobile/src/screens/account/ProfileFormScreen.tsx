@@ -1,12 +1,13 @@
 import { profileSchema, type User } from '@ripieno/core/contracts/accounts';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
+import { PictureField } from '../../components/fields/PictureField';
 import { ResourceGate } from '../../components/frames/DetailFrame';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../navigation/rootNavigationRef';
-import { updateUser, useUser } from '../../services/profile';
+import { setAvatar, updateUser, useUser } from '../../services/profile';
 import { ProfileFields } from './ProfileFields';
 
 const header = <TitleBar title="Edit profile" />;
@@ -20,6 +21,7 @@ function ProfileForm({ user }: { user: User }): ReactNode {
   return (
     <FormFrame header={header} form={form} submitLabel="Save profile">
       <Card>
+        <PictureField label="photo" shape="round" value={user.avatarRef} onChange={setAvatar} />
         <ProfileFields form={form} />
       </Card>
     </FormFrame>

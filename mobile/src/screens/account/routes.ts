@@ -1,6 +1,8 @@
 import type { ScreenTable } from '../../navigation/screenTable';
 import { AccountScreen } from './AccountScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { NotSavedScreen } from './NotSavedScreen';
+import { PrivacyScreen } from './PrivacyScreen';
 import { ProfileFormScreen } from './ProfileFormScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -8,6 +10,8 @@ export type AccountRoutes = {
   SignIn: undefined;
   Profile: undefined;
   ProfileForm: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   NotSaved: undefined;
 };
 
@@ -16,4 +20,10 @@ export const accountScreens: ScreenTable<AccountRoutes> = {
   Profile: { path: 'profile', title: 'Profile', component: AccountScreen },
   ProfileForm: { path: 'profile/edit', title: 'Edit profile', component: ProfileFormScreen },
   NotSaved: { path: 'not-saved', title: 'Not saved', component: NotSavedScreen },
+  Privacy: { path: 'profile/privacy', title: 'Privacy and account', component: PrivacyScreen },
+  DeleteAccount: {
+    path: 'profile/delete',
+    title: 'Delete account',
+    component: DeleteAccountScreen,
+  },
 };

@@ -1,3 +1,4 @@
+import { FORMER_MEMBER_NAME } from '@ripieno/core/contracts/accounts';
 import type { Announcement } from '@ripieno/core/contracts/announcements';
 import { formatDateTime } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useEffect } from 'react';
@@ -19,7 +20,7 @@ import { ReadReceipts } from './ReadReceipts';
 
 function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactNode {
   const { id, title, body, parts, sentAt, isPinned } = announcement;
-  const authorName = announcement.authorName ?? 'Former member';
+  const authorName = announcement.authorName ?? FORMER_MEMBER_NAME;
   const isUnread = useUnreadItems().some((item) => item.id === id);
   useEffect(() => {
     if (isUnread) markItemRead(id);

@@ -1,12 +1,101 @@
-import type { ReactNode } from 'react';
-import { ScrollFrame } from '../../components/frames/ScrollFrame';
-import { Placeholder } from '../../components/states/Placeholder';
+import { useNavigation } from '@react-navigation/native';
+import type { Post } from '@ripieno/core/contracts/posts';
+import { formatCount } from '@ripieno/core/rules/text';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { TabHeader } from '../../navigation/TabHeader';
+import { useMyGroups } from '../../services/groups';
+import { useReportedContent } from '../../services/moderation';
+import { usePosts } from '../../services/posts';
+import { spacing } from '../../theme/tokens';
+import { ContentMenu } from './ContentMenu';
+import { ContentView } from './ContentView';
 
-export function CommunityScreen(): ReactNode {
+const EVERYONE = 'everyone';
+
+function FeedCard({ post }: { post: Post }): ReactNode {
+  const navigation = useNavigation();
+  const { id: postId, commentCount } = post;
   return (
-    <ScrollFrame header={<TabHeader title="Community" />}>
-      <Placeholder icon="chatbubbles-outline" title="No posts" message="Nobody has posted." />
-    </ScrollFrame>
+    <Card>
+      <ContentView
+        content={post}
+        menu={<ContentMenu key={postId} contentId={{ postId }} author={post} />}
+      />
+      <Button
+        variant="link"
+        icon="chatbubble-outline"
+        label={commentCount > 0 ? formatCount(commentCount, 'comment') : 'Comment'}
+        onPress={() => navigation.navigate('Post', { postId })}
+        style={styles.commentButton}
+      />
+    </Card>
   );
 }
+
+export function CommunityScreen(): ReactNode {
+  const navigation = useNavigation();
+  const groups = useMyGroups().data ?? [];
+  const [feedId, setFeedId] = useState(EVERYONE);
+  const group = groups.find(({ id }) => id === feedId);
+  const posts = useRefetchOnFocus(usePosts(group?.id));
+  const reportCount = useRefetchOnFocus(useReportedContent()).data?.length ?? 0;
+  const feedOptions = [
+    { value: EVERYONE, label: 'Everyone' },
+    ...groups.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return (
+    <ListFrame
+      header={
+        <>
+          <TabHeader title="Community" />
+          {groups.length > 0 && (
+            <SegmentedTabs
+              options={feedOptions}
+              value={group?.id ?? EVERYONE}
+              onChange={setFeedId}
+            />
+          )}
+        </>
+      }
+      intro={
+        <>
+          {reportCount > 0 && (
+            <Banner
+              tone="warning"
+              icon="flag-outline"
+              message={`${formatCount(reportCount, 'reported item')} to review`}
+              action={{ label: 'Review', onPress: () => navigation.navigate('Reviews') }}
+            />
+          )}
+          <Button
+            icon="create-outline"
+            label="Write a post"
+            onPress={() => navigation.navigate('NewPost', { groupId: group?.id })}
+          />
+        </>
+      }
+      resource={posts}
+      getKey={({ id }) => id}
+      renderItem={(post) => <FeedCard post={post} />}
+      empty={{
+        icon: 'chatbubbles-outline',
+        title: 'No posts yet',
+        message: group
+          ? `Offer a lift or share a photo. Only members of ${group.name} see this feed.`
+          : 'Ask a question, or tell other musicians what you are playing.',
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  commentButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+});

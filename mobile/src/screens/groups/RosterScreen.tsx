@@ -48,6 +48,7 @@ function Roster({ group }: { group: Group }): ReactNode {
               leading={
                 <Avatar
                   name={member.displayName}
+                  photoRef={member.avatarRef}
                   tone={getPartCategory(group.parts, member.part)}
                 />
               }

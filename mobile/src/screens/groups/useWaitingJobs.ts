@@ -1,15 +1,13 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@ripieno/core/rules/text';
-import { useCallback } from 'react';
 import type { MenuItem } from '../../components/MenuCard';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useManagerSummary } from '../../services/management';
 
 /** What is waiting for a group's managers, each item leading to its screen. */
 export function useWaitingJobs(groupId: string): MenuItem[] {
   const navigation = useNavigation();
-  const { data: summary, refetch } = useManagerSummary(groupId);
-  // The summary spans many topics, so it is refetched when a screen returns to view.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  const summary = useRefetchOnFocus(useManagerSummary(groupId)).data;
   if (!summary) return [];
 
   const {

@@ -15,6 +15,7 @@ import { DuesTile } from '../dues/DuesTile';
 import { ActiveGroupGate } from '../groups/ActiveGroupGate';
 import { useWaitingJobs } from '../groups/useWaitingJobs';
 import { PermissionBanner } from '../inbox/PermissionBanner';
+import { PracticeTile } from '../practice/PracticeTile';
 import { NextEventCard } from '../schedule/NextEventCard';
 import { FirstSteps } from './FirstSteps';
 import { HomeAnnouncements, HomeUpdates } from './HomeInbox';
@@ -55,6 +56,7 @@ function GroupHome({ group, title }: { group: Group; title: string }): ReactNode
         <Column>
           <NextEventCard group={group} />
           <Row wraps align="stretch">
+            <PracticeTile />
             <AttendanceTile group={group} />
             <DuesTile group={group} />
           </Row>

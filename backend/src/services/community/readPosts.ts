@@ -1,0 +1,103 @@
+import type { Page, PageQuery } from '@ripieno/core/contracts/common';
+import type { Comment, FeedQuery, Post } from '@ripieno/core/contracts/posts';
+import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { users } from '../../db/schema/accounts';
+import { comments, posts } from '../../db/schema/community';
+import { groups } from '../../db/schema/groups';
+import { NotFoundError } from '../../errors';
+import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
+import { assertFeedMember, canReadPost, isShownTo } from './visibility';
+
+const FEED_PAGE_SIZE = 20;
+const COMMENT_PAGE_SIZE = 100;
+
+export const authorColumns = { authorName: users.displayName, authorAvatarRef: users.avatarRef };
+
+function buildTimelinePage<Row extends { id: string; createdAt: Date }>(
+  rows: Row[],
+  limit: number,
+): Page<Omit<Row, 'createdAt'> & { createdAt: string }> {
+  return buildPage(rows, limit, {
+    toItem: (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
+    toKeyset: (row) => [row.createdAt, row.id],
+  });
+}
+
+async function selectPosts(
+  { db }: Context,
+  userId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Page<Post>> {
+  const rows = await db
+    .select({
+      ...getTableColumns(posts),
+      ...authorColumns,
+      groupName: groups.name,
+      commentCount: db.$count(
+        comments,
+        and(eq(comments.postId, posts.id), isShownTo(userId, comments)),
+      ),
+    })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .leftJoin(groups, eq(groups.id, posts.groupId))
+    .where(condition)
+    .orderBy(desc(posts.createdAt), desc(posts.id))
+    .limit(limit + 1);
+  return buildTimelinePage(rows, limit);
+}
+
+export async function listPosts(
+  context: Context,
+  userId: string,
+  { groupId, cursor, limit = FEED_PAGE_SIZE }: FeedQuery,
+): Promise<Page<Post>> {
+  if (groupId) await assertFeedMember(context, userId, groupId);
+  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['infinity', MIN_UUID];
+  const condition = and(
+    groupId ? eq(posts.groupId, groupId) : isNull(posts.groupId),
+    isShownTo(userId, posts),
+    sql`(${posts.createdAt}, ${posts.id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
+  );
+  return selectPosts(context, userId, condition, limit);
+}
+
+export async function findPost(
+  context: Context,
+  userId: string,
+  condition: SQL | undefined,
+): Promise<Post> {
+  const [post] = (await selectPosts(context, userId, and(condition, canReadPost(userId)), 1)).items;
+  if (!post) throw new NotFoundError('post');
+  return post;
+}
+
+export function getPost(context: Context, userId: string, postId: string): Promise<Post> {
+  return findPost(context, userId, eq(posts.id, postId));
+}
+
+export async function listComments(
+  context: Context,
+  userId: string,
+  postId: string,
+  { cursor, limit = COMMENT_PAGE_SIZE }: PageQuery,
+): Promise<Page<Comment>> {
+  await getPost(context, userId, postId);
+  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['-infinity', MIN_UUID];
+  const rows = await context.db
+    .select({ ...getTableColumns(comments), ...authorColumns })
+    .from(comments)
+    .innerJoin(users, eq(users.id, comments.authorId))
+    .where(
+      and(
+        eq(comments.postId, postId),
+        isShownTo(userId, comments),
+        sql`(${comments.createdAt}, ${comments.id}) > (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
+      ),
+    )
+    .orderBy(comments.createdAt, comments.id)
+    .limit(limit + 1);
+  return buildTimelinePage(rows, limit);
+}

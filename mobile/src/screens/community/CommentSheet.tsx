@@ -1,0 +1,27 @@
+import { commentInputSchema } from '@ripieno/core/contracts/posts';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { TextField } from '../../components/fields/TextField';
+import { FormSheet } from '../../components/overlays/FormSheet';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createComment } from '../../services/posts';
+
+export function CommentSheet({
+  postId,
+  onClose,
+}: {
+  postId: string;
+  onClose: () => void;
+}): ReactNode {
+  const [clientId] = useState(randomUUID);
+  const form = useSchemaForm({
+    schema: commentInputSchema,
+    defaultValues: { body: '', clientId },
+    onSubmit: (input) => createComment(postId, input).then(onClose),
+  });
+  return (
+    <FormSheet title="Add a comment" form={form} submitLabel="Send" onClose={onClose}>
+      <TextField label="Your comment" multiline autoFocus {...form.bindField('body')} />
+    </FormSheet>
+  );
+}

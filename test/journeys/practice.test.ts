@@ -1,0 +1,71 @@
+import { endpoints } from '@ripieno/core';
+import { getWallDate, shiftDate } from '@ripieno/core/rules/wallClock';
+import { createEditStamp, createGroup, createUser } from '../support/factories';
+import { expect, fillField, findText, pressButton, test } from '../support/journey';
+import { uploadScore } from '../support/scores';
+import { createWork } from '../support/works';
+
+const listEntries = async (user) => (await user.call(endpoints.listPracticeEntries, {})).items;
+
+async function logPractice(server, user, daysAgo) {
+  const date = shiftDate(getWallDate(server.clock.now().toISOString()), -daysAgo);
+  await user.call(endpoints.addPractice, {
+    body: { date, minutes: 25, pieces: 'Scales', ...createEditStamp(server) },
+  });
+}
+
+test('acceptance 10: three consecutive days and none today are a current streak of 3', async ({
+  server,
+  openDevice,
+}) => {
+  const user = await createUser(server);
+  for (const daysAgo of [1, 2, 3]) await logPractice(server, user, daysAgo);
+  const phone = await openDevice({ user, path: '/practice', timezoneId: 'UTC' });
+  await expect(findText(phone, 'Current streak').locator('..')).toContainText('3 days');
+});
+
+test('a usual day is logged offline in two taps', async ({ server, openDevice }) => {
+  const { manager: user } = await createGroup(server);
+  await logPractice(server, user, 1);
+  const phone = await openDevice({ user, timezoneId: 'UTC' });
+  await pressButton(phone, /1 day\s*Practice streak/);
+  await phone.setOffline(true);
+  await pressButton(phone, 'Log practice');
+  await pressButton(phone, 'Save');
+  await expect(findText(phone, 'Current streak').locator('..')).toContainText('2 days');
+
+  await phone.setOffline(false);
+  await expect
+    .poll(() => listEntries(user))
+    .toMatchObject([{ minutes: 25, pieces: 'Scales' }, { minutes: 25 }]);
+});
+
+test('an entry is corrected and then deleted', async ({ server, openDevice }) => {
+  const user = await createUser(server);
+  await logPractice(server, user, 0);
+  const phone = await openDevice({ user, path: '/practice', timezoneId: 'UTC' });
+  await pressButton(phone, /^Scales/);
+  await fillField(phone, 'Minutes', '70');
+  await pressButton(phone, 'Save');
+  await expect.poll(() => listEntries(user)).toMatchObject([{ minutes: 70 }]);
+
+  await pressButton(phone, /^Scales/);
+  await pressButton(phone, 'Delete entry');
+  await expect.poll(() => listEntries(user)).toEqual([]);
+});
+
+test('the reader offers to log the time spent with a part', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  const work = await createWork(group, { composer: 'Ada Obi', title: 'Elegy' });
+  const score = await uploadScore(group, { workId: work.id });
+  const phone = await openDevice({ user: group.manager });
+  await phone.clock.install();
+  await phone.goto(`/scores/${score.id}`);
+  await expect(findText(phone, 'Elegy').first()).toBeVisible();
+  for (let minute = 0; minute < 5; minute++) await phone.clock.fastForward('01:00');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Log as practice');
+  await expect
+    .poll(() => listEntries(group.manager))
+    .toMatchObject([{ minutes: 5, pieces: 'Obi, Elegy' }]);
+});
