@@ -34,6 +34,9 @@ const NUMBER_SEGMENT = /^no\. ?\d+$/;
 
 const cellSchema = textSchema(500).overwrite((text) => text.replace(/\s+/g, ' '));
 const optionalCellSchema = cellSchema.nullish().transform((text) => text ?? '');
+const yearSchema = optionalCellSchema
+  .refine((text) => /^(\d{4}(-.*)?)?$/.test(text), 'Expected a date such as 1841-09-08.')
+  .transform((text) => Number(text.slice(0, 4)) || null);
 const flagSchema = z.coerce.number().optional();
 
 const workSchema = z.object({
@@ -48,8 +51,8 @@ const composerSchema = z.object({
   name: optionalCellSchema,
   complete_name: cellSchema.min(1),
   epoch: optionalCellSchema,
-  birth: optionalCellSchema,
-  death: optionalCellSchema,
+  birth: yearSchema,
+  death: yearSchema,
   works: z.array(workSchema),
 });
 const dumpSchema = z.object({ composers: z.array(composerSchema) });
@@ -92,8 +95,8 @@ function toCatalogueEntry(composer: z.infer<typeof composerSchema>): CatalogueEn
       name,
       // The short name holds a compound surname in full: "Vaughan Williams".
       surname: composer.name.endsWith(` ${surname}`) ? composer.name : surname,
-      birthYear: Number(composer.birth.slice(0, 4)) || null,
-      deathYear: Number(composer.death.slice(0, 4)) || null,
+      birthYear: composer.birth,
+      deathYear: composer.death,
       period: PERIOD_BY_EPOCH.get(composer.epoch) ?? null,
     },
     works: composer.works.map((work) => ({

@@ -18,6 +18,7 @@ import { readTable, type TableRow } from './readTable';
 
 const DEFAULT_TITLE = 'Concert';
 const INTERVAL = /^(interval|intermission)$/i;
+const MAX_PROBLEM_COUNT = 1000;
 const MAX_QUOTED_LENGTH = 40;
 
 export interface FileConcert extends ConcertHeading {
@@ -153,6 +154,7 @@ export function readHistoryFile(
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       file.problems.push({ rowNumber: row.rowNumber, message: error.message });
+      if (file.problems.length === MAX_PROBLEM_COUNT) break;
     }
   }
   return { ...file, concerts: [...concertsByKey.values()] };

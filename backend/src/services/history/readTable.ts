@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { foldText } from '@ripieno/core/rules/text';
+import { foldText, formatCount } from '@ripieno/core/rules/text';
 import Papa from 'papaparse';
 import { FieldError } from '../../errors';
 
@@ -18,6 +18,8 @@ const REQUIRED_COLUMNS: ColumnName[] = ['date', 'composer', 'work'];
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_BEFORE_HEADER = 50;
+// More than 5 MB of real rows, but far fewer than 5 MB of line breaks.
+const MAX_ROW_COUNT = 200_000;
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -37,7 +39,7 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 function normalizeCell(cell = ''): string {
-  return cell.replace(/[\s\u200b]+/g, ' ').trim();
+  return cell.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
 }
 
 /** Each column's index in `headerCells`, or -1. */
@@ -80,7 +82,14 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignoredColumns
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: findDelimiter(text),
     transform: normalizeCell,
+    preview: MAX_ROW_COUNT + 1,
   });
+  if (data.length > MAX_ROW_COUNT) {
+    throw new FieldError(
+      'file',
+      `This file has more than ${formatCount(MAX_ROW_COUNT, 'row')}, counting empty ones.`,
+    );
+  }
   const headerIndex = data.findIndex(isHeaderRow);
   const header = data[headerIndex] ?? [];
   const indexes = locateColumns(header);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ interface WorkPerformancesProps {
 
 /** The public performances of a work in Browse's region. */
 export function WorkPerformances({ workId, period }: WorkPerformancesProps): ReactNode {
+  const navigation = useNavigation();
   const region = useBrowseStore((state) => state.region);
   const performances = useWorkPerformances(workId, { period, region });
   const nobody = region ? `No group in ${region}` : 'No group';
@@ -52,6 +54,7 @@ export function WorkPerformances({ workId, period }: WorkPerformancesProps): Rea
                 performance.title,
                 performance.region,
               )}
+              onPress={() => navigation.navigate('Performance', { performanceId: performance.id })}
             />
           ))}
           {performances.loadMore && (

@@ -18,6 +18,7 @@ import { useActiveGroup } from '../../services/groups';
 import { addRepertoireWork, useRepertoire } from '../../services/repertoire';
 import { setWorkAlert, useComposer, useWork, useWorkAlerts } from '../../services/works';
 import { useUserId } from '../../stores/session';
+import { RegionChip } from '../browse/FilterBar';
 import { ComposerCard } from './ComposerCard';
 import { WorkHero } from './WorkHero';
 import { WorkPerformances } from './WorkPerformances';
@@ -78,6 +79,7 @@ function WorkDetails({ work }: { work: WorkDetail }): ReactNode {
       )}
       <Row justify="space-between" wraps>
         <SectionHeading title="Who is playing it" />
+        <RegionChip />
       </Row>
       <WorkPerformances workId={work.id} period="upcoming" />
       <SectionHeading title="Who has played it" />
