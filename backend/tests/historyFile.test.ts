@@ -22,8 +22,8 @@ const omitRowNumbers = (file) => ({
   concerts: file.concerts.map((concert) => ({ ...concert, rowNumber: 0 })),
 });
 
-test('rows are grouped into concerts', () => {
-  expect(readCsv(CSV).concerts).toMatchObject([
+test('rows are grouped into concerts', async () => {
+  expect((await readCsv(CSV)).concerts).toMatchObject([
     { date: '2019-03-23', time: '19:30', title: 'Spring', venue: 'Town Hall', workIndexes: [0, 1] },
     { date: '2019-12-14', time: '', title: 'Carols', venue: 'Abbey', workIndexes: [2] },
   ]);
@@ -40,8 +40,8 @@ test.each([
   ['merged cells', CSV.replace('2019-03-23,19:30,Spring,Town Hall,Fauré', ',,,,Fauré')],
   ['an interval', CSV.replace('No. 8', 'No. 8\n,,,,,Interval')],
   ['decomposed accents', CSV.normalize('NFD')],
-])('a file with %s reads the same', (_kind, text) => {
-  expect(omitRowNumbers(readCsv(text))).toEqual(omitRowNumbers(readCsv(CSV)));
+])('a file with %s reads the same', async (_kind, text) => {
+  expect(omitRowNumbers(await readCsv(text))).toEqual(omitRowNumbers(await readCsv(CSV)));
 });
 
 test.each([
@@ -55,8 +55,8 @@ test.each([
   'Saturday 23rd March 2019',
   '2019년 3월 23일',
   '2019-03-23 00:00:00',
-])('the date "%s" is read', (text) => {
-  expect(readDates([text]).concerts).toMatchObject([{ date: '2019-03-23', time: '' }]);
+])('the date "%s" is read', async (text) => {
+  expect((await readDates([text])).concerts).toMatchObject([{ date: '2019-03-23', time: '' }]);
 });
 
 test.each([
@@ -65,12 +65,12 @@ test.each([
   ['12pm', '12:00'],
   ['19h30', '19:30'],
   ['19:30:00', '19:30'],
-])('the time "%s" is read as %s', (text, time) => {
-  expect(readRows([`2019-03-23;${text};Holst;Mars`]).concerts).toMatchObject([{ time }]);
+])('the time "%s" is read as %s', async (text, time) => {
+  expect((await readRows([`2019-03-23;${text};Holst;Mars`])).concerts).toMatchObject([{ time }]);
 });
 
-test('a date that can be read two ways is asked about', () => {
-  expect(readDates(['01/01/2020', '03/04/2020']).dateQuestion).toEqual({
+test('a date that can be read two ways is asked about', async () => {
+  expect((await readDates(['01/01/2020', '03/04/2020'])).dateQuestion).toEqual({
     rowNumber: 3,
     text: '03/04/2020',
     readings: [
@@ -80,12 +80,12 @@ test('a date that can be read two ways is asked about', () => {
   });
 });
 
-test('the answer decides an ambiguous date', () => {
-  expect(readDates(['03/04/2020'], 'monthFirst').concerts[0].date).toBe('2020-03-04');
+test('the answer decides an ambiguous date', async () => {
+  expect((await readDates(['03/04/2020'], 'monthFirst')).concerts[0].date).toBe('2020-03-04');
 });
 
-test('one unambiguous date decides the others', () => {
-  expect(readDates(['03/04/2020', '25/12/2020']).concerts[0].date).toBe('2020-04-03');
+test('one unambiguous date decides the others', async () => {
+  expect((await readDates(['03/04/2020', '25/12/2020'])).concerts[0].date).toBe('2020-04-03');
 });
 
 test.each([
@@ -98,20 +98,20 @@ test.each([
   [`25/12/2020;;Holst;${'x'.repeat(201)}`, 'at most 200 characters'],
   ['25/12/2020;;Holst;Mars;Venus', 'more cells than the header'],
   ['25/12/2020;;Holst;"Mars', 'quotation mark'],
-])('the bad row %# is reported with its number', (row, message) => {
-  expect(readRows(['24/12/2020;;Holst;Mars', row]).problems).toEqual([
+])('the bad row %# is reported with its number', async (row, message) => {
+  expect((await readRows(['24/12/2020;;Holst;Mars', row])).problems).toEqual([
     { rowNumber: 3, message: expect.stringContaining(message) },
   ]);
 });
 
-test('unknown columns are named', () => {
-  expect(readCsv(CSV.replace('Work', 'Work,Soloist')).ignoredColumns).toEqual(['Soloist']);
+test('unknown columns are named', async () => {
+  expect((await readCsv(CSV.replace('Work', 'Work,Soloist'))).ignoredColumns).toEqual(['Soloist']);
 });
 
-test.each(['latin1', 'utf16le'])('%s text is refused with how to save it', (encoding) => {
-  expect(() => readHistoryFile(Buffer.from(CSV, encoding), TODAY)).toThrow('CSV UTF-8');
+test.each(['latin1', 'utf16le'])('%s text is refused with how to save it', async (encoding) => {
+  await expect(readHistoryFile(Buffer.from(CSV, encoding), TODAY)).rejects.toThrow('CSV UTF-8');
 });
 
-test('a file without the header is refused', () => {
-  expect(() => readCsv('Name,Part\nMina,Viola')).toThrow('Date, Composer and Work');
+test('a file without the header is refused', async () => {
+  await expect(readCsv('Name,Part\nMina,Viola')).rejects.toThrow('Date, Composer and Work');
 });

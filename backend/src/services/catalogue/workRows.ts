@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
-import { splitIntoChunks } from '@ripieno/core/rules/chunks';
 import { foldText } from '@ripieno/core/rules/text';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Context } from '../../context';
 import { type composers, works } from '../../db/schema/works';
 import { buildSearchVector } from '../search/searchVector';
@@ -13,8 +14,6 @@ export type ComposerRow = typeof composers.$inferSelect;
 export const SEARCH_RANKS = { popular: 100, recommended: 200, addedByGroup: 300, other: 400 };
 
 const MAX_SORT_KEY_LENGTH = 120;
-// PostgreSQL allows 65,535 parameters in a statement.
-const INSERT_BATCH_SIZE = 1000;
 
 export type WorkFields = Pick<WorkRow, 'title'> &
   Partial<
@@ -97,7 +96,14 @@ export function buildWorkRow(
   };
 }
 
+/** Sends one JSON parameter, because a large import would exceed the limit of 65,535 parameters. */
 export async function insertWorks({ db }: Pick<Context, 'db'>, rows: WorkRow[]): Promise<void> {
-  for (const batch of splitIntoChunks(rows, INSERT_BATCH_SIZE))
-    await db.insert(works).values(batch);
+  const fieldNames = Object.keys(getTableColumns(works)) as (keyof WorkRow)[];
+  const columns = fieldNames.map((fieldName) => [toSnakeCase(fieldName), fieldName] as const);
+  const records = rows.map((row) =>
+    Object.fromEntries(columns.map(([columnName, fieldName]) => [columnName, row[fieldName]])),
+  );
+  await db.execute(sql`
+    insert into ${works}
+    select * from json_populate_recordset(null::${works}, ${JSON.stringify(records)})`);
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { WorkName } from '@ripieno/core/contracts/repertoire';
 import { and } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -10,6 +9,7 @@ import { listCatalogueWorks } from '../catalogue/mergeCatalogue';
 import { buildWorkRow, type WorkRow } from '../catalogue/workRows';
 import { isUsableByGroup } from '../works/groupWorks';
 import { formatArchiveTitle } from './archiveTitles';
+import { mapInBatches } from './mapInBatches';
 
 export interface LinkedWork {
   /** The row to insert when there is no match, or the manager rejects it. */
@@ -38,10 +38,7 @@ export async function linkWorks(
   );
 
   const matchers = new Map<string, (name: WorkName) => WorkRow | undefined>();
-  const links: Omit<LinkedWork, 'identicalWork'>[] = [];
-  for (const name of names) {
-    // A 5 MB file takes seconds to match, which must not hold up other requests.
-    await setImmediate();
+  const links = await mapInBatches(names, (name) => {
     // "Bach" can mean several composers; the title then decides among all of their works.
     const composers = composersByName.get(name.composer) ?? [];
     const composerIds = composers.map(({ id }) => id);
@@ -52,14 +49,14 @@ export async function linkWorks(
       );
     matchers.set(composerIds.join(), findWork);
     const composer = composers.length === 1 ? composers[0] : undefined;
-    links.push({
+    return {
       catalogueMatch: findWork(name),
       newWork: buildWorkRow({ title: formatArchiveTitle(name.title) }, composer ?? name.composer, {
         scope: 'history',
         ownerGroupId: groupId,
       }),
-    });
-  }
+    };
+  });
 
   const identityKeys = links.map(({ newWork }) => newWork.identityKey);
   const identicalWorks = await context.db

@@ -1,5 +1,9 @@
-import { dateSchema } from '@ripieno/core/contracts/common';
 import { DATE_ORDERS, type DateOrder, type HistoryPreview } from '@ripieno/core/contracts/history';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+
+const MIN_YEAR = 1800;
+const MAX_YEAR = 2199;
 
 // prettier-ignore
 const MONTH_NAMES = [
@@ -33,8 +37,14 @@ function buildDate(fields: string[], currentYear: number): string | undefined {
   const fullYear = year.length === 2 ? currentYear - ((currentYear - Number(year)) % 100) : year;
   const monthNumber =
     MONTH_NAMES.findIndex((name) => month.length >= 3 && name.startsWith(month)) + 1;
-  const date = `${fullYear}-${String(monthNumber || month).padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return dateSchema.safeParse(date).data;
+  const [yearNumber, monthIndex] = [Number(fullYear), (monthNumber || Number(month)) - 1];
+  const isValid =
+    yearNumber >= MIN_YEAR &&
+    yearNumber <= MAX_YEAR &&
+    isExists(yearNumber, monthIndex, Number(day));
+  return isValid
+    ? lightFormat(new Date(yearNumber, monthIndex, Number(day)), 'yyyy-MM-dd')
+    : undefined;
 }
 
 /** The `YYYY-MM-DD` that a cell means under each order; undefined where it means none. */

@@ -7,6 +7,7 @@ import {
 } from '@ripieno/core/contracts/history';
 import { type WorkName, workNameSchema } from '@ripieno/core/contracts/repertoire';
 import type { z } from 'zod';
+import { mapInBatches } from './mapInBatches';
 import {
   type DateReadings,
   inferDateOrder,
@@ -63,9 +64,9 @@ function fillDownConcertCells(rows: TableRow[]): TableRow[] {
   });
 }
 
-function readDateCells(rows: TableRow[], today: string): DatedRow[] {
+function readDateCells(rows: TableRow[], today: string): Promise<DatedRow[]> {
   const readingsByText = new Map<string, DateReadings>();
-  return rows.map((row) => {
+  return mapInBatches(rows, (row) => {
     const { dateText: text, timeText } = splitDateCell(row.cells.date);
     const readings = readingsByText.get(text) ?? listDateReadings(text, Number(today.slice(0, 4)));
     readingsByText.set(text, readings);
@@ -111,13 +112,13 @@ function readWork({ composer, work }: TableRow['cells']): WorkName | null {
 }
 
 /** Groups the rows of a CSV, one for each work, into concerts. `today` is the group's date. */
-export function readHistoryFile(
+export async function readHistoryFile(
   bytes: Uint8Array,
   today: string,
   chosenOrder?: DateOrder,
-): HistoryFile {
-  const { rows: tableRows, ignoredColumns } = readTable(bytes);
-  const rows = readDateCells(fillDownConcertCells(tableRows), today);
+): Promise<HistoryFile> {
+  const { rows: tableRows, ignoredColumns } = await readTable(bytes);
+  const rows = await readDateCells(fillDownConcertCells(tableRows), today);
   const file: HistoryFile = {
     concerts: [],
     works: [],
@@ -148,14 +149,14 @@ export function readHistoryFile(
     concert.workIndexes.push(workIndex);
   }
 
-  for (const row of rows) {
+  await mapInBatches(rows, (row) => {
+    if (file.problems.length === MAX_PROBLEM_COUNT) return;
     try {
       addRow(row.rowNumber, readHeading(row, dateOrder, today), readWork(row.cells));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       file.problems.push({ rowNumber: row.rowNumber, message: error.message });
-      if (file.problems.length === MAX_PROBLEM_COUNT) break;
     }
-  }
+  });
   return { ...file, concerts: [...concertsByKey.values()] };
 }

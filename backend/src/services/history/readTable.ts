@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { foldText, formatCount } from '@ripieno/core/rules/text';
 import Papa from 'papaparse';
 import { FieldError } from '../../errors';
+import { mapInBatches } from './mapInBatches';
 
 const COLUMN_HEADERS = {
   date: ['date', 'concertdate', 'performancedate'],
@@ -18,6 +19,9 @@ const REQUIRED_COLUMNS: ColumnName[] = ['date', 'composer', 'work'];
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_BEFORE_HEADER = 50;
+const MAX_COLUMN_COUNT = 200;
+// Over every field's own limit, so that a truncated cell is still refused.
+const MAX_CELL_LENGTH = 2000;
 // More than 5 MB of real rows, but far fewer than 5 MB of line breaks.
 const MAX_ROW_COUNT = 200_000;
 
@@ -38,13 +42,20 @@ function decodeText(bytes: Uint8Array): string {
   );
 }
 
-function normalizeCell(cell = ''): string {
-  return cell.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
+function normalizeCells(cells: string[]): string[] {
+  return cells.slice(0, MAX_COLUMN_COUNT).map((cell) =>
+    cell
+      .slice(0, MAX_CELL_LENGTH)
+      .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+      .trim(),
+  );
 }
 
 /** Each column's index in `headerCells`, or -1. */
 function locateColumns(headerCells: string[]): Record<ColumnName, number> {
-  const headers = headerCells.map((cell) => foldText(cell).replace(/\([^()]*\)|[^a-z]/g, ''));
+  const headers = normalizeCells(headerCells).map((cell) =>
+    foldText(cell).replace(/\([^()]*\)|[^a-z]/g, ''),
+  );
   const findIndex = (name: ColumnName): number =>
     COLUMN_HEADERS[name].map((header) => headers.indexOf(header)).find((index) => index >= 0) ?? -1;
   const indexes = mapColumns(findIndex);
@@ -77,11 +88,13 @@ function findDelimiter(text: string): string {
 }
 
 /** Reads the rows below the header, without empty rows and repeats of the header. */
-export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignoredColumns: string[] } {
+export async function readTable(
+  bytes: Uint8Array,
+): Promise<{ rows: TableRow[]; ignoredColumns: string[] }> {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: findDelimiter(text),
-    transform: normalizeCell,
+
     preview: MAX_ROW_COUNT + 1,
   });
   if (data.length > MAX_ROW_COUNT) {
@@ -91,7 +104,7 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignoredColumns
     );
   }
   const headerIndex = data.findIndex(isHeaderRow);
-  const header = data[headerIndex] ?? [];
+  const header = normalizeCells(data[headerIndex] ?? []);
   const indexes = locateColumns(header);
   const misquotedIndexes = new Set(errors.map((error) => error.row));
 
@@ -102,7 +115,8 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignoredColumns
       : undefined;
   }
 
-  const rows = data.flatMap((cells, index): TableRow[] => {
+  function readRow(rawCells: string[], index: number): TableRow[] {
+    const cells = normalizeCells(rawCells);
     const isRepeatedHeader = cells[indexes.date] === header[indexes.date];
     if (index <= headerIndex || isRepeatedHeader || !cells.some(Boolean)) return [];
     return [
@@ -112,7 +126,9 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; ignoredColumns
         problem: findProblem(cells, index),
       },
     ];
-  });
+  }
+
+  const rows = (await mapInBatches(data, readRow)).flat();
   if (rows.length === 0) throw new FieldError('file', 'This file has no rows below its header.');
   const usedIndexes = Object.values(indexes);
   return {

@@ -3,10 +3,9 @@ import type { Movement } from '@ripieno/core/contracts/works';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { ReorderList } from '../../components/ReorderList';
 import { type FieldBinding, useSchemaForm } from '../../hooks/useSchemaForm';
 import { formatLength } from '../works/labels';
@@ -41,17 +40,11 @@ function MovementSheet({
     onSubmit: (savedMovement) => onReplace(savedMovement),
   });
   return (
-    <Sheet
+    <FormSheet
       title={movement ? 'Edit movement' : 'New movement'}
+      form={form}
+      submitLabel="Done"
       onClose={onClose}
-      footer={
-        <>
-          <SubmitButton form={form} label="Done" />
-          {movement && (
-            <Button variant="danger" label="Remove movement" onPress={() => onReplace()} />
-          )}
-        </>
-      }
     >
       <TextField
         label="Movement"
@@ -60,7 +53,8 @@ function MovementSheet({
         {...form.bindField('title')}
       />
       <TextField label="Minutes" inputMode="numeric" {...form.bindField('durationMinutes')} />
-    </Sheet>
+      {movement && <Button variant="danger" label="Remove movement" onPress={() => onReplace()} />}
+    </FormSheet>
   );
 }
 

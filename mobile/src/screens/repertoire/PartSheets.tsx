@@ -6,8 +6,8 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import type { Option } from '../../components/fields/option';
 import { SelectField } from '../../components/fields/SelectField';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -80,15 +80,11 @@ export function PartSheet({ group, part, onClose }: PartSheetProps): ReactNode {
 
   if (part && isDeleting) return <DeletePartSheet group={group} part={part} onClose={onClose} />;
   return (
-    <Sheet
+    <FormSheet
       title={part ? 'Edit part' : 'New part'}
+      form={form}
+      submitLabel="Save"
       onClose={onClose}
-      footer={
-        <>
-          <SubmitButton form={form} label="Save" />
-          {part && <Button variant="danger" label="Delete" onPress={() => setDeleting(true)} />}
-        </>
-      }
     >
       <TextField
         label="Part name"
@@ -103,6 +99,7 @@ export function PartSheet({ group, part, onClose }: PartSheetProps): ReactNode {
         {...form.bindField('instrument')}
         value={instrument}
       />
-    </Sheet>
+      {part && <Button variant="danger" label="Delete" onPress={() => setDeleting(true)} />}
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { type RepertoireAddition, workNameSchema } from '@ripieno/core/contracts
 import type { Work } from '@ripieno/core/contracts/works';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { SubmitButton } from '../../components/fields/SubmitButton';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -57,16 +57,12 @@ export function NewWorkSheet({
     );
   }
   return (
-    <Sheet
-      title="New work"
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Add as a new work" />}
-    >
+    <FormSheet title="New work" form={form} submitLabel="Add as a new work" onClose={onClose}>
       <WorkNameFields
         composer={form.bindField('composer')}
         title={form.bindField('title')}
         catalogNo={form.bindField('catalogNo')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
