@@ -1,6 +1,6 @@
 import type { Context } from '@ripieno/backend/context';
 import { saveWorkAlert } from '@ripieno/backend/services/works/myAlerts';
-import { addToRepertoire } from '@ripieno/backend/services/works/repertoire';
+import { addToRepertoire, updateRepertoireEntry } from '@ripieno/backend/services/works/repertoire';
 import { searchWorks } from '@ripieno/backend/services/works/searchWorks';
 import type { RepertoireUpdate } from '@ripieno/core/contracts/repertoire';
 import type { Work } from '@ripieno/core/contracts/works';

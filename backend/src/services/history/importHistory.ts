@@ -102,7 +102,7 @@ export async function importHistory(
         workIds: workIndexes.flatMap((index) => workIds[index] ?? []),
       })),
     );
-    await propagateHistoryChange(transaction, group.id);
+    if (newConcerts.length > 0) await propagateHistoryChange(transaction, group.id);
     return {
       addedCount: newConcerts.length,
       skippedCount: file.concerts.length - newConcerts.length,
