@@ -6,6 +6,8 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatLength, GENRE_LABELS } from './labels';
 
+const SPACE_BEFORE_NICKNAME = / (?=“[^”]*”$)/;
+
 export function WorkHero({ work }: { work: Work }): ReactNode {
   const facts = [
     work.catalogNo ?? '',
@@ -19,7 +21,7 @@ export function WorkHero({ work }: { work: Work }): ReactNode {
           {work.composer}
         </Text>
         <Text variant="display" color="onSolid" role="heading">
-          {work.title}
+          {work.title.replace(SPACE_BEFORE_NICKNAME, '\n')}
         </Text>
         {work.subtitle ? <Text color="onSolid">{work.subtitle}</Text> : null}
       </Column>

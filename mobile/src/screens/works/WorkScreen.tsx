@@ -24,7 +24,7 @@ import { WorkHero } from './WorkHero';
 import { WorkPerformances } from './WorkPerformances';
 import { InstrumentationSection, MovementsSection } from './WorkSections';
 
-const ALERT_HINT = 'Hear when a group announces this work.';
+const ALERT_HINT = 'Hear when a group announces it.';
 
 function AlertRow({ workId }: { workId: string }): ReactNode {
   const navigation = useNavigation();

@@ -2,6 +2,7 @@ import type { Movement } from '@ripieno/core/contracts/works';
 import { parseInstrumentation } from '@ripieno/core/music/shorthand/parseInstrumentation';
 import { getInstrument } from '@ripieno/core/music/instruments';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -20,7 +21,7 @@ export function MovementsSection({ movements }: { movements: Movement[] }): Reac
           <ListRow
             key={index}
             leading={
-              <Text variant="label" color="accent">
+              <Text variant="label" color="accent" style={styles.number}>
                 {index + 1}
               </Text>
             }
@@ -75,3 +76,5 @@ export function InstrumentationSection({ shorthand }: { shorthand: string }): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ number: { minWidth: 16 } });
