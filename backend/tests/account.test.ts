@@ -32,7 +32,7 @@ describe('deleting the demo member, who has records of every kind', () => {
   async function readTotals() {
     const params = { groupId: (await manager.call(endpoints.listMyGroups, {})).items[0].id };
     const { events } = await manager.call(endpoints.getAttendanceReport, { params, query: {} });
-    const { items: duesItems } = await manager.call(endpoints.listDuesItems, { params, query: {} });
+    const { items: duesItems } = await manager.call(endpoints.getDuesReport, { params });
     const { items: pastEvents } = await manager.call(endpoints.listEvents, {
       params,
       query: { period: 'past' },

@@ -1,7 +1,10 @@
 import { endpoints } from '@ripieno/core';
-import { createGroup, createUser } from '../support/factories';
+import { createConcert, insertProgrammeItem } from '../support/concerts';
+import { createEvent, createGroup, createUser } from '../support/factories';
 import { expect, fillField, findText, pressButton, selectTab, test } from '../support/journey';
 import { applyToGroup, createNotice } from '../support/recruitment';
+import { uploadScore } from '../support/scores';
+import { createWork } from '../support/works';
 
 test('acceptance 12: a second application is refused, and acceptance makes an active member', async ({
   server,
@@ -60,4 +63,49 @@ test('a manager edits, closes and reopens a notice', async ({ server, openDevice
   await expect(findText(phone, 'Closed')).toBeVisible();
   await pressButton(phone, 'Reopen notice');
   await expect(findText(phone, 'Apply by')).toBeVisible();
+});
+
+test('an empty oboe chair leads to a seated guest who opens the part', async ({
+  server,
+  openDevice,
+}) => {
+  const group = await createGroup(server);
+  const work = await createWork(group, { title: 'Pastorale' });
+  const concert = await createConcert(server, group, { hoursFromNow: 240 });
+  await createEvent(server, group, { performanceId: concert.id });
+  await insertProgrammeItem(server, concert, work.id, { Flute: [group.manager.id], Oboe: [null] });
+  await uploadScore(group, { workId: work.id, part: 'Oboe' });
+
+  const managerPhone = await openDevice({
+    user: group.manager,
+    path: `/concerts/${concert.id}/prepare`,
+  });
+  await selectTab(managerPhone, 'Stage');
+  await pressButton(managerPhone, 'Seat everyone');
+  await selectTab(managerPhone, 'Players');
+  await pressButton(managerPhone, 'Find guests');
+  await expect(managerPhone.getByRole('checkbox', { name: 'Oboe' })).toBeChecked();
+  await pressButton(managerPhone, 'Post notice');
+  await expect(findText(managerPhone, 'Guests wanted')).toBeVisible();
+
+  const phone = await openDevice({
+    user: await createUser(server, { instrument: 'Oboe' }),
+    path: '/browse',
+  });
+  await selectTab(phone, 'Recruitment');
+  await pressButton(phone, /Harbour Sinfonia/);
+  await expect(findText(phone, '2 dates')).toBeVisible();
+  await pressButton(phone, 'Apply');
+  await pressButton(phone, 'Send application');
+
+  await pressButton(managerPhone.getByRole('status').filter({ hasText: 'has applied' }), 'Open');
+  await pressButton(managerPhone, 'Accept');
+  await pressButton(managerPhone, 'Accept application');
+  await pressButton(phone.getByRole('status').filter({ hasText: 'Welcome' }), 'Open');
+
+  await selectTab(phone, 'Home');
+  await expect(findText(phone, 'Your seat: Oboe')).toBeVisible();
+  await selectTab(phone, 'Scores');
+  await pressButton(phone, /^Pastorale/);
+  await expect(findText(phone, /Oboe · page 1 of 3/)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Context } from '@ripieno/backend/context';
 import { getRollCall } from '@ripieno/backend/services/attendance/rollCall';
 import { saveMarks } from '@ripieno/backend/services/attendance/saveMarks';
@@ -31,7 +32,7 @@ async function seedRollCall(
   const marks = members.map((member) => ({
     userId: member.userId,
     mark: chooseMark(member, eventIndex),
-    clientId: `${event.id}-${member.userId}`,
+    clientId: randomUUID(),
     editedAt: event.startsAt,
   }));
   // Most of these roll calls are locked by now, so they are saved as of the event's start.

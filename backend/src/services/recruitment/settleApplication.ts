@@ -12,6 +12,7 @@ import { listParts, resolvePartName } from '../groups/parts';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { isActiveMemberOf } from '../members/access';
 import { activateMembership } from '../members/membership';
+import { fillEmptySeat } from '../stage/fillEmptySeat';
 import { getApplication } from './readApplications';
 
 /** Ends a pending application under the group's lock, so that only one of two racing outcomes holds. */
@@ -68,8 +69,9 @@ async function admitGuest(
     isGuest: true,
     guestPerformanceId: hasOtherEngagement ? null : performanceId,
   });
-  if (performanceId && part)
-    await assignGuestToChair(transaction, { groupId, performanceId, userId, part });
+  if (!performanceId || !part) return;
+  const placement = { groupId, performanceId, userId, part };
+  if (await assignGuestToChair(transaction, placement)) await fillEmptySeat(transaction, placement);
 }
 
 export function decideApplication(
