@@ -22,7 +22,7 @@ export interface FileIndex {
   pins: Pin[];
 }
 
-export interface FileCacheState extends FileIndex {
+interface FileCacheState extends FileIndex {
   downloadingRefs: string[];
   /** Has an entry for each viewer of a file, so it may hold duplicates. */
   openRefs: string[];

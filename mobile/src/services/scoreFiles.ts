@@ -6,7 +6,7 @@ import type { OpenFile } from '../offline/fileStore';
 import type { Resource } from '../offline/queries';
 import { useConnectionStore } from '../stores/connection';
 
-export interface LocalScoreFile extends ScoreFile {
+interface LocalScoreFile extends ScoreFile {
   uri: string;
   /** The current file could not be downloaded, and this is an earlier one from the cache. */
   isOutdated: boolean;

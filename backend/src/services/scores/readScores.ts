@@ -22,7 +22,7 @@ const fileColumns = {
 };
 
 /** The scores that meet `condition`, by work and then in score order. */
-export async function selectScores(
+async function selectScores(
   { db }: Context,
   timeZone: string,
   condition: SQL | undefined,

@@ -18,8 +18,8 @@ const COVERAGE_STYLES: Record<Coverage, { label: string; icon: IconName; tone: T
   unneeded: { label: 'Not needed', icon: 'remove', tone: 'neutral' },
 };
 
-const MIN_COLUMN_WIDTH = 44;
-const HEADER_CHARACTER_WIDTH = 7.5;
+const MIN_COLUMN_WIDTH = 48;
+const HEADER_CHARACTER_WIDTH = 7;
 
 interface CoverageGridProps {
   title: string;
@@ -28,17 +28,11 @@ interface CoverageGridProps {
   onOpenWork: (workId: string) => void;
 }
 
-/** A heading wraps between words, so its longest word sets the width. */
-function getColumnWidth(partName: string): number {
-  const longestWordLength = Math.max(...partName.split(' ').map((word) => word.length));
-  return Math.max(MIN_COLUMN_WIDTH, longestWordLength * HEADER_CHARACTER_WIDTH + spacing.md);
-}
-
 function buildPartColumn({ id, name }: Part): TableColumn<LibraryWork> {
   return {
     key: id,
     title: name,
-    width: getColumnWidth(name),
+    width: Math.max(MIN_COLUMN_WIDTH, name.length * HEADER_CHARACTER_WIDTH + spacing.md),
     renderCell(work) {
       const { label, icon, tone } = COVERAGE_STYLES[getCoverage(work, name)];
       return (

@@ -1,16 +1,18 @@
 import type { PartScore, PartScoreSummary } from '@ripieno/core/contracts/scores';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { showToast } from '../../components/overlays/toast';
-import { SectionHeading } from '../../components/SectionHeading';
 import { Column } from '../../components/Stack';
 import { ResourceView } from '../../components/states/ResourceView';
+import { Text } from '../../components/Text';
 import { removePartScore, updatePartScore } from '../../services/library';
 import { useScoreFile } from '../../services/scoreFiles';
 import { usePartScore } from '../../services/scores';
+import { spacing } from '../../theme/tokens';
 import { describeScoreFile } from './labels';
 import { PdfPreview } from './PdfPreview';
 
@@ -44,7 +46,9 @@ function EarlierFiles({ score }: { score: PartScore }): ReactNode {
 
   return (
     <Column gap="none">
-      <SectionHeading title="Earlier files" />
+      <Text variant="overline" color="secondary" role="heading" style={styles.heading}>
+        Earlier files
+      </Text>
       {score.earlierFiles.map((file) => (
         <ListRow
           key={file.fileRef}
@@ -110,3 +114,5 @@ export function ScoreSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: spacing.md } });

@@ -9,7 +9,7 @@ interface ScoreSection {
   works: MyWork[];
 }
 
-export interface ScoreListItem {
+interface ScoreListItem {
   score: PartScoreSummary;
   eventId?: string;
   /** Set on the first item of a section. */
