@@ -54,7 +54,7 @@ test('a bill that got no response is sent again with the same clientId', async (
     joinedAt: user.createdAt,
   };
   standIn.setResponse(endpoints.listMembers, buildPage(membership));
-  standIn.setResponse(endpoints.createBill, buildPage(charge));
+  standIn.setResponse(endpoints.createBill, { itemId: charge.itemId, chargeCount: 1 });
   standIn.setFault({ kind: 'drop' }, endpoints.createBill);
   await launchApp();
   await screen.findByRole('tab', { name: 'Schedule' });

@@ -65,7 +65,7 @@ test('acceptance 9: an overdue charge shows as paid once the manager confirms pa
   await pressButton(managerPhone, 'Confirm');
 
   await expect(
-    phone.getByRole('button', { name: /Spring term.*17 Jan 2027 · Cash £30\.00 Paid/ }),
+    phone.getByRole('button', { name: /Spring term.*17 Jan · Cash £30\.00 Paid/ }),
   ).toBeVisible();
 });
 

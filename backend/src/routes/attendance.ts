@@ -27,7 +27,7 @@ export const attendanceRoutes: Route[] = [
     getAttendanceGrid(context, caller.groupId, [query.eventId].flat()),
   ),
   bindEndpoint(endpoints.getMissedRehearsals, ({ context, caller, params }) =>
-    getMissedRehearsals(context, caller.groupId, params.performanceId),
+    getMissedRehearsals(context, caller, params.performanceId),
   ),
   bindEndpoint(endpoints.exportAttendance, ({ context, caller, query }) =>
     exportAttendance(context, caller, query),

@@ -1,9 +1,9 @@
-import { listCharges } from '@ripieno/backend/services/dues/readCharges';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@ripieno/backend/context';
 import { createBill } from '@ripieno/backend/services/dues/billing';
 import { changeCharges } from '@ripieno/backend/services/dues/changeCharges';
 import { savePaymentInstructions } from '@ripieno/backend/services/dues/paymentInstructions';
+import { listCharges } from '@ripieno/backend/services/dues/readCharges';
 import { getGroupDate } from '@ripieno/backend/services/shared/groupTime';
 import type { ChargeChange } from '@ripieno/core/contracts/dues';
 import { shiftDate } from '@ripieno/core/rules/wallClock';

@@ -6,7 +6,7 @@ import {
 } from '@ripieno/core/contracts/attendance';
 import { EMPTY_TALLY, getAttendanceRate, sumTallies } from '@ripieno/core/rules/attendance';
 import { formatDate } from '@ripieno/core/rules/wallClock';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { attendance } from '../../db/schema/attendance';
@@ -15,7 +15,7 @@ import { memberships } from '../../db/schema/memberships';
 import { NotFoundError } from '../../errors';
 import { assertManager } from '../members/access';
 import { isMembershipIn } from '../members/people';
-import { isMarkAt, isNoShowAnswer, listCountedEvents, tallyColumns } from './tallies';
+import { isMarkAt, isNoShowAnswer, listCountedEvents, markCountColumns } from './tallies';
 
 interface EventTallies {
   startsAt: string;
@@ -23,15 +23,29 @@ interface EventTallies {
   groupTally: Tally;
 }
 
-async function tallyByEvent(
+/** Only the group's rates are read from these, so its no-shows are not counted. */
+async function tallyGroupByEvent({ db }: Context, isCounted: SQL): Promise<Map<string, Tally>> {
+  const rows = await db
+    .select({ eventId: attendance.eventId, counts: markCountColumns })
+    .from(attendance)
+    .where(isCounted)
+    .groupBy(attendance.eventId);
+  return new Map(rows.map(({ eventId, counts }) => [eventId, { ...EMPTY_TALLY, ...counts }]));
+}
+
+async function tallyMemberByEvent(
   { db }: Context,
-  condition: SQL | undefined,
+  isCounted: SQL,
+  userId: string,
 ): Promise<Map<string, Tally>> {
   const rows = await db
-    .select({ eventId: attendance.eventId, tally: tallyColumns })
+    .select({
+      eventId: attendance.eventId,
+      tally: { ...markCountColumns, noShow: count(rsvps.userId) },
+    })
     .from(attendance)
     .leftJoin(rsvps, isNoShowAnswer)
-    .where(condition)
+    .where(and(isCounted, eq(attendance.userId, userId)))
     .groupBy(attendance.eventId);
   return new Map(rows.map(({ eventId, tally }) => [eventId, tally]));
 }
@@ -62,8 +76,8 @@ export async function getMemberAttendance(
   if (userId !== caller.userId) assertManager(caller);
   const countedEvents = await listCountedEvents(context, caller, period);
   const isCounted = isMarkAt(countedEvents);
-  const groupTallies = await tallyByEvent(context, isCounted);
-  const memberTallies = await tallyByEvent(context, and(isCounted, eq(attendance.userId, userId)));
+  const groupTallies = await tallyGroupByEvent(context, isCounted);
+  const memberTallies = await tallyMemberByEvent(context, isCounted, userId);
   const [person] = await context.db
     .select({ displayName: users.displayName, membershipId: memberships.id })
     .from(users)

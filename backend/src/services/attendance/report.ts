@@ -3,54 +3,21 @@ import type {
   AttendanceReport,
   MissedRehearsals,
   Period,
-  Tally,
 } from '@ripieno/core/contracts/attendance';
 import { countMissed, EMPTY_TALLY, sumTallies } from '@ripieno/core/rules/attendance';
-import { and, desc, eq, not, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
 import { attendance } from '../../db/schema/attendance';
-import { events, rsvps } from '../../db/schema/events';
+import { events } from '../../db/schema/events';
 import { parts } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { performances } from '../../db/schema/performances';
 import { listActiveMembers } from '../members/access';
 import { isMembershipIn, personColumns } from '../members/people';
 import { formatGroupTime } from '../shared/groupTime';
-import {
-  type CountedEvent,
-  isMarkAt,
-  isNoShowAnswer,
-  listCountedEvents,
-  tallyColumns,
-} from './tallies';
-
-interface Tallies {
-  byEventId: Map<string, Tally>;
-  byUserId: Map<string, Tally>;
-  byPartId: Map<string | null, Tally>;
-}
-
-/** One pass over the marks gives all three breakdowns, so their totals always agree. */
-async function computeTallies({ db }: Context, countedEvents: CountedEvent[]): Promise<Tallies> {
-  const { eventId, userId, partId } = attendance;
-  const rows = await db
-    .select({ eventId, userId, partId, tally: tallyColumns })
-    .from(attendance)
-    .leftJoin(rsvps, isNoShowAnswer)
-    .where(isMarkAt(countedEvents))
-    .groupBy(sql`grouping sets (${eventId}, ${userId}, ${partId})`);
-
-  const tallies: Tallies = { byEventId: new Map(), byUserId: new Map(), byPartId: new Map() };
-  // The ids outside a row's own grouping set are null.
-  for (const row of rows) {
-    if (row.eventId) tallies.byEventId.set(row.eventId, row.tally);
-    else if (row.userId) tallies.byUserId.set(row.userId, row.tally);
-    else tallies.byPartId.set(row.partId, row.tally);
-  }
-  return tallies;
-}
+import { computeTallies, type CountedEvent, listCountedEvents, type Tallies } from './tallies';
 
 async function listMemberRows(
   context: Context,
@@ -134,30 +101,19 @@ export async function getAttendanceGrid(
 
 /** Counts every marked rehearsal of the concert, whatever period the report shows. */
 export async function getMissedRehearsals(
-  { db }: Context,
-  groupId: string,
+  context: Context,
+  caller: Member,
   performanceId: string,
 ): Promise<MissedRehearsals> {
-  const rows = await db
-    .select({ ...personColumns, tally: tallyColumns })
-    .from(attendance)
-    .innerJoin(events, eq(events.id, attendance.eventId))
-    .innerJoin(users, eq(users.id, attendance.userId))
-    .innerJoin(memberships, isMembershipIn(groupId))
-    .leftJoin(rsvps, isNoShowAnswer)
-    .where(
-      and(
-        eq(events.performanceId, performanceId),
-        eq(events.type, 'rehearsal'),
-        not(events.isCancelled),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .groupBy(users.id, memberships.id)
-    .orderBy(users.displayName, users.id);
+  const countedEvents = await listCountedEvents(context, caller, {});
+  const rehearsals = countedEvents.filter(
+    (event) => event.type === 'rehearsal' && event.performanceId === performanceId,
+  );
+  const tallies = await computeTallies(context, rehearsals);
+  const members = await listMemberRows(context, caller.groupId, tallies);
   return {
-    members: rows
-      .filter(({ tally }) => countMissed(tally) > 0)
+    members: members
+      .filter(({ isActive, tally }) => isActive && countMissed(tally) > 0)
       .sort((first, second) => countMissed(second.tally) - countMissed(first.tally)),
   };
 }

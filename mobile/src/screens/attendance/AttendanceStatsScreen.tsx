@@ -32,7 +32,7 @@ const TAB_LABELS = {
   members: 'Members',
   events: 'Events',
   grid: 'Grid',
-  own: 'Mine',
+  own: 'Me',
 };
 type Tab = keyof typeof TAB_LABELS;
 

@@ -12,8 +12,8 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const PRESETS = [
-  { label: 'All time', monthCount: null },
-  { label: '12 months', monthCount: 12 },
+  { label: 'All', monthCount: null },
+  { label: '1 year', monthCount: 12 },
   { label: '3 months', monthCount: 3 },
 ];
 

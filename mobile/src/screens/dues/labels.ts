@@ -48,7 +48,7 @@ export function describeItemTerms({ amountMinor, currency, dueDate }: DuesItem):
 
 /** Empty for a charge that is not paid. */
 export function describePayment({ paidAt, method }: Charge): string {
-  return joinDetails(paidAt && `Paid ${formatDuesDate(paidAt)}`, method);
+  return joinDetails(paidAt && `Paid ${formatDate(paidAt, 'd MMM')}`, method);
 }
 
 export function describeChargeDates(charge: Charge): string {
