@@ -68,6 +68,12 @@ test('concurrent answers are all counted', async () => {
   expect((await getEvent(member)).rsvpCounts).toEqual({ yes: 12, maybe: 0, no: 0, noReply: 2 });
 });
 
+test('one member’s concurrent changes of mind count once', async () => {
+  const answers = ['yes', 'no', 'yes', 'no', 'yes', 'maybe'];
+  await Promise.all(answers.map((answer) => saveRsvp(server, member, event.id, answer)));
+  expect((await getEvent(member)).rsvpCounts).toEqual({ yes: 0, maybe: 1, no: 0, noReply: 1 });
+});
+
 test('a removed member leaves the counts of upcoming events', async () => {
   await saveRsvp(server, member, event.id, 'yes');
   await removeMember();

@@ -64,11 +64,15 @@ function FeedOptions({ url }: { url: string }): ReactNode {
         <ListRow
           leading={<IconTile icon="copy-outline" tone="woodwind" />}
           title="Copy the link"
-          subtitle="On Google Calendar’s website, choose Other calendars, then From URL. On Outlook’s, choose Add calendar, then Subscribe from web."
+          subtitle="For Google Calendar or Outlook.com"
           onPress={() => copyLink(url)}
         />
       </ListCard>
       <Card>
+        <IconText
+          icon="link-outline"
+          text="On Google Calendar’s website, paste it under Other calendars, From URL. On Outlook’s, under Add calendar, Subscribe from web."
+        />
         <IconText
           icon="sync-outline"
           text="Changes arrive when your calendar next checks, which can take up to a day."

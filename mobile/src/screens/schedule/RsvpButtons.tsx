@@ -13,6 +13,7 @@ import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
 import { type ContentColor, useTheme } from '../../theme/useTheme';
 import { ANSWER_STYLES } from './labels';
 import { RsvpReason } from './RsvpReason';
+import { hasEnded } from './timeline';
 
 export function RsvpButtons({
   event,
@@ -29,7 +30,8 @@ export function RsvpButtons({
     return <IconText icon="cafe-outline" text="You aren’t called to this one." color={noteColor} />;
   }
   if (isRsvpLocked(event.startsAt, now)) {
-    const text = `Answers are closed. ${event.myAnswer ? `You said ${event.myAnswer}.` : 'You didn’t reply.'}`;
+    const reply = event.myAnswer ? `You said ${event.myAnswer}.` : 'You didn’t reply.';
+    const text = hasEnded(event, now) ? reply : `Answers are closed. ${reply}`;
     return <IconText icon="lock-closed-outline" text={text} color={noteColor} />;
   }
 

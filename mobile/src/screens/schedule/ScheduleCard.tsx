@@ -25,7 +25,7 @@ function EventBadge({ event, group }: EventProps): ReactNode {
   return audience ? <Badge label={audience} tone="accent" /> : null;
 }
 
-function EventFootnote({ event, group }: EventProps): ReactNode {
+function EventFootnote({ event }: { event: GroupEvent }): ReactNode {
   const now = useNow();
   const isOpen = !isRsvpLocked(event.startsAt, now);
   const replyBy = describeReplyBy(event, now);
@@ -83,7 +83,7 @@ export const ScheduleCard = memo(function ScheduleCard({
       </Touchable>
       {clashes && <ClashBanner clashes={clashes} />}
       <RsvpButtons event={event} />
-      {!event.isCancelled && <EventFootnote event={event} group={group} />}
+      {!event.isCancelled && <EventFootnote event={event} />}
     </Card>
   );
 });

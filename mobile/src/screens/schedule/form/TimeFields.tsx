@@ -1,6 +1,7 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatTimeZone } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { Column, Row } from '../../../components/Stack';
@@ -18,11 +19,11 @@ export function TimeFields({ form, group }: { form: EventForm; group: Group }): 
         hint={isAbroad ? `Times are ${formatTimeZone(group.timeZone)} time.` : undefined}
         {...form.bindField('date')}
       />
-      <Row gap="md" align="flex-start">
-        <Column fills>
+      <Row gap="md" align="flex-start" wraps>
+        <Column style={styles.time}>
           <DateTimeField mode="time" label="Starts" {...form.bindField('startsAt')} />
         </Column>
-        <Column fills>
+        <Column style={styles.time}>
           <DateTimeField mode="time" label="Ends" {...form.bindField('endsAt')} />
         </Column>
       </Row>
@@ -46,3 +47,6 @@ export function TimeFields({ form, group }: { form: EventForm; group: Group }): 
     </>
   );
 }
+
+// Wide enough for a browser's 12-hour input.
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 140 } });
