@@ -50,7 +50,8 @@ function SheetPanel({ title, onClose, toolbar, footer, children }: SheetProps): 
           <RoundButton icon="close" label="Close" surface="card" onPress={onClose} />
         </Row>
         {toolbar ? <Column style={styles.section}>{toolbar}</Column> : null}
-        <ScrollView keyboardShouldPersistTaps="handled">
+        {/* Focusable, so that a keyboard can scroll content that holds no control. */}
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
           <Column style={styles.section}>{children}</Column>
         </ScrollView>
         {footer ? (
