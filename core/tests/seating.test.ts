@@ -155,6 +155,12 @@ test('a choir stands behind the strings, woodwind and brass', () => {
   expect(sortFromFront(expectedParts)).toEqual(expectedParts);
 });
 
+test('a small inner string section skips no arc beside a large outer one', () => {
+  const { plan } = seatEnsemble({ Flute: 81, 'Violin I': 17, 'Violin II': 5 }, 'american');
+  const secondViolins = plan.markers.filter(({ part }) => part === 'Violin II');
+  expect(isConnected(secondViolins, MAX_SECTION_GAP)).toBe(true);
+});
+
 test('woodwind principals meet in the middle', () => {
   const { findSeat } = seatEnsemble(ENSEMBLES.orchestra, 'american');
   expect(getDistance(findSeat('Flute 1'), findSeat('Oboe 1'))).toBeLessThan(1);

@@ -75,7 +75,7 @@ function drawSeatName(document: PdfDocument, seat: SceneSeat, scale: number): vo
   const width = 1.04 * seat.width * scale;
   const maxSize = Math.max(MIN_NAME_SIZE, Math.min(MAX_NAME_SIZE, width / 4));
   lines.forEach((line, index) => {
-    const fittingSize = (0.98 * width) / measureTextWidth(document, line, { size: 1 });
+    const fittingSize = (0.88 * width) / measureTextWidth(document, line, { size: 1 });
     const size = Math.max(MIN_NAME_SIZE, Math.min(maxSize, fittingSize));
     const offsetY = (index - (lines.length - 1) / 2) * maxSize * NAME_LINE_HEIGHT;
     const centre = { x: seat.x * scale, y: seat.y * scale + offsetY };

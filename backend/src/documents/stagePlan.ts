@@ -32,9 +32,9 @@ const LABEL_SIZE = 8.5;
 const PAGE_SIZES = { A4: { width: 842, depth: 595 }, A3: { width: 1191, depth: 842 } };
 /** Below this many points a metre, names on A4 are too small to read. */
 const MIN_A4_SCALE = 30;
-const COLUMN_COUNT = 3;
-const COLUMN_GAP = 28;
-const NOTE_WIDTH = 100;
+const COLUMN_COUNT = 4;
+const COLUMN_GAP = 18;
+const NOTE_WIDTH = 82;
 const BLOCK_GAP = 12;
 
 /** A heading and its rows in the lists that follow the drawing. */
@@ -92,7 +92,7 @@ function drawLists(
   for (const { heading, rows } of blocks) {
     const lines = [heading, ...rows].map((row) => {
       const options: TextOptions = {
-        size: 9.5,
+        size: 9,
         lineHeight: 1.45,
         typeface: row === heading ? 'semibold' : 'regular',
         width: columnWidth - (row.note ? NOTE_WIDTH : 0),
@@ -108,7 +108,7 @@ function drawLists(
         x: x + columnWidth - NOTE_WIDTH,
         y: y + 1,
         width: NOTE_WIDTH,
-        size: 8.5,
+        size: 8,
         align: 'right',
         color: PDF_COLORS.secondaryText,
         maxLineCount: 1,
@@ -144,11 +144,11 @@ function listChangeoverBlocks(concert: Concert, seats: Seat[]): ListBlock[] {
   const setups = listWorkSetups(seats, concert);
   if (setups.every(({ changes }) => changes.length === 0)) return [];
   return setups.map(({ title, equipment, changes }, index) => ({
-    heading: {
-      text: `${index + 1}. ${title}`,
-      note: formatEquipment({ ...equipment, singerCount: 0 }),
-    },
-    rows: (changes.length > 0 ? changes : ['No change']).map((text) => ({ text })),
+    heading: { text: `${index + 1}. ${title}` },
+    rows: [
+      ...(changes.length > 0 ? changes : ['No change']),
+      `On stage: ${formatEquipment(equipment) || 'nobody'}`,
+    ].map((text) => ({ text })),
   }));
 }
 

@@ -22,8 +22,8 @@ export const ARRANGEMENTS = [
   'concertBand',
   'brassBand',
   'choir',
-  'choirAndOrchestra',
   'chamber',
+  'choirAndOrchestra',
 ] as const;
 export type Arrangement = (typeof ARRANGEMENTS)[number];
 

@@ -1,4 +1,4 @@
-import { clamp, type Point } from '../stage/geometry';
+import type { Point } from '../stage/geometry';
 import { type ArcLayout, createArcLayout, measureRow, placeRow, type RowSection } from './arcs';
 import type { ArrangementRule, RowRule } from './arrangements';
 import { placeChoirRows } from './choirRows';
@@ -25,12 +25,18 @@ function buildRow(
   });
 }
 
-/** Without strings, the first arc grows until it holds the whole front row. */
+/** Without strings, the first arc grows until it holds the front row, or half of a long one. */
 function getFirstRadius(sections: SeatingSection[], rule: ArrangementRule): number {
   const [frontRow] = rule.rows;
   if (rule.strings || !frontRow) return CONDUCTED_RADIUS;
-  const radius = Math.ceil((10 * measureRow(buildRow(sections, frontRow))) / Math.PI) / 10;
-  return clamp(radius, rule.hasPodium ? CONDUCTED_RADIUS : UNCONDUCTED_RADIUS, MAX_FIRST_RADIUS);
+  const row = buildRow(sections, frontRow);
+  const radius = [1, 2]
+    .map((arcCount) => Math.ceil((10 * measureRow(row, arcCount)) / Math.PI) / 10)
+    .find((candidate) => candidate <= MAX_FIRST_RADIUS);
+  return Math.max(
+    radius ?? MAX_FIRST_RADIUS,
+    rule.hasPodium ? CONDUCTED_RADIUS : UNCONDUCTED_RADIUS,
+  );
 }
 
 function placeStrings(layout: ArcLayout, sections: SeatingSection[], rule: ArrangementRule): void {

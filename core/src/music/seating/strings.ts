@@ -37,7 +37,10 @@ export function placeStringQuadrant(
     const [outerRemaining, innerRemaining] = [countRemaining(outer), countRemaining(inner)];
     // The inner section gets the odd desk while it can still use the middle of the stage.
     const roundShare = arcIndex < FULL_ARC_COUNT ? Math.ceil : Math.round;
-    const innerShare = roundShare((capacity * innerRemaining) / (outerRemaining + innerRemaining));
+    const innerShare = Math.max(
+      1,
+      roundShare((capacity * innerRemaining) / (outerRemaining + innerRemaining)),
+    );
     const innerCount = Math.min(innerRemaining, innerShare, capacity - Math.min(1, outerRemaining));
     const outerCount = Math.min(outerRemaining, capacity - innerCount);
 

@@ -21,7 +21,7 @@ export function ArrangeCard({ editor }: EditorProps): ReactNode {
   const hint =
     sections.length === 0
       ? 'Nobody to seat yet. Add chairs on the Players tab, or give your members a part.'
-      : seats.length > 0 && 'This replaces the seats on the plan. You can undo it.';
+      : seats.length > 0 && 'Replaces all the seats. You can undo it.';
 
   return (
     <Card>

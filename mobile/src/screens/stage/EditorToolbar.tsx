@@ -36,18 +36,21 @@ function FindSheet({ editor, onClose }: EditorProps & { onClose: () => void }): 
   );
 }
 
-export function EditorToolbar({ editor }: EditorProps): ReactNode {
+export function EditorToolbar({
+  editor,
+  surface,
+}: EditorProps & { surface: 'card' | 'backdrop' }): ReactNode {
   const { concert, plan, canvas } = editor;
   const [isFinding, setFinding] = useState(false);
   const isEmpty = plan.markers.length === 0;
   return (
     <Row gap="none" justify="space-between" role="toolbar" aria-label="Stage tools">
       <Row gap="xs">
-        <ZoomButtons canvas={canvas} />
+        <ZoomButtons surface={surface} canvas={canvas} focus={editor.selection[0]} />
         <RoundButton
           icon="search"
           label="Find on the plan"
-          surface="card"
+          surface={surface}
           isDisabled={isEmpty}
           onPress={() => setFinding(true)}
         />
@@ -56,21 +59,21 @@ export function EditorToolbar({ editor }: EditorProps): ReactNode {
         <RoundButton
           icon="arrow-undo-outline"
           label="Undo"
-          surface="card"
+          surface={surface}
           isDisabled={!editor.canUndo}
           onPress={editor.undoEdit}
         />
         <RoundButton
           icon="arrow-redo-outline"
           label="Redo"
-          surface="card"
+          surface={surface}
           isDisabled={!editor.canRedo}
           onPress={editor.redoEdit}
         />
         <RoundButton
           icon="print-outline"
           label="Print stage plan"
-          surface="card"
+          surface={surface}
           isDisabled={isEmpty}
           onPress={() => printStagePlan(concert, canvas.scene.view)}
         />

@@ -56,17 +56,17 @@ function PlanSheet({
         </View>
       }
     >
-      <Row wraps justify="space-between">
-        <ViewChoice canvas={canvas} />
-        <Row gap="xs">
-          <ZoomButtons canvas={canvas} />
-        </Row>
+      <Row gap="xs">
+        <Column fills>
+          {seat ? (
+            <SeatRow seat={seat} />
+          ) : (
+            <Text color="secondary">Tap a seat to see who has it.</Text>
+          )}
+        </Column>
+        <ZoomButtons canvas={canvas} focus={seat} />
       </Row>
-      {seat ? (
-        <SeatRow seat={seat} />
-      ) : (
-        <Text color="secondary">Tap a seat to see who has it.</Text>
-      )}
+      <ViewChoice canvas={canvas} />
       <Button
         variant="secondary"
         icon="print-outline"

@@ -145,5 +145,5 @@ export function SelectionCard({ editor }: EditorProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.xs },
-  action: { flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, minWidth: '31%', paddingHorizontal: spacing.xs },
 });

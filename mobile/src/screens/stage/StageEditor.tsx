@@ -17,6 +17,7 @@ import { StageCanvas } from './canvas/StageCanvas';
 import { ViewChoice } from './canvas/ViewControls';
 import { handleMarkerDrop, handleStageTap } from './editorActions';
 import { EditorToolbar } from './EditorToolbar';
+import { ExtraPlayersBanner } from './ExtraPlayersBanner';
 import { MarkerPalette } from './MarkerPalette';
 import { PlanStatus } from './PlanStatus';
 import { SelectionCard } from './SelectionCard';
@@ -68,7 +69,7 @@ function LoadedEditor({ concert, plan }: { concert: Concert; plan: StagePlan }):
           isLandscape && { marginBottom: paddingBottom },
         ]}
       >
-        <EditorToolbar editor={editor} />
+        <EditorToolbar editor={editor} surface={isLarge ? 'card' : 'backdrop'} />
         <StageCanvas
           ref={canvasRef}
           canvas={canvas}
@@ -89,13 +90,18 @@ function LoadedEditor({ concert, plan }: { concert: Concert; plan: StagePlan }):
         )}
       </CanvasPane>
       <Column style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
-        <ScrollView ref={panelRef} contentContainerStyle={[styles.panelContent, { paddingBottom }]}>
+        <ScrollView
+          ref={panelRef}
+          style={styles.panelScroller}
+          contentContainerStyle={[styles.panelContent, { paddingBottom }]}
+        >
           <SelectionCard editor={editor} />
           {fitWarning && <Banner tone="negative" icon="resize-outline" message={fitWarning} />}
           {!isLarge && <PlanStatus editor={editor} />}
           <ArrangeCard editor={editor} />
           {!isTall && <MarkerPalette editor={editor} />}
           <UnseatedList editor={editor} />
+          <ExtraPlayersBanner editor={editor} />
           {setups.length > 1 && seats.length > 0 && (
             <WorkStepper parts={concert.parts} setups={setups} setup={setup} onChange={setItemId} />
           )}
@@ -127,5 +133,7 @@ const styles = StyleSheet.create({
   largePane: { flex: 2 },
   sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '45%' },
   bottomPanel: { flex: 1 },
-  panelContent: { gap: spacing.md },
+  // The scroll view extends into the gutters, so that it does not clip the cards' shadows.
+  panelScroller: { marginHorizontal: -spacing.lg },
+  panelContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

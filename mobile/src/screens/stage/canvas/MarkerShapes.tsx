@@ -11,8 +11,8 @@ import { fontFamilies } from '../../../theme/fonts';
 import { useTheme } from '../../../theme/useTheme';
 
 /** SVG user units are centimetres, because phones lay out very small font sizes badly. */
-export const UNITS_PER_METRE = 100;
-export const DIMMED_OPACITY = 0.22;
+const UNITS_PER_METRE = 100;
+const DIMMED_OPACITY = 0.22;
 /** From the middle of a capital letter to the baseline, as a fraction of the font size. */
 const BASELINE_OFFSET = 0.36;
 

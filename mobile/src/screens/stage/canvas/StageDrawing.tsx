@@ -13,7 +13,7 @@ import {
   toUnits,
 } from './MarkerShapes';
 
-const SELECTION_OUTSET = 0.09;
+const SELECTION_OUTSET = 0.07;
 
 export interface SceneProps {
   scene: StageScene;
@@ -116,7 +116,7 @@ export function StageDrawing({
           outset={SELECTION_OUTSET}
           fill="none"
           stroke={stage.selection}
-          strokeWidth={8}
+          strokeWidth={7}
         />
       ))}
       {listMarkers(liftedIds).map((marker) => (

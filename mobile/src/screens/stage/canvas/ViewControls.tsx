@@ -1,3 +1,4 @@
+import { type Point, projectPoint } from '@ripieno/core/music/stage/geometry';
 import { VIEW_NAMES } from '@ripieno/core/music/stage/scene';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,9 +8,21 @@ import type { StageCanvasState } from './useStageCanvas';
 
 const ZOOM_STEP = 2;
 
-export function ZoomButtons({ canvas: { viewport } }: { canvas: StageCanvasState }): ReactNode {
+interface ZoomButtonsProps {
+  canvas: StageCanvasState;
+  /** The stage point to zoom towards. */
+  focus: Point | undefined;
+  surface?: 'card' | 'backdrop';
+}
+
+export function ZoomButtons({
+  canvas: { scene, viewport },
+  focus,
+  surface = 'card',
+}: ZoomButtonsProps): ReactNode {
   function zoomBy(factor: number): void {
     viewport.zoomBy(factor);
+    if (focus) viewport.centrePoint(projectPoint(focus, scene.view));
     viewport.settleZoom();
   }
 
@@ -18,14 +31,14 @@ export function ZoomButtons({ canvas: { viewport } }: { canvas: StageCanvasState
       <RoundButton
         icon="remove"
         label="Zoom out"
-        surface="card"
+        surface={surface}
         isDisabled={viewport.settledZoom <= 1}
         onPress={() => zoomBy(1 / ZOOM_STEP)}
       />
       <RoundButton
         icon="add"
         label="Zoom in"
-        surface="card"
+        surface={surface}
         isDisabled={viewport.settledZoom >= viewport.maxZoom}
         onPress={() => zoomBy(ZOOM_STEP)}
       />

@@ -29,7 +29,8 @@ export interface Viewport {
   /** Keeps `focus`, by default the centre of the canvas, in place. */
   zoomBy: (factor: number, focus?: Point) => void;
   settleZoom: () => void;
-  /** Pans to `scenePoint` unless it is in view. */
+  centrePoint: (scenePoint: Point) => void;
+  /** Centres `scenePoint` unless it is in view. */
   revealPoint: (scenePoint: Point) => void;
 }
 
@@ -60,6 +61,11 @@ export function useViewport(bounds: Box): Viewport {
     transform.set(transformRef.current);
   }
 
+  function getCentringTransform({ x, y }: Point): Transform {
+    const { zoom } = transformRef.current;
+    return { x: (sceneCentre.x - x) * getScale(), y: (sceneCentre.y - y) * getScale(), zoom };
+  }
+
   return {
     fitScale,
     settledZoom,
@@ -86,12 +92,12 @@ export function useViewport(bounds: Box): Viewport {
       });
     },
     settleZoom: () => setSettledZoom(transformRef.current.zoom),
+    centrePoint: (scenePoint) => setTransform(getCentringTransform(scenePoint)),
     revealPoint(scenePoint) {
-      const current = transformRef.current;
-      const x = (sceneCentre.x - scenePoint.x) * getScale();
-      const y = (sceneCentre.y - scenePoint.y) * getScale();
-      if (Math.abs(current.x - x) > canvasCentre.x || Math.abs(current.y - y) > canvasCentre.y) {
-        setTransform({ ...current, x, y });
+      const { x, y } = transformRef.current;
+      const centred = getCentringTransform(scenePoint);
+      if (Math.abs(centred.x - x) > canvasCentre.x || Math.abs(centred.y - y) > canvasCentre.y) {
+        setTransform(centred);
       }
     },
   };
