@@ -15,7 +15,7 @@ CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statem
 CREATE TYPE "public"."application_status" AS ENUM('pending', 'accepted', 'declined', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('member', 'guest');--> statement-breakpoint
 CREATE TYPE "public"."notice_status" AS ENUM('open', 'closed');--> statement-breakpoint
-CREATE TYPE "public"."stage_arrangement" AS ENUM('american', 'german', 'concertBand', 'brassBand', 'choir', 'choirAndOrchestra', 'chamber');--> statement-breakpoint
+CREATE TYPE "public"."stage_arrangement" AS ENUM('american', 'german', 'concertBand', 'brassBand', 'choir', 'chamber', 'choirAndOrchestra');--> statement-breakpoint
 CREATE TYPE "public"."stage_marker_kind" AS ENUM('seat', 'podium', 'piano', 'harp', 'percussion', 'riser', 'text');--> statement-breakpoint
 CREATE TYPE "public"."composer_period" AS ENUM('medieval', 'renaissance', 'baroque', 'classical', 'romantic', 'modern', 'contemporary');--> statement-breakpoint
 CREATE TYPE "public"."repertoire_status" AS ENUM('considering', 'rehearsing', 'performed');--> statement-breakpoint
