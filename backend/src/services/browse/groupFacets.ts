@@ -47,7 +47,7 @@ export async function listGroupFacets(
   context: Context,
   query: GroupQuery,
 ): Promise<Page<GroupFacet>> {
-  const textQuery = await parseTextQuery(context, query.q);
+  const textQuery = await parseTextQuery(context, query.q, { isVocabularyComplete: true });
   const filters = buildGroupFilters(context, query);
   const failedFilters = GROUP_FILTER_NAMES.map(
     (name) => sql`case when ${filters[name] ?? true} then '' else ${name} end`,

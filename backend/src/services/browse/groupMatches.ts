@@ -59,6 +59,7 @@ async function findPerformances(
       any_term: formatTsquery(terms, 'anyWord'),
     }));
   if (searches.length === 0) return [];
+  // ts_match_vq is `@@` as a function, which keeps the planner on the index of the group's own rows.
   const { rows } = await db.execute<PerformanceMatch>(sql`
     select search.id as "groupId", latest.*
     from json_to_recordset(${JSON.stringify(searches)}) as search(id uuid, all_terms tsquery, any_term tsquery),

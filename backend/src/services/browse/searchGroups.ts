@@ -65,7 +65,7 @@ export async function searchGroups(
   query: GroupQuery,
 ): Promise<Page<GroupResult>> {
   const { limit = SEARCH_PAGE_SIZE } = query;
-  const textQuery = await parseTextQuery(context, query.q);
+  const textQuery = await parseTextQuery(context, query.q, { isVocabularyComplete: true });
   const { items: groupIds, nextCursor } = buildPage(
     await listRankedGroups(context, query, textQuery, limit + 1),
     limit,

@@ -12,11 +12,13 @@ import { definePreparedQuery } from '../../db/queries';
 import { groups } from '../../db/schema/groups';
 import { performances } from '../../db/schema/performances';
 import { performanceSearch } from '../../db/schema/search';
-import { matchesText, parseTextQuery } from '../search/textQuery';
+import { matchesText, parseTextQuery, type TextQuery } from '../search/textQuery';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildPage, decodeCursor, timeCursorSchema } from '../shared/pagination';
 import { listProgrammedWorks } from './programmedWorks';
 import { assertGroupVisible, isListedGroup } from './visibility';
+
+const SCOPE_SAMPLE_SIZE = 500;
 
 const cursorSchema = z.object({
   scope: z.enum(['sameEntry', 'anyEntry']),
@@ -34,9 +36,30 @@ function isWithinDays({ from, to }: PerformanceQuery): SQL | undefined {
 }
 
 /**
- * Words are first sought in one work, so that "Mozart Requiem" is not Mozart beside Fauré's. Only
- * if that finds nothing, and not within one group's history, may they be anywhere in the programme.
+ * Words are sought within one work, so that "Mozart Requiem" is not Mozart beside Fauré's, unless
+ * no work has them all, as with "Mozart Fauré". A sample decides, since proof could read every row.
  */
+async function chooseScope(
+  { db }: Context,
+  filter: SQL | undefined,
+  textQuery: TextQuery | null,
+): Promise<Cursor['scope']> {
+  if (!textQuery || textQuery.length < 2) return 'sameEntry';
+  const { tokens } = performanceSearch;
+  const sample = db
+    .select({ tokens })
+    .from(performanceSearch)
+    .where(and(filter, matchesText(tokens, textQuery)))
+    .limit(SCOPE_SAMPLE_SIZE)
+    .as('sample');
+  const rows = await db
+    .select()
+    .from(sample)
+    .where(matchesText(sample.tokens, textQuery, 'sameEntry'))
+    .limit(1);
+  return rows.length > 0 ? 'sameEntry' : 'anyEntry';
+}
+
 async function findPerformanceIds(
   context: Context,
   query: PerformanceQuery,
@@ -45,7 +68,7 @@ async function findPerformanceIds(
   const { performanceId, date, tokens, regionKey } = performanceSearch;
   const { limit = SEARCH_PAGE_SIZE, region } = query;
   const cursor = decodeCursor(cursorSchema, query.cursor);
-  const textQuery = await parseTextQuery(context, query.q);
+  const textQuery = await parseTextQuery(context, query.q, { isVocabularyComplete: !groupId });
   const [isInPeriod, order, comparison] =
     query.period === 'past' ? [lte, desc, sql`<`] : [gt, asc, sql`>`];
   const filter = and(
@@ -58,22 +81,19 @@ async function findPerformanceIds(
       : isInPeriod(date, context.clock.now()),
   );
 
-  async function findPage(scope: Cursor['scope']): Promise<Page<string>> {
-    const rows = await context.db
-      .select({ id: performanceId, date })
-      .from(performanceSearch)
-      .where(and(filter, matchesText(tokens, textQuery, scope)))
-      .orderBy(order(date), order(performanceId))
-      .limit(limit + 1);
-    return buildPage(rows, limit, {
-      toItem: (row) => row.id,
-      toKeyset: (row): Cursor => ({ scope, keyset: [row.date.toISOString(), row.id] }),
-    });
-  }
-
-  const page = await findPage(cursor?.scope ?? 'sameEntry');
-  const canWiden = !cursor && !groupId && textQuery !== null && textQuery.length > 1;
-  return page.items.length === 0 && canWiden ? findPage('anyEntry') : page;
+  // A group's history answers "have they played it?", so its scope is never widened.
+  const scope =
+    cursor?.scope ?? (groupId ? 'sameEntry' : await chooseScope(context, filter, textQuery));
+  const rows = await context.db
+    .select({ id: performanceId, date })
+    .from(performanceSearch)
+    .where(and(filter, matchesText(tokens, textQuery, scope)))
+    .orderBy(order(date), order(performanceId))
+    .limit(limit + 1);
+  return buildPage(rows, limit, {
+    toItem: (row) => row.id,
+    toKeyset: (row): Cursor => ({ scope, keyset: [row.date.toISOString(), row.id] }),
+  });
 }
 
 const getSummariesQuery = definePreparedQuery((db) =>

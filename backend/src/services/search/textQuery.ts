@@ -6,7 +6,7 @@ import {
 } from '@ripieno/core/rules/searchText';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { findCorrections } from './vocabulary';
+import { findCompletions, findCorrections, MAX_COMPLETIONS } from './vocabulary';
 
 const MAX_QUERY_WORDS = 12;
 const SAME_ENTRY = ' <0> ';
@@ -23,32 +23,51 @@ export type TextQuery = QueryTerm[];
 const SCOPE_OPERATORS = { sameEntry: SAME_ENTRY, anyEntry: ' & ', anyWord: ' | ' };
 type MatchScope = keyof typeof SCOPE_OPERATORS;
 
-function formatWord(word: string, isLastWord: boolean): string {
-  if (isCjkWord(word)) {
-    return listQueryTokens(word)
-      .map((token) => (token.length === 1 ? `'${token}':*` : `'${token}'`))
-      .join(SAME_ENTRY);
-  }
+interface ParseOptions {
+  /**
+   * Set when every searched token is in the vocabulary. A prefix is then replaced by its few
+   * completions, which PostgreSQL both estimates and looks up far better than a prefix.
+   */
+  isVocabularyComplete?: boolean;
+}
+
+/** A lone CJK character is a prefix, because the index holds it as the start of a bigram. */
+function formatExactText(text: string): string {
+  return text
+    .split(' ')
+    .flatMap(listQueryTokens)
+    .map((token) => (token.length === 1 && isCjkWord(token) ? `'${token}':*` : `'${token}'`))
+    .join(SAME_ENTRY);
+}
+
+function formatWord(word: string, isLastWord: boolean, completions: string[] = []): string {
   // "2" must not find No. 25, nor the "b" of "b minor" every word that starts with it.
-  const isPrefix = !isNumberWord(word) && (word.length > 1 || isLastWord);
-  return isPrefix ? `'${word}':*` : `'${word}'`;
+  if (isCjkWord(word) || isNumberWord(word) || (word.length === 1 && !isLastWord)) {
+    return formatExactText(word);
+  }
+  if (completions.length === 0 || completions.length > MAX_COMPLETIONS) return `'${word}':*`;
+  return `(${completions.map((token) => `'${token}'`).join(' | ')})`;
 }
 
 /** Splits typed text into words and corrects their typos. Null when nothing was typed. */
 export async function parseTextQuery(
   context: Context,
   text: string | undefined,
+  { isVocabularyComplete }: ParseOptions = {},
 ): Promise<TextQuery | null> {
   if (!text) return null;
   const words = splitSearchWords(text).slice(0, MAX_QUERY_WORDS);
-  const corrections = await findCorrections(context, words);
+  const completions = await findCompletions(context, words.flatMap(listQueryTokens));
+  const unknownWords = words.filter((word) =>
+    listQueryTokens(word).some((token) => completions.get(token)?.length === 0),
+  );
+  const corrections = await findCorrections(context, unknownWords);
   return words.map((word, index) => {
-    const alternatives = [word, ...(corrections.get(word) ?? [])].map((spelling) =>
-      spelling
-        .split(' ')
-        .map((piece) => formatWord(piece, index === words.length - 1))
-        .join(SAME_ENTRY),
-    );
+    const isLastWord = index === words.length - 1;
+    const alternatives = [
+      formatWord(word, isLastWord, isVocabularyComplete ? completions.get(word) : undefined),
+      ...(corrections.get(word) ?? []).map(formatExactText),
+    ];
     return { word, tsquery: `(${alternatives.join(' | ')})` };
   });
 }

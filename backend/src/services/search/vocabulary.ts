@@ -11,8 +11,10 @@ import type { Context } from '../../context';
 import { definePreparedQuery } from '../../db/queries';
 import { searchVocabulary } from '../../db/schema/search';
 
+export const MAX_COMPLETIONS = 16;
 const MAX_CORRECTIONS = 8;
 const MIN_CJK_TYPO_LENGTH = 3;
+const LAST_CODE_POINT = '\u{10ffff}';
 
 /** A word's start, whole and with each letter deleted. Words one edit apart share such a key. */
 function listTypoKeys(word: string): string[] {
@@ -35,17 +37,27 @@ export async function addToVocabulary({ db }: Pick<Context, 'db'>, texts: string
     on conflict do nothing`);
 }
 
-const getUnknownTokensQuery = definePreparedQuery((db) =>
+const getCompletionsQuery = definePreparedQuery((db) =>
   db
-    .select({ token: sql<string>`typed.token` })
+    .select({
+      token: sql<string>`typed.token`,
+      completions: sql<string[]>`array(
+        select known.token from ${searchVocabulary} as known
+        where known.token >= typed.token and known.token < typed.token || ${LAST_CODE_POINT}
+        order by known.token limit ${sql.raw(String(MAX_COMPLETIONS + 1))})`,
+    })
     .from(sql`unnest(${sql.placeholder('tokens')}::text[]) as typed(token)`)
-    .where(
-      sql`starts_with(
-        (select min(known.token) from ${searchVocabulary} as known where known.token >= typed.token),
-        typed.token) is not true`,
-    )
-    .prepare('list_unknown_tokens'),
+    .prepare('list_completions'),
 );
+
+/** Maps each of `tokens` to the known tokens that start with it, up to `MAX_COMPLETIONS` + 1. */
+export async function findCompletions(
+  { db }: Context,
+  tokens: string[],
+): Promise<Map<string, string[]>> {
+  const rows = await getCompletionsQuery(db).execute({ tokens });
+  return new Map(rows.map(({ token, completions }) => [token, completions]));
+}
 
 /** A CJK word is corrected by leaving out each of its characters in turn. */
 function listCjkCorrections(word: string): string[] {
@@ -53,15 +65,11 @@ function listCjkCorrections(word: string): string[] {
   return Array.from(word, (_, index) => `${word.slice(0, index)} ${word.slice(index + 1)}`.trim());
 }
 
-/** Maps each of `words` that starts no known token to the spellings that it may stand for. */
+/** Maps each of `unknownWords` to the spellings that it may stand for. */
 export async function findCorrections(
   { db }: Context,
-  words: string[],
+  unknownWords: string[],
 ): Promise<Map<string, string[]>> {
-  const rows = await getUnknownTokensQuery(db).execute({ tokens: words.flatMap(listQueryTokens) });
-  const unknownWords = words.filter((word) =>
-    rows.some(({ token }) => listQueryTokens(word).includes(token)),
-  );
   const typoKeys = unknownWords.flatMap(listTypoKeys);
   const candidates =
     typoKeys.length === 0
