@@ -30,3 +30,7 @@ export function setGroupFilter(name: GroupFilterName, value: string | undefined)
     name === 'region' ? { region: value } : { groupFilters: { ...groupFilters, [name]: value } },
   );
 }
+
+export function clearGroupFilters(): void {
+  useBrowseStore.setState({ region: undefined, groupFilters: {} });
+}

@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { ResourceView } from '../../../components/states/ResourceView';
 import { Touchable } from '../../../components/Touchable';
 import { useGroupFacets } from '../../../services/browse';
-import { setGroupFilter, useBrowseStore } from '../../../stores/browse';
+import { clearGroupFilters, setGroupFilter } from '../../../stores/browse';
 import { MIN_TARGET_SIZE } from '../../../theme/tokens';
 import { FILTER_LABELS, listFacetOptions, useGroupQuery } from './groupFilters';
 
@@ -65,11 +65,7 @@ function AllFiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
         }
         onPress={onClose}
       />
-      <Button
-        variant="link"
-        label="Clear filters"
-        onPress={() => useBrowseStore.setState({ region: undefined, groupFilters: {} })}
-      />
+      <Button variant="link" label="Clear filters" onPress={clearGroupFilters} />
     </>
   );
   return (

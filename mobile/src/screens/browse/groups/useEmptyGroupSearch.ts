@@ -1,8 +1,8 @@
-import type { GroupQuery } from '@ripieno/core/contracts/search';
+import { GROUP_FILTER_NAMES, type GroupQuery } from '@ripieno/core/contracts/search';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { PlaceholderProps } from '../../../components/states/Placeholder';
 import { useGroupFacets } from '../../../services/browse';
-import { setGroupFilter, useBrowseStore } from '../../../stores/browse';
+import { clearGroupFilters, setGroupFilter, useBrowseStore } from '../../../stores/browse';
 import { describeFilter } from './groupFilters';
 
 const NO_RESULTS = { icon: 'search-outline', title: 'No groups found' } as const;
@@ -32,15 +32,17 @@ export function useEmptyGroupSearch(query: GroupQuery, isEmpty: boolean): Placeh
       action: { label: 'Show dormant groups', onPress: () => setGroupFilter('activity', 'any') },
     };
   }
-  if (!Object.values(query).some(Boolean)) {
-    return { ...NO_RESULTS, message: 'Groups appear here as soon as they’re listed.' };
+  if (GROUP_FILTER_NAMES.some((name) => query[name])) {
+    return {
+      ...NO_RESULTS,
+      message: 'No group matches this search with these filters.',
+      action: { label: 'Clear filters', onPress: clearGroupFilters },
+    };
   }
+  if (!query.q) return { ...NO_RESULTS, message: 'Groups appear here as soon as they’re listed.' };
   return {
     ...NO_RESULTS,
     message: 'Try a town, a composer or fewer words.',
-    action: {
-      label: 'Show all groups',
-      onPress: () => useBrowseStore.setState({ text: '', region: undefined, groupFilters: {} }),
-    },
+    action: { label: 'Show all groups', onPress: () => useBrowseStore.setState({ text: '' }) },
   };
 }

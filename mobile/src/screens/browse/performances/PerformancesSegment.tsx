@@ -13,22 +13,27 @@ import { PerformanceTimeline } from './PerformanceTimeline';
 
 const PERIOD_OPTIONS = toOptions({ upcoming: 'Upcoming', past: 'Past' });
 
-/** Also drops the date range. */
-function showPeriod(period: PerformanceFilters['period']): void {
-  useBrowseStore.setState({ performanceFilters: { period } });
+function updateFilters(changes: PerformanceFilters): void {
+  useBrowseStore.setState(({ performanceFilters }) => ({
+    performanceFilters: { ...performanceFilters, ...changes },
+  }));
+}
+
+function clearDates(): void {
+  updateFilters({ from: undefined, to: undefined });
 }
 
 /** The next way to widen a search that found nothing, narrowest filter first. */
 function getWideningAction(query: PerformanceQuery): ButtonAction | undefined {
   const { q, region, period, from, to } = query;
-  if (from || to) return { label: 'Show all dates', onPress: () => showPeriod(period) };
+  if (from || to) return { label: 'Show all dates', onPress: clearDates };
   if (region)
     return {
       label: `Remove “${region}”`,
       onPress: () => useBrowseStore.setState({ region: undefined }),
     };
   if (period === 'upcoming')
-    return { label: 'Show past performances', onPress: () => showPeriod('past') };
+    return { label: 'Show past performances', onPress: () => updateFilters({ period: 'past' }) };
   return q
     ? { label: 'Show all performances', onPress: () => useBrowseStore.setState({ text: '' }) }
     : undefined;
@@ -43,7 +48,7 @@ export function PerformancesSegment(): ReactNode {
         <FilterChip
           label="Dates"
           valueLabel={describeDateRange(query)}
-          onClear={() => showPeriod(query.period)}
+          onClear={clearDates}
           renderSheet={(onClose) => <DateRangeSheet onClose={onClose} />}
         />
         {PERIOD_OPTIONS.map(({ value, label }) => (
@@ -52,7 +57,7 @@ export function PerformancesSegment(): ReactNode {
             role="radio"
             label={label}
             isSelected={value === query.period}
-            onPress={() => showPeriod(value)}
+            onPress={() => updateFilters({ period: value })}
           />
         ))}
       </FilterBar>
