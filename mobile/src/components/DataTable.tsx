@@ -208,7 +208,7 @@ const useStyles = defineStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     backgroundColor: colors.surface,
   },
-  sticky: { position: 'sticky' as ViewStyle['position'], left: 0 },
+  sticky: { position: 'sticky', left: 0 },
   titleButton: { alignSelf: 'stretch', minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   cell: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center' },
   figure: { fontVariant: ['tabular-nums'], textAlign: 'right' },

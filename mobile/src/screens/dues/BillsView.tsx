@@ -8,7 +8,6 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { TwoPanes } from '../../components/TwoPanes';
 import { confirmReminders } from './confirmedActions';
 import { InstructionsEditor } from './InstructionsEditor';
 import { describeItemTerms, STATE_TONES } from './labels';
@@ -66,7 +65,7 @@ interface BillsViewProps {
 
 export function BillsView({ groupId, report, onOpenItem }: BillsViewProps): ReactNode {
   return (
-    <TwoPanes>
+    <>
       {groupByCurrency(report.items).map(({ currency, items }) => (
         <TotalsCard
           key={currency}
@@ -75,12 +74,10 @@ export function BillsView({ groupId, report, onOpenItem }: BillsViewProps): Reac
           onRemind={() => confirmReminders(groupId)}
         />
       ))}
-      <>
-        {report.items.map((item) => (
-          <ItemCard key={item.id} item={item} onPress={() => onOpenItem(item)} />
-        ))}
-        <InstructionsEditor groupId={groupId} text={report.paymentInstructions} />
-      </>
-    </TwoPanes>
+      {report.items.map((item) => (
+        <ItemCard key={item.id} item={item} onPress={() => onOpenItem(item)} />
+      ))}
+      <InstructionsEditor groupId={groupId} text={report.paymentInstructions} />
+    </>
   );
 }

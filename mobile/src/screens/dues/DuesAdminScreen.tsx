@@ -98,7 +98,7 @@ function GroupDues({ group }: { group: Group }): ReactNode {
     />
   );
   return (
-    <DetailFrame header={header} footer={footer} resource={resource} isWide>
+    <DetailFrame header={header} footer={footer} resource={resource}>
       {renderReport}
     </DetailFrame>
   );

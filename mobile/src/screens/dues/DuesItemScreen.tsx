@@ -7,7 +7,6 @@ import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { Placeholder } from '../../components/states/Placeholder';
 import { ResourceView } from '../../components/states/ResourceView';
-import { TwoPanes } from '../../components/TwoPanes';
 import { goBack } from '../../navigation/rootNavigationRef';
 import { type ItemRef, useCharges, useDuesReport } from '../../services/dues';
 import { GroupGate } from '../groups/GroupGate';
@@ -55,10 +54,10 @@ function GroupDuesItem({ group, itemId }: { group: Group; itemId: string }): Rea
 
   return (
     <>
-      <DetailFrame header={header} footer={footer} resource={report} isWide>
+      <DetailFrame header={header} footer={footer} resource={report}>
         {() =>
           item ? (
-            <TwoPanes>
+            <>
               <TotalsCard
                 totals={item.totals}
                 currency={item.currency}
@@ -74,7 +73,7 @@ function GroupDuesItem({ group, itemId }: { group: Group; itemId: string }): Rea
                   />
                 )}
               </ResourceView>
-            </TwoPanes>
+            </>
           ) : (
             <Placeholder
               icon="receipt-outline"
