@@ -10,7 +10,8 @@ import { and, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { groupSearch } from '../../db/schema/search';
-import { formatTsquery, matchesText, parseTextQuery, type TextQuery } from '../search/textQuery';
+import { works } from '../../db/schema/works';
+import { matchesText, parseTextQuery, type TextQuery } from '../search/textQuery';
 import { buildPage, decodeCursor } from '../shared/pagination';
 import { buildGroupFilters, searchableGroups } from './groupFilters';
 import { explainMatches } from './groupMatches';
@@ -23,17 +24,31 @@ const cursorSchema = z.object({
 });
 type RankedGroup = z.infer<typeof cursorSchema>;
 
+async function hasMatchingWork({ db }: Context, query: TextQuery): Promise<boolean> {
+  return (await db.$count(works, matchesText(works.tokens, query))) > 0;
+}
+
 /**
  * Disjoint conditions, best first: every word in the name; every word in one work or in the
  * profile; the words anywhere. Each rank is alphabetical, so an index can serve any page of it.
  */
-function listRankConditions(query: TextQuery | null): (SQL | undefined)[] {
+async function listRankConditions(
+  context: Context,
+  query: TextQuery | null,
+): Promise<(SQL | undefined)[]> {
   if (!query) return [undefined];
   const matchesName = matchesText(groupSearch.nameTokens, query);
   const matchesOneEntry = matchesText(groupSearch.tokens, query, 'sameEntry');
-  const conditions = [matchesName, sql`${matchesOneEntry} and not ${matchesName}`];
-  if (formatTsquery(query, 'sameEntry') === formatTsquery(query, 'anyEntry')) return conditions;
-  return [...conditions, sql`${matchesText(groupSearch.tokens, query)} and not ${matchesOneEntry}`];
+  const matchesAnywhere = matchesText(groupSearch.tokens, query);
+  // Unless some work has all the words, the middle rank would read every candidate in vain.
+  if (query.length < 2 || !(await hasMatchingWork(context, query))) {
+    return [matchesName, sql`${matchesAnywhere} and not ${matchesName}`];
+  }
+  return [
+    matchesName,
+    sql`${matchesOneEntry} and not ${matchesName}`,
+    sql`${matchesAnywhere} and not ${matchesOneEntry}`,
+  ];
 }
 
 async function listRankedGroups(
@@ -46,7 +61,7 @@ async function listRankedGroups(
   const filters = Object.values(buildGroupFilters(context, query));
   const sortKey = sql`${groupSearch.sortName}, ${groupSearch.groupId}`;
   const rankedGroups: RankedGroup[] = [];
-  for (const [rank, hasRank] of listRankConditions(textQuery).entries()) {
+  for (const [rank, hasRank] of (await listRankConditions(context, textQuery)).entries()) {
     if (rankedGroups.length === rowCount) break;
     if (cursor && rank < cursor.rank) continue;
     const isAfterCursor =
