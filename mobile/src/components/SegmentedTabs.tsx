@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import type { Option } from './fields/option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this window width, four tabs fit only with smaller text and padding. */
+const COMPACT_BREAKPOINT = 375;
 
 interface SegmentedTabsProps<Value> {
   options: Option<Value>[];
@@ -19,13 +22,14 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < COMPACT_BREAKPOINT && options.length > 3;
   return (
     <View style={styles.track}>
       <ScrollView
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -35,10 +39,19 @@ export function SegmentedTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              style={styles.target}
+              style={[styles.target, isCompact && styles.compactTarget]}
             >
-              <View style={[styles.segment, isSelected && styles.selected]}>
-                <Text variant="label" color={isSelected ? 'accent' : 'secondary'}>
+              <View
+                style={[
+                  styles.segment,
+                  isCompact && styles.compactSegment,
+                  isSelected && styles.selected,
+                ]}
+              >
+                <Text
+                  variant={isCompact ? 'badge' : 'label'}
+                  color={isSelected ? 'accent' : 'secondary'}
+                >
                   {option.label}
                 </Text>
               </View>
@@ -67,6 +80,9 @@ const useStyles = defineStyles(({ colors, tones, isDark }) => ({
     paddingHorizontal: 6,
     borderRadius: radii.control - 3,
   },
+  compactContent: { paddingHorizontal: spacing.xs },
+  compactTarget: { paddingHorizontal: 0 },
+  compactSegment: { paddingHorizontal: spacing.xs },
   selected: {
     backgroundColor: isDark ? tones.accent.tint : colors.surface,
     boxShadow: '0 2px 6px rgba(15, 23, 42, 0.1)',

@@ -50,7 +50,7 @@ function MatchReason({ match, query }: { match: GroupMatch; query: string }): Re
       return (
         <>
           {match.kind === 'pastWork' ? 'Played' : 'Plays'} {text} in{' '}
-          {formatDate(match.date, 'MMMM yyyy')}
+          {formatDate(match.date, 'MMM yyyy')}
         </>
       );
   }
@@ -61,7 +61,7 @@ function GroupBadges({ group, preferredPartKey }: Omit<GroupResultCardProps, 'qu
   const wantedPart = wantedParts.find(({ key }) => key === preferredPartKey) ?? wantedParts[0];
   const otherPartsSuffix = wantedParts.length > 1 ? ` +${wantedParts.length - 1}` : '';
   return (
-    <Row wraps>
+    <Row gap="xs" wraps>
       {!group.isActive && <Badge tone="warning" label="Dormant" />}
       {wantedPart && (
         <Badge tone="positive" label={describeWantedPart(wantedPart) + otherPartsSuffix} />
