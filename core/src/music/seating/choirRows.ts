@@ -1,4 +1,4 @@
-import { clamp, type Point, sumBy } from '../stage/geometry';
+import { clamp, sumBy } from '../stage/geometry';
 import type { ArcLayout } from './arcs';
 import type { SeatingSection } from './roles';
 

@@ -15,7 +15,7 @@ import {
 
 const SELECTION_OUTSET = 0.07;
 
-export interface SceneProps {
+interface SceneProps {
   scene: StageScene;
   /** Seats to fade. Keep the array's identity stable, or every seat renders again. */
   dimmedIds?: string[];

@@ -74,6 +74,7 @@ export function useCanvasGesture(
       onTap(findMarker(viewport.toScenePoint(event), TAP_TOLERANCE)?.id, toStagePoint(event)),
     );
 
+  /* eslint-disable react-hooks/refs -- A gesture builder stores its callbacks and never calls them during render. */
   const pan = Gesture.Pan()
     .withTestId('stage-pan')
     .runOnJS(true)
@@ -114,6 +115,7 @@ export function useCanvasGesture(
       viewport.zoomBy(scaleChange, pinchFocusRef.current);
     })
     .onEnd(viewport.settleZoom);
+  /* eslint-enable react-hooks/refs */
 
   return { gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), draggedIds, dragOffset };
 }
