@@ -99,6 +99,11 @@ describe('the schedule', () => {
     expect(items).toEqual([{ venue: 'St Anne’s Hall', address: 'Salisbury Road' }]);
   });
 
+  test('a new venue does not inherit the previous address', async () => {
+    const event = await createEvent(server, group, { address: 'Salisbury Road' });
+    expect((await updateEvent(event, { venue: 'Town Hall' })).address).toBe('');
+  });
+
   test('a plan cannot hold a work from outside the repertoire', async () => {
     const { id: workId, title } = await createWork(await createGroup(server));
     await expect(createEvent(server, group, { plan: [{ workId, title }] })).rejects.toMatchObject({

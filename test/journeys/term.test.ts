@@ -129,6 +129,14 @@ test('a remembered venue brings its address, which opens a map', async ({ openDe
   expect(openedUrl.searchParams.get('query')).toBe('St Anne’s Hall, Salisbury Road');
 });
 
+test('typing another venue clears the remembered address', async ({ openDevice }) => {
+  await createSeries(group, { address: 'Salisbury Road' });
+  const phone = await openNewEventForm(openDevice);
+  await pressButton(phone, 'St Anne’s Hall');
+  await fillField(phone, 'Venue', 'Town Hall');
+  await expect(phone.getByLabel('Address (optional)')).toHaveValue('');
+});
+
 test('a work in the rehearsal plan opens the member’s own part', async ({ openDevice }) => {
   const work = await createWork(group, { title: 'Harbour Overture' });
   const score = await uploadScore(group, { workId: work.id, part: 'Viola' });

@@ -8,6 +8,7 @@ import {
   type GroupEvent,
 } from '@ripieno/core/contracts/events';
 import { findSeriesError, listSeriesDates } from '@ripieno/core/rules/eventSeries';
+import { isSameVenue } from '@ripieno/core/rules/venues';
 import { countDaysBetween } from '@ripieno/core/rules/wallClock';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -143,6 +144,7 @@ function applyUpdate(
     ...edited,
     // A concert cannot be unlinked from its own performance.
     performanceId: event.type === 'performance' ? event.performanceId : edited.performanceId,
+    address: update.address ?? (isSameVenue(event.venue, edited.venue) ? event.address : ''),
     cancelReason: edited.isCancelled ? edited.cancelReason : '',
     remindAt: getReminderTime(context, times, timeZone),
     revision: event.revision + 1,

@@ -1,3 +1,4 @@
+import { isSameVenue } from '@ripieno/core/rules/venues';
 import type { ReactNode } from 'react';
 import { SuggestField } from '../../../components/fields/SuggestField';
 import { TextField } from '../../../components/fields/TextField';
@@ -12,7 +13,11 @@ export function VenueFields({ form, groupId }: { form: EventForm; groupId: strin
   function changeVenue(name: string): void {
     venueField.onChange(name);
     const knownVenue = venues.find(({ venue }) => venue === name);
-    if (knownVenue) addressField.onChange(knownVenue.address);
+    const similarVenue = knownVenue ?? venues.find(({ venue }) => isSameVenue(venue, name));
+    const hasTypedAddress =
+      addressField.value !== '' && !venues.some(({ address }) => address === addressField.value);
+    // The previous venue's address must not stay behind, or the map would lead to the wrong place.
+    if (knownVenue?.address || !hasTypedAddress) addressField.onChange(similarVenue?.address ?? '');
   }
 
   return (
