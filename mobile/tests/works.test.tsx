@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Share } from 'react-native';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
@@ -29,8 +29,8 @@ const entry = {
 };
 
 async function openScreen(name, params) {
-  await waitFor(() => expect(rootNavigationRef.getCurrentRoute()?.name).toBe('Home'));
-  rootNavigationRef.navigate(name, params);
+  await screen.findByText('Tutti rehearsal');
+  act(() => rootNavigationRef.navigate(name, params));
 }
 
 beforeEach(() => launchApp());

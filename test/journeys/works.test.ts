@@ -2,7 +2,6 @@ import { endpoints } from '@ripieno/core';
 import { createGroup, createUser } from '../support/factories';
 import {
   expect,
-  fillField,
   findText,
   pressButton,
   selectOption,
@@ -63,7 +62,7 @@ test('the composer index leads to a work and who is playing it', async ({ server
   await selectTab(page, 'Works');
   await pressButton(page, 'Region');
   await selectOption(page, /^Fife/);
-  await pressButton(page, /Jean Sibelius.*1865–1957 · Romantic · 1 work/);
+  await pressButton(page, /Jean Sibelius.*1865–1957 · Romantic\s1 work/);
   await pressButton(page, /Karelia Suite/);
   await expect(findText(page, 'Fife Sinfonia')).toBeVisible();
   await expect(findText(page, 'Harbour Sinfonia')).toBeHidden();

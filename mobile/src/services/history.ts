@@ -7,7 +7,7 @@ import {
   type PastConcertInput,
 } from '@ripieno/core/contracts/history';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
-import { ApiError } from '../api/errors';
+import { getErrorMessage } from '../api/errors';
 import { shareDownload } from '../api/shareDownload';
 import { sendUpload, sendWrite } from '../offline/directWrites';
 
@@ -26,22 +26,19 @@ export async function pickHistoryFile(): Promise<HistoryFile | undefined> {
   return (await getDocumentAsync()).assets?.[0];
 }
 
+/** A refusal is returned, not thrown, because its advice must stay on screen. */
 export async function previewHistoryImport(
   groupId: string,
   file: HistoryFile,
   dateOrder: DateOrder | undefined,
-): Promise<HistoryPreview> {
+): Promise<HistoryPreview | { errorMessage: string }> {
   if ((file.size ?? 0) > MAX_HISTORY_MEGABYTES * 1024 * 1024) {
-    throw new ApiError(413, {
-      code: 'too_large',
-      message: `This file is over the limit of ${MAX_HISTORY_MEGABYTES} MB.`,
-    });
+    return { errorMessage: `This file is over the limit of ${MAX_HISTORY_MEGABYTES} MB.` };
   }
-  return sendUpload(
-    endpoints.previewHistoryImport,
-    { params: { groupId }, body: { dateOrder } },
-    file,
-  );
+  const input = { params: { groupId }, body: { dateOrder } };
+  return sendUpload(endpoints.previewHistoryImport, input, file).catch((error: unknown) => ({
+    errorMessage: getErrorMessage(error),
+  }));
 }
 
 /** Resolves to the number of concerts added. */

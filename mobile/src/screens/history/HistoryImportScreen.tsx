@@ -2,7 +2,6 @@ import type { Group } from '@ripieno/core/contracts/groups';
 import type { DateOrder, HistoryPreview } from '@ripieno/core/contracts/history';
 import { formatCount } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
@@ -31,16 +30,12 @@ function HistoryImport({ group }: { group: Group }): ReactNode {
 
   async function readFile(file: HistoryFile, dateOrder?: DateOrder): Promise<void> {
     setStep({ name: 'reading' });
-    try {
-      setStep({
-        name: 'preview',
-        file,
-        dateOrder,
-        preview: await previewHistoryImport(group.id, file, dateOrder),
-      });
-    } catch (error) {
-      setStep({ name: 'instructions', errorMessage: getErrorMessage(error) });
-    }
+    const result = await previewHistoryImport(group.id, file, dateOrder);
+    setStep(
+      'errorMessage' in result
+        ? { name: 'instructions', ...result }
+        : { name: 'preview', file, dateOrder, preview: result },
+    );
   }
 
   async function chooseFile(): Promise<void> {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Composer } from '@ripieno/core/contracts/works';
-import { formatCount, joinDetails } from '@ripieno/core/rules/text';
+import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
@@ -16,7 +16,7 @@ export function ComposerCard({ composer }: { composer: Composer }): ReactNode {
         leading={<Avatar name={name} size={44} tone={period ? PERIOD_TONES[period] : 'neutral'} />}
         title={name}
         titleVariant="name"
-        subtitle={joinDetails(describeComposer(composer), formatCount(workCount, 'work'))}
+        subtitle={[describeComposer(composer), formatCount(workCount, 'work')].join('\n').trim()}
         onPress={() => navigation.navigate('Composer', { composerId: id })}
       />
     </ListCard>
