@@ -12,7 +12,7 @@ const COMPACT_BREAKPOINT = 375;
 interface SegmentedTabsProps<Value> {
   options: Option<Value>[];
   value: Value;
-  onChange: (value: Value) => void;
+  onChange: (value: Value) => unknown;
 }
 
 /** Scrolls sideways when large text or a narrow screen leaves too little room. */
