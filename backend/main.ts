@@ -2,10 +2,11 @@ import { createHttpSmsSender } from './adapters/httpSmsSender';
 import { readSenderSettings } from './adapters/senderSettings';
 import { createSmtpMailSender } from './adapters/smtpMailSender';
 import { systemClock } from './src/ports/clock';
+import { getResourcePath } from './src/resources';
 import { buildServer } from './src/server';
 import { readSettings } from './src/settings';
 
-const settings = readSettings(process.env);
+const settings = readSettings({ WEB_DIR: getResourcePath('web'), ...process.env });
 const { mail, sms } = readSenderSettings(process.env);
 
 const server = await buildServer({

@@ -10,25 +10,32 @@ const GRADIENT_BACKGROUND = `
 
 const ICONS = [
   {
-    fileName: 'icon.png',
+    path: 'assets/icon.png',
     pixels: 1024,
     scale: 0.62,
     seatColor: '#FFFFFF',
     background: GRADIENT_BACKGROUND,
   },
   {
-    fileName: 'favicon.png',
+    path: 'assets/favicon.png',
     pixels: 96,
     scale: 0.78,
     seatColor: '#FFFFFF',
     background: GRADIENT_BACKGROUND,
   },
+  ...[192, 512].map((pixels) => ({
+    path: `public/icon-${pixels}.png`,
+    pixels,
+    scale: 0.62,
+    seatColor: '#FFFFFF',
+    background: GRADIENT_BACKGROUND,
+  })),
   // These fit the central circle that Android's adaptive icon and splash masks keep.
-  { fileName: 'mark.png', pixels: 1024, scale: 0.46, seatColor: '#4F46E5', background: '' },
-  { fileName: 'mark-dark.png', pixels: 1024, scale: 0.46, seatColor: '#A5B4FC', background: '' },
+  { path: 'assets/mark.png', pixels: 1024, scale: 0.46, seatColor: '#4F46E5', background: '' },
+  { path: 'assets/mark-dark.png', pixels: 1024, scale: 0.46, seatColor: '#A5B4FC', background: '' },
 ];
 
-for (const { fileName, pixels, scale, seatColor, background } of ICONS) {
+for (const { path, pixels, scale, seatColor, background } of ICONS) {
   const seats = MARK.seats.map(
     ({ x, y }) => `<circle cx="${x}" cy="${y}" r="${MARK.seatRadius}"/>`,
   );
@@ -41,5 +48,5 @@ for (const { fileName, pixels, scale, seatColor, background } of ICONS) {
     </svg>`;
   await sharp(Buffer.from(svg))
     .png()
-    .toFile(join(ROOT_DIRECTORY, 'mobile/assets', fileName));
+    .toFile(join(ROOT_DIRECTORY, 'mobile', path));
 }

@@ -1,8 +1,13 @@
-import type { FastifyServerOptions } from 'fastify';
+import type { FastifyRequest, FastifyServerOptions } from 'fastify';
 
 type LoggerOptions = Exclude<FastifyServerOptions['logger'], boolean | undefined>;
 
-/** Request logs keep only the path, because a query string can hold a token or a user's search. */
+/** A request is logged by its route pattern, because a URL can hold a code, a token or a search. */
 export function getLoggerOptions(level: string): LoggerOptions {
-  return { level, redact: { paths: ['req.url'], censor: (url) => String(url).split('?')[0] } };
+  return {
+    level,
+    serializers: {
+      req: ({ method, routeOptions }: FastifyRequest) => ({ method, url: routeOptions.url }),
+    },
+  };
 }

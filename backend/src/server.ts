@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { sql } from 'drizzle-orm';
@@ -5,6 +6,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context, ServerDependencies } from './context';
 import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { NotFoundError } from './errors';
 import { startJobRunner } from './jobs/runner';
 import { getLoggerOptions } from './logging';
 import { handleError } from './middlewares/errorHandler';
@@ -36,6 +38,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   await loadStarterCatalogue(context);
 
   app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) =>
+    handleError(new NotFoundError('address'), request, reply),
+  );
   app.addHook('onSend', (_request, reply, _payload, done) => {
     // Devices correct their edit times by this header.
     reply.header('x-server-time', clock.now().getTime());
@@ -47,6 +52,11 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     exposedHeaders: ['x-server-time'],
     maxAge: 7200,
   });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    globalDecompression: false,
+  });
   await app.register(multipart);
   // A mail client's one-click unsubscribe posts a form whose content is irrelevant.
   app.addContentTypeParser('application/x-www-form-urlencoded', (_request, _payload, done) =>
@@ -54,7 +64,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   );
   await mountOpenApi(app);
   await mountSocket(app, context);
-  await mountWebApp(app, settings.webDirectory);
+  if (settings.webDirectory) await mountWebApp(app, context, settings.webDirectory);
   mountEndpoints(app, context, routes);
   app.get('/health', { schema: { hide: true } }, async () => {
     await context.db.execute(sql`select 1`);

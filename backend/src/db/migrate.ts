@@ -1,12 +1,12 @@
-import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { FastifyBaseLogger } from 'fastify';
 import { runMigrations } from 'graphile-worker';
 import type pg from 'pg';
 import { createJobLogger } from '../jobs/logger';
+import { getResourcePath } from '../resources';
 import { createDatabase } from './database';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = getResourcePath('migrations');
 const MIGRATION_LOCK_ID = 7_474_366;
 
 /** An advisory lock serializes processes that start together, so each migration runs once. */

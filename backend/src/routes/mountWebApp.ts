@@ -1,21 +1,67 @@
+import { readFile } from 'node:fs/promises';
+import { extname, join } from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { API_PREFIX } from '@ripieno/core/contracts/endpoint';
 import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { renderAppPage } from '../documents/appPage';
 import { NotFoundError } from '../errors';
+import { getLinkPreview } from '../services/browse/linkPreview';
 
-/** Serves the exported web app. Every screen's URL resolves to its `index.html`. */
+const CONTENT_HASH_PATTERN = /[\da-f]{32}/;
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  // pdf.js decodes scans with WebAssembly.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  // react-native-web and expo-font write their style sheets at run time.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  fontSrc: ["'self'", 'data:'],
+  connectSrc: ["'self'", 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'none'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Serves the exported web app. A path with no extension is a screen, and gets `index.html`. */
 export async function mountWebApp(
   app: FastifyInstance,
-  webDirectory: string | null,
+  context: Context,
+  webDirectory: string,
 ): Promise<void> {
-  if (webDirectory) await app.register(fastifyStatic, { root: webDirectory });
+  // A scope of its own keeps the headers that only pages need off the API's responses.
+  await app.register(async (scope) => {
+    await scope.register(helmet, {
+      contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    });
+    await scope.register(fastifyStatic, { root: webDirectory, serve: false, preCompressed: true });
 
-  app.setNotFoundHandler((request, reply) => {
-    const isPageRequest =
-      request.method === 'GET' &&
-      !request.url.startsWith(`${API_PREFIX}/`) &&
-      request.headers.accept?.includes('text/html');
-    if (!webDirectory || !isPageRequest) throw new NotFoundError('address');
-    return reply.sendFile('index.html');
+    scope.get<{ Params: { '*': string } }>(
+      '/*',
+      { schema: { hide: true }, compress: false },
+      async (request, reply) => {
+        if (request.url.startsWith(`${API_PREFIX}/`)) throw new NotFoundError('address');
+        const path = request.params['*'];
+        if (extname(path)) {
+          return reply.sendFile(
+            path,
+            CONTENT_HASH_PATTERN.test(path) ? { maxAge: '1y', immutable: true } : {},
+          );
+        }
+        const indexHtml = await readFile(join(webDirectory, 'index.html'), 'utf8');
+        const page = renderAppPage(
+          indexHtml,
+          await getLinkPreview(context, path),
+          context.settings.publicUrl,
+        );
+        return reply
+          .type('text/html; charset=utf-8')
+          .header('cache-control', 'no-cache')
+          .send(page);
+      },
+    );
   });
 }

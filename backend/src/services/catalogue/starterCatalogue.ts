@@ -4,12 +4,13 @@ import { PERIODS, WORK_GENRES } from '@ripieno/core/contracts/works';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { starterCatalogueVersions } from '../../db/schema/works';
+import { getResourcePath } from '../../resources';
 import { type ComposerFields, lockCatalogue } from './composerIndex';
 import { parseComposerName } from './composerNames';
 import { type CatalogueEntry, mergeCatalogue } from './mergeCatalogue';
 import type { WorkFields } from './workRows';
 
-const CATALOGUE_URL = new URL('../../../data/starterCatalogue.txt', import.meta.url);
+const CATALOGUE_PATH = getResourcePath('data/starterCatalogue.txt');
 
 const periodSchema = z.enum(PERIODS);
 const genreSchema = z.enum(WORK_GENRES);
@@ -61,7 +62,7 @@ function parseStarterCatalogue(text: string): CatalogueEntry[] {
 
 /** Merges each version of the file once, also when several processes start together. */
 export async function loadStarterCatalogue(context: Pick<Context, 'db'>): Promise<void> {
-  const text = await readFile(CATALOGUE_URL, 'utf8');
+  const text = await readFile(CATALOGUE_PATH, 'utf8');
   await context.db.transaction(async (db) => {
     // A concurrent insert of the same checksum waits here until the first has committed.
     const newVersions = await db

@@ -1,0 +1,9 @@
+import sharedConfig from '../playwright.config';
+
+// The release brings its own web app, so the dev entry is not exported.
+export default {
+  ...sharedConfig,
+  globalSetup: undefined,
+  outputDir: '../../.cache/playwright',
+  projects: [{ name: 'release' }],
+};
