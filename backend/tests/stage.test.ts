@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { users } from '@ripieno/backend/db/schema/accounts';
 import { endpoints } from '@ripieno/core';
 import { MAX_MARKER_COUNT } from '@ripieno/core/contracts/stage';
 import { createMarker } from '@ripieno/core/music/stage/markers';
@@ -9,7 +8,6 @@ import { readPdfText } from '@ripieno/test/support/pdfText';
 import { createGuest } from '@ripieno/test/support/recruitment';
 import { createStageLayout, readStageLayout } from '@ripieno/test/support/stage';
 import { createWork } from '@ripieno/test/support/works';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
 
@@ -151,7 +149,7 @@ describe('changes to the group', () => {
   test('a deleted account leaves neither id nor name in a past plan', async () => {
     const [player] = players;
     server.clock.setTime('2027-02-01T12:00:00Z');
-    await server.context.db.delete(users).where(eq(users.id, player.id));
+    await player.call(endpoints.deleteAccount, {});
     expect(JSON.stringify(await readStageLayout(group, concert))).not.toMatch(
       new RegExp(`${player.id}|${player.displayName}`),
     );

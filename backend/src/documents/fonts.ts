@@ -5,7 +5,7 @@ const { resolve: resolveModule } = createRequire(import.meta.url);
 export type Typeface = 'regular' | 'semibold' | 'serif';
 
 /** A substring that one font file covers. */
-export interface FontRun {
+interface FontRun {
   text: string;
   fontPath: string;
 }

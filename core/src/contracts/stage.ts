@@ -12,7 +12,7 @@ import { partNameSchema } from './groups';
 import { performanceParams } from './programmes';
 
 export const MAX_MARKER_COUNT = 600;
-export const MIN_STAGE_LENGTH = 2;
+const MIN_STAGE_LENGTH = 2;
 export const MAX_STAGE_LENGTH = 80;
 export const MAX_COORDINATE = 100;
 

@@ -23,7 +23,7 @@ import { useUserId } from '../stores/session';
 
 const SAVE_TIMEOUT_MS = 15_000;
 
-export interface EditedPlan {
+interface EditedPlan {
   /** The server's plan with this device's unsent edits applied. */
   plan: StagePlan;
   hasUnsentEdits: boolean;

@@ -7,7 +7,7 @@ const FULL_ARC_COUNT = 2;
 /** The metres by which the gap for the winds widens each arc. More would split the inner section. */
 const MAX_WIND_GAP_STEP = 2.5;
 
-export interface StringQuadrant {
+interface StringQuadrant {
   side: 'left' | 'right';
   /** Along the front edge of the stage. */
   outer: SeatingSection | undefined;

@@ -3,7 +3,7 @@ import { formatSize, getBoxSize, getMarkerBox, listOffStageMarkers, mergeBoxes }
 import { isSeat } from './markers';
 import type { StagePlan } from './plan';
 
-export interface StageFit {
+interface StageFit {
   /** For example "Fits 16 × 11 m". */
   summary: string;
   /** Null when every marker is on the stage. */
