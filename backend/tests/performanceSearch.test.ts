@@ -102,6 +102,17 @@ test('the region filter ignores case and accents', async () => {
   expect(await findTitles({ region: 'ynys mon' })).toEqual(['Island']);
 });
 
+test('only upcoming concerts follow the group to a new region', async () => {
+  await publishProgramme(server, group, ['coriolan'], { title: 'Before', hoursFromNow: -100 });
+  await publishProgramme(server, group, ['coriolan'], { title: 'After' });
+  await group.manager.call(endpoints.updateGroupPage, {
+    params: group.params,
+    body: { region: 'Somerset' },
+  });
+  expect(await findTitles({ region: 'Somerset' })).toEqual(['After']);
+  expect(await findTitles({ region: 'Bristol', period: 'past' })).toEqual(['Before']);
+});
+
 test('editing a concert’s event updates the search', async () => {
   const { eventId } = await publishProgramme(server, group, ['coriolan']);
   await group.manager.call(endpoints.updateEvent, { params: { eventId }, body: { title: 'Gala' } });

@@ -4,7 +4,7 @@ import type {
 } from '@ripieno/core/contracts/publicPerformances';
 import { formatWorkTitle } from '@ripieno/core/music/workTitles';
 import { addHours } from 'date-fns/addHours';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context, UserCaller } from '../../context';
 import { getOnlyRow } from '../../db/queries';
 import { events } from '../../db/schema/events';

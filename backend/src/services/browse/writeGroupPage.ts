@@ -3,10 +3,11 @@ import type {
   GroupPageInput,
   GroupPictureKind,
 } from '@ripieno/core/contracts/groupPages';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { groupProfiles, groupVacancies } from '../../db/schema/groupProfiles';
 import { groups } from '../../db/schema/groups';
+import { performances } from '../../db/schema/performances';
 import { FieldError } from '../../errors';
 import type { MediaSource } from '../../media/mediaStore';
 import { broadcastInvalidation } from '../../realtime/broadcast';
@@ -44,6 +45,18 @@ async function replaceVacancies(
     .values([...partNames].map((part) => ({ groupId, part })));
 }
 
+/** Past performances keep the region in which they took place. */
+async function moveUpcomingPerformances(
+  { db, clock }: Context,
+  groupId: string,
+  region: string,
+): Promise<void> {
+  await db
+    .update(performances)
+    .set({ region })
+    .where(and(eq(performances.groupId, groupId), gt(performances.date, clock.now())));
+}
+
 export async function updateGroupPage(
   context: Context,
   { groupId, timeZone }: Member,
@@ -61,6 +74,7 @@ export async function updateGroupPage(
       .update(groups)
       .set({ intro, region, isPublic: isPublic ?? before.isPublic })
       .where(eq(groups.id, groupId));
+    if (region) await moveUpcomingPerformances(transaction, groupId, region);
     if (isPublic && !before.isPublic) await handleGroupListed(transaction, groupId);
     await reindexGroup(transaction, groupId);
     await broadcastInvalidation(transaction, { groupId }, ['groups', 'browse']);

@@ -2,7 +2,6 @@ import {
   canHaveTypo,
   isCjkWord,
   isTypoOf,
-  listQueryTokens,
   tokenizeText,
   TYPO_PREFIX_LENGTH,
 } from '@ripieno/core/rules/searchText';
