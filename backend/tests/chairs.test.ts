@@ -209,6 +209,12 @@ describe('gaps', () => {
     expect(buildLineup(await getConcert())[0].gapPositions).toEqual([]);
   });
 
+  test('a member cannot see that another said maybe', async () => {
+    await saveRsvp(server, bo, concert.eventId, 'maybe');
+    const { players } = await ann.call(endpoints.getConcert, { params: concert.params });
+    expect(players.find(({ userId }) => userId === bo.id).answer).toBeNull();
+  });
+
   test('removal frees a future chair', async () => {
     await removeMember(ann);
     expect(await listHolders('Oboe')).toEqual([[null, bo.id]]);

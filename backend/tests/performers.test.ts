@@ -135,6 +135,15 @@ describe('the performance record', () => {
     expect(await listPerformerNames()).toEqual(['Bo']);
   });
 
+  test('reopens when the concert is moved to a future date', async () => {
+    setDaysAfterConcert(15);
+    await recordPerformersJob.run(server.context);
+    const body = { startsAt: '2027-06-05T19:30', endsAt: '2027-06-05T21:30' };
+    await group.manager.call(endpoints.updateConcert, { params: concert.params, body });
+    await insertWork({ Viola: [bo.id] });
+    expect(await listPerformerNames()).toEqual(['Bo']);
+  });
+
   test('no longer follows the chairs once the roll call is locked', async () => {
     setDaysAfterConcert(15);
     await recordPerformersJob.run(server.context);

@@ -36,7 +36,7 @@ export const playerSchema = z.object({
   displayName: z.string(),
   /** The part on the roster. A chair may give the player another. */
   part: z.string().nullable(),
-  /** The answer to the performance's own event. */
+  /** The answer to the performance's own event. Only managers see another person's yes or maybe. */
   answer: rsvpAnswerSchema.nullable(),
   isGuest: z.boolean(),
   /** False for a former member who holds a chair in a past performance. */

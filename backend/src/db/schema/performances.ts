@@ -1,4 +1,5 @@
 import type { Soloist } from '@ripieno/core/contracts/programmes';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -30,8 +31,14 @@ export const performances = pgTable(
     ticketUrl: text().notNull().default(''),
     /** Published. It is visible outside the group only while the group is listed too. */
     isPublic: boolean().notNull().default(false),
-    /** Once true, `performers` is the record and no longer follows marks, chairs or answers. */
-    arePerformersFinal: boolean().notNull().default(false),
+    performersFinalizedAt: instantColumn(),
+    /**
+     * When true, `performers` is the record and no longer follows marks, chairs or answers. Moving
+     * the performance to a later date, as after a mistyped year, reopens the record.
+     */
+    arePerformersFinal: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(performers_finalized_at >= date, false)`),
   },
   (table) => [index().on(table.groupId, table.date)],
 );

@@ -55,6 +55,13 @@ export function listPlayers({ db }: Context, performanceId: string): Promise<Pla
     .orderBy(memberships.isGuest, memberships.joinedAt, users.displayName, users.id);
 }
 
+/** Of other people's answers a member needs only a no, which leaves a seat on the plan empty. */
+function maskAnswer(player: Player, caller: Member): Player {
+  const isVisible =
+    caller.role === 'manager' || player.userId === caller.userId || player.answer === 'no';
+  return isVisible ? player : { ...player, answer: null };
+}
+
 export async function getConcert(
   context: Context,
   caller: Member,
@@ -78,7 +85,9 @@ export async function getConcert(
     isCancelled: event?.isCancelled ?? false,
     parts: await listParts(context, caller.groupId),
     programme: await listConcertItems(context, performanceId),
-    players: await listPlayers(context, performanceId),
+    players: (await listPlayers(context, performanceId)).map((player) =>
+      maskAnswer(player, caller),
+    ),
   };
 }
 

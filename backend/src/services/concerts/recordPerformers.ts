@@ -38,7 +38,7 @@ async function storePerformers(transaction: Context, performanceIds: string[]): 
 async function markFinal(transaction: Context, performanceIds: string[]): Promise<void> {
   await transaction.db
     .update(performances)
-    .set({ arePerformersFinal: true })
+    .set({ performersFinalizedAt: transaction.clock.now() })
     .where(equalsAny(performances.id, performanceIds));
 }
 
