@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@ripieno/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
 import { launchApp, restartApp, standIn } from './support/app';
@@ -57,7 +57,7 @@ const concert = {
 
 async function openScreen(name) {
   await screen.findByRole('tab', { name: 'Schedule' });
-  rootNavigationRef.navigate(name, { performanceId: concert.id });
+  act(() => rootNavigationRef.navigate(name, { performanceId: concert.id }));
   await screen.findByText('River Suite');
 }
 

@@ -47,7 +47,7 @@ function ConcertCard({
         <Column gap="xs" align="flex-start" fills>
           <Text variant="name">{concert.title}</Text>
           <Text variant="detail" color="secondary">
-            {joinDetails(formatDate(concert.startsAt, 'EEE d MMM yyyy'), concert.venue)}
+            {joinDetails(formatDate(concert.startsAt, 'yyyy'), concert.venue)}
           </Text>
           <Text variant="detail">{summarizeList(concert.composers, 4) || 'No programme yet'}</Text>
           {(isManager || concert.isCancelled) && <Badge {...getStatusBadge(concert)} />}

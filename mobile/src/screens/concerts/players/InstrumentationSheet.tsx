@@ -70,7 +70,7 @@ export function InstrumentationSheet({
     >
       <TextField
         label="Shorthand or voicing"
-        hint="Paste the publisher’s line, such as 2 2 2 2 — 4 2 3 1 — tmp — str, or type a voicing such as SSATB."
+        hint="Paste the publisher’s line, such as 2222/4231/timp/str, or type SSATB."
         autoFocus={!hasChairs && item.instrumentation === ''}
         autoCapitalize="none"
         autoCorrect={false}
