@@ -397,7 +397,8 @@ CREATE TABLE "performances" (
 	"description" text DEFAULT '' NOT NULL,
 	"ticket_url" text DEFAULT '' NOT NULL,
 	"is_public" boolean DEFAULT false NOT NULL,
-	"are_performers_final" boolean DEFAULT false NOT NULL
+	"performers_finalized_at" timestamp (3) with time zone,
+	"are_performers_final" boolean GENERATED ALWAYS AS (coalesce(performers_finalized_at >= date, false)) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "performers" (

@@ -39,6 +39,16 @@ async function startTapCounter(page) {
   return counter;
 }
 
+async function openEmptyConcert(server, openDevice, group, viewport) {
+  const concert = await createConcert(server, group);
+  const page = await openDevice({
+    user: group.manager,
+    path: `/concerts/${concert.id}/prepare`,
+    viewport,
+  });
+  return { concert, page, counter: await startTapCounter(page) };
+}
+
 const tapButton = (scope, name) => scope.getByRole('button', { name }).first().tap();
 const tapTab = (page, name) => page.getByRole('tab', { name, exact: true }).tap();
 
@@ -113,13 +123,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   }) => {
     const group = await createGroup(server);
     const members = await createRoster(server, group, ORCHESTRA_OF_70);
-    const concert = await createConcert(server, group);
-    const page = await openDevice({
-      user: group.manager,
-      path: `/concerts/${concert.id}/prepare`,
-      viewport,
-    });
-    const counter = await startTapCounter(page);
+    const { concert, page, counter } = await openEmptyConcert(server, openDevice, group, viewport);
 
     await addWork(page, 'finlandia', 'Finlandia, Op. 26');
     await addWork(page, 'karelia', 'Karelia Suite');
@@ -164,13 +168,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   }) => {
     const group = await createGroup(server, { name: 'Harbour Voices', type: 'choir' });
     const members = await createRoster(server, group, CHOIR_OF_70);
-    const concert = await createConcert(server, group);
-    const page = await openDevice({
-      user: group.manager,
-      path: `/concerts/${concert.id}/prepare`,
-      viewport,
-    });
-    const counter = await startTapCounter(page);
+    const { concert, page, counter } = await openEmptyConcert(server, openDevice, group, viewport);
 
     await addWork(page, 'tallis if ye love me', 'If ye love me');
     await addWork(page, 'bruckner locus', 'Locus iste');

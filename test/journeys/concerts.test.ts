@@ -3,15 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
 import { createEvent, createGroup, createMember, saveRsvp } from '../support/factories';
-import {
-  expect,
-  fillField,
-  findText,
-  pressButton,
-  selectOption,
-  selectTab,
-  test,
-} from '../support/journey';
+import { expect, fillField, findText, pressButton, selectOption, test } from '../support/journey';
 import { uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
@@ -182,11 +174,15 @@ test('a member’s concert page opens offline without an earlier visit', async (
   });
   await uploadScore(group, { workId: overture.id, part: 'Viola' });
   const managerPage = await openDevice({ user: group.manager, path: `${prepPath}?tab=stage` });
+  await selectOption(managerPage, 'American');
   await pressButton(managerPage, 'Seat everyone');
 
   const page = await openDevice({ user: ann });
   await expect(findText(page, /Your seat: .*desk 1/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  // The PDF worker is the last thing to be fetched ahead, once the parts are on the device.
+  await expect
+    .poll(() => page.workers()[0]?.evaluate(() => 'pdfjsWorker' in globalThis))
+    .toBe(true);
   await page.setOffline(true);
   await pressButton(page, /Your seat/);
   await expect(findText(page, 'All black')).toBeVisible();

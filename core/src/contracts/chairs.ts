@@ -5,7 +5,7 @@ import { rsvpAnswerSchema } from './events';
 import { partNameSchema } from './groups';
 import { MAX_PROGRAMME_ITEMS, performanceParams } from './programmes';
 
-export const MAX_SHORTHAND_LENGTH = 600;
+export const MAX_SHORTHAND_LENGTH = 1000;
 export const MAX_SECTION_CHAIRS = 150;
 const MAX_ITEM_CHAIRS = 400;
 const MAX_ITEM_SECTIONS = 80;

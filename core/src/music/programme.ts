@@ -12,7 +12,7 @@ export interface TimedItem<Item> {
   startsAt: string | null;
 }
 
-export interface RunningOrder<Item> {
+interface RunningOrder<Item> {
   timedItems: TimedItem<Item>[];
   /** The sum of the known lengths, intervals and encores included. */
   totalMinutes: number;

@@ -63,7 +63,7 @@ export interface InstrumentToken extends TokenBase {
   isPlural: boolean;
 }
 
-export interface WordToken extends TokenBase {
+interface WordToken extends TokenBase {
   kind: 'strings' | 'unknown';
 }
 

@@ -75,7 +75,7 @@ const SIZES: [string, string, InstrumentId[]][] = [
   ['Electric', 'e, el, elec', ['guitar', 'piano', 'organ']],
 ];
 
-export function toLookupKey(text: string): string {
+function toLookupKey(text: string): string {
   return foldText(text)
     .replace(/♭/g, 'b')
     .replace(/[^a-z]/g, '');

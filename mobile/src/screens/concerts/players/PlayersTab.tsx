@@ -9,7 +9,6 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
 import { Placeholder } from '../../../components/states/Placeholder';
-import { TwoPanes } from '../../../components/TwoPanes';
 import { useGutter } from '../../../hooks/useLayout';
 import { getItemLabel } from '../labels';
 import { ChairSummary } from './ChairSummary';
@@ -85,37 +84,31 @@ export function PlayersTab({ concert }: { concert: Concert }): ReactNode {
       {items.length > 1 && (
         <WorkChips items={items} selectedId={item?.id} onSelect={setSelectedId} />
       )}
-      <TwoPanes>
-        <>
-          {item && item.sections.length > 0 && (
-            <PickerButton
-              label="Instrumentation"
-              valueText={item.instrumentation || 'Set part by part'}
-              icon="create-outline"
-              onPress={() => setEditedId(item.id)}
+      {item && item.sections.length > 0 && (
+        <PickerButton
+          label="Instrumentation"
+          valueText={item.instrumentation || 'Set part by part'}
+          icon="create-outline"
+          onPress={() => setEditedId(item.id)}
+        />
+      )}
+      {itemsWithoutChairs.length > 0 && (
+        <ListCard>
+          {itemsWithoutChairs.map((emptyItem) => (
+            <ListRow
+              key={emptyItem.id}
+              leading={<IconTile icon="add" tone="warning" />}
+              title={
+                emptyItem.instrumentation ? 'Check the instrumentation' : 'Add the instrumentation'
+              }
+              subtitle={getItemLabel(emptyItem)}
+              onPress={() => setEditedId(emptyItem.id)}
             />
-          )}
-          {itemsWithoutChairs.length > 0 && (
-            <ListCard>
-              {itemsWithoutChairs.map((emptyItem) => (
-                <ListRow
-                  key={emptyItem.id}
-                  leading={<IconTile icon="add" tone="warning" />}
-                  title={
-                    emptyItem.instrumentation
-                      ? 'Check the instrumentation'
-                      : 'Add the instrumentation'
-                  }
-                  subtitle={getItemLabel(emptyItem)}
-                  onPress={() => setEditedId(emptyItem.id)}
-                />
-              ))}
-            </ListCard>
-          )}
-          {lineup.length > 0 && <ChairSummary concert={concert} item={item} lineup={lineup} />}
-        </>
-        <SectionList concert={concert} item={item} lineup={lineup} onOpen={setOpenPart} />
-      </TwoPanes>
+          ))}
+        </ListCard>
+      )}
+      {lineup.length > 0 && <ChairSummary concert={concert} item={item} lineup={lineup} />}
+      <SectionList concert={concert} item={item} lineup={lineup} onOpen={setOpenPart} />
       {openSection && (
         <SectionSheet
           concert={concert}

@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { TwoPanes } from '../../../components/TwoPanes';
 import { CATEGORY_LABELS } from '../../groups/labels';
 import { describeSections } from '../chairLabels';
 import { summarizeList } from '../labels';
@@ -78,7 +79,7 @@ export function SectionList({ lineup, onOpen, ...scope }: SectionListProps): Rea
     );
   }
 
-  return Array.from(new Set(lineup.map(getCategory)), (category) => (
+  const cards = Array.from(new Set(lineup.map(getCategory)), (category) => (
     <Fragment key={category}>
       <SectionHeading title={CATEGORY_LABELS[category]} />
       <ListCard>
@@ -96,4 +97,11 @@ export function SectionList({ lineup, onOpen, ...scope }: SectionListProps): Rea
       </ListCard>
     </Fragment>
   ));
+  const splitIndex = Math.ceil(cards.length / 2);
+  return (
+    <TwoPanes>
+      {cards.slice(0, splitIndex)}
+      {cards.slice(splitIndex)}
+    </TwoPanes>
+  );
 }
