@@ -57,12 +57,7 @@ export const repertoireDetailsSchema = z.object({
   durationMinutes: durationSchema,
   movements: z
     .array(movementInputSchema)
-    .max(MAX_MOVEMENT_COUNT, `List at most ${MAX_MOVEMENT_COUNT} movements.`)
-    // A programme refers to a movement by its title.
-    .refine(
-      (movements) => new Set(movements.map(({ title }) => title)).size === movements.length,
-      'Give each movement a different name.',
-    ),
+    .max(MAX_MOVEMENT_COUNT, `List at most ${MAX_MOVEMENT_COUNT} movements.`),
   instrumentation: textSchema(1000),
   edition: textSchema(200),
   notes: textSchema(4000),

@@ -14,25 +14,14 @@ import { minutesTextSchema } from './minutesText';
 interface MovementSheetProps {
   /** Undefined for a new movement. */
   movement: Movement | undefined;
-  otherTitles: string[];
   /** Receives nothing when the movement is removed. */
   onReplace: (...movements: Movement[]) => void;
   onClose: () => void;
 }
 
-function MovementSheet({
-  movement,
-  otherTitles,
-  onReplace,
-  onClose,
-}: MovementSheetProps): ReactNode {
+function MovementSheet({ movement, onReplace, onClose }: MovementSheetProps): ReactNode {
   const form = useSchemaForm({
-    schema: movementInputSchema
-      .extend({ durationMinutes: minutesTextSchema })
-      .refine(({ title }) => !otherTitles.includes(title), {
-        path: ['title'],
-        error: 'Another movement has this name. Add its number, such as “IV. Allegro”.',
-      }),
+    schema: movementInputSchema.extend({ durationMinutes: minutesTextSchema }),
     defaultValues: {
       title: movement?.title ?? '',
       durationMinutes: String(movement?.durationMinutes ?? ''),
@@ -65,6 +54,12 @@ export function MovementsEditor({
   /** One past the last index while a movement is being added. */
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
+  // A concerto can have two movements called "Allegro".
+  const rows = movements.map((movement) => {
+    const namesakes = movements.filter(({ title }) => title === movement.title);
+    return { movement, key: `${namesakes.indexOf(movement)} ${movement.title}` };
+  });
+
   function replaceMovement(index: number, replacements: Movement[]): void {
     onChange([...movements.slice(0, index), ...replacements, ...movements.slice(index + 1)]);
     setEditedIndex(null);
@@ -74,11 +69,11 @@ export function MovementsEditor({
     <Card>
       {movements.length > 0 && (
         <ReorderList
-          items={movements}
-          getKey={({ title }) => title}
-          getLabel={({ title }) => title}
-          onReorder={onChange}
-          renderItem={(movement, index) => (
+          items={rows}
+          getKey={({ key }) => key}
+          getLabel={({ movement }) => movement.title}
+          onReorder={(reorderedRows) => onChange(reorderedRows.map(({ movement }) => movement))}
+          renderItem={({ movement }, index) => (
             <ListRow
               title={movement.title}
               subtitle={formatLength(movement)}
@@ -97,9 +92,6 @@ export function MovementsEditor({
       {editedIndex !== null && (
         <MovementSheet
           movement={movements[editedIndex]}
-          otherTitles={movements
-            .filter((_movement, index) => index !== editedIndex)
-            .map(({ title }) => title)}
           onReplace={(...replacements) => replaceMovement(editedIndex, replacements)}
           onClose={() => setEditedIndex(null)}
         />
