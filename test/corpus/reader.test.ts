@@ -50,7 +50,9 @@ function countPrintedPixels(device, pageNumber) {
   return findScorePage(device, pageNumber)
     .locator('canvas')
     .evaluate((canvas) => {
-      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      const context = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+      context.drawImage(canvas, 0, 0);
+      const { data } = context.getImageData(0, 0, canvas.width, canvas.height);
       let count = 0;
       for (let offset = 0; offset < data.length; offset += 4) {
         const [red, green, blue, alpha] = data.subarray(offset, offset + 4);

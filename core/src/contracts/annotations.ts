@@ -26,7 +26,7 @@ const coordinateSchema = z.number().min(0, COORDINATE_MESSAGE).max(1, COORDINATE
 export const markTextSchema = requiredTextSchema(60, 'Enter the text.');
 
 /** A pen line, unless it has one of the optional fields. */
-export const strokeSchema = z.object({
+const strokeSchema = z.object({
   id: strokeIdSchema,
   color: z.string().regex(/^#([0-9a-fA-F]{3}){1,2}$/, 'A colour must look like #DC2626.'),
   /** In thousandths of the page's shorter side. For a stamp or text, its height. */

@@ -1,8 +1,3 @@
-export interface InkColor {
-  label: string;
-  value: string;
-}
-
 export const PEN_COLORS = [
   { label: 'Black', value: '#0F172A', onDimmedPage: '#F1F5F9' },
   { label: 'Red', value: '#DC2626', onDimmedPage: '#F87171' },

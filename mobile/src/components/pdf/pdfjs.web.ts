@@ -47,10 +47,21 @@ export function retainPdfDocument(uri: string): () => void {
     });
 }
 
+/** A browser without a GPU copies a 2D canvas for every frame, but a bitmap only once. */
+function createBitmapCanvas(bitmap: ImageBitmap): HTMLCanvasElement {
+  const canvas = document.createElement('canvas');
+  canvas.width = bitmap.width;
+  canvas.height = bitmap.height;
+  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+  Object.assign(canvas.style, { display: 'block', width: '100%', height: '100%' });
+  return canvas;
+}
+
 /** Frees the pixels now; Safari limits canvas memory and collects it late. */
 export function releaseCanvas(canvas: HTMLCanvasElement | null | undefined): void {
   if (!canvas) return;
   canvas.remove();
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
   canvas.width = 0;
 }
 
@@ -74,19 +85,17 @@ export async function drawPdfPage(request: DrawRequest): Promise<HTMLCanvasEleme
   const canvas = document.createElement('canvas');
   canvas.width = pixelWidth;
   canvas.height = Math.max(1, Math.round(viewport.height));
-  Object.assign(canvas.style, { display: 'block', width: '100%', height: '100%' });
 
   const task = pdfPage.render({ canvas, viewport });
   const cancelTask = (): void => task.cancel();
   signal.addEventListener('abort', cancelTask);
   try {
     await task.promise;
+    const bitmap = await createImageBitmap(canvas);
     signal.throwIfAborted();
-    return canvas;
-  } catch (error) {
-    releaseCanvas(canvas);
-    throw error;
+    return createBitmapCanvas(bitmap);
   } finally {
+    releaseCanvas(canvas);
     signal.removeEventListener('abort', cancelTask);
     pdfPage.cleanup();
   }

@@ -73,7 +73,8 @@ const PaletteRow = memo(function PaletteRow({
       {(tool === 'highlighter' ? HIGHLIGHTER_COLORS : PEN_COLORS).map((color) => (
         <ColorButton
           key={color.value}
-          color={{ ...color, value: getDisplayColor(color.value, settings.isDimmed) }}
+          label={color.label}
+          color={getDisplayColor(color.value, settings.isDimmed)}
           isSelected={color.value === settings[settingName]}
           onPress={() => selectColor(color.value)}
         />

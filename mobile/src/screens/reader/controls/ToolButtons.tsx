@@ -4,7 +4,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Touchable } from '../../../components/Touchable';
-import type { InkColor } from '../../../theme/inkColors';
 import { MIN_TARGET_SIZE, radii } from '../../../theme/tokens';
 import { defineStyles, useContentColor } from '../../../theme/useTheme';
 import { InkShapeView } from '../ink/InkShapeView';
@@ -69,23 +68,24 @@ export const StampButton = memo(function StampButton({
 });
 
 interface ColorButtonProps {
-  color: InkColor;
+  label: string;
+  color: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function ColorButton({ color, isSelected, onPress }: ColorButtonProps): ReactNode {
+export function ColorButton({ label, color, isSelected, onPress }: ColorButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
-      aria-label={color.label}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={[styles.swatch, { backgroundColor: color.value }]} />
+        <View style={[styles.swatch, { backgroundColor: color }]} />
       </View>
     </Touchable>
   );
