@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@ripieno/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useKeyEventListener } from 'expo-key-event';
 import { AppState } from 'react-native';
@@ -52,7 +52,7 @@ function drawLine() {
 
 async function openReader() {
   await screen.findByRole('tab', { name: 'Scores' });
-  rootNavigationRef.navigate('Reader', { partScoreId: score.id });
+  act(() => rootNavigationRef.navigate('Reader', { partScoreId: score.id }));
   await findPage(/^Page 1,/);
   fireEvent.press(screen.getByRole('button', { name: 'Mark' }));
   await screen.findByRole('radio', { name: 'Pen' });

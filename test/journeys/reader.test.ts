@@ -35,7 +35,7 @@ test('twenty pedal presses turn twenty pages, each drawn ahead and framed alike'
 }) => {
   const phone = await openReader(openDevice);
   await pinchFingers(await createPointers(phone), [150, 400], 1.4);
-  await expect(findScorePage(phone, 1).locator('canvas')).toHaveJSProperty('width', 546);
+  await expect(findScorePage(phone, 1).locator('canvas')).toHaveJSProperty('width', 1092);
   const firstBox = await waitForScorePage(phone, 1);
 
   const forwardKeys = ['ArrowRight', 'ArrowDown', 'PageDown', 'Space'];
@@ -108,6 +108,11 @@ test('at page width the pedal shows the rest of a page before it turns', async (
     .toBeCloseTo(820, 0);
   await tablet.keyboard.press('PageDown');
   await expect.poll(() => waitForScorePage(tablet, 2)).toMatchObject({ y: 0, width: 1180 });
+});
+
+test('a phone held sideways fits the page to its width', async ({ openDevice }) => {
+  const phone = await openReader(openDevice, { viewport: { width: 844, height: 390 } });
+  expect((await waitForScorePage(phone, 1)).width).toBe(844);
 });
 
 test('a half turn shows the top of the next page over the bottom of this one', async ({

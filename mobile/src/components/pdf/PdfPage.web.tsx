@@ -2,6 +2,9 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { drawPdfPage, loadPdfjs, releaseCanvas, retainPdfDocument } from './pdfjs.web';
 import type * as Native from './PdfPage';
 
+/** pdf.js draws no line thinner than a pixel, which clogs small staves unless they are oversampled. */
+const MIN_PLAIN_PIXEL_WIDTH = 700;
+
 export const preloadPdfRenderer: typeof Native.preloadPdfRenderer = () => {
   // After a failure, the first page tries again and reports its own error.
   loadPdfjs().catch(() => undefined);
@@ -9,7 +12,8 @@ export const preloadPdfRenderer: typeof Native.preloadPdfRenderer = () => {
 
 export function PdfPage({ uri, page, width, height, onError }: Native.PdfPageProps): ReactNode {
   const frameRef = useRef<HTMLDivElement>(null);
-  const pixelWidth = Math.round(width * window.devicePixelRatio);
+  const screenPixels = Math.round(width * window.devicePixelRatio);
+  const pixelWidth = screenPixels < MIN_PLAIN_PIXEL_WIDTH ? screenPixels * 2 : screenPixels;
 
   useEffect(() => retainPdfDocument(uri), [uri]);
 

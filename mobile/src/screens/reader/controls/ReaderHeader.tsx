@@ -8,6 +8,9 @@ import { spacing } from '../../../theme/tokens';
 import { isShowingEarlierFile, type OpenPart, type ReaderPage } from '../readerPages';
 import { SaveStatus } from './SaveStatus';
 
+/** A longer part name goes last, so that truncation spares the page number. */
+const LONG_NAME_LENGTH = 12;
+
 interface ReaderHeaderProps {
   part: OpenPart;
   shownPages: ReaderPage[];
@@ -22,7 +25,8 @@ function formatSubtitle(part: OpenPart, shownPages: ReaderPage[]): string {
   const numbers = shownPages.filter((shown) => shown.part === part).map(({ page }) => page);
   const range = `${numbers.length > 1 ? 'pages' : 'page'} ${numbers.join('–')}`;
   const name = isShowingEarlierFile(part) ? 'Earlier file' : score.name;
-  return `${name} · ${range} of ${file.data.pageCount}`;
+  const position = `${range} of ${file.data.pageCount}`;
+  return name.length > LONG_NAME_LENGTH ? `${position} · ${name}` : `${name} · ${position}`;
 }
 
 export function ReaderHeader({

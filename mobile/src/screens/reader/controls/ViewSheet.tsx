@@ -14,7 +14,7 @@ import { formatPartName } from '../readerPages';
 import { updateReaderSettings, useReaderSettings } from '../settings';
 import { MAX_ZOOM } from '../viewport/framing';
 import type { FramingControl } from '../viewport/useFraming';
-import { useFitsTwoPages } from '../viewport/usePageLayout';
+import { useScreenShape } from '../viewport/usePageLayout';
 
 const FIT_OPTIONS: Option<ReaderSettings['fit']>[] = [
   { value: 'page', label: 'Whole page' },
@@ -49,19 +49,22 @@ interface ViewSheetProps {
 
 export function ViewSheet({ score, framing, onClose }: ViewSheetProps): ReactNode {
   const settings = useReaderSettings();
-  const fitsTwoPages = useFitsTwoPages();
-  const isWholePage = settings.fit === 'page';
+  const shape = useScreenShape();
+  const fitsTwoPages = shape === 'wide';
+  const isWholePage = settings.fit === 'page' && shape !== 'short';
   return (
     <Sheet title="View" onClose={onClose} footer={<ExportButton score={score} />}>
-      <ChoiceField
-        label="Fit"
-        options={FIT_OPTIONS}
-        value={settings.fit}
-        onChange={(fit) => {
-          framing.setZoom(1);
-          updateReaderSettings({ fit });
-        }}
-      />
+      {shape !== 'short' && (
+        <ChoiceField
+          label="Fit"
+          options={FIT_OPTIONS}
+          value={settings.fit}
+          onChange={(fit) => {
+            framing.setZoom(1);
+            updateReaderSettings({ fit });
+          }}
+        />
+      )}
       <Column gap="none">
         <Stepper
           label="Zoom"

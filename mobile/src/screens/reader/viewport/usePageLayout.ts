@@ -4,14 +4,25 @@ import { WIDE_BREAKPOINT } from '../../../theme/tokens';
 import { useReaderSettings } from '../settings';
 import type { Arrangement, PageLayout } from './pageLayout';
 
-export function useFitsTwoPages(): boolean {
+/** Below this height, as on a phone held sideways, a whole page is too small to read. */
+const MIN_WHOLE_PAGE_HEIGHT = 480;
+
+type ScreenShape = 'short' | 'wide' | 'regular';
+
+export function useScreenShape(): ScreenShape {
   const { width, height } = useSafeAreaFrame();
-  return width >= WIDE_BREAKPOINT && width > height;
+  if (width <= height) return 'regular';
+  if (height < MIN_WHOLE_PAGE_HEIGHT) return 'short';
+  return width >= WIDE_BREAKPOINT ? 'wide' : 'regular';
 }
 
-function getArrangement(settings: ReaderSettings, canSpread: boolean): Arrangement {
-  if (settings.fit === 'width') return 'fitWidth';
-  if (settings.showsTwoPages && canSpread) return 'spread';
+function getArrangement(
+  settings: ReaderSettings,
+  shape: ScreenShape,
+  pageCount: number,
+): Arrangement {
+  if (settings.fit === 'width' || shape === 'short') return 'fitWidth';
+  if (settings.showsTwoPages && shape === 'wide' && pageCount > 1) return 'spread';
   return settings.hasHalfTurns ? 'halfTurns' : 'single';
 }
 
@@ -22,11 +33,10 @@ export function usePageLayout(
 ): PageLayout {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const canSpread = useFitsTwoPages() && pageCount > 1;
   const top = Math.max(insets.top, barHeights?.top ?? 0);
   const bottom = Math.max(insets.bottom, barHeights?.bottom ?? 0);
   return {
-    arrangement: getArrangement(useReaderSettings(), canSpread),
+    arrangement: getArrangement(useReaderSettings(), useScreenShape(), pageCount),
     area: {
       x: insets.left,
       y: top,
