@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { drawPdfPage, loadPdfjs, releaseCanvas, retainPdfDocument } from './pdfjs.web';
+import { drawPdfPage, loadRenderer, releaseCanvas, retainPdfDocument } from './pdfjs.web';
 import type * as Native from './PdfPage';
 
 /** pdf.js draws no line thinner than a pixel, which clogs small staves unless they are oversampled. */
@@ -7,7 +7,7 @@ const MIN_PLAIN_PIXEL_WIDTH = 700;
 
 export const preloadPdfRenderer: typeof Native.preloadPdfRenderer = () => {
   // After a failure, the first page tries again and reports its own error.
-  loadPdfjs().catch(() => undefined);
+  loadRenderer().catch(() => undefined);
 };
 
 export function PdfPage({ uri, page, width, height, onError }: Native.PdfPageProps): ReactNode {

@@ -9,18 +9,41 @@ interface OpenDocument {
 
 const openDocuments = new Map<string, OpenDocument>();
 
-/** Shared and never stopped, because starting another would need the network for its script. */
-let worker: Pdfjs.PDFWorker | undefined;
+/** After one failed start of its own worker, pdf.js never tries again, so this starts it. */
+function startWorker(): Promise<Worker> {
+  return new Promise((resolve, reject) => {
+    const scriptUrl = `${ASSET_PATH}/pdf.worker.min.mjs`;
+    const worker = new Worker(scriptUrl, { type: 'module' });
+    worker.addEventListener('message', () => resolve(worker), { once: true });
+    worker.addEventListener('error', () =>
+      reject(new Error(`The worker ${scriptUrl} failed to load`)),
+    );
+  });
+}
 
-export async function loadPdfjs(): Promise<typeof Pdfjs> {
-  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  pdfjs.GlobalWorkerOptions.workerSrc = `${ASSET_PATH}/pdf.worker.min.mjs`;
-  worker ??= new pdfjs.PDFWorker();
-  return pdfjs;
+interface Renderer {
+  getDocument: typeof Pdfjs.getDocument;
+  worker: Pdfjs.PDFWorker;
+}
+
+async function createRenderer(): Promise<Renderer> {
+  const { getDocument, PDFWorker } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  return { getDocument, worker: PDFWorker.create({ port: await startWorker() }) };
+}
+
+let rendererPromise: Promise<Renderer> | undefined;
+
+/** The worker is shared and never stopped, because starting another would need the network. */
+export function loadRenderer(): Promise<Renderer> {
+  rendererPromise ??= createRenderer().catch((error: unknown) => {
+    rendererPromise = undefined;
+    throw error;
+  });
+  return rendererPromise;
 }
 
 async function loadDocument(uri: string): Promise<Pdfjs.PDFDocumentProxy> {
-  const { getDocument } = await loadPdfjs();
+  const { getDocument, worker } = await loadRenderer();
   return getDocument({
     url: uri,
     worker,
