@@ -42,7 +42,7 @@ beforeEach(async () => {
 
 test('quick typing sends one search', async () => {
   for (const text of ['d', 'dv', 'dvo'])
-    fireEvent.changeText(screen.getByLabelText('Name, town, composer or work'), text);
+    fireEvent.changeText(screen.getByLabelText('Name, town or music'), text);
   await waitFor(() =>
     expect(standIn.listRequests(endpoints.searchGroups).map(({ query }) => query.q)).toEqual([
       '',

@@ -16,7 +16,7 @@ import {
 } from '../support/journey';
 import type { TestServer } from '../support/testServer';
 
-const GROUP_SEARCH_LABEL = 'Name, town, composer or work';
+const GROUP_SEARCH_LABEL = 'Name, town or music';
 
 /** Both groups play Dvořák and want an oboe, but only Riverside rehearses on Tuesdays. */
 async function createOrchestras(server: TestServer) {

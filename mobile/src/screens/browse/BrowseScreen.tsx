@@ -25,7 +25,7 @@ const SEGMENT_OPTIONS = toOptions<BrowseSegment>({
 const SEGMENTS: Record<BrowseSegment, { searchLabel: string; Results: ComponentType }> = {
   performances: { searchLabel: 'Search performances', Results: PerformancesSegment },
   works: { searchLabel: 'Search composers and works', Results: WorksSegment },
-  groups: { searchLabel: 'Name, town, composer or work', Results: GroupsSegment },
+  groups: { searchLabel: 'Name, town or music', Results: GroupsSegment },
   recruitment: { searchLabel: 'Search by part or group', Results: RecruitmentSegment },
 };
 
