@@ -12,7 +12,7 @@ import {
 
 type RequestInput<E extends Endpoint> = EndpointInput<E> & { file?: File };
 
-export class ApiRefusal extends Error {
+class ApiRefusal extends Error {
   readonly code: string;
   readonly fields: ErrorBody['fields'];
 

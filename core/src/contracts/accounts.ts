@@ -6,7 +6,7 @@ import { PICTURE_UPLOAD } from './pictures';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const FORMER_MEMBER_NAME = 'Former member';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   /** The email address or E.164 phone number that the user signs in with. */
   authSubject: z.string(),

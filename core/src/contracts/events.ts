@@ -49,7 +49,7 @@ const planItemSchema = z.object({
 });
 export type PlanItem = z.infer<typeof planItemSchema>;
 
-export const eventSchema = z.object({
+const eventSchema = z.object({
   id: idSchema,
   groupId: idSchema,
   /** Shared by the events that were created as one series. */

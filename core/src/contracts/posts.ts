@@ -13,7 +13,7 @@ import { PICTURE_UPLOAD } from './pictures';
 
 export const MAX_POST_LENGTH = 2000;
 
-export const commentSchema = z.object({
+const commentSchema = z.object({
   id: idSchema,
   authorId: idSchema,
   authorName: z.string(),

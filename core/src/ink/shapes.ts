@@ -15,7 +15,7 @@ export interface PathShape {
   opacity: number;
 }
 
-export interface TextShape {
+interface TextShape {
   kind: 'text';
   text: string;
   color: string;

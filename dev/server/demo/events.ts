@@ -35,7 +35,7 @@ const ANSWER_SHARES: [RsvpAnswer, number][] = [['yes', 0.76], ['maybe', 0.05], [
 // prettier-ignore
 const REASON_SHARES: [string, number][] = [['Working late', 0.3], ['No babysitter', 0.15], ['On call', 0.15]];
 
-export interface DemoSeason {
+interface DemoSeason {
   /** The upcoming concert's event; its `performanceId` is set. */
   concert: GroupEvent;
   /** Oldest first: twelve past weeks, then the weeks up to the concert. */

@@ -7,7 +7,7 @@ import { type AccountStorage, createAccountStorage } from './accountStorage';
 const inkPageSchema = annotationSchema.pick({ page: true, revision: true, strokes: true });
 
 /** The server's copy of one page's ink. Unsent edits are in the write queue. */
-export type InkPage = z.infer<typeof inkPageSchema>;
+type InkPage = z.infer<typeof inkPageSchema>;
 export type InkPages = Record<number, InkPage>;
 
 /** The loaded pages, by part score id and page number. */
