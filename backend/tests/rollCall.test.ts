@@ -1,6 +1,6 @@
 import { endpoints } from '@ripieno/core';
 import { MARKS } from '@ripieno/core/contracts/attendance';
-import { splitIntoChunks } from '@ripieno/core/rules/chunks';
+import { splitIntoChunks } from '@ripieno/core/rules/collections';
 import { insertMembers, saveMarks } from '@ripieno/test/support/attendance';
 import {
   createEditStamp,

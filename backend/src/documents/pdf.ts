@@ -1,3 +1,4 @@
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { buffer } from 'node:stream/consumers';
 import { splitFontRuns, type Typeface } from './fonts';
 
@@ -55,9 +56,8 @@ export function measureTextWidth(
   text: string,
   { size, typeface = 'regular' }: TextOptions,
 ): number {
-  return splitFontRuns(text, typeface).reduce(
-    (width, run) => width + document.font(run.fontPath, size).widthOfString(run.text),
-    0,
+  return sumBy(splitFontRuns(text, typeface), (run) =>
+    document.font(run.fontPath, size).widthOfString(run.text),
   );
 }
 

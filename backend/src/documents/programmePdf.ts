@@ -3,6 +3,7 @@ import type { Performer } from '@ripieno/core/contracts/performers';
 import type { ProgrammeItem } from '@ripieno/core/contracts/programmes';
 import { formatSoloist } from '@ripieno/core/music/programme';
 import { formatWorkTitle } from '@ripieno/core/music/workTitles';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
 import {
@@ -42,10 +43,7 @@ const STYLES = {
 } satisfies Record<string, TextOptions>;
 
 function measureLines(document: PdfDocument, lines: Line[]): number {
-  return lines.reduce(
-    (height, [text, options]) => height + measureTextHeight(document, text, options),
-    0,
-  );
+  return sumBy(lines, ([text, options]) => measureTextHeight(document, text, options));
 }
 
 /** Draws the non-empty `lines` and a gap. A block that fits on one page is never split. */

@@ -3,6 +3,7 @@ import { getFixturePath } from '@ripieno/core/music/stage/fixtureShapes';
 import { getBoxSize, getDistance, type Point } from '@ripieno/core/music/stage/geometry';
 import { TEXT_MARKER_FONT_SIZE } from '@ripieno/core/music/stage/markers';
 import type { SceneSeat, StageScene } from '@ripieno/core/music/stage/scene';
+import { clamp } from '@ripieno/core/rules/numbers';
 import { drawText, measureTextWidth, PDF_COLORS, type PdfDocument, type TextOptions } from './pdf';
 
 const MIN_NAME_SIZE = 4;
@@ -73,10 +74,10 @@ function drawSeatName(document: PdfDocument, seat: SceneSeat, scale: number): vo
   const words = seat.name.split(/\s+/);
   const lines = words.filter((_, index) => index === 0 || index === words.length - 1);
   const width = 1.04 * seat.width * scale;
-  const maxSize = Math.max(MIN_NAME_SIZE, Math.min(MAX_NAME_SIZE, width / 4));
+  const maxSize = clamp(width / 4, MIN_NAME_SIZE, MAX_NAME_SIZE);
   lines.forEach((line, index) => {
     const fittingSize = (0.88 * width) / measureTextWidth(document, line, { size: 1 });
-    const size = Math.max(MIN_NAME_SIZE, Math.min(maxSize, fittingSize));
+    const size = clamp(fittingSize, MIN_NAME_SIZE, maxSize);
     const offsetY = (index - (lines.length - 1) / 2) * maxSize * NAME_LINE_HEIGHT;
     const centre = { x: seat.x * scale, y: seat.y * scale + offsetY };
     drawCentredText(document, line, centre, { size, width });

@@ -3,7 +3,7 @@ import type { StageView } from '@ripieno/core/contracts/stage';
 import { groupByPart } from '@ripieno/core/music/parts';
 import { listWorkSetups } from '@ripieno/core/music/stage/changeovers';
 import { describeFit } from '@ripieno/core/music/stage/fit';
-import { getBoxSize, type Size, sumBy } from '@ripieno/core/music/stage/geometry';
+import { getBoxSize, type Size } from '@ripieno/core/music/stage/geometry';
 import type { StagePlan } from '@ripieno/core/music/stage/plan';
 import { buildScene, getSceneBounds, VIEW_NAMES } from '@ripieno/core/music/stage/scene';
 import {
@@ -13,6 +13,7 @@ import {
   type Seat,
 } from '@ripieno/core/music/stage/seats';
 import { listStageSections, listUnseatedPlayers } from '@ripieno/core/music/stage/sections';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import {

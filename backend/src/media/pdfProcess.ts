@@ -1,8 +1,9 @@
+import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import pLimit from 'p-limit';
 
-const DEFAULT_LIMITS = { timeoutMs: 45_000, maxMemoryBytes: 640 * 1024 * 1024 };
+const DEFAULT_LIMITS = { timeoutMs: 45_000, maxMemoryBytes: 640 * BYTES_PER_MEGABYTE };
 export type ProcessLimits = typeof DEFAULT_LIMITS;
 
 const limitConcurrency = pLimit(2);

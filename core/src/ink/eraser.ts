@@ -1,12 +1,6 @@
 import type { Stroke } from '../contracts/annotations';
-import {
-  clamp,
-  getDistance,
-  interpolatePoint,
-  type Point,
-  scalePoint,
-  type Size,
-} from './geometry';
+import { clamp } from '../rules/numbers';
+import { getDistance, interpolatePoint, type Point, scalePoint, type Size } from './geometry';
 
 type Segment = [start: Point, end: Point];
 

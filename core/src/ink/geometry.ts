@@ -22,10 +22,6 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(second[0] - first[0], second[1] - first[1]);
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }

@@ -1,3 +1,5 @@
+import { sumBy } from '../rules/numbers';
+
 /** Stamps are drawn around the origin, in a box of this height. */
 export const STAMP_BOX_SIZE = 20;
 export const STAMP_LINE_WIDTH = 1.9;
@@ -26,7 +28,7 @@ const DYNAMIC_LETTERS = {
 
 function composeDynamic(...letters: (keyof typeof DYNAMIC_LETTERS)[]): string {
   const glyphs = letters.map((letter) => DYNAMIC_LETTERS[letter]);
-  let left = -glyphs.reduce((width, { advance }) => width + advance, 0) / 2;
+  let left = -sumBy(glyphs, ({ advance }) => advance) / 2;
   let path = '';
   for (const glyph of glyphs) {
     const centerX = left + glyph.advance / 2;

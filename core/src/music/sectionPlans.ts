@@ -1,5 +1,6 @@
 import { MAX_DIVISION_COUNT, type SectionPlan } from '../contracts/chairs';
 import type { Part } from '../contracts/groups';
+import { sumBy } from '../rules/numbers';
 import { foldText } from '../rules/text';
 import type { InstrumentFamily, InstrumentId } from './instruments';
 import { STRING_SECTIONS } from './shorthand/strings';
@@ -78,7 +79,7 @@ export function planSections(parsed: ParsedInstrumentation, parts: Part[]): Sect
       plans.set(part, { part, isRosterSized: true, divisionCount, chairs: [] });
   }
   for (const [letter, id] of VOICE_INSTRUMENTS) {
-    const lineCount = parsed.choirs.reduce((sum, choir) => sum + choir[letter], 0);
+    const lineCount = sumBy(parsed.choirs, (choir) => choir[letter]);
     if (lineCount > 0) addRosterSections(listSectionParts(parts, id), lineCount);
   }
   if (parsed.strings === 'unspecified') {

@@ -1,4 +1,6 @@
 import type { Charge, ChargeStatus, DuesTotals } from '../contracts/dues';
+import { groupBy } from './collections';
+import { sumBy } from './numbers';
 
 /** Overdue is derived and never stored. */
 export type ChargeState = ChargeStatus | 'overdue';
@@ -27,7 +29,7 @@ export function getChargeState(
 
 /** The amounts must share one currency. */
 export function sumAmounts(charges: Pick<Charge, 'amountMinor'>[]): number {
-  return charges.reduce((sum, charge) => sum + charge.amountMinor, 0);
+  return sumBy(charges, ({ amountMinor }) => amountMinor);
 }
 
 /** `charges` must share one currency. */
@@ -48,8 +50,7 @@ export function computeDuesTotals(
 
 /** `totals` must share one currency. */
 export function sumDuesTotals(totals: DuesTotals[]): DuesTotals {
-  const sumField = (name: keyof DuesTotals): number =>
-    totals.reduce((sum, entry) => sum + entry[name], 0);
+  const sumField = (name: keyof DuesTotals): number => sumBy(totals, (entry) => entry[name]);
   return {
     billed: sumField('billed'),
     paid: sumField('paid'),
@@ -68,10 +69,10 @@ export function getStateAmount(totals: DuesTotals, state: ChargeState): number {
 export function groupByCurrency<Item extends { currency: string }>(
   items: Item[],
 ): { currency: string; items: Item[] }[] {
-  const currencies = new Set(items.map((item) => item.currency));
-  return Array.from(currencies, (currency) => ({
+  const itemsByCurrency = groupBy(items, ({ currency }) => currency);
+  return Array.from(itemsByCurrency, ([currency, currencyItems]) => ({
     currency,
-    items: items.filter((item) => item.currency === currency),
+    items: currencyItems,
   }));
 }
 

@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import {
   getMediaLibraryPermissionsAsync,
   launchImageLibraryAsync,
@@ -10,7 +11,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { PickedFile } from '../api/upload';
 
-const MAX_BYTE_COUNT = PICTURE_UPLOAD.maxMegabytes * 1024 * 1024;
+const MAX_BYTE_COUNT = PICTURE_UPLOAD.maxMegabytes * BYTES_PER_MEGABYTE;
 
 interface PicturePicker {
   isDenied: boolean;

@@ -1,7 +1,8 @@
+import { BYTES_PER_MEGABYTE, sumBy } from '@ripieno/core/rules/numbers';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-export const MAX_CACHE_BYTES = 500 * 1024 * 1024;
+export const MAX_CACHE_BYTES = 500 * BYTES_PER_MEGABYTE;
 
 export const cachedFileSchema = z.object({
   fileRef: z.string(),
@@ -56,7 +57,7 @@ export function selectEvictions(state: FileCacheState, incomingBytes: number): C
     .filter((file) => !state.openRefs.includes(file.fileRef))
     .sort((first, second) => (first.openedAt ?? 0) - (second.openedAt ?? 0));
 
-  let totalBytes = state.files.reduce((total, file) => total + file.byteCount, incomingBytes);
+  let totalBytes = incomingBytes + sumBy(state.files, ({ byteCount }) => byteCount);
   const evictions: CachedFile[] = [];
   for (const file of candidates) {
     if (totalBytes <= MAX_CACHE_BYTES) break;

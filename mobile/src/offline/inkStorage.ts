@@ -1,5 +1,6 @@
 import { annotationSchema } from '@ripieno/core/contracts/annotations';
 import { parseJson } from '@ripieno/core/rules/json';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { type AccountStorage, createAccountStorage } from './accountStorage';
@@ -25,7 +26,7 @@ export interface InkStorage {
 let openStorage: InkStorage | null = null;
 
 function sumRevisions(pages: InkPages): number {
-  return Object.values(pages).reduce((sum, { revision }) => sum + revision, 0);
+  return sumBy(Object.values(pages), ({ revision }) => revision);
 }
 
 function createInkStorage(userId: string): InkStorage {

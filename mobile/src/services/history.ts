@@ -6,6 +6,7 @@ import {
   MAX_HISTORY_MEGABYTES,
   type PastConcertInput,
 } from '@ripieno/core/contracts/history';
+import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { getErrorMessage } from '../api/errors';
 import { shareDownload } from '../api/shareDownload';
@@ -32,7 +33,7 @@ export async function previewHistoryImport(
   file: HistoryFile,
   dateOrder: DateOrder | undefined,
 ): Promise<HistoryPreview | { errorMessage: string }> {
-  if ((file.size ?? 0) > MAX_HISTORY_MEGABYTES * 1024 * 1024) {
+  if ((file.size ?? 0) > MAX_HISTORY_MEGABYTES * BYTES_PER_MEGABYTE) {
     return { errorMessage: `This file is over the limit of ${MAX_HISTORY_MEGABYTES} MB.` };
   }
   const input = { params: { groupId }, body: { dateOrder } };

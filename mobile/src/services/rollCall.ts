@@ -10,7 +10,7 @@ import {
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { MARK_LABELS, selectLatestMarks } from '@ripieno/core/rules/attendance';
-import { splitIntoChunks } from '@ripieno/core/rules/chunks';
+import { splitIntoChunks } from '@ripieno/core/rules/collections';
 import { isAttendanceLocked } from '@ripieno/core/rules/locks';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { useMemo } from 'react';

@@ -2,12 +2,13 @@ import type { Group } from '@ripieno/core/contracts/groups';
 import { MAX_SCORE_MEGABYTES, type ScoreAssignment } from '@ripieno/core/contracts/scores';
 import { matchScoreFile } from '@ripieno/core/music/matchScoreFile';
 import { getAssignmentKey } from '@ripieno/core/music/scoreAssignments';
+import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { getErrorMessage, isRefusal } from '../api/errors';
 import { type PickedPdf, uploadPartScore } from './library';
 
-const MAX_SCORE_BYTES = MAX_SCORE_MEGABYTES * 1024 * 1024;
+const MAX_SCORE_BYTES = MAX_SCORE_MEGABYTES * BYTES_PER_MEGABYTE;
 
 type UploadState =
   | { status: 'idle' }

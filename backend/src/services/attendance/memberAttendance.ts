@@ -5,6 +5,7 @@ import {
   type Tally,
 } from '@ripieno/core/contracts/attendance';
 import { EMPTY_TALLY, getAttendanceRate, sumTallies } from '@ripieno/core/rules/attendance';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { and, count, eq, type SQL } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
@@ -58,11 +59,7 @@ function computeRates(rows: EventTallies[]): Pick<MemberAttendance, 'rate' | 'gr
 }
 
 function computeMonthlyRates(rows: EventTallies[]): MemberAttendance['months'] {
-  const rowsByMonth = new Map<string, EventTallies[]>();
-  for (const row of rows.toReversed()) {
-    const month = formatDate(row.startsAt, 'yyyy-MM-01');
-    rowsByMonth.set(month, [...(rowsByMonth.get(month) ?? []), row]);
-  }
+  const rowsByMonth = groupBy(rows.toReversed(), (row) => formatDate(row.startsAt, 'yyyy-MM-01'));
   return Array.from(rowsByMonth, ([month, monthRows]) => ({ month, ...computeRates(monthRows) }));
 }
 

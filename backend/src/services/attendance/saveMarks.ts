@@ -1,7 +1,7 @@
 import type { MarkEdit, SavedMarks } from '@ripieno/core/contracts/attendance';
 import type { ServerMessage } from '@ripieno/core/contracts/socket';
 import { selectLatestMarks } from '@ripieno/core/rules/attendance';
-import { splitIntoChunks } from '@ripieno/core/rules/chunks';
+import { splitIntoChunks } from '@ripieno/core/rules/collections';
 import { ATTENDANCE_EDIT_DAYS, isAttendanceLocked } from '@ripieno/core/rules/locks';
 import { and, eq, sql } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';

@@ -1,3 +1,4 @@
+import { groupBy } from '@ripieno/core/rules/collections';
 import { foldText } from '@ripieno/core/rules/text';
 
 export interface ComposerName {
@@ -100,13 +101,10 @@ function fitsNameForm(typed: ReturnType<typeof splitName>, form: NameForm): bool
 export function createComposerLookup<Composer extends ComposerName>(
   composers: Composer[],
 ): (text: string) => Composer[] {
-  const entriesBySurname = new Map<string, { composer: Composer; form: NameForm }[]>();
-  for (const composer of composers) {
-    for (const form of listNameForms(composer)) {
-      const key = form.surnameWords[0] ?? '';
-      entriesBySurname.set(key, [...(entriesBySurname.get(key) ?? []), { composer, form }]);
-    }
-  }
+  const entries = composers.flatMap((composer) =>
+    listNameForms(composer).map((form) => ({ composer, form })),
+  );
+  const entriesBySurname = groupBy(entries, ({ form }) => form.surnameWords[0] ?? '');
   return (text) => {
     const typed = splitName(parseComposerName(text).name);
     const matches = typed.words

@@ -1,3 +1,4 @@
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
@@ -108,7 +109,7 @@ export async function mergeCatalogue(
     plans.flatMap((plan) => plan.searchTexts),
   );
 
-  const sourceCount = entries.reduce((count, entry) => count + entry.works.length, 0);
+  const sourceCount = sumBy(entries, (entry) => entry.works.length);
   return {
     addedComposerCount,
     addedWorkCount: newWorks.length,

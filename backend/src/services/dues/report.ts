@@ -1,5 +1,6 @@
 import type { DuesReport } from '@ripieno/core/contracts/dues';
 import { computeDuesTotals } from '@ripieno/core/rules/dues';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { count, desc, eq, sum } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { charges, duesItems } from '../../db/schema/dues';
@@ -7,7 +8,7 @@ import { getOverdueAt } from './dueDates';
 import { getPaymentInstructions } from './paymentInstructions';
 
 function sumChargeCounts(subtotals: { chargeCount: number }[]): number {
-  return subtotals.reduce((total, subtotal) => total + subtotal.chargeCount, 0);
+  return sumBy(subtotals, ({ chargeCount }) => chargeCount);
 }
 
 export async function getDuesReport(

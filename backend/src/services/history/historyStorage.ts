@@ -1,3 +1,4 @@
+import { groupBy } from '@ripieno/core/rules/collections';
 import { randomUUID } from 'node:crypto';
 import type { ConcertHeading, PastConcertInput } from '@ripieno/core/contracts/history';
 import { foldText } from '@ripieno/core/rules/text';
@@ -45,15 +46,13 @@ export async function loadDuplicateCheck(
     .select({ title: performances.title, venue: performances.venue, instant: performances.date })
     .from(performances)
     .where(eq(performances.groupId, groupId));
-  const occasionsByDate = new Map<string, Occasion[]>();
-  for (const { instant, ...row } of rows) {
-    const occasion = { ...row, ...splitConcertInstant(instant, timeZone) };
-    const occasions = occasionsByDate.get(occasion.date) ?? [];
-    occasions.push(occasion);
-    occasionsByDate.set(occasion.date, occasions);
-  }
+  const existingConcerts = rows.map(({ instant, ...row }) => ({
+    ...row,
+    ...splitConcertInstant(instant, timeZone),
+  }));
+  const concertsByDate = groupBy(existingConcerts, ({ date }) => date);
   return (concert) =>
-    occasionsByDate.get(concert.date)?.some((other) => isSameOccasion(concert, other)) ?? false;
+    concertsByDate.get(concert.date)?.some((other) => isSameOccasion(concert, other)) ?? false;
 }
 
 /** Stores published performances without events, in a fixed number of statements. Returns their ids. */

@@ -1,4 +1,5 @@
-import { clamp, type Point, sumBy } from '../stage/geometry';
+import { clamp, sumBy } from '../../rules/numbers';
+import type { Point } from '../stage/geometry';
 import type { SeatingSection } from './roles';
 
 // Players sit on concentric arcs around the conductor, who is at the origin. An angle runs from 0

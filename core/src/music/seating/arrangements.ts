@@ -1,6 +1,6 @@
 import type { Arrangement } from '../../contracts/stage';
+import { sumBy } from '../../rules/numbers';
 import type { InstrumentCategory } from '../instruments';
-import { sumBy } from '../stage/geometry';
 import type { StageSection } from '../stage/sections';
 import type { RowOptions } from './arcs';
 import type { SeatingRole } from './roles';

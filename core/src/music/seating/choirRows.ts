@@ -1,4 +1,4 @@
-import { clamp, sumBy } from '../stage/geometry';
+import { clamp, sumBy } from '../../rules/numbers';
 import type { ArcLayout } from './arcs';
 import type { SeatingSection } from './roles';
 

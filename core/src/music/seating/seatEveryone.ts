@@ -1,8 +1,8 @@
 import { type Arrangement, type Marker, MAX_STAGE_LENGTH, type Stage } from '../../contracts/stage';
+import { clamp, sumBy } from '../../rules/numbers';
 import { roundUpToHalfMetre } from '../stage/fit';
 import {
   type Box,
-  clamp,
   getBoxSize,
   getMarkerBox,
   listOffStageMarkers,
@@ -10,7 +10,6 @@ import {
   type Point,
   roundPoint,
   type Size,
-  sumBy,
 } from '../stage/geometry';
 import { createMarker, isSeat, SINGER_SIZE } from '../stage/markers';
 import type { StagePlan } from '../stage/plan';

@@ -1,4 +1,4 @@
-import { clamp } from '../stage/geometry';
+import { clamp } from '../../rules/numbers';
 import { type ArcLayout, countRemainingDesks, getArcRadius, placeDesks } from './arcs';
 import { type SeatingSection, STRING_DESK_WIDTH } from './roles';
 

@@ -1,4 +1,5 @@
 import { type Marker, MAX_COORDINATE, type Stage, type StageView } from '../../contracts/stage';
+import { clamp, sumBy } from '../../rules/numbers';
 
 export const GRID_STEP = 0.25;
 
@@ -17,14 +18,6 @@ export interface Box {
   maxX: number;
   minY: number;
   maxY: number;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
 }
 
 export function getDistance(first: Point, second: Point): number {

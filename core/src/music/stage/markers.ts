@@ -1,5 +1,6 @@
 import type { Marker, MarkerKind } from '../../contracts/stage';
-import { getDistanceToMarker, type Point, roundPoint, type Size, sumBy } from './geometry';
+import { sumBy } from '../../rules/numbers';
+import { getDistanceToMarker, type Point, roundPoint, type Size } from './geometry';
 
 export const MARKER_NAMES: Record<MarkerKind, string> = {
   seat: 'Seat',

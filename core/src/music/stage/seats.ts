@@ -1,10 +1,11 @@
 import type { Player } from '../../contracts/chairs';
 import type { Marker } from '../../contracts/stage';
+import { sumBy } from '../../rules/numbers';
 import { formatCount, joinDetails } from '../../rules/text';
 import type { Instrument } from '../instruments';
 import { indexPlayers, type Staffing } from '../lineup';
 import { getPartCategory, groupByPart } from '../parts';
-import { getDistance, sumBy } from './geometry';
+import { getDistance } from './geometry';
 import { isSeat } from './markers';
 import type { StagePlan } from './plan';
 import { getPartInstrument, sharesDesks } from './sections';

@@ -1,3 +1,4 @@
+import { toggleValues } from '@ripieno/core/rules/collections';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../Chip';
@@ -69,9 +70,6 @@ export function MultiChoiceField<Value>({
   onChange,
   ...props
 }: MultiChoiceFieldProps<Value>): ReactNode {
-  const toggleValue = (toggled: Value): void =>
-    onChange(
-      value.includes(toggled) ? value.filter((item) => item !== toggled) : [...value, toggled],
-    );
+  const toggleValue = (toggled: Value): void => onChange(toggleValues(value, [toggled]));
   return <ChipGroup {...props} role="checkbox" selectedValues={value} onPress={toggleValue} />;
 }

@@ -1,6 +1,7 @@
 import type { Part } from '@ripieno/core/contracts/groups';
 import type { Membership } from '@ripieno/core/contracts/members';
 import { getPartCategory, groupByPart } from '@ripieno/core/music/parts';
+import { toggleValues } from '@ripieno/core/rules/collections';
 import { formatCount, matchesQuery } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../Avatar';
@@ -52,9 +53,8 @@ function MemberSheet({
     people.every(({ userId }) => selectedIds.has(userId));
 
   function toggleMembers(people: PickableMember[]): void {
-    const toggledIds = new Set(people.map(({ userId }) => userId));
-    const otherIds = value.filter((userId) => !toggledIds.has(userId));
-    onChange(areSelected(people) ? otherIds : [...otherIds, ...toggledIds]);
+    const userIds = people.map(({ userId }) => userId);
+    onChange(toggleValues(value, userIds));
   }
 
   const getBulkAction = (people: PickableMember[], noun: string): ButtonAction => ({

@@ -1,6 +1,6 @@
 import { type Mark, MARKS, MAX_GRID_EVENTS } from '@ripieno/core/contracts/attendance';
 import { MARK_LABELS } from '@ripieno/core/rules/attendance';
-import { splitIntoChunks } from '@ripieno/core/rules/chunks';
+import { splitIntoChunks } from '@ripieno/core/rules/collections';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Comment, Post } from '@ripieno/core/contracts/posts';
 import { formatAge } from '@ripieno/core/rules/age';
+import { clamp } from '@ripieno/core/rules/numbers';
 import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Avatar, getNameTone } from '../../components/Avatar';
@@ -20,7 +21,7 @@ const MAX_ASPECT_RATIO = 2.5;
 function PostPhoto({ fileRef, aspectRatio }: { fileRef: string; aspectRatio: number }): ReactNode {
   const navigation = useNavigation();
   const style = {
-    aspectRatio: Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO),
+    aspectRatio: clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO),
     borderRadius: radii.control,
     backgroundColor: useTheme().colors.control,
   };

@@ -3,6 +3,7 @@ import type { ConcertItem } from '@ripieno/core/contracts/concerts';
 import type { Part } from '@ripieno/core/contracts/groups';
 import type { LineupSection } from '@ripieno/core/music/lineup';
 import { getPartCategory, getPartNumber } from '@ripieno/core/music/parts';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 
 const ANSWER_LABELS = { yes: 'Said yes', maybe: 'Said maybe', no: 'Said no' };
@@ -93,7 +94,7 @@ export function listGapLabels(parts: Part[], lineup: LineupSection[]): string[] 
 
 export function countChairs(lineup: LineupSection[]): { neededCount: number; gapCount: number } {
   return {
-    neededCount: lineup.reduce((sum, { neededCount }) => sum + neededCount, 0),
-    gapCount: lineup.reduce((sum, { gapPositions }) => sum + gapPositions.length, 0),
+    neededCount: sumBy(lineup, ({ neededCount }) => neededCount),
+    gapCount: sumBy(lineup, ({ gapPositions }) => gapPositions.length),
   };
 }

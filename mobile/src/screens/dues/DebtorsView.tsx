@@ -1,5 +1,6 @@
 import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { getChargeState, sortByUrgency } from '@ripieno/core/rules/dues';
 import { formatCount, joinDetails, matchesQuery } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
@@ -24,12 +25,7 @@ type Debt = [Charge, ...Charge[]];
 
 /** Whoever has owed for longest comes first. */
 function groupByDebtor(unpaidCharges: Charge[]): Debt[] {
-  const debtsByUserId = new Map<string, Debt>();
-  for (const charge of sortByUrgency(unpaidCharges)) {
-    const debt = debtsByUserId.get(charge.userId);
-    if (debt) debt.push(charge);
-    else debtsByUserId.set(charge.userId, [charge]);
-  }
+  const debtsByUserId = groupBy(sortByUrgency(unpaidCharges), ({ userId }) => userId);
   return [...debtsByUserId.values()];
 }
 

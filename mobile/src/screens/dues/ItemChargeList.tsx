@@ -1,4 +1,5 @@
 import { type Charge, CHARGE_STATUSES, type ChargeStatus } from '@ripieno/core/contracts/dues';
+import { toggleValues } from '@ripieno/core/rules/collections';
 import { matchesQuery } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -50,11 +51,7 @@ export function ItemChargeList({
   const matchIds = matches.map(({ id }) => id);
   const isSelectable = status === 'open' && matches.length > 0;
   const areSelected = (ids: string[]): boolean => ids.every((id) => selectedIds.includes(id));
-
-  function toggleSelection(ids: string[]): void {
-    const otherIds = selectedIds.filter((id) => !ids.includes(id));
-    onSelect(areSelected(ids) ? otherIds : [...otherIds, ...ids]);
-  }
+  const toggleSelection = (ids: string[]): void => onSelect(toggleValues(selectedIds, ids));
 
   const selectAllAction = {
     label: areSelected(matchIds) ? 'Clear all' : 'Select all',

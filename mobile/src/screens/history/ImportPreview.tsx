@@ -1,4 +1,5 @@
 import type { DateOrder, HistoryPreview } from '@ripieno/core/contracts/history';
+import { toggleValues } from '@ripieno/core/rules/collections';
 import { formatCount } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
@@ -112,11 +113,7 @@ export function ImportPreview({
   const newCount = concerts.filter((concert) => !concert.isDuplicate).length;
 
   function toggleMatch(workIndex: number): void {
-    setRejectedIndexes((indexes) =>
-      indexes.includes(workIndex)
-        ? indexes.filter((index) => index !== workIndex)
-        : [...indexes, workIndex],
-    );
+    setRejectedIndexes((indexes) => toggleValues(indexes, [workIndex]));
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PerformerSection } from '@ripieno/core/contracts/publicPerformances';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
@@ -21,7 +22,7 @@ export function PerformerList({ sections }: { sections: PerformerSection[] }): R
   const navigation = useNavigation();
   const isSignedOut = useUserId() === null;
   if (sections.length === 0) return null;
-  const performerCount = sections.reduce((total, { count }) => total + count, 0);
+  const performerCount = sumBy(sections, ({ count }) => count);
   return (
     <>
       <SectionHeading title="Performers" note={`${performerCount} on stage`} />

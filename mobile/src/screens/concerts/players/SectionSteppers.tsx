@@ -1,6 +1,7 @@
 import { MAX_SECTION_CHAIRS, type SectionPlan } from '@ripieno/core/contracts/chairs';
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import { listFreePlayers } from '@ripieno/core/music/chairAssignment';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import { Fragment, type ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
@@ -86,10 +87,7 @@ export function SectionSteppers({
       {plans.length > 0 && (
         <Column gap="none">
           <Text variant="heading" role="heading">
-            {formatCount(
-              plans.reduce((sum, plan) => sum + countPlanChairs(plan), 0),
-              'chair',
-            )}
+            {formatCount(sumBy(plans, countPlanChairs), 'chair')}
           </Text>
           {plans.map(renderPlan)}
         </Column>

@@ -1,6 +1,7 @@
 import { MAX_STROKE_POINTS, type Stroke } from '@ripieno/core/contracts/annotations';
 import { findTouchedStrokes } from '@ripieno/core/ink/eraser';
-import { clamp, getDistance, getInkSize, type Point } from '@ripieno/core/ink/geometry';
+import { getDistance, getInkSize, type Point } from '@ripieno/core/ink/geometry';
+import { clamp } from '@ripieno/core/rules/numbers';
 import { randomUUID } from 'expo-crypto';
 import type { Rect } from '../viewport/pageLayout';
 import type { MarkGesture } from '../viewport/pointerGestures';

@@ -1,4 +1,5 @@
-import { clamp, type Point } from '@ripieno/core/ink/geometry';
+import type { Point } from '@ripieno/core/ink/geometry';
+import { clamp } from '@ripieno/core/rules/numbers';
 import type { Rect } from './pageLayout';
 
 export const MAX_ZOOM = 4;

@@ -1,4 +1,5 @@
-import { clamp, type Point, type Size } from '@ripieno/core/ink/geometry';
+import type { Point, Size } from '@ripieno/core/ink/geometry';
+import { clamp } from '@ripieno/core/rules/numbers';
 
 const SPREAD_GAP = 6;
 

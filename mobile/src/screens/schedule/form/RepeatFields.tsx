@@ -1,4 +1,5 @@
 import { dateSchema } from '@ripieno/core/contracts/common';
+import { toggleValues } from '@ripieno/core/rules/collections';
 import { findSeriesError, listSeriesDates } from '@ripieno/core/rules/eventSeries';
 import { formatCount } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
@@ -44,8 +45,7 @@ export function RepeatFields({ form }: { form: EventForm }): ReactNode {
   const skipped = form.bindField('skippedDates');
 
   function toggleDate(date: string): void {
-    const others = skipped.value.filter((day) => day !== date);
-    skipped.onChange(skipped.value.includes(date) ? others : [...others, date]);
+    skipped.onChange(toggleValues(skipped.value, [date]));
   }
 
   return (

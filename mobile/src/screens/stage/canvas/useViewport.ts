@@ -1,4 +1,5 @@
-import { type Box, clamp, getBoxSize, type Point } from '@ripieno/core/music/stage/geometry';
+import { type Box, getBoxSize, type Point } from '@ripieno/core/music/stage/geometry';
+import { clamp } from '@ripieno/core/rules/numbers';
 import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';

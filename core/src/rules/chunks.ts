@@ -1,5 +1,0 @@
-export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_unused, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
