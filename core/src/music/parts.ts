@@ -46,9 +46,12 @@ export function suggestPart(
   return match?.name ?? null;
 }
 
+export function getPartInstrument(parts: Part[], partName: string | null): Instrument | undefined {
+  return getInstrument(parts.find(({ name }) => name === partName)?.instrument ?? null);
+}
+
 export function getPartCategory(parts: Part[], partName: string | null): InstrumentCategory {
-  const part = parts.find(({ name }) => name === partName);
-  return getInstrument(part?.instrument ?? null)?.category ?? 'other';
+  return getPartInstrument(parts, partName)?.category ?? 'other';
 }
 
 export interface PartSection<Item> {

@@ -2,6 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 export const ATTENDANCE_EDIT_DAYS = 14;
 
+export function hasEnded({ endsAt }: { endsAt: string }, now: Date): boolean {
+  return new Date(endsAt) <= now;
+}
+
 export function isRsvpLocked(startsAt: Date | string, now: Date): boolean {
   return now >= new Date(startsAt);
 }

@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { MyScores, MyWork, PartScore, PartScoreSummary } from '@ripieno/core/contracts/scores';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import { useMemo } from 'react';
 import { type Resource, useApiQuery } from '../offline/queries';
 
@@ -62,7 +63,7 @@ export function listPlayedEvents(
     (event) =>
       event.isCalled &&
       !event.isCancelled &&
-      new Date(event.endsAt) > now &&
+      !hasEnded(event, now) &&
       selectEventWorks(myScores, event).some(({ scores }) => scores.length > 0),
   );
 }

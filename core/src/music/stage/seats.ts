@@ -4,11 +4,11 @@ import { sumBy } from '../../rules/numbers';
 import { formatCount, joinDetails } from '../../rules/text';
 import type { Instrument } from '../instruments';
 import { indexPlayers, type Staffing } from '../lineup';
-import { getPartCategory, groupByPart } from '../parts';
+import { getPartCategory, getPartInstrument, groupByPart } from '../parts';
 import { getDistance } from './geometry';
 import { isSeat } from './markers';
 import type { StagePlan } from './plan';
-import { getPartInstrument, sharesDesks } from './sections';
+import { sharesDesks } from './sections';
 
 /** Players further apart than this, in metres, cannot read from one stand. */
 const MAX_DESK_WIDTH = 1.6;

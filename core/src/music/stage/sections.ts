@@ -1,8 +1,8 @@
 import type { Player } from '../../contracts/chairs';
-import type { Part } from '../../contracts/groups';
 import type { Arrangement } from '../../contracts/stage';
-import { getInstrument, type Instrument } from '../instruments';
+import type { Instrument } from '../instruments';
 import { buildLineup, listPlayedParts, type Staffing } from '../lineup';
+import { getPartInstrument } from '../parts';
 import type { StagePlan } from './plan';
 
 /** The seats that one part needs. */
@@ -11,10 +11,6 @@ export interface StageSection {
   instrument: Instrument | undefined;
   /** Principal first; null for an empty chair. */
   players: (Player | null)[];
-}
-
-export function getPartInstrument(parts: Part[], partName: string | null): Instrument | undefined {
-  return getInstrument(parts.find(({ name }) => name === partName)?.instrument ?? null);
 }
 
 /** Strings share a stand in pairs, except for the two violas or cellos of a chamber group. */

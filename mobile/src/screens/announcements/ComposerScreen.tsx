@@ -1,14 +1,14 @@
 import { announcementInputSchema } from '@ripieno/core/contracts/announcements';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatCount } from '@ripieno/core/rules/text';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { MultiChoiceField } from '../../components/fields/ChoiceField';
 import { TextField } from '../../components/fields/TextField';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { showToast } from '../../components/overlays/toast';
+import { useClientId } from '../../hooks/useClientId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { replaceScreen } from '../../navigation/rootNavigationRef';
 import { sendAnnouncement } from '../../services/announcements';
@@ -21,8 +21,7 @@ const TITLE = 'New announcement';
 function Composer({ group }: { group: Group }): ReactNode {
   const myUserId = useUserId();
   const members = useMembers(group.id).data ?? [];
-  // One id for every attempt, so that a retry after a lost response does not send twice.
-  const [clientId] = useState(randomUUID);
+  const clientId = useClientId();
   const form = useSchemaForm({
     schema: announcementInputSchema,
     defaultValues: { title: '', body: '', parts: [], clientId },

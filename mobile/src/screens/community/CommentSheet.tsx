@@ -1,8 +1,8 @@
 import { commentInputSchema } from '@ripieno/core/contracts/posts';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/overlays/FormSheet';
+import { useClientId } from '../../hooks/useClientId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createComment } from '../../services/posts';
 
@@ -13,7 +13,7 @@ export function CommentSheet({
   postId: string;
   onClose: () => void;
 }): ReactNode {
-  const [clientId] = useState(randomUUID);
+  const clientId = useClientId();
   const form = useSchemaForm({
     schema: commentInputSchema,
     defaultValues: { body: '', clientId },

@@ -1,7 +1,6 @@
 import { concertInputSchema } from '@ripieno/core/contracts/concerts';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { getWallDate, getWallTime } from '@ripieno/core/rules/wallClock';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { Card } from '../../components/Card';
@@ -12,6 +11,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useClientId } from '../../hooks/useClientId';
 import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack, replaceScreen } from '../../navigation/rootNavigationRef';
 import { createConcert, updateConcert } from '../../services/concerts';
@@ -90,7 +90,7 @@ function ConcertFields({ form, group, isHistory }: ConcertFieldsProps): ReactNod
 }
 
 function NewConcertForm({ group }: { group: Group }): ReactNode {
-  const [clientId] = useState(() => randomUUID());
+  const clientId = useClientId();
   const form = useSchemaForm({
     schema: concertFormSchema,
     defaultValues: { ...BLANK_EVENT_FORM, conductor: '', description: '', ticketUrl: '' },

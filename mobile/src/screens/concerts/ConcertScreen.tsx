@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Concert } from '@ripieno/core/contracts/concerts';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatPlace } from '@ripieno/core/rules/venues';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
@@ -137,7 +138,7 @@ function ConcertLinks({
 function ConcertPage({ concert, group }: ConcertProps): ReactNode {
   const navigation = useNavigation();
   const { id: performanceId, eventId, isCancelled } = concert;
-  const isUpcoming = new Date(concert.endsAt) > useNow() && !isCancelled;
+  const isUpcoming = !hasEnded(concert, useNow()) && !isCancelled;
   const subtitle = joinDetails(group.name, !concert.isPublic && 'Not public yet');
   return (
     <ScrollFrame header={<TitleBar title={concert.title} subtitle={subtitle} isName />} isWide>

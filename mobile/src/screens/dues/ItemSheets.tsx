@@ -7,14 +7,14 @@ import {
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatCount } from '@ripieno/core/rules/text';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { MemberPicker } from '../../components/fields/MemberPicker';
 import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/overlays/FormSheet';
 import { showToast } from '../../components/overlays/toast';
 import { Text } from '../../components/Text';
+import { useClientId } from '../../hooks/useClientId';
 import { useGroupToday } from '../../hooks/useGroupToday';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { correctDuesItem, extendBill } from '../../services/dues';
@@ -60,7 +60,7 @@ export function ExtendBillSheet({
   onClose,
 }: ItemSheetProps & { charges: Charge[] }): ReactNode {
   const today = useGroupToday(group);
-  const [clientId] = useState(() => randomUUID());
+  const clientId = useClientId();
   const billedUserIds = new Set(charges.map(({ userId }) => userId));
   const unbilledMembers = useMembers(group.id).data?.filter(
     ({ userId }) => !billedUserIds.has(userId),

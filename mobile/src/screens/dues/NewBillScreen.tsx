@@ -3,8 +3,7 @@ import type { Group } from '@ripieno/core/contracts/groups';
 import type { Membership } from '@ripieno/core/contracts/members';
 import { formatCount } from '@ripieno/core/rules/text';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { MemberPicker } from '../../components/fields/MemberPicker';
 import { TextField } from '../../components/fields/TextField';
@@ -12,6 +11,7 @@ import { ResourceGate } from '../../components/frames/DetailFrame';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { showToast } from '../../components/overlays/toast';
+import { useClientId } from '../../hooks/useClientId';
 import { useGroupToday } from '../../hooks/useGroupToday';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack, replaceScreen } from '../../navigation/rootNavigationRef';
@@ -28,7 +28,7 @@ function BillForm({ group, members }: { group: Group; members: Membership[] }): 
   const { id: groupId, currency } = group;
   const today = useGroupToday(group);
   const existingItems = useDuesReport(groupId).data?.items ?? [];
-  const [clientId] = useState(() => randomUUID());
+  const clientId = useClientId();
   const form = useSchemaForm({
     schema: billSchema,
     defaultValues: {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import { getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
@@ -17,7 +18,6 @@ import { useEvents } from '../../services/events';
 import { OfflinePartsNote } from '../scores/OfflinePartsNote';
 import { describeCountdown, describeEventTime, EVENT_TYPE_LABELS } from './labels';
 import { RsvpButtons } from './RsvpButtons';
-import { hasEnded } from './timeline';
 import { useEmptySchedule } from './useEmptySchedule';
 
 const NOT_CALLED: PlaceholderProps = {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useEvents } from '../../services/events';
 import { spacing } from '../../theme/tokens';
 import { EventList, type ScheduleViewProps } from './EventList';
-import { hasEnded, mergeEvents } from './timeline';
+import { mergeEvents } from './timeline';
 import { useEmptySchedule } from './useEmptySchedule';
 
 const EMPTY_PAST = {

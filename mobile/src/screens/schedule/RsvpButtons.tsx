@@ -1,5 +1,5 @@
 import { type GroupEvent, RSVP_ANSWERS } from '@ripieno/core/contracts/events';
-import { isRsvpLocked } from '@ripieno/core/rules/locks';
+import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -13,7 +13,6 @@ import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
 import { type ContentColor, useTheme } from '../../theme/useTheme';
 import { ANSWER_STYLES } from './labels';
 import { RsvpReason } from './RsvpReason';
-import { hasEnded } from './timeline';
 
 export function RsvpButtons({
   event,

@@ -1,5 +1,5 @@
 import type { EventType, GroupEvent, RsvpCounts } from '@ripieno/core/contracts/events';
-import { isRsvpLocked } from '@ripieno/core/rules/locks';
+import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
 import {
   countDaysBetween,
@@ -9,7 +9,6 @@ import {
   getOffsetMinutes,
   getWallTime,
 } from '@ripieno/core/rules/wallClock';
-import { hasEnded } from './timeline';
 
 export const EVENT_TYPE_LABELS: Record<EventType, string> = {
   rehearsal: 'Rehearsal',

@@ -9,10 +9,6 @@ import {
 /** An event that ends before this time belongs to the evening before. */
 const END_OF_NIGHT = '06:00';
 
-export function hasEnded({ endsAt }: GroupEvent, now: Date): boolean {
-  return new Date(endsAt) <= now;
-}
-
 /** Orders both lists by start. They are fetched apart, so an event can be in both. */
 export function mergeEvents(upcoming: GroupEvent[] = [], past: GroupEvent[] = []): GroupEvent[] {
   const eventsById = new Map([...upcoming, ...past].map((event) => [event.id, event]));

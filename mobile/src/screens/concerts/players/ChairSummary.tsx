@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { fillSections, listHolderIds } from '@ripieno/core/music/chairAssignment';
 import type { LineupSection } from '@ripieno/core/music/lineup';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,7 +32,7 @@ function listUnassignedNames({ concert }: Scope): string[] {
 export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSection[] }): ReactNode {
   const navigation = useNavigation();
   const { concert, item } = scope;
-  const isUpcoming = new Date(concert.endsAt) > useNow();
+  const isUpcoming = !hasEnded(concert, useNow());
   const { neededCount, gapCount } = countChairs(lineup);
   const filledCount = neededCount - gapCount;
   const canFill =

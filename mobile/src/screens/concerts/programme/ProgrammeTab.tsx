@@ -1,6 +1,5 @@
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import { buildRunningOrder } from '@ripieno/core/music/programme';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -11,6 +10,7 @@ import { Row } from '../../../components/Stack';
 import { Placeholder } from '../../../components/states/Placeholder';
 import { Touchable } from '../../../components/Touchable';
 import { TwoPanes } from '../../../components/TwoPanes';
+import { useClientId } from '../../../hooks/useClientId';
 import { addProgrammeItem, orderProgramme } from '../../../services/concerts';
 import { WorkPickerSheet } from '../../works/WorkPickerSheet';
 import type { ConcertProps } from '../ConcertGate';
@@ -21,7 +21,7 @@ import { ItemSheet } from './ItemSheet';
 import { RunningTimeCard } from './RunningTimeCard';
 
 function AddWorkSheet({ concert, onClose }: { concert: Concert; onClose: () => void }): ReactNode {
-  const [attemptId] = useState(() => randomUUID());
+  const attemptId = useClientId();
   return (
     <WorkPickerSheet
       groupId={concert.groupId}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Concert } from '@ripieno/core/contracts/concerts';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -87,7 +88,7 @@ export function PublishTab({
   const navigation = useNavigation();
   const { eventId, isCancelled } = concert;
   const params = { performanceId: concert.id };
-  const hasEnded = new Date(concert.endsAt) <= useNow();
+  const isPast = hasEnded(concert, useNow());
   return (
     <TwoPanes>
       <>
@@ -98,10 +99,10 @@ export function PublishTab({
             message="This concert is cancelled. You can reinstate it in the schedule."
           />
         )}
-        {!isCancelled && !hasEnded && eventId !== null && (
+        {!isCancelled && !isPast && eventId !== null && (
           <ReadinessList concert={concert} eventId={eventId} onOpenTab={onOpenTab} />
         )}
-        {!isCancelled && hasEnded && (
+        {!isCancelled && isPast && (
           <>
             <SectionHeading title="After the concert" />
             <ListCard>

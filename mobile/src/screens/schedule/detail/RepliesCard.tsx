@@ -1,6 +1,6 @@
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { EventReplies, PartReplies } from '@ripieno/core/contracts/replies';
-import { isRsvpLocked } from '@ripieno/core/rules/locks';
+import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
 import { formatCount } from '@ripieno/core/rules/text';
 import { formatDateTime } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
@@ -18,7 +18,6 @@ import { useNow } from '../../../hooks/useNow';
 import { sendNudge, useEventReplies } from '../../../services/replies';
 import type { EventProps } from '../EventGate';
 import { ANSWER_STYLES, COUNT_KEYS, countCalled } from '../labels';
-import { hasEnded } from '../timeline';
 import { getPartLabel, PartRepliesTable } from './PartRepliesTable';
 import { ReplyNamesSheet } from './ReplyNamesSheet';
 

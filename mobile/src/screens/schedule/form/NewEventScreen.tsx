@@ -1,11 +1,11 @@
 import { dateSchema } from '@ripieno/core/contracts/common';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatCount } from '@ripieno/core/rules/text';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { FormFrame } from '../../../components/frames/FormFrame';
 import { TitleBar } from '../../../components/frames/TitleBar';
 import { showToast } from '../../../components/overlays/toast';
+import { useClientId } from '../../../hooks/useClientId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { goBack } from '../../../navigation/rootNavigationRef';
 import { createEvent, createEventSeries } from '../../../services/events';
@@ -18,7 +18,7 @@ import { previewSeries } from './RepeatFields';
 const TITLE = 'New event';
 
 function NewEventForm({ group, values }: { group: Group; values: EventFormValues }): ReactNode {
-  const [clientId] = useState(() => randomUUID());
+  const clientId = useClientId();
   const form = useSchemaForm({
     schema: eventFormSchema,
     defaultValues: values,
