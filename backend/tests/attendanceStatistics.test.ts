@@ -8,6 +8,7 @@ import {
   createUser,
   saveRsvp,
 } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -105,7 +106,7 @@ describe('the managers’ report', () => {
   test('a leaver changes no past total', async () => {
     await createMarkedEvent('absent', 'present', { hoursFromNow: -48 });
     const before = await getReport();
-    await oboist.call(endpoints.removeMember, { params: { ...group.params, userId: oboist.id } });
+    await removeMember(group, oboist, oboist);
     const members = before.members.map((member) => ({
       ...member,
       isActive: member.userId !== oboist.id,

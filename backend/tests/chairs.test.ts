@@ -3,6 +3,7 @@ import { buildLineup } from '@ripieno/core/music/lineup';
 import { planSections } from '@ripieno/core/music/sectionPlans';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
 import { createGroup, createMember, createUser, saveRsvp } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -29,8 +30,6 @@ const saveShorthand = (itemId, text, options) =>
     sections: planSections(parseInstrumentation(text), group.parts),
     ...options,
   });
-const removeMember = (member) =>
-  group.manager.call(endpoints.removeMember, { params: { ...group.params, userId: member.id } });
 
 /** The user ids in a part's chairs, for each work. */
 async function listHolders(part) {
@@ -216,13 +215,13 @@ describe('gaps', () => {
   });
 
   test('removal frees a future chair', async () => {
-    await removeMember(ann);
+    await removeMember(group, ann);
     expect(await listHolders('Oboe')).toEqual([[null, bo.id]]);
   });
 
   test('removal leaves a past chair', async () => {
     server.clock.setTime((await getConcert()).endsAt);
-    await removeMember(ann);
+    await removeMember(group, ann);
     expect(await listHolders('Oboe')).toEqual([[ann.id, bo.id]]);
   });
 

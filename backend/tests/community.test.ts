@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import { createComment, createPhoto, createPost } from '@ripieno/test/support/community';
 import { createGroup, createMember, createUser } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addModeratorCommand } from '../src/commands/moderators';
 import { server } from './server';
@@ -16,8 +17,7 @@ const listFeed = async (user, query = { groupId: group.id }) =>
   (await user.call(endpoints.listPosts, { query })).items;
 const listComments = async (user) =>
   (await user.call(endpoints.listComments, { params: { postId: post.id }, query: {} })).items;
-const listInboxKinds = async (user) =>
-  (await user.call(endpoints.listInbox, { query: {} })).items.map(({ kind }) => kind);
+const listInboxKinds = async (user) => (await listInbox(user)).map(({ kind }) => kind);
 const listReviewIds = async (user) =>
   (await user.call(endpoints.listReportedContent, {})).items.map(({ id }) => id);
 const getPhotoStatus = async (user) =>

@@ -1,7 +1,9 @@
 import { groups } from '@ripieno/backend/db/schema/groups';
 import { endpoints } from '@ripieno/core';
-import { changeCharges, createBill, sendBill } from '@ripieno/test/support/dues';
+import { changeCharges, createBill, listCharges, sendBill } from '@ripieno/test/support/dues';
 import { createGroup, createMember, createUser } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
+import { removeMember } from '@ripieno/test/support/members';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
@@ -13,10 +15,7 @@ beforeEach(async () => {
   ben = await createMember(server, group, { displayName: 'Ben' });
 });
 
-const listCharges = async (user = group.manager) =>
-  (await user.call(endpoints.listCharges, { params: group.params })).items;
 const getReport = () => group.manager.call(endpoints.getDuesReport, { params: group.params });
-const listInbox = async (user) => (await user.call(endpoints.listInbox, {})).items;
 const listMyDues = async (user) => (await user.call(endpoints.listMyDues, {})).items;
 const setCurrency = (currency) =>
   server.context.db.update(groups).set({ currency }).where(eq(groups.id, group.id));
@@ -73,7 +72,7 @@ describe('billing', () => {
     const receipts = await Promise.all(
       Array.from({ length: 3 }, () => sendBill(server, group, [ada, ben], { clientId: 'spring' })),
     );
-    const charges = await listCharges();
+    const charges = await listCharges(group);
     expect(charges).toHaveLength(2);
     expect(receipts).toEqual(Array(3).fill({ itemId: charges[0].itemId, chargeCount: 2 }));
     expect(await listInbox(ada)).toHaveLength(1);
@@ -128,8 +127,6 @@ describe('privacy', () => {
   let adaCharge;
   const getHistory = (user) =>
     user.call(endpoints.listChargeHistory, { params: { chargeId: adaCharge.id } });
-  const removeAda = () =>
-    group.manager.call(endpoints.removeMember, { params: { ...group.params, userId: ada.id } });
 
   beforeEach(async () => {
     [adaCharge] = await createBill(server, group, [ada, ben]);
@@ -140,7 +137,7 @@ describe('privacy', () => {
   });
 
   test('a member lists only their own charges', async () => {
-    expect(await listCharges(ada)).toEqual([adaCharge]);
+    expect(await listCharges(group, ada)).toEqual([adaCharge]);
     expect(await listMyDues(ada)).toMatchObject([{ charges: [adaCharge] }]);
   });
 
@@ -149,7 +146,7 @@ describe('privacy', () => {
   });
 
   test('a removed member keeps their dues record', async () => {
-    await removeAda();
+    await removeMember(group, ada);
     expect(await listMyDues(ada)).toMatchObject([
       { isMember: false, paymentInstructions: 'Cash only', charges: [{ id: adaCharge.id }] },
     ]);
@@ -157,14 +154,14 @@ describe('privacy', () => {
   });
 
   test('a removed member who owes nothing no longer sees the payment instructions', async () => {
-    await removeAda();
+    await removeMember(group, ada);
     await changeCharges(group, [adaCharge], { kind: 'waive' });
     expect(await listMyDues(ada)).toMatchObject([{ paymentInstructions: '' }]);
   });
 
   test('a removal changes no total', async () => {
     const expected = await getReport();
-    await removeAda();
+    await removeMember(group, ada);
     expect(await getReport()).toEqual(expected);
   });
 });

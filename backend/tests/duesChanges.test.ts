@@ -1,8 +1,10 @@
 import { endpoints } from '@ripieno/core';
 import { sumAmounts, sumDuesTotals } from '@ripieno/core/rules/dues';
 import { insertMembers } from '@ripieno/test/support/attendance';
-import { changeCharges, createBill } from '@ripieno/test/support/dues';
+import { changeCharges, createBill, listCharges } from '@ripieno/test/support/dues';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
+import { removeMember } from '@ripieno/test/support/members';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
@@ -18,12 +20,9 @@ beforeEach(async () => {
   [adaCharge, benCharge, cyCharge] = await createBill(server, group, [ada, ben, cy]);
 });
 
-const listCharges = async () =>
-  (await group.manager.call(endpoints.listCharges, { params: group.params })).items;
 const listItems = async () =>
   (await group.manager.call(endpoints.getDuesReport, { params: group.params })).items;
-const listInboxTitles = async (user) =>
-  (await user.call(endpoints.listInbox, {})).items.map(({ title }) => title);
+const listInboxTitles = async (user) => (await listInbox(user)).map(({ title }) => title);
 const correctItem = (body) =>
   group.manager.call(endpoints.correctDuesItem, {
     params: { ...group.params, itemId: adaCharge.itemId },
@@ -34,14 +33,14 @@ describe('payments', () => {
   test('several are confirmed at once, and their payers are told', async () => {
     await changeCharges(group, [adaCharge, benCharge], PAYMENT);
     const paid = { status: 'paid', paidAt: '2027-01-10', method: 'Cash' };
-    expect(await listCharges()).toMatchObject([paid, paid, { status: 'open' }]);
+    expect(await listCharges(group)).toMatchObject([paid, paid, { status: 'open' }]);
     expect(await listInboxTitles(ben)).toContain('Payment confirmed: Spring term');
   });
 
   test('undoing a payment restores the charge', async () => {
     await changeCharges(group, [adaCharge], PAYMENT);
     await changeCharges(group, [adaCharge], { kind: 'undoPayment' });
-    expect(await listCharges()).toContainEqual(adaCharge);
+    expect(await listCharges(group)).toContainEqual(adaCharge);
   });
 
   test('a payment in the future is refused', async () => {
@@ -57,7 +56,7 @@ describe('payments', () => {
     await expect(changeCharges(group, [adaCharge, benCharge], PAYMENT)).rejects.toMatchObject({
       status: 409,
     });
-    expect(await listCharges()).toContainEqual(benCharge);
+    expect(await listCharges(group)).toContainEqual(benCharge);
   });
 
   test('of a concurrent payment and waiver, one succeeds', async () => {
@@ -81,13 +80,15 @@ describe('corrections', () => {
     await changeCharges(group, [adaCharge], PAYMENT);
     await changeCharges(group, [benCharge], { kind: 'changeAmount', amountMinor: 1500 });
     await correctItem({ amountMinor: 3500 });
-    expect((await listCharges()).map(({ amountMinor }) => amountMinor)).toEqual([3000, 1500, 3500]);
+    expect((await listCharges(group)).map(({ amountMinor }) => amountMinor)).toEqual([
+      3000, 1500, 3500,
+    ]);
   });
 
   test('a new due date applies to unpaid charges', async () => {
     await changeCharges(group, [adaCharge], PAYMENT);
     await correctItem({ dueDate: '2027-02-01' });
-    expect((await listCharges()).map(({ dueDate }) => dueDate)).toEqual([
+    expect((await listCharges(group)).map(({ dueDate }) => dueDate)).toEqual([
       '2027-01-18',
       '2027-02-01',
       '2027-02-01',
@@ -143,7 +144,7 @@ describe('reminders', () => {
 
   test('only overdue members who are still in the group are reminded', async () => {
     await changeCharges(group, [adaCharge], PAYMENT);
-    await ben.call(endpoints.removeMember, { params: { ...group.params, userId: ben.id } });
+    await removeMember(group, ben, ben);
     server.clock.setTime(cyCharge.overdueAt);
     expect(await sendReminders()).toBe(1);
     expect(await listInboxTitles(cy)).toContain('Your dues are overdue');

@@ -1,5 +1,6 @@
 import { endpoints } from '@ripieno/core';
 import { createEvent, createGroup, createMember } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -14,7 +15,6 @@ beforeEach(async () => {
 const updateEvent = (event, body, user = group.manager) =>
   user.call(endpoints.updateEvent, { params: { eventId: event.id }, body });
 const listEvents = (query) => member.call(endpoints.listEvents, { params: group.params, query });
-const listInbox = async () => (await member.call(endpoints.listInbox, { query: {} })).items;
 
 describe('event times', () => {
   test('a time without an offset is the group’s wall clock', async () => {
@@ -139,7 +139,7 @@ describe('change notifications', () => {
     const event = await createEvent(server, group);
     const socket = await openSocket(server.url, member.token);
     await updateEvent(event, { isCancelled: true });
-    const [item] = await listInbox();
+    const [item] = await listInbox(member);
     expect(item).toMatchObject({
       title: 'Cancelled: Tutti rehearsal',
       link: `/events/${event.id}`,
@@ -152,25 +152,25 @@ describe('change notifications', () => {
 
   test('a new title notifies nobody', async () => {
     await updateEvent(await createEvent(server, group), { title: 'Tutti' });
-    expect(await listInbox()).toEqual([]);
+    expect(await listInbox(member)).toEqual([]);
   });
 
   test('a respelled venue notifies nobody', async () => {
     const event = await createEvent(server, group, { venue: 'St Annes Hal' });
     await updateEvent(event, { venue: 'St Anne’s Hall' });
-    expect(await listInbox()).toEqual([]);
+    expect(await listInbox(member)).toEqual([]);
   });
 
   test('a manager can declare a similar name to be a new venue', async () => {
     const event = await createEvent(server, group, { venue: 'St Mary’s' });
     await updateEvent(event, { venue: 'St Mark’s', isNewVenue: true });
-    expect(await listInbox()).toMatchObject([{ title: 'New venue: Tutti rehearsal' }]);
+    expect(await listInbox(member)).toMatchObject([{ title: 'New venue: Tutti rehearsal' }]);
   });
 
   test('an item can be marked as read', async () => {
     await updateEvent(await createEvent(server, group), { venue: 'Town Hall' });
     await member.call(endpoints.markInboxRead, { body: {} });
-    expect(await listInbox()).toMatchObject([
+    expect(await listInbox(member)).toMatchObject([
       { title: 'New venue: Tutti rehearsal', isRead: true },
     ]);
   });

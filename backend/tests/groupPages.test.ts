@@ -2,6 +2,7 @@ import { endpoints } from '@ripieno/core';
 import type { GroupPageInput } from '@ripieno/core/contracts/groupPages';
 import { publishProgramme } from '@ripieno/test/support/browse';
 import { createGroup, createMember, type TestGroup } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { beforeEach, expect, test } from 'vitest';
 import { server } from './server';
 
@@ -85,9 +86,7 @@ test('a member cannot edit the page', async () => {
 test('section sizes count active members in score order', async () => {
   for (const part of ['Cello', 'Oboe', 'Cello']) await createMember(server, group, { part });
   const formerMember = await createMember(server, group, { part: 'Tuba' });
-  await formerMember.call(endpoints.removeMember, {
-    params: { ...group.params, userId: formerMember.id },
-  });
+  await removeMember(group, formerMember, formerMember);
   expect((await readPage()).partSizes).toMatchObject([
     { part: 'Oboe', memberCount: 1 },
     { part: 'Cello', memberCount: 2 },

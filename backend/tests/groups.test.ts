@@ -5,12 +5,11 @@ import {
   createMember,
   createUser,
 } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { describe, expect, test } from 'vitest';
 import { server } from './server';
 
 const joinGroup = (user, code, part?) => user.call(endpoints.joinGroup, { body: { code, part } });
-const removeMember = (caller, group, user) =>
-  caller.call(endpoints.removeMember, { params: { ...group.params, userId: user.id } });
 
 describe('creating a group', () => {
   test('the creator is its manager and receives an eight-character code', async () => {
@@ -94,7 +93,7 @@ describe('ending a membership', () => {
     const group = await createGroup(server);
     const member = await createMember(server, group);
     const event = await createEvent(server, group);
-    await removeMember(group.manager, group, member);
+    await removeMember(group, member);
     await expect(
       member.call(endpoints.getEvent, { params: { eventId: event.id } }),
     ).rejects.toMatchObject({ status: 403 });
@@ -103,7 +102,7 @@ describe('ending a membership', () => {
   test('the old code fails for the removed member alone', async () => {
     const group = await createGroup(server);
     const member = await createMember(server, group);
-    await removeMember(group.manager, group, member);
+    await removeMember(group, member);
     await expect(joinGroup(member, group.inviteCode)).rejects.toThrow('Code not valid');
     await expect(createMember(server, group)).resolves.toBeDefined();
   });
@@ -111,20 +110,20 @@ describe('ending a membership', () => {
   test('a member who left can rejoin with the current code', async () => {
     const group = await createGroup(server);
     const member = await createMember(server, group);
-    await removeMember(member, group, member);
+    await removeMember(group, member, member);
     expect(await joinGroup(member, group.inviteCode)).toMatchObject({ status: 'active' });
   });
 
   test('a member cannot remove another', async () => {
     const group = await createGroup(server);
     const [first, second] = [await createMember(server, group), await createMember(server, group)];
-    await expect(removeMember(first, group, second)).rejects.toMatchObject({ status: 403 });
+    await expect(removeMember(group, second, first)).rejects.toMatchObject({ status: 403 });
   });
 
   test('the last manager cannot leave', async () => {
     const group = await createGroup(server);
     await createMember(server, group);
-    await expect(removeMember(group.manager, group, group.manager)).rejects.toMatchObject({
+    await expect(removeMember(group, group.manager)).rejects.toMatchObject({
       code: 'last_manager',
     });
   });

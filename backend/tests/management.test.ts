@@ -8,6 +8,7 @@ import {
   createUser,
   readSignInCode,
 } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { applyToGroup, createNotice } from '@ripieno/test/support/recruitment';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -22,8 +23,6 @@ beforeEach(async () => {
 const getMemberParams = (user) => ({ ...group.params, userId: user.id });
 const updateMember = (caller, user, body) =>
   caller.call(endpoints.updateMember, { params: getMemberParams(user), body });
-const removeMember = (caller, user) =>
-  caller.call(endpoints.removeMember, { params: getMemberParams(user) });
 const joinGroup = (user, code) => user.call(endpoints.joinGroup, { body: { code } });
 const callAsManager = (endpoint, body?) =>
   group.manager.call(endpoint, { params: group.params, body });
@@ -64,8 +63,8 @@ describe('roles and parts', () => {
   test.each([
     ['step down', (self) => updateMember(self, self, { role: 'member' })],
     ['demote each other', (self, other) => updateMember(self, other, { role: 'member' })],
-    ['leave', (self) => removeMember(self, self)],
-    ['remove each other', (self, other) => removeMember(self, other)],
+    ['leave', (self) => removeMember(group, self, self)],
+    ['remove each other', (self, other) => removeMember(group, other, self)],
   ])('one manager remains when two %s concurrently', async (_name, act) => {
     const observer = await createMember(server, group);
     await updateMember(group.manager, member, { role: 'manager' });
@@ -81,7 +80,7 @@ describe('invite codes', () => {
   });
 
   test('a removed member can use a code issued after the removal', async () => {
-    await removeMember(group.manager, member);
+    await removeMember(group, member);
     const { inviteCode } = await callAsManager(endpoints.regenerateInviteCode);
     expect(await joinGroup(member, inviteCode)).toMatchObject({ status: 'active', role: 'member' });
   });
@@ -112,7 +111,7 @@ test('a removed member’s socket receives nothing more from the group', async (
   const socket = await openSocket(server.url, member.token);
   const otherGroup = await createGroup(server);
   await joinGroup(member, otherGroup.inviteCode);
-  await removeMember(group.manager, member);
+  await removeMember(group, member);
   await sendAnnouncement(group, { title: 'Private' });
   // Messages arrive in commit order, so this one marks the end.
   await sendAnnouncement(otherGroup, { title: 'Marker' });
@@ -134,7 +133,7 @@ describe('dissolving', () => {
   });
 
   test('unlists the group and ends its code', async () => {
-    await removeMember(member, member);
+    await removeMember(group, member, member);
     await callAsManager(endpoints.dissolveGroup);
     await expect(joinGroup(member, group.inviteCode)).rejects.toThrow('Code not valid');
     await expect(
@@ -143,7 +142,7 @@ describe('dissolving', () => {
   });
 
   test('declines pending applications', async () => {
-    await removeMember(member, member);
+    await removeMember(group, member, member);
     await applyToGroup(member, group);
     await callAsManager(endpoints.dissolveGroup);
     expect((await member.call(endpoints.listMyApplications, {})).items).toMatchObject([

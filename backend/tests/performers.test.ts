@@ -2,6 +2,7 @@ import { endpoints } from '@ripieno/core';
 import { saveMarks } from '@ripieno/test/support/attendance';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
 import { createGroup, createMember, createUser, saveRsvp } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { readPdfText } from '@ripieno/test/support/pdfText';
 import { createWork } from '@ripieno/test/support/works';
 import { addDays } from 'date-fns/addDays';
@@ -67,7 +68,7 @@ describe('the performers', () => {
 
   test('exclude someone who said yes and left before the concert', async () => {
     await saveAnswer(ann, 'yes');
-    await ann.call(endpoints.removeMember, { params: getMemberParams(ann) });
+    await removeMember(group, ann, ann);
     expect(await listPerformerNames()).toEqual([]);
   });
 });
@@ -115,7 +116,7 @@ describe('the performance record', () => {
 
   test('survives removal from the group', async () => {
     setDaysAfterConcert(1);
-    await group.manager.call(endpoints.removeMember, { params: getMemberParams(ann) });
+    await removeMember(group, ann);
     expect(await listRecord(ann)).toMatchObject([{ part: 'Oboe', access: 'none' }]);
   });
 

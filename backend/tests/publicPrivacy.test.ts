@@ -2,7 +2,11 @@ import { endpoints } from '@ripieno/core';
 import { buildUrl, type Endpoint } from '@ripieno/core/contracts/endpoint';
 import { findCatalogueWork } from '@ripieno/dev-server/demo/works';
 import type { ApiClient } from '@ripieno/test/support/apiClient';
-import { createGroupWithPage, publishProgramme } from '@ripieno/test/support/browse';
+import {
+  createGroupWithPage,
+  publishProgramme,
+  setGroupListed,
+} from '@ripieno/test/support/browse';
 import { createConcert, type TestConcert } from '@ripieno/test/support/concerts';
 import {
   createGroup,
@@ -49,13 +53,6 @@ async function readPublicReplies(
   return replies;
 }
 
-function setListed(group: TestGroup, isPublic: boolean) {
-  return group.manager.call(endpoints.updateGroupPage, {
-    params: group.params,
-    body: { isPublic },
-  });
-}
-
 /** A listed group with a page, a logo, a notice, a past concert and an upcoming one. */
 async function createBusyGroup(): Promise<{
   group: TestGroup;
@@ -93,13 +90,13 @@ describe('an unlisted group', () => {
     const repliesBefore = await readPublicReplies(visitor, {});
     const { group } = await createBusyGroup();
     expect(await readPublicReplies(visitor, {})).not.toEqual(repliesBefore);
-    await setListed(group, false);
+    await setGroupListed(group, false);
     expect(await readPublicReplies(visitor, {})).toEqual(repliesBefore);
   });
 
   test('answers each of its links with "not found"', async () => {
     const { group, concert, fileRef } = await createBusyGroup();
-    await setListed(group, false);
+    await setGroupListed(group, false);
     const params = { ...group.params, ...concert.params, fileRef };
     const linkReplies = Object.entries(
       await readPublicReplies(await createUser(server), params),
@@ -111,7 +108,7 @@ describe('an unlisted group', () => {
   test('stays readable for its members', async () => {
     const { group, concert, fileRef } = await createBusyGroup();
     const member = await createMember(server, group);
-    await setListed(group, false);
+    await setGroupListed(group, false);
     expect(await member.call(endpoints.getGroupPage, { params: group.params })).toMatchObject({
       isPublic: false,
       concertCount: 1,
@@ -133,8 +130,8 @@ describe('an unlisted group', () => {
   test('comes back whole when it is listed again', async () => {
     const { group } = await createBusyGroup();
     const repliesBefore = await readPublicReplies(server.anonymous, group.params);
-    await setListed(group, false);
-    await setListed(group, true);
+    await setGroupListed(group, false);
+    await setGroupListed(group, true);
     expect(await readPublicReplies(server.anonymous, group.params)).toEqual(repliesBefore);
   });
 });

@@ -9,6 +9,7 @@ import {
   createMember,
   createUser,
 } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
@@ -30,8 +31,6 @@ const putMarks = (marks, user = group.manager) =>
 const buildEdit = (user, mark) => ({ userId: user.id, mark, ...createEditStamp(server) });
 const getMarks = async () =>
   Object.fromEntries((await getRollCall()).marks.map(({ userId, mark }) => [userId, mark]));
-const removeMember = (user) =>
-  group.manager.call(endpoints.removeMember, { params: { ...group.params, userId: user.id } });
 
 test('the roll call shows each member’s answer and reason', async () => {
   await oboist.call(endpoints.saveRsvp, {
@@ -116,7 +115,7 @@ test('those not called are neither listed nor marked', async () => {
 });
 
 test('a member who was removed meanwhile does not lose the other marks of a batch', async () => {
-  await removeMember(oboist);
+  await removeMember(group, oboist);
   const { refusal } = await putMarks([buildEdit(oboist, 'present'), buildEdit(cellist, 'present')]);
   expect(refusal).toBe('Tom Ellis isn’t called to this event. The other marks were saved.');
   expect(await getMarks()).toEqual({ [cellist.id]: 'present' });
@@ -131,7 +130,7 @@ test('the refusal of a stranger’s id does not reveal their name', async () => 
 
 test('a leaver’s mark stays listed and can be corrected', async () => {
   await putMarks([buildEdit(oboist, 'absent')]);
-  await removeMember(oboist);
+  await removeMember(group, oboist);
   await putMarks([buildEdit(oboist, 'excused')]);
   expect((await getRollCall()).members).toContainEqual(
     expect.objectContaining({ userId: oboist.id, isCalled: false }),

@@ -6,6 +6,7 @@ import {
   createMember,
   saveRsvp,
 } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
@@ -22,8 +23,6 @@ beforeEach(async () => {
 const putRsvp = (body, user = member) =>
   user.call(endpoints.saveRsvp, { params: { eventId: event.id }, body });
 const getEvent = (user) => user.call(endpoints.getEvent, { params: { eventId: event.id } });
-const removeMember = () =>
-  group.manager.call(endpoints.removeMember, { params: { ...group.params, userId: member.id } });
 
 test('new counts reach other members’ sockets', async () => {
   const socket = await openSocket(server.url, group.manager.token);
@@ -76,7 +75,7 @@ test('one member’s concurrent changes of mind count once', async () => {
 
 test('a removed member leaves the counts of upcoming events', async () => {
   await saveRsvp(server, member, event.id, 'yes');
-  await removeMember();
+  await removeMember(group, member);
   expect((await getEvent(group.manager)).rsvpCounts).toEqual({
     yes: 0,
     maybe: 0,
@@ -88,7 +87,7 @@ test('a removed member leaves the counts of upcoming events', async () => {
 test('a removed member stays in the counts of past events', async () => {
   await saveRsvp(server, member, event.id, 'yes');
   server.clock.setTime(event.endsAt);
-  await removeMember();
+  await removeMember(group, member);
   expect((await getEvent(group.manager)).rsvpCounts.yes).toBe(1);
 });
 

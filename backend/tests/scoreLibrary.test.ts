@@ -1,3 +1,5 @@
+import { listInbox } from '@ripieno/test/support/inbox';
+import { removeMember } from '@ripieno/test/support/members';
 import { existsSync } from 'node:fs';
 import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
@@ -26,7 +28,7 @@ async function getFileStatus(client, { fileRef }) {
 }
 
 async function listScoreNotifications(user) {
-  const { items } = await user.call(endpoints.listInbox, { query: {} });
+  const items = await listInbox(user);
   return items.filter(({ kind }) => kind === 'score');
 }
 
@@ -235,9 +237,7 @@ describe('access', async () => {
     const member = await createMember(server, group);
     expect(await getFileStatus(member, score)).toBe(200);
 
-    await group.manager.call(endpoints.removeMember, {
-      params: { ...group.params, userId: member.id },
-    });
+    await removeMember(group, member);
     expect(await getFileStatus(member, score)).toBe(403);
   });
 

@@ -1,3 +1,4 @@
+import { removeMember } from '@ripieno/test/support/members';
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
 import { MAX_MARKER_COUNT } from '@ripieno/core/contracts/stage';
@@ -32,8 +33,6 @@ const buildAddition = (fields = {}) => ({
 });
 const readSeats = async (performance = concert) =>
   (await readStageLayout(group, performance)).seats;
-const removeMember = (userId) =>
-  group.manager.call(endpoints.removeMember, { params: { ...group.params, userId } });
 
 describe('editing', () => {
   test('a performance starts with an empty plan', async () => {
@@ -130,18 +129,18 @@ describe('access', () => {
 
 describe('changes to the group', () => {
   test('removal frees a future seat and keeps its part', async () => {
-    await removeMember(layout.seats[0].userId);
+    await removeMember(group, { id: layout.seats[0].userId });
     expect((await readSeats())[0]).toEqual({ ...layout.seats[0], userId: null });
   });
 
   test('removal keeps a past seat', async () => {
     server.clock.setTime('2027-02-01T12:00:00Z');
-    await removeMember(layout.seats[0].userId);
+    await removeMember(group, { id: layout.seats[0].userId });
     expect(await readSeats()).toEqual(layout.seats);
   });
 
   test('a move queued before a removal does not seat the player again', async () => {
-    await removeMember(layout.seats[0].userId);
+    await removeMember(group, { id: layout.seats[0].userId });
     const { seats } = await sendEdit([buildChange(layout.seats[0], { x: 2 })]);
     expect(seats[0]).toMatchObject({ x: 2, userId: null });
   });

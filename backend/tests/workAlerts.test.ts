@@ -1,6 +1,8 @@
 import { endpoints } from '@ripieno/core';
+import { setGroupListed } from '@ripieno/test/support/browse';
 import { createConcert } from '@ripieno/test/support/concerts';
 import { createGroup, createUser } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import { createWork, findWork, publishConcert } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
@@ -16,18 +18,14 @@ beforeEach(async () => {
 
 const followWork = (user, work) =>
   user.call(endpoints.saveWorkAlert, { params: { workId: work.id } });
-const listInbox = async (user = follower) =>
-  (await user.call(endpoints.listInbox, { query: {} })).items;
 const addToProgramme = ({ params }, work) =>
   group.manager.call(endpoints.addProgrammeItem, { params, body: { workId: work.id } });
 const setPublished = ({ params }, isPublic) =>
   group.manager.call(endpoints.setConcertPublication, { params, body: { isPublic } });
-const setListed = (isPublic) =>
-  group.manager.call(endpoints.updateGroupPage, { params: group.params, body: { isPublic } });
 
 test('an alert names the work and opens the performance', async () => {
   const concert = await publishConcert(server, group, [finlandia, newWorld]);
-  expect(await listInbox()).toMatchObject([
+  expect(await listInbox(follower)).toMatchObject([
     {
       kind: 'alert',
       title: 'Coming up: Dvořák, Symphony No. 9',
@@ -40,14 +38,14 @@ test('an alert names the work and opens the performance', async () => {
 test('two favourites in one programme give one alert', async () => {
   await followWork(follower, finlandia);
   await publishConcert(server, group, [finlandia, newWorld]);
-  expect(await listInbox()).toHaveLength(1);
+  expect(await listInbox(follower)).toHaveLength(1);
 });
 
 test('publishing again, even twice at once, gives no second alert', async () => {
   const concert = await publishConcert(server, group, [newWorld]);
   await setPublished(concert, false);
   await Promise.all([setPublished(concert, true), setPublished(concert, true)]);
-  expect(await listInbox()).toHaveLength(1);
+  expect(await listInbox(follower)).toHaveLength(1);
 });
 
 test('a work added later alerts only those not yet told', async () => {
@@ -55,7 +53,7 @@ test('a work added later alerts only those not yet told', async () => {
   await followWork(follower, finlandia);
   await followWork(otherFollower, finlandia);
   await addToProgramme(await publishConcert(server, group, [newWorld]), finlandia);
-  expect([await listInbox(), await listInbox(otherFollower)]).toMatchObject([
+  expect([await listInbox(follower), await listInbox(otherFollower)]).toMatchObject([
     [{ title: 'Coming up: Dvořák, Symphony No. 9' }],
     [{ title: 'Coming up: Sibelius, Finlandia' }],
   ]);
@@ -68,33 +66,33 @@ test('a group’s own copy of a followed work alerts too', async () => {
   await publishConcert(server, otherGroup, [sharedWork]);
   await followWork(follower, sharedWork);
   await publishConcert(server, group, [ownCopy]);
-  expect(await listInbox()).toHaveLength(1);
+  expect(await listInbox(follower)).toHaveLength(1);
 });
 
 test('an unlisted group alerts only once it is listed', async () => {
-  await setListed(false);
+  await setGroupListed(group, false);
   await publishConcert(server, group, [newWorld]);
-  expect(await listInbox()).toEqual([]);
-  await setListed(true);
-  expect(await listInbox()).toHaveLength(1);
+  expect(await listInbox(follower)).toEqual([]);
+  await setGroupListed(group, true);
+  expect(await listInbox(follower)).toHaveLength(1);
 });
 
 describe('nobody is alerted by', () => {
   test('a draft', async () => {
     await addToProgramme(await createConcert(server, group), newWorld);
-    expect(await listInbox()).toEqual([]);
+    expect(await listInbox(follower)).toEqual([]);
   });
 
   test('a past concert', async () => {
     const body = { title: 'Autumn Concert', date: '2026-11-21', workIds: [newWorld.id] };
     await group.manager.call(endpoints.createPastConcert, { params: group.params, body });
-    expect(await listInbox()).toEqual([]);
+    expect(await listInbox(follower)).toEqual([]);
   });
 
   test('a work whose alert was turned off', async () => {
     await follower.call(endpoints.deleteWorkAlert, { params: { workId: newWorld.id } });
     await publishConcert(server, group, [newWorld]);
-    expect(await listInbox()).toEqual([]);
+    expect(await listInbox(follower)).toEqual([]);
   });
 });
 

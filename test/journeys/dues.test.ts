@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { memberships } from '@ripieno/backend/db/schema/memberships';
-import { endpoints } from '@ripieno/core';
 import { eq } from 'drizzle-orm';
 import { insertMembers } from '../support/attendance';
-import { createBill } from '../support/dues';
+import { createBill, listCharges } from '../support/dues';
 import { createGroup, createMember } from '../support/factories';
 import {
   expect,
@@ -22,8 +21,6 @@ test.beforeEach(async ({ server }) => {
   member = await createMember(server, group, { displayName: 'Mina Kim' });
 });
 
-const listCharges = async () =>
-  (await group.manager.call(endpoints.listCharges, { params: group.params })).items;
 const getItemPath = ({ groupId, itemId }) => `/groups/${groupId}/bills/${itemId}`;
 
 test('acceptance 8: a bill due yesterday is refused, and due next week it gives 10 open charges', async ({
@@ -39,12 +36,14 @@ test('acceptance 8: a bill due yesterday is refused, and due next week it gives 
   await expect(findText(phone, '£300.00')).toBeVisible();
   await pressButton(phone, 'Send bill');
   await expect(findText(phone, 'The due date must be today or later.')).toBeVisible();
-  expect(await listCharges()).toEqual([]);
+  expect(await listCharges(group)).toEqual([]);
 
   await fillField(phone, 'Due date', '2027-01-18');
   await pressButton(phone, 'Send bill');
   await expect(phone.getByRole('button', { name: /£30\.00 Open/ })).toHaveCount(10);
-  expect(await listCharges()).toMatchObject(Array(10).fill({ amountMinor: 3000, status: 'open' }));
+  expect(await listCharges(group)).toMatchObject(
+    Array(10).fill({ amountMinor: 3000, status: 'open' }),
+  );
 });
 
 test('acceptance 9: an overdue charge shows as paid once the manager confirms payment', async ({

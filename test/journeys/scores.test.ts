@@ -1,7 +1,7 @@
-import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
 import { createEvent, createGroup, createMember } from '../support/factories';
 import { expect, fillField, findText, pressButton, selectTab, test } from '../support/journey';
+import { removeMember } from '../support/members';
 import { uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
@@ -159,9 +159,7 @@ test('a removed member’s device deletes the group’s files', async ({ server,
   await expect(findFirstPage(page)).toBeVisible();
   expect(await countCachedFiles(page)).toBe(1);
 
-  await group.manager.call(endpoints.removeMember, {
-    params: { ...group.params, userId: user.id },
-  });
+  await removeMember(group, user);
   await expect(findText(page, 'You are not a member of this group.')).toBeVisible();
   await expect.poll(() => countCachedFiles(page)).toBe(0);
 });

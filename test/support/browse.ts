@@ -31,3 +31,7 @@ export async function publishProgramme(
   );
   return publishConcert(server, group, works, input);
 }
+
+export async function setGroupListed(group: TestGroup, isPublic: boolean): Promise<void> {
+  await group.manager.call(endpoints.updateGroupPage, { params: group.params, body: { isPublic } });
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
 import type { BillInput, BillReceipt, Charge, ChargeChange } from '@ripieno/core/contracts/dues';
 import { getDateAtOffset, shiftDate } from '@ripieno/core/rules/wallClock';
-import type { TestGroup } from './factories';
+import type { TestGroup, TestUser } from './factories';
 import type { TestServer } from './testServer';
 
 /** Bills `people` 3,000 minor units, due a week after the test clock. */
@@ -50,4 +50,12 @@ export async function changeCharges(
     params: { ...group.params, itemId: charges[0]?.itemId ?? '' },
     body: { chargeIds: charges.map(({ id }) => id), change },
   });
+}
+
+export async function listCharges(
+  group: TestGroup,
+  caller: TestUser = group.manager,
+): Promise<Charge[]> {
+  const { items } = await caller.call(endpoints.listCharges, { params: group.params, query: {} });
+  return items;
 }

@@ -2,6 +2,7 @@ import { endpoints } from '@ripieno/core';
 import type { EventSeriesInput, EventUpdate, GroupEvent } from '@ripieno/core/contracts/events';
 import type { InboxItem } from '@ripieno/core/contracts/inbox';
 import type { TestGroup, TestUser } from './factories';
+import { listInbox } from './inbox';
 
 /** By default, four Tuesday rehearsals from 12 January 2027. */
 export async function createSeries(
@@ -42,6 +43,6 @@ export async function listUpcomingEvents(user: TestUser, group: TestGroup): Prom
 
 /** The user's inbox items about changed events and missing answers. */
 export async function listEventNotifications(user: TestUser): Promise<InboxItem[]> {
-  const { items } = await user.call(endpoints.listInbox, { query: {} });
+  const items = await listInbox(user);
   return items.filter(({ kind }) => kind === 'event' || kind === 'reminder');
 }
