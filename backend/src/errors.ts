@@ -42,6 +42,12 @@ export class TooLargeError extends RequestError {
   }
 }
 
+export class ThrottledError extends RequestError {
+  constructor(message: string) {
+    super(429, 'throttled', message);
+  }
+}
+
 /** A value is invalid; the app shows `message` beside the form field named `field`. */
 export class FieldError extends RequestError {
   constructor(field: string, message: string) {

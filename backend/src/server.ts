@@ -10,6 +10,7 @@ import { NotFoundError } from './errors';
 import { startJobRunner } from './jobs/runner';
 import { getLoggerOptions } from './logging';
 import { handleError } from './middlewares/errorHandler';
+import { createRateLimiters } from './middlewares/rateLimits';
 import { mountSocket } from './realtime/socket';
 import { routes } from './routes/index';
 import { mountEndpoints } from './routes/mountEndpoints';
@@ -30,6 +31,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   const app = Fastify({
     logger: getLoggerOptions(settings.logLevel),
     frameworkErrors: handleError,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   const pool = createPool(settings.databaseUrl, app.log);
   app.addHook('onClose', () => pool.end());
@@ -57,7 +59,8 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     threshold: 4096,
     globalDecompression: false,
   });
-  await app.register(multipart);
+  // The plugin would log an oversized file as a server error; `receiveUpload` refuses it instead.
+  await app.register(multipart, { throwFileSizeLimit: false });
   // A mail client's one-click unsubscribe posts a form whose content is irrelevant.
   app.addContentTypeParser('application/x-www-form-urlencoded', (_request, _payload, done) =>
     done(null),
@@ -65,7 +68,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   await mountOpenApi(app);
   await mountSocket(app, context);
   if (settings.webDirectory) await mountWebApp(app, context, settings.webDirectory);
-  mountEndpoints(app, context, routes);
+  mountEndpoints(app, context, routes, await createRateLimiters(app, settings));
   app.get('/health', { schema: { hide: true } }, async () => {
     await context.db.execute(sql`select 1`);
     return { status: 'ok' };

@@ -13,7 +13,16 @@ export interface Settings {
   /** The exported web app; null when another process serves it. */
   webDirectory: string | null;
   logLevel: string;
+  /** The proxies whose `X-Forwarded-For` header names the client. */
+  trustedProxies: string[];
+  /** For each account and server process. */
+  writesPerMinute: number;
 }
+
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected an IP address, a CIDR range, loopback, linklocal or uniquelocal.',
+);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string('Expected a postgres:// URL.').regex(/^postgres(ql)?:\/\//),
@@ -24,6 +33,12 @@ const environmentSchema = z.object({
   MEDIA_DIR: z.string('Expected a directory path.').min(1),
   WEB_DIR: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TRUST_PROXY: z
+    .string()
+    .default('')
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(proxySchema)),
+  WRITES_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
 });
 
 export function parseEnvironment<Schema extends z.ZodType>(
@@ -53,5 +68,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mediaDirectory: resolve(values.MEDIA_DIR),
     webDirectory: values.WEB_DIR ? resolve(values.WEB_DIR) : null,
     logLevel: values.LOG_LEVEL,
+    trustedProxies: values.TRUST_PROXY,
+    writesPerMinute: values.WRITES_PER_MINUTE,
   };
 }

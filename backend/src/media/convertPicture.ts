@@ -1,10 +1,14 @@
 import { MAX_PICTURE_MEGAPIXELS } from '@ripieno/core/contracts/pictures';
+import pLimit from 'p-limit';
 import { FieldError } from '../errors';
 
 // SVG is left out on purpose: rendering one can take unbounded time.
 const INPUT_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 const MAX_PIXEL_COUNT = MAX_PICTURE_MEGAPIXELS * 1_000_000;
 const TIMEOUT_SECONDS = 60;
+
+// Bounds memory, and leaves half of the libuv thread pool to file reads and compression.
+const limitConcurrency = pLimit(2);
 
 export interface PictureSize {
   /** The longest side in pixels. A smaller picture is never enlarged. */
@@ -40,11 +44,12 @@ export async function convertPicture(
   }
 
   const side = isSquare ? Math.min(maxSide, width, height) : maxSide;
-  const { data, info } = await picture
-    .resize(side, side, { fit: isSquare ? 'cover' : 'inside', withoutEnlargement: true })
-    .webp()
-    .timeout({ seconds: TIMEOUT_SECONDS })
-    .toBuffer({ resolveWithObject: true })
-    .catch(refusePicture);
+  const { data, info } = await limitConcurrency(() =>
+    picture
+      .resize(side, side, { fit: isSquare ? 'cover' : 'inside', withoutEnlargement: true })
+      .webp()
+      .timeout({ seconds: TIMEOUT_SECONDS })
+      .toBuffer({ resolveWithObject: true }),
+  ).catch(refusePicture);
   return { content: data, width: info.width, height: info.height };
 }

@@ -1,10 +1,11 @@
 import type { Multipart, MultipartFields } from '@fastify/multipart';
 import { sanitizeText } from '@ripieno/core/rules/text';
 import type { FastifyRequest } from 'fastify';
-import { FieldError, TooLargeError } from '../errors';
+import { FieldError, RequestError, TooLargeError } from '../errors';
 import type { UploadedFile } from '../media/transfer';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_FILE_NAME_LENGTH = 255;
 // Allows for multipart boundaries and text fields in Content-Length.
 const ENVELOPE_BYTES = 64 * 1024;
 
@@ -32,15 +33,18 @@ export async function receiveUpload(
   const { files } = await request
     .saveRequestFiles({ limits: { fileSize, files: 1, fields: 200, fieldSize: 10_000 } })
     .catch((error: unknown) => {
-      const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-      throw isTooLarge ? tooLargeError : error;
+      const isFileSystemError = error instanceof Error && 'syscall' in error;
+      throw isFileSystemError
+        ? error
+        : new RequestError(400, 'bad_request', 'We couldn’t read this upload. Please try again.');
     });
   const [savedFile] = files;
-  if (!savedFile) throw new FieldError('file', 'Choose a file.');
+  if (!savedFile?.filename) throw new FieldError('file', 'Choose a file.');
+  if (savedFile.file.truncated) throw tooLargeError;
   return {
     file: {
       path: savedFile.filepath,
-      fileName: sanitizeText(savedFile.filename).slice(0, 255),
+      fileName: sanitizeText(savedFile.filename.slice(0, MAX_FILE_NAME_LENGTH)),
       byteCount: savedFile.file.bytesRead,
     },
     fields: readTextFields(savedFile.fields),

@@ -2,6 +2,8 @@ import { type ServerMessage, UNAUTHORIZED_CLOSE_CODE } from '@ripieno/core/contr
 import type { WebSocket } from 'ws';
 import type { UserCaller } from '../context';
 
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
 /** The authenticated sockets of this process. */
 export class ConnectionRegistry {
   /** For each user id, the token hash of each of their sockets. */
@@ -9,6 +11,10 @@ export class ConnectionRegistry {
 
   get isEmpty(): boolean {
     return this.socketsByUser.size === 0;
+  }
+
+  countSockets(userId: string): number {
+    return this.socketsByUser.get(userId)?.size ?? 0;
   }
 
   addSocket(socket: WebSocket, { userId, tokenHash }: UserCaller): void {
@@ -23,7 +29,11 @@ export class ConnectionRegistry {
   sendToUsers(userIds: Iterable<string>, message: ServerMessage): void {
     const payload = JSON.stringify(message);
     for (const userId of userIds) {
-      for (const socket of this.socketsByUser.get(userId)?.keys() ?? []) socket.send(payload);
+      for (const socket of this.socketsByUser.get(userId)?.keys() ?? []) {
+        // A client that has stopped reading refetches when it reconnects.
+        if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+        else socket.send(payload);
+      }
     }
   }
 

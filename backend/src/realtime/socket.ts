@@ -17,9 +17,27 @@ import { deliverBroadcast } from './delivery';
 import { listenForBroadcasts } from './listener';
 
 const MAX_MESSAGE_BYTES = 1024;
+const MAX_MESSAGES_PER_WINDOW = 60;
+const MESSAGE_WINDOW_MS = 60_000;
+const MAX_SOCKETS_PER_USER = 50;
 const IDLE_TIMEOUT_MS = 3 * HEARTBEAT_INTERVAL_MS;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
+
+/** The returned function counts one message and reports whether it is within the rate limit. */
+function createMessageCounter({ clock }: Context): () => boolean {
+  let windowEndMs = 0;
+  let messageCount = 0;
+  return () => {
+    const nowMs = clock.now().getTime();
+    if (nowMs >= windowEndMs) {
+      windowEndMs = nowMs + MESSAGE_WINDOW_MS;
+      messageCount = 0;
+    }
+    messageCount += 1;
+    return messageCount <= MAX_MESSAGES_PER_WINDOW;
+  };
+}
 
 function handleConnection(
   context: Context,
@@ -28,12 +46,16 @@ function handleConnection(
 ): void {
   const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
   const sendMessage = (message: ServerMessage): void => socket.send(JSON.stringify(message));
+  const countMessage = createMessageCounter(context);
   let hasSentToken = false;
 
   async function authenticateSocket(token: string): Promise<void> {
     try {
       const caller = await authenticateToken(context, token);
       if (socket.readyState !== socket.OPEN) return;
+      if (connections.countSockets(caller.userId) >= MAX_SOCKETS_PER_USER) {
+        return socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Too many sockets for this account');
+      }
       connections.addSocket(socket, caller);
       sendMessage({ type: 'ready' });
     } catch (error) {
@@ -44,6 +66,7 @@ function handleConnection(
 
   socket.on('close', () => clearTimeout(idleTimer));
   socket.on('message', (data: Buffer) => {
+    if (!countMessage()) return socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Too many messages');
     idleTimer.refresh();
     const message = parseJson(clientMessageSchema, data.toString());
     if (message?.type === 'authenticate' && !hasSentToken) {

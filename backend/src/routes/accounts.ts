@@ -9,7 +9,9 @@ import { bindEndpoint, type Route } from './route';
 
 export const accountRoutes: Route[] = [
   bindEndpoint(endpoints.getSignInMethods, ({ context }) => getSignInMethods(context)),
-  bindEndpoint(endpoints.sendSignInCode, ({ context, body }) => sendSignInCode(context, body)),
+  bindEndpoint(endpoints.sendSignInCode, ({ context, body, getClientIp }) =>
+    sendSignInCode(context, body, getClientIp()),
+  ),
   bindEndpoint(endpoints.createSession, ({ context, body }) => signIn(context, body)),
   bindEndpoint(endpoints.deleteSession, ({ context, caller }) => deleteSession(context, caller)),
   bindEndpoint(endpoints.getUser, ({ context, caller }) => getUser(context, caller.userId)),

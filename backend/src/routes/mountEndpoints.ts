@@ -6,9 +6,13 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Download } from '../media/transfer';
 import { type ApiRequest, createAuthorizer } from '../middlewares/authorization';
+import { getClientIp, getRateName, type RateLimiters } from '../middlewares/rateLimits';
 import { receiveUpload } from '../middlewares/upload';
 import { parseInput } from '../middlewares/validation';
 import type { Route } from './route';
+
+// Path separators, control characters, and the marks that can make an extension read backwards.
+const UNSAFE_FILE_NAME_CHARACTERS = /[/\\\p{Cc}\p{Bidi_Control}]/gu;
 
 function describeEndpoint(endpoint: Endpoint): FastifySchema {
   const { params, query, body, upload } = endpoint;
@@ -39,14 +43,21 @@ function sendDownload(reply: FastifyReply, mediaType: string, download: Download
   return reply
     .headers({
       'content-type': mediaType,
-      'content-disposition': contentDisposition(download.fileName),
+      'content-disposition': contentDisposition(
+        download.fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-'),
+      ),
       'x-content-type-options': 'nosniff',
       ...download.headers,
     })
     .send(download.content);
 }
 
-export function mountEndpoints(app: FastifyInstance, context: Context, routes: Route[]): void {
+export function mountEndpoints(
+  app: FastifyInstance,
+  context: Context,
+  routes: Route[],
+  rateLimiters: RateLimiters,
+): void {
   // The handler validates input itself: after authorization, and for multipart fields too.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(createSerializer);
@@ -61,11 +72,14 @@ export function mountEndpoints(app: FastifyInstance, context: Context, routes: R
       async handler(request: ApiRequest, reply) {
         reply.header('cache-control', 'no-store');
         const caller = await authorize(request);
+        const rateName = getRateName(endpoint, caller !== null);
+        if (rateName) await rateLimiters[rateName](request, reply, caller?.userId);
         const upload =
           endpoint.upload && (await receiveUpload(request, endpoint.upload.maxMegabytes));
         const result = await route.handle({
           context,
           caller,
+          getClientIp: () => getClientIp(request),
           params: endpoint.params && parseInput(endpoint.params, request.params),
           query: endpoint.query && parseInput(endpoint.query, request.query),
           body: endpoint.body && parseInput(endpoint.body, upload?.fields ?? request.body ?? {}),

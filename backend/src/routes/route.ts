@@ -13,6 +13,7 @@ interface CallerByAccess {
 type HandlerInput<E extends Endpoint> = ParsedInput<E> & {
   context: Context;
   caller: CallerByAccess[E['access']];
+  getClientIp: () => string;
   file: E extends { upload: object } ? UploadedFile : undefined;
 };
 

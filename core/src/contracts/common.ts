@@ -8,14 +8,15 @@ export const eventParams = z.object({ eventId: idSchema });
 
 /** User-typed text of at most `maxLength` characters, sanitized and trimmed. It may be empty. */
 export function textSchema(maxLength: number): z.ZodString {
+  const message = `Use at most ${maxLength.toLocaleString('en')} characters.`;
+  // Unicode normalization is quadratic in a run of combining marks, so huge input must not reach it.
+  const maxRawLength = Math.max(4 * maxLength, 1000);
   return z
     .string('Fill this in.')
+    .refine((text) => text.length <= maxRawLength, { error: message, abort: true })
     .overwrite(sanitizeText)
     .trim()
-    .refine(
-      (text) => countCharacters(text) <= maxLength,
-      `Use at most ${maxLength.toLocaleString('en')} characters.`,
-    )
+    .refine((text) => countCharacters(text) <= maxLength, message)
     .meta({ maxLength });
 }
 

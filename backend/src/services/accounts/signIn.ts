@@ -27,6 +27,15 @@ const CODE_THROTTLE: Throttle = {
   message: 'Too many codes have been sent to this address. Try again in an hour.',
 };
 
+// A whole orchestra can sign in at once on the Wi-Fi of one hall.
+const CLIENT_IP_THROTTLE: Throttle = {
+  name: 'sign-in-client-ip',
+  maxHits: 400,
+  windowMinutes: 60,
+  message:
+    'Too many codes have been asked for from this network. Use mobile data, or try again in an hour.',
+};
+
 const FAILURE_THROTTLE: Throttle = {
   name: 'sign-in-failure',
   maxHits: 15,
@@ -56,8 +65,13 @@ async function resolveAuthSubject(
   return phoneNumber.number;
 }
 
-export async function sendSignInCode(context: Context, address: SignInAddress): Promise<void> {
+export async function sendSignInCode(
+  context: Context,
+  address: SignInAddress,
+  clientIp: string,
+): Promise<void> {
   const to = await resolveAuthSubject(context, address);
+  await consumeThrottle(context, CLIENT_IP_THROTTLE, clientIp);
   await consumeThrottle(context, CODE_THROTTLE, to);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');

@@ -27,6 +27,6 @@ export async function exportMarkedCopy(
   );
   return {
     content: await overlayPdf(getMediaPath(context, score.fileRef), overlay),
-    fileName: `${score.workTitle}, ${score.name} (marked).pdf`.replaceAll('/', '-'),
+    fileName: `${score.workTitle}, ${score.name} (marked).pdf`,
   };
 }

@@ -8,8 +8,16 @@ import { groups, parts } from '../../db/schema/groups';
 import { getUser } from '../accounts/profile';
 import { reindexGroup } from '../browse/reindexGroup';
 import { activateMembership } from '../members/membership';
+import { consumeThrottle, type Throttle } from '../shared/throttle';
 import { generateInviteCode } from './inviteCodes';
 import { assertCurrency, assertTimeZone } from './locale';
+
+const GROUP_THROTTLE: Throttle = {
+  name: 'new-group',
+  maxHits: 20,
+  windowMinutes: 60,
+  message: 'You have created a lot of groups. Try again in an hour.',
+};
 import { getMyGroup } from './myGroups';
 
 export async function createGroup(
@@ -20,6 +28,7 @@ export async function createGroup(
   const { partTemplate = DEFAULT_PART_TEMPLATES[input.type], isPublic = true, ...fields } = input;
   assertTimeZone(fields.timeZone);
   assertCurrency(fields.currency);
+  await consumeThrottle(context, GROUP_THROTTLE, userId);
   const createdAt = context.clock.now();
 
   return runTransaction(context, async (transaction) => {

@@ -26,11 +26,12 @@ export async function linkWorks(
   names: WorkName[],
 ): Promise<LinkedWork[]> {
   const composerIndex = await loadComposerIndex(context);
+  const composerNames = [...new Set(names.map((name) => name.composer))];
   const composersByName = new Map(
-    Array.from(new Set(names.map((name) => name.composer)), (name) => [
-      name,
-      composerIndex.listCandidates(name),
-    ]),
+    await mapInBatches(
+      composerNames,
+      (name) => [name, composerIndex.listCandidates(name)] as const,
+    ),
   );
   const catalogueWorks = await listCatalogueWorks(
     context,

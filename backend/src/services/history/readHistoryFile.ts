@@ -52,9 +52,9 @@ function quoteCell(cell: string): string {
 }
 
 /** Merged cells are saved as one filled row and then blank ones, which continue that concert. */
-function fillDownConcertCells(rows: TableRow[]): TableRow[] {
+function fillDownConcertCells(rows: TableRow[]): Promise<TableRow[]> {
   let previousCells: TableRow['cells'] | undefined;
-  return rows.map((row) => {
+  return mapInBatches(rows, (row) => {
     const { composer, work, date, ...otherCells } = row.cells;
     const isContinuation =
       !Object.values(otherCells).some(Boolean) && (!date || date === previousCells?.date);
@@ -118,7 +118,7 @@ export async function readHistoryFile(
   chosenOrder?: DateOrder,
 ): Promise<HistoryFile> {
   const { rows: tableRows, ignoredColumns } = await readTable(bytes);
-  const rows = await readDateCells(fillDownConcertCells(tableRows), today);
+  const rows = await readDateCells(await fillDownConcertCells(tableRows), today);
   const file: HistoryFile = {
     concerts: [],
     works: [],

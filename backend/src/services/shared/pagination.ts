@@ -6,7 +6,7 @@ import { FieldError } from '../../errors';
 export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** The keyset of a list that is ordered by a time and then by id. */
-export const timeCursorSchema = z.tuple([z.iso.datetime().regex(/^[12]/), idSchema]);
+export const timeCursorSchema = z.tuple([z.iso.datetime().max(30).regex(/^[12]/), idSchema]);
 
 export function decodeCursor<Schema extends z.ZodType>(
   schema: Schema,

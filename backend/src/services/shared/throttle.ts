@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/queries';
 import { throttles } from '../../db/schema/accounts';
-import { RequestError } from '../../errors';
+import { ThrottledError } from '../../errors';
 import { computeSignature } from './signatures';
 
 export interface Throttle {
@@ -37,7 +37,7 @@ export async function consumeThrottle(
     })
     .returning({ hitCount: throttles.hitCount });
   if (getOnlyRow(rows).hitCount > throttle.maxHits) {
-    throw new RequestError(429, 'throttled', throttle.message);
+    throw new ThrottledError(throttle.message);
   }
 }
 

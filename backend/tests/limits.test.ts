@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { endpoints } from '@ripieno/core';
+import { buildUrl } from '@ripieno/core/contracts/endpoint';
+import { SOCKET_PATH } from '@ripieno/core/contracts/socket';
+import { createGroup, createUser, signInUser } from '@ripieno/test/support/factories';
+import { openSocket } from '@ripieno/test/support/socketClient';
+import { describe, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { z } from 'zod';
+import { server } from './server';
+
+const MEGABYTE = 1024 * 1024;
+
+function listUnboundedLists(jsonSchema: z.core.JSONSchema.BaseSchema, path: string): string[] {
+  if (jsonSchema.type === 'array' && !jsonSchema.maxItems && !jsonSchema.prefixItems) return [path];
+  return Object.entries(jsonSchema).flatMap(([key, value]) =>
+    value instanceof Object ? listUnboundedLists(value, `${path}.${key}`) : [],
+  );
+}
+
+describe('input', () => {
+  test('every list in the endpoint table has a maximum length', () => {
+    const unboundedLists = Object.entries(endpoints).flatMap(([name, { query, body }]) =>
+      [query, body]
+        .filter(Boolean)
+        .flatMap((schema) => listUnboundedLists(z.toJSONSchema(schema, { io: 'input' }), name)),
+    );
+    expect(unboundedLists).toEqual([]);
+  });
+
+  test('a JSON body over 1 MB is refused', async () => {
+    const body = { email: 'a'.repeat(MEGABYTE) };
+    await expect(server.anonymous.call(endpoints.sendSignInCode, { body })).rejects.toMatchObject({
+      status: 413,
+      message: 'That is too much to send at once.',
+    });
+  });
+
+  test('a long run of combining marks is refused before it is normalized', async () => {
+    const body = { email: '\u0301'.repeat(250_000) + '\u0316'.repeat(250_000) };
+    await expect(server.anonymous.call(endpoints.sendSignInCode, { body })).rejects.toMatchObject({
+      fields: { email: 'Use at most 254 characters.' },
+    });
+  });
+
+  test('an account creates at most 20 groups an hour', async () => {
+    const { manager, name, type, region, intro, timeZone, currency } = await createGroup(server);
+    const body = { name, type, region, intro, timeZone, currency };
+    for (let groupCount = 1; groupCount < 20; groupCount++) {
+      await manager.call(endpoints.createGroup, { body });
+    }
+    expect((await manager.request(endpoints.createGroup, { body })).status).toBe(429);
+  });
+});
+
+describe('uploads', () => {
+  test('a file one byte over the limit is refused with the limit', async () => {
+    const { manager, params } = await createGroup(server);
+    const file = new File([new Uint8Array(5 * MEGABYTE + 1)], 'history.csv');
+    await expect(
+      manager.call(endpoints.previewHistoryImport, { params, body: {}, file }),
+    ).rejects.toMatchObject({ status: 413, message: 'This file is over the limit of 5 MB.' });
+  });
+
+  const FILE_PART =
+    '--end\r\nContent-Disposition: form-data; name="file"\r\nContent-Type: application/octet-stream\r\n\r\ndata';
+
+  test.each([
+    ['has no boundary', 'multipart/form-data', FILE_PART, 400],
+    ['is cut short', 'multipart/form-data; boundary=end', FILE_PART, 400],
+    ['has no file name', 'multipart/form-data; boundary=end', `${FILE_PART}\r\n--end--\r\n`, 422],
+    ['is JSON', 'application/json', '{}', 400],
+  ])('an upload that %s is refused', async (_title, contentType, body, expectedStatus) => {
+    const { token } = await createUser(server);
+    const response = await fetch(server.url + buildUrl(endpoints.uploadAvatar, {}), {
+      method: 'PUT',
+      headers: { authorization: `Bearer ${token}`, 'content-type': contentType },
+      body,
+    });
+    expect(response.status).toBe(expectedStatus);
+  });
+});
+
+describe('sockets', () => {
+  async function sendUntilClosed(messages: object[]): Promise<number> {
+    const socket = new WebSocket(server.url + SOCKET_PATH);
+    await once(socket, 'open');
+    for (const message of messages) socket.send(JSON.stringify(message));
+    const [closeCode] = await once(socket, 'close');
+    return closeCode;
+  }
+
+  test('a message over 1 kB closes the socket', async () => {
+    const token = randomUUID().repeat(30);
+    expect(await sendUntilClosed([{ type: 'authenticate', token }])).toBe(1009);
+  });
+
+  test('the 61st message in a minute closes the socket', async () => {
+    const { token } = await createUser(server);
+    const pings = Array.from({ length: 60 }, () => ({ type: 'ping' }));
+    expect(await sendUntilClosed([{ type: 'authenticate', token }, ...pings])).toBe(1008);
+  });
+
+  test('the 51st socket of an account is closed', async () => {
+    const { token, email } = await createUser(server);
+    await Promise.all(Array.from({ length: 50 }, () => openSocket(server.url, token)));
+    const socket = await openSocket(server.url, (await signInUser(server, email)).token);
+    expect(await socket.closeCode).toBe(1008);
+  });
+});
