@@ -9,7 +9,6 @@ import {
 } from '@ripieno/core/rules/dues';
 import { formatMoney } from '@ripieno/core/rules/money';
 import { formatCount } from '@ripieno/core/rules/text';
-import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,7 +17,7 @@ import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { HeroFigure } from '../../components/HeroFigure';
 import { Sheet } from '../../components/overlays/Sheet';
-import { showToast } from '../../components/overlays/toast';
+import { copyText } from '../../components/overlays/copyText';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
 import { Placeholder } from '../../components/states/Placeholder';
@@ -73,15 +72,15 @@ function Balance({ currency, charges, now }: BalanceProps): ReactNode {
 }
 
 function PaymentInstructions({ text }: { text: string }): ReactNode {
-  async function copyText(): Promise<void> {
-    await setStringAsync(text);
-    showToast('Payment instructions copied');
-  }
   return (
     <>
       <SectionHeading
         title="How to pay"
-        action={{ label: 'Copy', icon: 'copy-outline', onPress: copyText }}
+        action={{
+          label: 'Copy',
+          icon: 'copy-outline',
+          onPress: () => copyText(text, 'Payment instructions copied'),
+        }}
       />
       <Card>
         <Text selectable>{text}</Text>

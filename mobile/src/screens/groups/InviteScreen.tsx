@@ -1,7 +1,6 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import { getInvitePath } from '@ripieno/core/rules/inviteCode';
 import { formatDate } from '@ripieno/core/rules/wallClock';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
@@ -11,7 +10,7 @@ import { TitleBar } from '../../components/frames/TitleBar';
 import { HeroCard } from '../../components/HeroCard';
 import { MenuCard } from '../../components/MenuCard';
 import { confirmAction } from '../../components/overlays/confirm';
-import { showToast } from '../../components/overlays/toast';
+import { copyText } from '../../components/overlays/copyText';
 import { Placeholder } from '../../components/states/Placeholder';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
@@ -21,11 +20,6 @@ import { lightTheme, radii, spacing } from '../../theme/tokens';
 import { GroupGate } from './GroupGate';
 
 const TITLE = 'Invite members';
-
-async function copyCode(code: string): Promise<void> {
-  await setStringAsync(code);
-  showToast('Code copied');
-}
 
 async function confirmRegeneration(groupId: string): Promise<void> {
   const isConfirmed = await confirmAction({
@@ -71,7 +65,11 @@ function Invitation({ group }: { group: Group }): ReactNode {
           Anyone with this code can join until {formatDate(codeExpiresAt, 'd MMMM')}.
         </Text>
       </HeroCard>
-      <Button icon="copy-outline" label="Copy code" onPress={() => copyCode(inviteCode)} />
+      <Button
+        icon="copy-outline"
+        label="Copy code"
+        onPress={() => copyText(inviteCode, 'Code copied')}
+      />
       <MenuCard
         items={[
           {

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,7 +9,7 @@ import { IconText } from '../../components/IconText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { confirmAction } from '../../components/overlays/confirm';
-import { showToast } from '../../components/overlays/toast';
+import { copyText } from '../../components/overlays/copyText';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Placeholder } from '../../components/states/Placeholder';
 import { ResourceView } from '../../components/states/ResourceView';
@@ -33,11 +32,6 @@ const REMINDER_HINT = Platform.select({
   web: 'Counted from the call time, if there is one. A browser reminds you only while Ripieno is open.',
   default: 'Counted from the call time, if there is one. It works without a signal.',
 });
-
-async function copyLink(url: string): Promise<void> {
-  await setStringAsync(url);
-  showToast('Link copied');
-}
 
 async function confirmRevocation(confirmLabel: string, revoke: () => Promise<void>): Promise<void> {
   const isConfirmed = await confirmAction({
@@ -65,7 +59,7 @@ function FeedOptions({ url }: { url: string }): ReactNode {
           leading={<IconTile icon="copy-outline" tone="woodwind" />}
           title="Copy the link"
           subtitle="For Google Calendar or Outlook.com"
-          onPress={() => copyLink(url)}
+          onPress={() => copyText(url, 'Link copied')}
         />
       </ListCard>
       <Card>
