@@ -175,13 +175,13 @@ test('the totals balance after any sequence of bill, pay, undo and waive', async
   const property = fc.asyncProperty(billStep, laterSteps, async (firstStep, steps) => {
     group = await createGroup(server);
     const people = await insertMembers(server, group, 2);
-    const ledger = [];
+    const expectedCharges = [];
     for (const { amountMinor, index, transition } of [firstStep, ...steps]) {
       if (amountMinor) {
-        ledger.push(...(await createBill(server, group, people, { amountMinor })));
+        expectedCharges.push(...(await createBill(server, group, people, { amountMinor })));
         continue;
       }
-      const charge = ledger[index % ledger.length];
+      const charge = expectedCharges[index % expectedCharges.length];
       const request = changeCharges(group, [charge], transition.change);
       if (charge.status === transition.from) {
         await request;
@@ -191,7 +191,8 @@ test('the totals balance after any sequence of bill, pay, undo and waive', async
       }
     }
 
-    const sumStatus = (status) => sumAmounts(ledger.filter((charge) => charge.status === status));
+    const sumStatus = (status) =>
+      sumAmounts(expectedCharges.filter((charge) => charge.status === status));
     const { billed, paid, waived, outstanding } = sumDuesTotals(
       (await listItems()).map(({ totals }) => totals),
     );

@@ -7,9 +7,11 @@ import { groups } from '../src/db/schema/groups';
 import { reindexExpiredNoticesJob } from '../src/services/browse/expiredNotices';
 import { server } from './server';
 
-const search = (query: GroupQuery) => server.anonymous.call(endpoints.searchGroups, { query });
-const findNames = async (query: GroupQuery) => (await search(query)).items.map(({ name }) => name);
-const findMatch = async (q: string) => (await search({ q })).items[0]?.match;
+const searchGroups = (query: GroupQuery) =>
+  server.anonymous.call(endpoints.searchGroups, { query });
+const findNames = async (query: GroupQuery) =>
+  (await searchGroups(query)).items.map(({ name }) => name);
+const findMatch = async (q: string) => (await searchGroups({ q })).items[0]?.match;
 
 async function getFacet(name: string, query: GroupQuery) {
   const { items } = await server.anonymous.call(endpoints.listGroupFacets, { query });
@@ -122,7 +124,7 @@ describe('text', () => {
     const names: string[] = [];
     let cursor: string | undefined;
     do {
-      const page = await search({ q: 'reed', limit: 2, cursor });
+      const page = await searchGroups({ q: 'reed', limit: 2, cursor });
       names.push(...page.items.map(({ name }) => name));
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
@@ -213,7 +215,7 @@ describe('an open notice', () => {
   });
 
   test('makes its part wanted', async () => {
-    expect((await search({ part: 'harp', q: 'harp' })).items[0]?.wantedParts).toEqual([
+    expect((await searchGroups({ part: 'harp', q: 'harp' })).items[0]?.vacantParts).toEqual([
       { part: 'Harp', key: 'harp', isGuest: true, date: '2027-02-06' },
     ]);
   });

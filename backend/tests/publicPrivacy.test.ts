@@ -54,7 +54,7 @@ async function readPublicReplies(
 }
 
 /** A listed group with a page, a logo, a notice, a past concert and an upcoming one. */
-async function createBusyGroup(): Promise<{
+async function createPopulatedGroup(): Promise<{
   group: TestGroup;
   concert: TestConcert;
   fileRef: string;
@@ -88,14 +88,14 @@ describe('an unlisted group', () => {
   test('leaves no trace in any public search, count or suggestion', async () => {
     const visitor = await createUser(server);
     const repliesBefore = await readPublicReplies(visitor, {});
-    const { group } = await createBusyGroup();
+    const { group } = await createPopulatedGroup();
     expect(await readPublicReplies(visitor, {})).not.toEqual(repliesBefore);
     await setGroupListed(group, false);
     expect(await readPublicReplies(visitor, {})).toEqual(repliesBefore);
   });
 
   test('answers each of its links with "not found"', async () => {
-    const { group, concert, fileRef } = await createBusyGroup();
+    const { group, concert, fileRef } = await createPopulatedGroup();
     await setGroupListed(group, false);
     const params = { ...group.params, ...concert.params, fileRef };
     const linkReplies = Object.entries(
@@ -106,7 +106,7 @@ describe('an unlisted group', () => {
   });
 
   test('stays readable for its members', async () => {
-    const { group, concert, fileRef } = await createBusyGroup();
+    const { group, concert, fileRef } = await createPopulatedGroup();
     const member = await createMember(server, group);
     await setGroupListed(group, false);
     expect(await member.call(endpoints.getGroupPage, { params: group.params })).toMatchObject({
@@ -128,7 +128,7 @@ describe('an unlisted group', () => {
   });
 
   test('comes back whole when it is listed again', async () => {
-    const { group } = await createBusyGroup();
+    const { group } = await createPopulatedGroup();
     const repliesBefore = await readPublicReplies(server.anonymous, group.params);
     await setGroupListed(group, false);
     await setGroupListed(group, true);
@@ -185,15 +185,19 @@ describe('a draft', () => {
 
 describe('people', () => {
   async function createConcertWithPerformers() {
-    const { group, concert } = await createBusyGroup();
-    const shown = await createMember(server, group, { displayName: 'Shown Oboist', part: 'Oboe' });
+    const { group, concert } = await createPopulatedGroup();
+    const namedMember = await createMember(server, group, {
+      displayName: 'Shown Oboist',
+      part: 'Oboe',
+    });
     const hidden = await createMember(server, group, {
       displayName: 'Hidden Oboist',
       part: 'Oboe',
       isNamePublic: false,
     });
-    for (const member of [shown, hidden]) await saveRsvp(server, member, concert.eventId, 'yes');
-    return { group, shown, hidden, params: { ...group.params, ...concert.params } };
+    for (const member of [namedMember, hidden])
+      await saveRsvp(server, member, concert.eventId, 'yes');
+    return { group, shown: namedMember, hidden, params: { ...group.params, ...concert.params } };
   }
 
   test('a signed-in reader sees public names and counts hidden ones', async () => {
@@ -214,11 +218,11 @@ describe('people', () => {
   });
 
   test('no public reply holds a hidden name, user id, address or invite code', async () => {
-    const { group, shown, hidden, params } = await createConcertWithPerformers();
+    const { group, namedMember, hidden, params } = await createConcertWithPerformers();
     const secrets = [
       hidden.displayName,
       group.inviteCode,
-      ...[shown, hidden, group.manager].flatMap(({ id, email }) => [id, email]),
+      ...[namedMember, hidden, group.manager].flatMap(({ id, email }) => [id, email]),
     ];
     for (const client of [server.anonymous, await createUser(server), group.manager]) {
       const text = JSON.stringify(await readPublicReplies(client, params));

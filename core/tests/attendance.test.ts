@@ -18,14 +18,14 @@ test.each([
 });
 
 test('the latest mark is chosen by instant, whatever the offset', () => {
-  const earlier = {
+  const earlierEdit = {
     userId: 'a',
     mark: 'absent',
     clientId: '2',
     editedAt: '2027-01-11T19:00:00+09:00',
   };
-  const later = { userId: 'a', mark: 'late', clientId: '1', editedAt: '2027-01-11T11:00:00Z' };
-  expect(selectLatestMarks([later, earlier])).toEqual([later]);
+  const laterEdit = { userId: 'a', mark: 'late', clientId: '1', editedAt: '2027-01-11T11:00:00Z' };
+  expect(selectLatestMarks([laterEdit, earlierEdit])).toEqual([laterEdit]);
 });
 
 test('the greater clientId breaks a tie', () => {

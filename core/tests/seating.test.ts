@@ -48,11 +48,11 @@ const stageSizeArbitrary = fc.option(
 );
 
 function isConnected(seats, maxGap) {
-  const reached = new Set([seats[0]]);
-  for (const seat of reached) {
-    for (const other of seats) if (getDistance(seat, other) <= maxGap) reached.add(other);
+  const visitedSeats = new Set([seats[0]]);
+  for (const seat of visitedSeats) {
+    for (const other of seats) if (getDistance(seat, other) <= maxGap) visitedSeats.add(other);
   }
-  return reached.size === seats.length;
+  return visitedSeats.size === seats.length;
 }
 
 describe.each(ARRANGEMENTS)('%s, for 2 to 250 players on any stage', (arrangement) => {

@@ -79,13 +79,17 @@ describe('sections', () => {
   });
 
   test('a player of two parts is seated once', () => {
-    const duo = buildConcert({ Viola: 1, Keyboard: 1 });
+    const duoConcert = buildConcert({ Viola: 1, Keyboard: 1 });
     const keyboardItem = {
       id: 'sonata',
       sections: [{ part: 'Keyboard', chairs: [{ userId: 'Viola 1' }] }],
     };
-    duo.programme = [buildItem('One', { Viola: 1 }), buildItem('Two', { Viola: 1 }), keyboardItem];
-    expect(listUserIds(listStageSections(duo))).toEqual([['Viola 1'], [null]]);
+    duoConcert.programme = [
+      buildItem('One', { Viola: 1 }),
+      buildItem('Two', { Viola: 1 }),
+      keyboardItem,
+    ];
+    expect(listUserIds(listStageSections(duoConcert))).toEqual([['Viola 1'], [null]]);
   });
 
   test('without chairs, the roster is seated without its conductor', () => {
@@ -134,10 +138,10 @@ describe('seats', () => {
 
 describe('late changes', () => {
   const largerConcert = buildConcert({ ...ENSEMBLES.orchestra, Viola: 10 });
-  const newcomers = listUnseatedPlayers(plan, listStageSections(largerConcert));
+  const unseatedPlayers = listUnseatedPlayers(plan, listStageSections(largerConcert));
 
   test('a newcomer gets free floor beside the last seat of their section', () => {
-    const seated = seatPlayers(plan, largerConcert, newcomers, randomUUID);
+    const seated = seatPlayers(plan, largerConcert, unseatedPlayers, randomUUID);
     expect(getDistance(findMarker('Viola 10', seated), findMarker('Viola 9'))).toBeLessThan(1.2);
     expect(listOverlappingSeats(seated.markers)).toEqual([]);
   });

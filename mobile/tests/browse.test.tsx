@@ -22,7 +22,7 @@ const page = {
   website: '',
   concertCount: 0,
   composerCount: 0,
-  wantedParts: [],
+  vacantParts: [],
   vacancies: [],
   partSizes: [],
   topComposers: [],

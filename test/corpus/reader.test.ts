@@ -92,7 +92,7 @@ async function measureMarkOffset(device, pageNumber, color) {
   ]);
 }
 
-function expectMarkInPlace(device, pageNumber, color) {
+function expectMarkPosition(device, pageNumber, color) {
   return expect
     .poll(() => measureMarkOffset(device, pageNumber, color), `${color} on page ${pageNumber}`)
     .toBeLessThan(POSITION_TOLERANCE);
@@ -106,7 +106,7 @@ async function drawRedLine(device, stylus, pageNumber) {
   return [x, y];
 }
 
-async function placeStampAndText(device, stylus, pageNumber) {
+async function addStampAndText(device, stylus, pageNumber) {
   const box = await waitForScorePage(device, pageNumber);
   await selectOption(device, 'Blue');
   await selectOption(device, 'Up-bow');
@@ -140,10 +140,10 @@ for (const path of AWKWARD_FILES) {
     for (let page = 1; page <= Math.min(score.pageCount, MAX_MARKED_PAGES); page++) {
       const center = await drawRedLine(device, pointers.stylus, page);
       await pinchFingers(pointers, center, 2.5);
-      await expectMarkInPlace(device, page, 'red');
+      await expectMarkPosition(device, page, 'red');
       await pinchFingers(pointers, center, 0.3);
       await device.setViewportSize({ width: 760, height: 1024 });
-      await expectMarkInPlace(device, page, 'red');
+      await expectMarkPosition(device, page, 'red');
 
       // The picture fills the box that the ink is measured against, without being stretched.
       const { width, height } = await waitForScorePage(device, page);
@@ -164,7 +164,7 @@ for (const path of AWKWARD_FILES) {
     const printedPixelCounts = new Map();
     for (let page = 1; page <= Math.min(score.pageCount, MAX_MARKED_PAGES); page++) {
       await drawRedLine(device, stylus, page);
-      await placeStampAndText(device, stylus, page);
+      await addStampAndText(device, stylus, page);
       printedPixelCounts.set(page, await countPrintedPixels(device, page));
       await device.keyboard.press('PageDown');
     }
@@ -172,7 +172,7 @@ for (const path of AWKWARD_FILES) {
 
     await device.goto(`/scores/${(await uploadMarkedCopy(score)).id}`);
     for (const [page, printedPixelCount] of printedPixelCounts) {
-      for (const color of Object.keys(MARK_POINTS)) await expectMarkInPlace(device, page, color);
+      for (const color of Object.keys(MARK_POINTS)) await expectMarkPosition(device, page, color);
       expect((await countPrintedPixels(device, page)) / printedPixelCount).toBeCloseTo(1, 1);
       await device.keyboard.press('PageDown');
     }

@@ -27,7 +27,7 @@ async function toggleViewSetting(device, name) {
   await pressButton(device, 'Close');
 }
 
-const findPictureDrawnAhead = (device, pageNumber) =>
+const findPrerenderedPage = (device, pageNumber) =>
   device.locator(`[aria-hidden=true][aria-label^="Page ${pageNumber},"] canvas`);
 
 test('twenty pedal presses turn twenty pages, each drawn ahead and framed alike', async ({
@@ -40,7 +40,7 @@ test('twenty pedal presses turn twenty pages, each drawn ahead and framed alike'
 
   const forwardKeys = ['ArrowRight', 'ArrowDown', 'PageDown', 'Space'];
   for (let pageNumber = 2; pageNumber <= 21; pageNumber++) {
-    const picture = await findPictureDrawnAhead(phone, pageNumber).elementHandle();
+    const picture = await findPrerenderedPage(phone, pageNumber).elementHandle();
     await phone.keyboard.press(forwardKeys[pageNumber % forwardKeys.length]);
     expect(await waitForScorePage(phone, pageNumber)).toEqual(firstBox);
     expect(await picture.evaluate((canvas) => canvas.isConnected)).toBe(true);
@@ -166,7 +166,7 @@ test('from an event, the pedal plays through the programme in order', async ({
 
   const path = `/scores/${overtureScore.id}?eventId=${concert.eventId}`;
   const phone = await openReader(openDevice, { path });
-  await expect(findPictureDrawnAhead(phone, 1)).toBeAttached();
+  await expect(findPrerenderedPage(phone, 1)).toBeAttached();
   await phone.keyboard.press('PageDown');
   await pressButton(phone, 'Show controls');
   await expect(phone.getByRole('heading', { name: score.workTitle })).toBeVisible();

@@ -7,16 +7,18 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
+export function defineIdColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
   return uuid().primaryKey().defaultRandom();
 }
 
 /** A required foreign key; the row is deleted with its parent. */
-export function parentColumn(getParentId: () => AnyPgColumn): NotNull<PgUUIDBuilderInitial<''>> {
+export function defineParentColumn(
+  getParentId: () => AnyPgColumn,
+): NotNull<PgUUIDBuilderInitial<''>> {
   return uuid().notNull().references(getParentId, { onDelete: 'cascade' });
 }
 
 /** Has no default, because times come from the injected clock and never from SQL `now()`. */
-export function instantColumn(): PgTimestampBuilderInitial<''> {
+export function defineInstantColumn(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3 });
 }

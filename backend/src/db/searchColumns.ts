@@ -1,7 +1,11 @@
 import { customType } from 'drizzle-orm/pg-core';
 
 /** Holds the result of `buildSearchVector`. Index it with GIN. */
-export const searchVectorColumn = customType<{ data: string }>({ dataType: () => 'tsvector' });
+export const defineSearchVectorColumn = customType<{ data: string }>({
+  dataType: () => 'tsvector',
+});
 
 /** Text that sorts by code point in every database locale. */
-export const sortKeyColumn = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+export const defineSortKeyColumn = customType<{ data: string }>({
+  dataType: () => 'text collate "C"',
+});

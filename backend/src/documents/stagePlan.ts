@@ -60,12 +60,12 @@ function getScale(page: Size, scene: Size): number {
 
 function drawHeader(document: PdfDocument, concert: Concert, summary: ListRow): void {
   const width = (document.page.width - 2 * MARGIN) / 2;
-  const left = { x: MARGIN, width, maxLineCount: 1 };
-  const right = { ...left, x: MARGIN + width, align: 'right' } as const;
+  const textOptions = { x: MARGIN, width, maxLineCount: 1 };
+  const right = { ...textOptions, x: MARGIN + width, align: 'right' } as const;
   const detail = { y: MARGIN + 22, size: 9.5, color: PDF_COLORS.secondaryText };
   const date = formatDate(concert.startsAt, 'EEEE d MMMM yyyy');
-  drawText(document, concert.title, { ...left, y: MARGIN - 2, size: 17, typeface: 'serif' });
-  drawText(document, joinDetails(date, concert.venue), { ...left, ...detail });
+  drawText(document, concert.title, { ...textOptions, y: MARGIN - 2, size: 17, typeface: 'serif' });
+  drawText(document, joinDetails(date, concert.venue), { ...textOptions, ...detail });
   drawText(document, summary.text, { ...right, y: MARGIN + 2, size: 13, typeface: 'semibold' });
   drawText(document, summary.note ?? '', { ...right, ...detail });
 }

@@ -36,7 +36,7 @@ const amountSchema = z
   .max(MAX_AMOUNT_MINOR, 'That amount is too large.')
   .refine(Number.isInteger, 'The amount must be a whole number of minor units.');
 
-function idListSchema(emptyMessage: string): z.ZodArray<typeof idSchema> {
+function createIdListSchema(emptyMessage: string): z.ZodArray<typeof idSchema> {
   return z
     .array(idSchema, emptyMessage)
     .min(1, emptyMessage)
@@ -128,7 +128,7 @@ export const itemTermsSchema = z.object({
 export type ItemCorrection = Partial<z.infer<typeof itemTermsSchema>>;
 
 export const billSchema = itemTermsSchema.extend({
-  userIds: idListSchema('Choose at least one member.'),
+  userIds: createIdListSchema('Choose at least one member.'),
   /** The currency that the amount was entered in. It is refused if it is no longer the group's. */
   currency: textSchema(3).optional(),
   clientId: clientIdSchema,
@@ -233,7 +233,7 @@ export const duesEndpoints = {
     topic: 'dues',
     params: itemParams,
     body: z.object({
-      chargeIds: idListSchema('Choose at least one charge.'),
+      chargeIds: createIdListSchema('Choose at least one charge.'),
       change: chargeChangeSchema,
     }),
     response: okSchema,

@@ -35,7 +35,7 @@ export type AuditionPolicy = (typeof AUDITION_POLICIES)[number];
 export const GROUP_PICTURE_KINDS = ['logo', 'cover'] as const;
 export type GroupPictureKind = (typeof GROUP_PICTURE_KINDS)[number];
 
-const wantedPartSchema = z.object({
+const vacantPartSchema = z.object({
   part: z.string(),
   /** The value of the search's `part` filter that finds it. */
   key: z.string(),
@@ -43,7 +43,7 @@ const wantedPartSchema = z.object({
   /** The day of the event for which a guest is wanted. */
   date: z.string().nullable(),
 });
-export type WantedPart = z.infer<typeof wantedPartSchema>;
+export type VacantPart = z.infer<typeof vacantPartSchema>;
 
 /** What anyone may know of a listed group at a glance. */
 export const groupSummarySchema = z.object({
@@ -59,7 +59,7 @@ export const groupSummarySchema = z.object({
   memberCount: z.number(),
   /** Published concerts that have taken place. */
   concertCount: z.number(),
-  wantedParts: z.array(wantedPartSchema),
+  vacantParts: z.array(vacantPartSchema),
 });
 export type GroupSummary = z.infer<typeof groupSummarySchema>;
 

@@ -41,7 +41,7 @@ export type MarkerKind = (typeof MARKER_KINDS)[number];
 const stageViewSchema = z.enum(['conductor', 'players']);
 export type StageView = z.infer<typeof stageViewSchema>;
 
-function metresSchema(min: number, max: number): z.ZodNumber {
+function createMetresSchema(min: number, max: number): z.ZodNumber {
   const message = `Enter ${min} to ${max} metres.`;
   return z.number(message).min(min, message).max(max, message);
 }
@@ -53,10 +53,10 @@ function metresSchema(min: number, max: number): z.ZodNumber {
 export const markerSchema = z.object({
   id: idSchema,
   kind: z.enum(MARKER_KINDS),
-  x: metresSchema(-MAX_COORDINATE, MAX_COORDINATE),
-  y: metresSchema(-MAX_COORDINATE, MAX_COORDINATE),
-  width: metresSchema(0.3, 30),
-  depth: metresSchema(0.3, 30),
+  x: createMetresSchema(-MAX_COORDINATE, MAX_COORDINATE),
+  y: createMetresSchema(-MAX_COORDINATE, MAX_COORDINATE),
+  width: createMetresSchema(0.3, 30),
+  depth: createMetresSchema(0.3, 30),
   /** Degrees, clockwise from above. */
   rotation: z.int().min(0).max(359),
   /** Free text. A member's name is never stored here, but looked up by `userId`. */
@@ -69,8 +69,8 @@ export const markerSchema = z.object({
 export type Marker = z.infer<typeof markerSchema>;
 
 export const stageSchema = z.object({
-  width: metresSchema(MIN_STAGE_LENGTH, MAX_STAGE_LENGTH),
-  depth: metresSchema(MIN_STAGE_LENGTH, MAX_STAGE_LENGTH),
+  width: createMetresSchema(MIN_STAGE_LENGTH, MAX_STAGE_LENGTH),
+  depth: createMetresSchema(MIN_STAGE_LENGTH, MAX_STAGE_LENGTH),
   /** False until a manager enters the venue's size. Until then, seating resizes the stage. */
   isMeasured: z.boolean(),
   arrangement: z.enum(ARRANGEMENTS).nullable(),

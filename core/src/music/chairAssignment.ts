@@ -76,10 +76,10 @@ export function fillSections(sections: Section[], staffing: Staffing): Section[]
     const candidates = Array.from(new Set([...rankedPlayers, ...rosterOrder]));
     const freeIds = listFreePlayers(candidates, section.part, sections).map(({ userId }) => userId);
     if (section.isRosterSized) {
-      const keptIds = section.chairs
+      const retainedIds = section.chairs
         .filter((chair) => !isGap(chair, playersById))
         .map(({ userId }) => userId);
-      return setRosterChairs(section, [...keptIds, ...freeIds]);
+      return setRosterChairs(section, [...retainedIds, ...freeIds]);
     }
     const chairs = section.chairs.map((chair) =>
       isGap(chair, playersById) ? { ...chair, userId: freeIds.shift() ?? chair.userId } : chair,

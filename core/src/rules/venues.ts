@@ -20,6 +20,6 @@ export function isSameVenue(first: string, second: string): boolean {
 }
 
 /** A venue and its address as one line that a maps app can search for. */
-export function formatPlace({ venue, address }: Venue): string {
+export function formatLocation({ venue, address }: Venue): string {
   return [venue, address].filter(Boolean).join(', ');
 }

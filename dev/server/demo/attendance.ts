@@ -6,7 +6,7 @@ import type { Mark, RollCallMember } from '@ripieno/core/contracts/attendance';
 import type { GroupEvent, RsvpAnswer } from '@ripieno/core/contracts/events';
 import type { DemoSeasons } from './events';
 import type { DemoGroup, DemoGroups } from './groups';
-import { chooseByShare } from './random';
+import { chooseWeightedValue } from './random';
 
 /** The remaining share of each answer is present. */
 // prettier-ignore
@@ -19,7 +19,7 @@ const MARK_SHARES: Record<RsvpAnswer | 'noReply', [Mark, number][]> = {
 
 function chooseMark({ displayName, part, answer }: RollCallMember, eventIndex: number): Mark {
   const shares = part === 'Conductor' ? [] : MARK_SHARES[answer ?? 'noReply'];
-  return chooseByShare(`mark ${eventIndex} ${displayName}`, shares) ?? 'present';
+  return chooseWeightedValue(`mark ${eventIndex} ${displayName}`, shares) ?? 'present';
 }
 
 async function seedRollCall(

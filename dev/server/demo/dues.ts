@@ -11,7 +11,7 @@ import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';
 import type { DemoGroup, DemoGroups } from './groups';
 import { DEMO_LOGINS } from './logins';
-import { chooseByShare } from './random';
+import { chooseWeightedValue } from './random';
 
 const PAYMENT_DAYS = 21;
 
@@ -76,7 +76,7 @@ async function seedBill(
   function chooseChange(displayName: string): ChargeChange | null {
     if (displayName === DEMO_LOGINS.member.profile.displayName)
       return plan.isPaidByMember ? transfer : null;
-    return chooseByShare(`dues ${plan.item} ${displayName}`, changeShares);
+    return chooseWeightedValue(`dues ${plan.item} ${displayName}`, changeShares);
   }
 
   const confirmationContext = createPastContext(context, plan.ageInDays - 5);

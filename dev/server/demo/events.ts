@@ -21,7 +21,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { format } from 'date-fns/format';
 import { nextDay } from 'date-fns/nextDay';
 import type { DemoGroup, DemoGroups, DemoMember } from './groups';
-import { chooseByShare } from './random';
+import { chooseWeightedValue } from './random';
 import { SEASON_PLANS, type SeasonPlan, VENUES } from './seasonPlans';
 import { findCatalogueWork } from './works';
 
@@ -57,8 +57,9 @@ async function seedAnswers(
   const rows = events.flatMap(({ id: eventId }, eventIndex) =>
     members.flatMap(({ userId, displayName }) => {
       const key = `rsvp ${eventIndex} ${displayName}`;
-      const answer = chooseByShare(key, ANSWER_SHARES);
-      const reason = answer === 'yes' ? '' : (chooseByShare(`why ${key}`, REASON_SHARES) ?? '');
+      const answer = chooseWeightedValue(key, ANSWER_SHARES);
+      const reason =
+        answer === 'yes' ? '' : (chooseWeightedValue(`why ${key}`, REASON_SHARES) ?? '');
       return answer ? [{ eventId, userId, answer, reason, clientId: 'demo', editedAt }] : [];
     }),
   );

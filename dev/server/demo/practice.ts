@@ -13,7 +13,7 @@ const NOTES = [
   '',
 ];
 
-const HABITS = [
+const PRACTICE_PATTERNS = [
   { login: 'member', streakDays: 12, share: 0.85, pieces: 'Mozart, Eine kleine Nachtmusik' },
   { login: 'manager', streakDays: 3, share: 0.5, pieces: 'Dvořák, Symphony No. 9' },
   { login: 'visitor', streakDays: 5, share: 0.6, pieces: 'Long notes and scales' },
@@ -21,7 +21,7 @@ const HABITS = [
 
 /** Each streak ends yesterday, so that today is still there to log. */
 export async function seedPractice({ db, clock }: Context, { userIds }: DemoGroups): Promise<void> {
-  const rows = HABITS.flatMap(({ login, streakDays, share, pieces }) =>
+  const rows = PRACTICE_PATTERNS.flatMap(({ login, streakDays, share, pieces }) =>
     Array.from({ length: DAY_COUNT }, (_unused, index) => index + 1)
       .filter(
         (daysAgo) =>

@@ -71,9 +71,9 @@ export function planConcerts(
 
   function chooseWork(pool: WorkRow[], key: string, prefersFavourite: boolean): WorkRow[] {
     const recentWorks = playedWorks.slice(1 - pool.length);
-    const freshWorks = pool.filter((work) => !recentWorks.includes(work));
-    const favourites = freshWorks.filter((work) => work.composerSurname === plan.favourite);
-    const candidates = prefersFavourite && favourites.length > 0 ? favourites : freshWorks;
+    const eligibleWorks = pool.filter((work) => !recentWorks.includes(work));
+    const favourites = eligibleWorks.filter((work) => work.composerSurname === plan.favourite);
+    const candidates = prefersFavourite && favourites.length > 0 ? favourites : eligibleWorks;
     const chosenWorks = candidates.splice(Math.floor(getStableRandom(key) * candidates.length), 1);
     playedWorks.push(...chosenWorks);
     return chosenWorks;

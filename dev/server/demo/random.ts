@@ -6,7 +6,7 @@ export function getStableRandom(key: string): number {
 }
 
 /** Chooses the first value whose cumulative share exceeds the key's number; null past the sum. */
-export function chooseByShare<Value>(key: string, shares: [Value, number][]): Value | null {
+export function chooseWeightedValue<Value>(key: string, shares: [Value, number][]): Value | null {
   let remainder = getStableRandom(key);
   for (const [value, share] of shares) {
     remainder -= share;

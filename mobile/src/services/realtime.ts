@@ -60,12 +60,12 @@ export function startRealtime(token: string, pushGateway: PushGateway): () => vo
     reachabilityUrl: `${getServerUrl()}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
-  let hadNetwork = true;
+  let wasConnected = true;
   const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) => {
     const hasNetwork = isConnected !== false;
-    if (hasNetwork && !hadNetwork) socket.connect();
-    if (!hasNetwork && hadNetwork) setOnline(false);
-    hadNetwork = hasNetwork;
+    if (hasNetwork && !wasConnected) socket.connect();
+    if (!hasNetwork && wasConnected) setOnline(false);
+    wasConnected = hasNetwork;
   });
 
   // A phone suspends timers in the background, so the heartbeat would stop. A browser tab runs on.

@@ -1,10 +1,10 @@
 import type { NotificationKind } from '@ripieno/core/contracts/inbox';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { files } from './files';
 
 export const users = pgTable('users', {
-  id: idColumn(),
+  id: defineIdColumn(),
   /** Null for the anonymous identities that inherit a deleted account's records. */
   authSubject: text().unique('users_auth_subject_unique'),
   displayName: text().notNull().default(''),
@@ -17,15 +17,15 @@ export const users = pgTable('users', {
   pushToken: text(),
   mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
   isMailEnabled: boolean().notNull().default(true),
-  createdAt: instantColumn().notNull(),
+  createdAt: defineInstantColumn().notNull(),
 });
 
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: parentColumn(() => users.id),
-    lastUsedAt: instantColumn().notNull(),
+    userId: defineParentColumn(() => users.id),
+    lastUsedAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -34,12 +34,12 @@ export const signInCodes = pgTable('sign_in_codes', {
   addressHash: text().primaryKey(),
   codeHash: text().notNull(),
   attemptCount: integer().notNull(),
-  expiresAt: instantColumn().notNull(),
+  expiresAt: defineInstantColumn().notNull(),
 });
 
 /** Fixed-window counters, shared by all server processes. */
 export const throttles = pgTable('throttles', {
   keyHash: text().primaryKey(),
   hitCount: integer().notNull(),
-  expiresAt: instantColumn().notNull(),
+  expiresAt: defineInstantColumn().notNull(),
 });

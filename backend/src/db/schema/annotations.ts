@@ -1,6 +1,6 @@
 import type { Stroke } from '@ripieno/core/contracts/annotations';
 import { integer, jsonb, pgTable, primaryKey, text, unique } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { partScores } from './scores';
 
@@ -8,12 +8,12 @@ import { partScores } from './scores';
 export const annotations = pgTable(
   'annotations',
   {
-    id: idColumn(),
-    userId: parentColumn(() => users.id),
-    partScoreId: parentColumn(() => partScores.id),
+    id: defineIdColumn(),
+    userId: defineParentColumn(() => users.id),
+    partScoreId: defineParentColumn(() => partScores.id),
     page: integer().notNull(),
     revision: integer().notNull(),
-    updatedAt: instantColumn().notNull(),
+    updatedAt: defineInstantColumn().notNull(),
   },
   (table) => [unique('annotations_page_unique').on(table.userId, table.partScoreId, table.page)],
 );
@@ -21,14 +21,14 @@ export const annotations = pgTable(
 export const strokes = pgTable(
   'strokes',
   {
-    annotationId: parentColumn(() => annotations.id),
+    annotationId: defineParentColumn(() => annotations.id),
     strokeId: text().notNull(),
     /** Null once erased. The row stays, so that an older edit cannot restore the stroke. */
     content: jsonb().$type<Stroke>(),
     pointCount: integer().notNull(),
     /** The index within its edit, which keeps that edit's strokes in order. */
     position: integer().notNull(),
-    editedAt: instantColumn().notNull(),
+    editedAt: defineInstantColumn().notNull(),
     clientId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.annotationId, table.strokeId] })],
@@ -37,12 +37,12 @@ export const strokes = pgTable(
 export const bookmarks = pgTable(
   'bookmarks',
   {
-    userId: parentColumn(() => users.id),
-    partScoreId: parentColumn(() => partScores.id),
+    userId: defineParentColumn(() => users.id),
+    partScoreId: defineParentColumn(() => partScores.id),
     page: integer().notNull(),
     /** Null once removed. */
     name: text(),
-    editedAt: instantColumn().notNull(),
+    editedAt: defineInstantColumn().notNull(),
     clientId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.partScoreId, table.page] })],

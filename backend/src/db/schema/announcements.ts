@@ -1,23 +1,23 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
-import { searchVectorColumn } from '../searchColumns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
+import { defineSearchVectorColumn } from '../searchColumns';
 import { users } from './accounts';
 import { groups, referencePart } from './groups';
 
 export const announcements = pgTable(
   'announcements',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     title: text().notNull(),
     body: text().notNull(),
-    tokens: searchVectorColumn().notNull(),
+    tokens: defineSearchVectorColumn().notNull(),
     /** Stored, so that deleting an announcement's last part cannot open it to everyone. */
     isForEveryone: boolean().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     clientId: text().notNull(),
-    sentAt: instantColumn().notNull(),
+    sentAt: defineInstantColumn().notNull(),
     isPinned: boolean().notNull().default(false),
   },
   (table) => [
@@ -32,7 +32,7 @@ export const announcements = pgTable(
 export const announcementParts = pgTable(
   'announcement_parts',
   {
-    announcementId: parentColumn(() => announcements.id),
+    announcementId: defineParentColumn(() => announcements.id),
     groupId: uuid().notNull(),
     part: text().notNull(),
   },

@@ -1,6 +1,6 @@
 import { MARKS } from '@ripieno/core/contracts/attendance';
 import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, parentColumn } from '../columns';
+import { defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { events } from './events';
 import { parts } from './groups';
@@ -10,7 +10,7 @@ export const attendanceMark = pgEnum('attendance_mark', MARKS);
 export const attendance = pgTable(
   'attendance',
   {
-    eventId: parentColumn(() => events.id),
+    eventId: defineParentColumn(() => events.id),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -19,7 +19,7 @@ export const attendance = pgTable(
     /** The member's part when first marked, so that a later move changes no section's total. */
     partId: uuid().references(() => parts.id, { onDelete: 'set null' }),
     recordedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    editedAt: instantColumn().notNull(),
+    editedAt: defineInstantColumn().notNull(),
     clientId: text().notNull(),
   },
   (table) => [

@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { files } from './files';
 import { groups } from './groups';
@@ -21,8 +21,8 @@ export const reportReason = pgEnum('report_reason', REPORT_REASONS);
 export const posts = pgTable(
   'posts',
   {
-    id: idColumn(),
-    authorId: parentColumn(() => users.id),
+    id: defineIdColumn(),
+    authorId: defineParentColumn(() => users.id),
     /** Null for a post to everyone. */
     groupId: uuid().references(() => groups.id, { onDelete: 'cascade' }),
     body: text().notNull(),
@@ -30,7 +30,7 @@ export const posts = pgTable(
     photoAspectRatio: real(),
     hidden: boolean().notNull().default(false),
     clientId: text().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     index().on(table.groupId, table.createdAt, table.id),
@@ -48,12 +48,12 @@ export const posts = pgTable(
 export const comments = pgTable(
   'comments',
   {
-    id: idColumn(),
-    postId: parentColumn(() => posts.id),
-    authorId: parentColumn(() => users.id),
+    id: defineIdColumn(),
+    postId: defineParentColumn(() => posts.id),
+    authorId: defineParentColumn(() => users.id),
     body: text().notNull(),
     hidden: boolean().notNull().default(false),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.postId, table.createdAt, table.id), index().on(table.authorId)],
 );
@@ -61,8 +61,8 @@ export const comments = pgTable(
 export const reports = pgTable(
   'reports',
   {
-    id: idColumn(),
-    postId: parentColumn(() => posts.id),
+    id: defineIdColumn(),
+    postId: defineParentColumn(() => posts.id),
     /** Null when the post itself is reported. */
     commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
     /** A report outlives its reporter's account, so that hidden content stays in the review list. */
@@ -82,7 +82,7 @@ export const reports = pgTable(
 
 export const blocks = pgTable(
   'blocks',
-  { userId: parentColumn(() => users.id), blockedUserId: parentColumn(() => users.id) },
+  { userId: defineParentColumn(() => users.id), blockedUserId: defineParentColumn(() => users.id) },
   (table) => [
     primaryKey({ columns: [table.userId, table.blockedUserId] }),
     index().on(table.blockedUserId),

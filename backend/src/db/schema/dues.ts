@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { groups } from './groups';
 
@@ -19,15 +19,15 @@ export const chargeStatus = pgEnum('charge_status', CHARGE_STATUSES);
 export const duesActionKind = pgEnum('dues_action_kind', DUES_ACTION_KINDS);
 
 export const duesSettings = pgTable('dues_settings', {
-  groupId: parentColumn(() => groups.id).primaryKey(),
+  groupId: defineParentColumn(() => groups.id).primaryKey(),
   paymentInstructions: text().notNull(),
 });
 
 export const duesItems = pgTable(
   'dues_items',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     name: text().notNull(),
     amountMinor: bigint({ mode: 'number' }).notNull(),
     /** The group's currency when the item was billed. */
@@ -40,8 +40,8 @@ export const duesItems = pgTable(
 export const charges = pgTable(
   'charges',
   {
-    id: idColumn(),
-    itemId: parentColumn(() => duesItems.id),
+    id: defineIdColumn(),
+    itemId: defineParentColumn(() => duesItems.id),
     /** Has no `onDelete`: a deleted account's charges must first pass to an anonymous user. */
     userId: uuid()
       .notNull()
@@ -51,7 +51,7 @@ export const charges = pgTable(
     status: chargeStatus().notNull().default('open'),
     paidAt: date(),
     method: text(),
-    remindedAt: instantColumn(),
+    remindedAt: defineInstantColumn(),
   },
   (table) => [
     unique('charges_user_unique').on(table.itemId, table.userId),
@@ -69,7 +69,7 @@ export const duesActions = pgTable(
   'dues_actions',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    itemId: parentColumn(() => duesItems.id),
+    itemId: defineParentColumn(() => duesItems.id),
     chargeIds: uuid().array().notNull(),
     kind: duesActionKind().notNull(),
     actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -80,7 +80,7 @@ export const duesActions = pgTable(
     dueDate: date(),
     paidAt: date(),
     method: text(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.itemId), index().on(table.actorId, table.clientId)],
 );

@@ -19,7 +19,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { groups, referencePart } from './groups';
 import { performances } from './performances';
@@ -31,14 +31,14 @@ export const rsvpAnswer = pgEnum('rsvp_answer', RSVP_ANSWERS);
 export const events = pgTable(
   'events',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     seriesId: uuid(),
     type: eventType().notNull(),
     title: text().notNull(),
-    startsAt: instantColumn().notNull(),
-    endsAt: instantColumn().notNull(),
-    callAt: instantColumn(),
+    startsAt: defineInstantColumn().notNull(),
+    endsAt: defineInstantColumn().notNull(),
+    callAt: defineInstantColumn(),
     replyBy: date(),
     venue: text().notNull(),
     address: text().notNull().default(''),
@@ -54,9 +54,9 @@ export const events = pgTable(
     /** The clientId of the request that created the event. */
     clientId: text(),
     /** When the automatic reminder to answer is due. */
-    remindAt: instantColumn(),
+    remindAt: defineInstantColumn(),
     isReminded: boolean().notNull().default(false),
-    nudgedAt: instantColumn(),
+    nudgedAt: defineInstantColumn(),
     // Denormalized by refreshRsvpCounts, so that reading a schedule aggregates nothing.
     calledCount: integer().notNull().default(0),
     yesCount: integer().notNull().default(0),
@@ -80,7 +80,7 @@ export type EventRow = typeof events.$inferSelect;
 export const eventParts = pgTable(
   'event_parts',
   {
-    eventId: parentColumn(() => events.id),
+    eventId: defineParentColumn(() => events.id),
     groupId: uuid().notNull(),
     part: text().notNull(),
   },
@@ -93,20 +93,20 @@ export const eventParts = pgTable(
 /** The people called to an event whose audience is `people`. */
 export const eventPeople = pgTable(
   'event_people',
-  { eventId: parentColumn(() => events.id), userId: parentColumn(() => users.id) },
+  { eventId: defineParentColumn(() => events.id), userId: defineParentColumn(() => users.id) },
   (table) => [primaryKey({ columns: [table.eventId, table.userId] })],
 );
 
 export const rsvps = pgTable(
   'rsvps',
   {
-    eventId: parentColumn(() => events.id),
-    userId: parentColumn(() => users.id),
+    eventId: defineParentColumn(() => events.id),
+    userId: defineParentColumn(() => users.id),
     answer: rsvpAnswer().notNull(),
     reason: text().notNull().default(''),
     /** Written by applyAbsences, which also withdraws it. */
     isAway: boolean().notNull().default(false),
-    editedAt: instantColumn().notNull(),
+    editedAt: defineInstantColumn().notNull(),
     clientId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
@@ -116,14 +116,14 @@ export const rsvps = pgTable(
 export const absences = pgTable(
   'absences',
   {
-    id: idColumn(),
-    userId: parentColumn(() => users.id),
+    id: defineIdColumn(),
+    userId: defineParentColumn(() => users.id),
     /** Null applies to all of the user's groups. */
     groupId: uuid().references(() => groups.id, { onDelete: 'cascade' }),
     startsOn: date().notNull(),
     endsOn: date().notNull(),
     reason: text().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     index().on(table.userId),
@@ -132,7 +132,7 @@ export const absences = pgTable(
 );
 
 export const calendarFeeds = pgTable('calendar_feeds', {
-  userId: parentColumn(() => users.id).primaryKey(),
+  userId: defineParentColumn(() => users.id).primaryKey(),
   nonce: uuid().notNull(),
   tokenHash: text().notNull().unique('calendar_feeds_token_unique'),
 });

@@ -1,16 +1,16 @@
 import { integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn } from '../columns';
 
 export const fileKind = pgEnum('file_kind', ['score', 'groupPicture', 'avatar', 'postPhoto']);
 
 /** An immutable file of the media store. `id` is the API's `fileRef`. */
 export const files = pgTable('files', {
-  id: idColumn(),
+  id: defineIdColumn(),
   kind: fileKind().notNull(),
   mediaType: text().notNull(),
   fileName: text().notNull(),
   byteCount: integer().notNull(),
   sha256: text().notNull(),
-  createdAt: instantColumn().notNull(),
+  createdAt: defineInstantColumn().notNull(),
 });
 export type StoredFile = typeof files.$inferSelect;

@@ -1,6 +1,6 @@
 import { AUDITION_POLICIES, GROUP_LEVELS, WEEKDAYS } from '@ripieno/core/contracts/groupPages';
 import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { parentColumn } from '../columns';
+import { defineParentColumn } from '../columns';
 import { files } from './files';
 import { groups, referencePart } from './groups';
 
@@ -11,7 +11,7 @@ export const auditionPolicy = pgEnum('audition_policy', AUDITION_POLICIES);
 export const groupProfiles = pgTable(
   'group_profiles',
   {
-    groupId: parentColumn(() => groups.id).primaryKey(),
+    groupId: defineParentColumn(() => groups.id).primaryKey(),
     town: text().notNull().default(''),
     conductor: text().notNull().default(''),
     foundedYear: integer(),

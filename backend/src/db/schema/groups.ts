@@ -10,12 +10,12 @@ import {
   text,
   unique,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 
 export const groupType = pgEnum('group_type', GROUP_TYPES);
 
 export const groups = pgTable('groups', {
-  id: idColumn(),
+  id: defineIdColumn(),
   name: text().notNull(),
   type: groupType().notNull(),
   region: text().notNull(),
@@ -24,16 +24,16 @@ export const groups = pgTable('groups', {
   timeZone: text().notNull(),
   currency: text().notNull(),
   inviteCode: text().notNull().unique('groups_invite_code_unique'),
-  codeExpiresAt: instantColumn().notNull(),
-  createdAt: instantColumn().notNull(),
-  archivedAt: instantColumn(),
+  codeExpiresAt: defineInstantColumn().notNull(),
+  createdAt: defineInstantColumn().notNull(),
+  archivedAt: defineInstantColumn(),
 });
 
 export const parts = pgTable(
   'parts',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     name: text().notNull(),
     instrument: text(),
     position: integer().notNull(),

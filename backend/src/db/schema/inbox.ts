@@ -1,6 +1,6 @@
 import { NOTIFICATION_KINDS } from '@ripieno/core/contracts/inbox';
 import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { groups } from './groups';
 
@@ -8,7 +8,7 @@ export const notificationKind = pgEnum('notification_kind', NOTIFICATION_KINDS);
 
 /** The content of a notification, stored once for all of its recipients. */
 export const notifications = pgTable('notifications', {
-  id: idColumn(),
+  id: defineIdColumn(),
   kind: notificationKind().notNull(),
   groupId: uuid().references(() => groups.id, { onDelete: 'cascade' }),
   /** The user whom the text names or quotes. The notification is deleted with their account. */
@@ -21,12 +21,12 @@ export const notifications = pgTable('notifications', {
 export const inboxItems = pgTable(
   'inbox_items',
   {
-    notificationId: parentColumn(() => notifications.id),
-    userId: parentColumn(() => users.id),
-    createdAt: instantColumn().notNull(),
+    notificationId: defineParentColumn(() => notifications.id),
+    userId: defineParentColumn(() => users.id),
+    createdAt: defineInstantColumn().notNull(),
     isMuted: boolean().notNull().default(false),
-    readAt: instantColumn(),
-    mailedAt: instantColumn(),
+    readAt: defineInstantColumn(),
+    mailedAt: defineInstantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.notificationId, table.userId] }),

@@ -1,7 +1,7 @@
 import { ROLES } from '@ripieno/core/contracts/groups';
 import { MEMBERSHIP_STATUSES } from '@ripieno/core/contracts/members';
 import { boolean, index, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { groups, referencePart } from './groups';
 import { performances } from './performances';
@@ -12,9 +12,9 @@ export const membershipStatus = pgEnum('membership_status', MEMBERSHIP_STATUSES)
 export const memberships = pgTable(
   'memberships',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
-    userId: parentColumn(() => users.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
+    userId: defineParentColumn(() => users.id),
     role: memberRole().notNull(),
     part: text(),
     status: membershipStatus().notNull(),
@@ -24,7 +24,7 @@ export const memberships = pgTable(
     isGuestReviewDue: boolean().notNull().default(false),
     /** The invite code that was current when a manager removed this member. */
     blockedInviteCode: text(),
-    joinedAt: instantColumn().notNull(),
+    joinedAt: defineInstantColumn().notNull(),
   },
   (table) => [
     unique('memberships_user_unique').on(table.groupId, table.userId),

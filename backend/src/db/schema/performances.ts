@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { groups, referencePart } from './groups';
 import { works } from './works';
@@ -20,10 +20,10 @@ import { works } from './works';
 export const performances = pgTable(
   'performances',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     title: text().notNull(),
-    date: instantColumn().notNull(),
+    date: defineInstantColumn().notNull(),
     venue: text().notNull(),
     region: text().notNull(),
     conductor: text().notNull().default(''),
@@ -31,7 +31,7 @@ export const performances = pgTable(
     ticketUrl: text().notNull().default(''),
     /** Published. It is visible outside the group only while the group is listed too. */
     isPublic: boolean().notNull().default(false),
-    performersFinalizedAt: instantColumn(),
+    performersFinalizedAt: defineInstantColumn(),
     /**
      * When true, `performers` is the record and no longer follows marks, chairs or answers. Moving
      * the performance to a later date, as after a mistyped year, reopens the record.
@@ -46,8 +46,8 @@ export const performances = pgTable(
 export const programItems = pgTable(
   'program_items',
   {
-    id: idColumn(),
-    performanceId: parentColumn(() => performances.id),
+    id: defineIdColumn(),
+    performanceId: defineParentColumn(() => performances.id),
     /** Null for an interval. */
     workId: uuid().references(() => works.id),
     position: integer().notNull(),
@@ -70,7 +70,7 @@ export const programItems = pgTable(
 export const chairs = pgTable(
   'chairs',
   {
-    programItemId: parentColumn(() => programItems.id),
+    programItemId: defineParentColumn(() => programItems.id),
     groupId: uuid().notNull(),
     part: text().notNull(),
     /** The rank within the part, from 1 for the principal. */
@@ -94,8 +94,8 @@ export const chairs = pgTable(
 export const performers = pgTable(
   'performers',
   {
-    performanceId: parentColumn(() => performances.id),
-    userId: parentColumn(() => users.id),
+    performanceId: defineParentColumn(() => performances.id),
+    userId: defineParentColumn(() => users.id),
     /** The part's name at the time. It has no foreign key, so that it outlives the part. */
     part: text(),
     /** The rank within the part; null for a performer who held no chair. */

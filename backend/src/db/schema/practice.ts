@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { check, date, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 
 export const practiceEntries = pgTable(
   'practice_entries',
   {
-    id: idColumn(),
-    userId: parentColumn(() => users.id),
+    id: defineIdColumn(),
+    userId: defineParentColumn(() => users.id),
     date: date().notNull(),
     /** Zero is a deleted entry. The row stays, so that an older correction cannot restore it. */
     minutes: integer().notNull(),
@@ -16,7 +16,7 @@ export const practiceEntries = pgTable(
     /** The additions that have been merged into this entry. */
     clientIds: text().array().notNull().default([]),
     /** The stamp of the latest edit. */
-    editedAt: instantColumn().notNull(),
+    editedAt: defineInstantColumn().notNull(),
     clientId: text().notNull(),
   },
   (table) => [

@@ -11,8 +11,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
-import { searchVectorColumn } from '../searchColumns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
+import { defineSearchVectorColumn } from '../searchColumns';
 import { users } from './accounts';
 import { events } from './events';
 import { groups, parts, referencePart } from './groups';
@@ -24,15 +24,15 @@ export const applicationStatus = pgEnum('application_status', APPLICATION_STATUS
 export const notices = pgTable(
   'notices',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     kind: noticeKind().notNull(),
     eventId: uuid().references(() => events.id, { onDelete: 'set null' }),
     deadline: date().notNull(),
     /** The end of `deadline` in the group's time zone. */
-    closesAt: instantColumn().notNull(),
+    closesAt: defineInstantColumn().notNull(),
     description: text().notNull(),
-    tokens: searchVectorColumn().notNull().default(''),
+    tokens: defineSearchVectorColumn().notNull().default(''),
     status: noticeStatus().notNull().default('open'),
   },
   (table) => [index().on(table.groupId), index().on(table.closesAt)],
@@ -40,7 +40,11 @@ export const notices = pgTable(
 
 export const noticeParts = pgTable(
   'notice_parts',
-  { noticeId: parentColumn(() => notices.id), groupId: uuid().notNull(), part: text().notNull() },
+  {
+    noticeId: defineParentColumn(() => notices.id),
+    groupId: uuid().notNull(),
+    part: text().notNull(),
+  },
   (table) => [
     primaryKey({ columns: [table.noticeId, table.part] }),
     referencePart(table).onDelete('cascade'),
@@ -50,15 +54,15 @@ export const noticeParts = pgTable(
 export const applications = pgTable(
   'applications',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     noticeId: uuid().references(() => notices.id, { onDelete: 'cascade' }),
-    userId: parentColumn(() => users.id),
+    userId: defineParentColumn(() => users.id),
     partId: uuid().references(() => parts.id, { onDelete: 'set null' }),
     message: text().notNull(),
     status: applicationStatus().notNull().default('pending'),
     reply: text().notNull().default(''),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     index().on(table.groupId, table.status),

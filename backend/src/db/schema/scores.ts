@@ -9,7 +9,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, parentColumn } from '../columns';
+import { defineIdColumn, defineInstantColumn, defineParentColumn } from '../columns';
 import { files } from './files';
 import { groups, referencePart } from './groups';
 import { works } from './works';
@@ -18,16 +18,16 @@ import { works } from './works';
 export const partScores = pgTable(
   'part_scores',
   {
-    id: idColumn(),
-    groupId: parentColumn(() => groups.id),
+    id: defineIdColumn(),
+    groupId: defineParentColumn(() => groups.id),
     workId: uuid()
       .notNull()
       .references(() => works.id),
     label: text().notNull(),
     /** The `scoreVersions.version` of the current file, which is always the highest. */
     version: integer().notNull(),
-    replacedAt: instantColumn(),
-    removedAt: instantColumn(),
+    replacedAt: defineInstantColumn(),
+    removedAt: defineInstantColumn(),
   },
   (table) => [index().on(table.groupId, table.workId)],
 );
@@ -35,7 +35,7 @@ export const partScores = pgTable(
 export const partScoreParts = pgTable(
   'part_score_parts',
   {
-    partScoreId: parentColumn(() => partScores.id),
+    partScoreId: defineParentColumn(() => partScores.id),
     groupId: uuid().notNull(),
     part: text().notNull(),
   },
@@ -53,7 +53,7 @@ export const scoreVersions = pgTable(
     fileId: uuid()
       .primaryKey()
       .references(() => files.id),
-    partScoreId: parentColumn(() => partScores.id),
+    partScoreId: defineParentColumn(() => partScores.id),
     version: integer().notNull(),
     pageCount: integer().notNull(),
     pageSizes: jsonb().$type<PageSize[]>().notNull(),

@@ -1,6 +1,6 @@
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, parentColumn } from '../columns';
-import { searchVectorColumn, sortKeyColumn } from '../searchColumns';
+import { defineInstantColumn, defineParentColumn } from '../columns';
+import { defineSearchVectorColumn, defineSortKeyColumn } from '../searchColumns';
 import { groups } from './groups';
 import { performances } from './performances';
 
@@ -10,7 +10,7 @@ const GIN_OPTIONS = { fastupdate: 'off' };
 /** Every token of public text. It only corrects queries and is never sent to a client. */
 export const searchVocabulary = pgTable(
   'search_vocabulary',
-  { token: sortKeyColumn().primaryKey(), typoKeys: text().array().notNull() },
+  { token: defineSortKeyColumn().primaryKey(), typoKeys: text().array().notNull() },
   (table) => [index().using('gin', table.typoKeys).with(GIN_OPTIONS)],
 );
 
@@ -18,12 +18,12 @@ export const searchVocabulary = pgTable(
 export const groupSearch = pgTable(
   'group_search',
   {
-    groupId: parentColumn(() => groups.id).primaryKey(),
-    sortName: sortKeyColumn().notNull(),
+    groupId: defineParentColumn(() => groups.id).primaryKey(),
+    sortName: defineSortKeyColumn().notNull(),
     regionKey: text().notNull(),
-    nameTokens: searchVectorColumn().notNull(),
+    nameTokens: defineSearchVectorColumn().notNull(),
     /** The name and profile as the first entry, then one entry for each programmed work. */
-    tokens: searchVectorColumn().notNull(),
+    tokens: defineSearchVectorColumn().notNull(),
   },
   (table) => [
     index().on(table.sortName, table.groupId),
@@ -37,16 +37,16 @@ export const groupSearch = pgTable(
 export const performanceSearch = pgTable(
   'performance_search',
   {
-    performanceId: parentColumn(() => performances.id).primaryKey(),
+    performanceId: defineParentColumn(() => performances.id).primaryKey(),
     groupId: uuid().notNull(),
     /** False for an unlisted group, whose members can still search its history. */
     isListed: boolean().notNull(),
-    date: instantColumn().notNull(),
+    date: defineInstantColumn().notNull(),
     /** The day of `date` in the group's time zone. */
     localDate: date().notNull(),
     regionKey: text().notNull(),
     /** One entry for each work, each with the performance's title, venue and group. */
-    tokens: searchVectorColumn().notNull(),
+    tokens: defineSearchVectorColumn().notNull(),
   },
   (table) => [
     index().on(table.date, table.performanceId),

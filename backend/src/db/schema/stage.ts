@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instantColumn, parentColumn } from '../columns';
+import { defineInstantColumn, defineParentColumn } from '../columns';
 import { users } from './accounts';
 import { parts } from './groups';
 import { performances } from './performances';
@@ -20,13 +20,13 @@ export const stageArrangement = pgEnum('stage_arrangement', ARRANGEMENTS);
 export const stageMarkerKind = pgEnum('stage_marker_kind', MARKER_KINDS);
 
 export const stageLayouts = pgTable('stage_layouts', {
-  performanceId: parentColumn(() => performances.id).primaryKey(),
+  performanceId: defineParentColumn(() => performances.id).primaryKey(),
   width: doublePrecision().notNull(),
   depth: doublePrecision().notNull(),
   isMeasured: boolean().notNull(),
   arrangement: stageArrangement(),
   revision: integer().notNull(),
-  updatedAt: instantColumn().notNull(),
+  updatedAt: defineInstantColumn().notNull(),
   updatedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
 });
 
@@ -34,7 +34,7 @@ export const stageLayouts = pgTable('stage_layouts', {
 export const stageMarkers = pgTable(
   'stage_markers',
   {
-    performanceId: parentColumn(() => performances.id),
+    performanceId: defineParentColumn(() => performances.id),
     /** Chosen by the device, so that queued edits can refer to the marker. */
     id: uuid().notNull(),
     kind: stageMarkerKind().notNull(),

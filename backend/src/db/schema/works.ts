@@ -12,8 +12,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, parentColumn } from '../columns';
-import { searchVectorColumn, sortKeyColumn } from '../searchColumns';
+import { defineIdColumn, defineParentColumn } from '../columns';
+import { defineSearchVectorColumn, defineSortKeyColumn } from '../searchColumns';
 import { groups } from './groups';
 
 /**
@@ -26,7 +26,7 @@ export const composerPeriod = pgEnum('composer_period', PERIODS);
 export const repertoireStatus = pgEnum('repertoire_status', REPERTOIRE_STATUSES);
 
 export const composers = pgTable('composers', {
-  id: idColumn(),
+  id: defineIdColumn(),
   name: text().notNull(),
   surname: text().notNull(),
   aliases: text().array().notNull().default([]),
@@ -34,15 +34,15 @@ export const composers = pgTable('composers', {
   deathYear: integer(),
   period: composerPeriod(),
   /** The folded surname and name. */
-  sortKey: sortKeyColumn().notNull().unique('composers_sort_key_unique'),
-  tokens: searchVectorColumn().notNull(),
+  sortKey: defineSortKeyColumn().notNull().unique('composers_sort_key_unique'),
+  tokens: defineSearchVectorColumn().notNull(),
 });
 
 /** Rows are built by `buildWorkRow`, which derives `identityKey`, `sortKey` and `tokens`. */
 export const works = pgTable(
   'works',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     title: text().notNull(),
     subtitle: text().notNull().default(''),
     /** Translations and other titles of the whole work, for searching and matching. */
@@ -61,8 +61,8 @@ export const works = pgTable(
     searchRank: integer().notNull(),
     /** Equal for works whose composer and title differ only in case, accents or punctuation. */
     identityKey: text().notNull(),
-    sortKey: sortKeyColumn().notNull(),
-    tokens: searchVectorColumn().notNull(),
+    sortKey: defineSortKeyColumn().notNull(),
+    tokens: defineSearchVectorColumn().notNull(),
   },
   (table) => [
     uniqueIndex('works_catalogue_identity_unique')
@@ -79,8 +79,8 @@ export const works = pgTable(
 export const repertoire = pgTable(
   'repertoire',
   {
-    groupId: parentColumn(() => groups.id),
-    workId: parentColumn(() => works.id),
+    groupId: defineParentColumn(() => groups.id),
+    workId: defineParentColumn(() => works.id),
     status: repertoireStatus().notNull().default('rehearsing'),
     durationMinutes: integer(),
     movements: jsonb().$type<Movement[]>().notNull().default([]),

@@ -21,10 +21,10 @@ import { deleteAllSessions } from './sessions';
 async function leaveGroup(transaction: Context, userId: string, groupId: string): Promise<void> {
   const { name } = await lockGroup(transaction, groupId);
   const members = await listActiveMembers(transaction, groupId);
-  const others = members.filter((member) => member.userId !== userId);
-  if (others.length === members.length) return;
-  if (others.length === 0) return dissolveGroup(transaction, { groupId, userId });
-  if (!others.some(({ role }) => role === 'manager')) {
+  const otherMembers = members.filter((member) => member.userId !== userId);
+  if (otherMembers.length === members.length) return;
+  if (otherMembers.length === 0) return dissolveGroup(transaction, { groupId, userId });
+  if (!otherMembers.some(({ role }) => role === 'manager')) {
     throw new RuleError(
       'last_manager',
       `You are the only manager of ${name}. Hand it over before you delete your account.`,

@@ -14,7 +14,7 @@ import { matchesText, parseTextQuery } from '../search/textQuery';
 import { buildSinglePage } from '../shared/pagination';
 import { buildGroupFilters, searchableGroups } from './groupFilters';
 import { getActivityCutoff, isActiveGroup } from './groupSummaries';
-import { selectWantedParts } from './wantedParts';
+import { selectVacantParts } from './vacantParts';
 
 const MAX_OPTIONS = 100;
 
@@ -26,7 +26,7 @@ function selectOptions(name: GroupFilterName, now: string): SQL {
     case 'day':
       return sql`select day, count(*) from candidates, unnest(rehearsal_days) as day group by day`;
     case 'part':
-      return sql`select key, count(distinct id) from candidates join ${selectWantedParts(now)} on group_id = id group by key`;
+      return sql`select key, count(distinct id) from candidates join ${selectVacantParts(now)} on group_id = id group by key`;
     default:
       return sql`select ${sql.identifier(name)}::text, count(*) from candidates group by ${sql.identifier(name)}`;
   }

@@ -7,7 +7,7 @@ import { groups } from '../../db/schema/groups';
 import { groupSearch } from '../../db/schema/search';
 import { getActivityCutoff, isActiveGroup } from './groupSummaries';
 import { isListedGroup } from './visibility';
-import { selectWantedParts } from './wantedParts';
+import { selectVacantParts } from './vacantParts';
 
 /** The index holds only listed groups, but privacy does not rest on its being up to date. */
 export const searchableGroups = sql`${groupSearch}
@@ -20,11 +20,11 @@ export function buildGroupFilters(
   { region, part, type, day, level, audition, activity = 'active' }: GroupQuery,
 ): Record<GroupFilterName, SQL | undefined> {
   const isActive = isActiveGroup(getActivityCutoff(context));
-  const wantedParts = selectWantedParts(context.clock.now().toISOString());
+  const vacantParts = selectVacantParts(context.clock.now().toISOString());
   return {
     region: region ? eq(groupSearch.regionKey, getRegionKey(region)) : undefined,
     part: part
-      ? sql`${groups.id} in (select group_id from ${wantedParts} where key = ${part})`
+      ? sql`${groups.id} in (select group_id from ${vacantParts} where key = ${part})`
       : undefined,
     type: type && eq(groups.type, type),
     day: day && sql`${day} = any(${groupProfiles.rehearsalDays})`,

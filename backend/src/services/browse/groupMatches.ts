@@ -27,11 +27,11 @@ function findBestMatch<Candidate>(
 }
 
 /** The short facts of a group's page that the index holds. */
-function listFacts(group: GroupSummaryRow): GroupMatch[] {
+function listProfileMatches(group: GroupSummaryRow): GroupMatch[] {
   return [
     { kind: 'name', text: group.name },
     { kind: 'location', text: [...new Set([group.town, group.region])].filter(Boolean).join(', ') },
-    ...group.wantedParts.map(({ part }): GroupMatch => ({ kind: 'vacancy', text: part })),
+    ...group.vacantParts.map(({ part }): GroupMatch => ({ kind: 'vacancy', text: part })),
     ...group.rehearsalDays.map((day): GroupMatch => ({ kind: 'day', text: WEEKDAY_LABELS[day] })),
     { kind: 'type', text: group.type },
   ];
@@ -39,7 +39,7 @@ function listFacts(group: GroupSummaryRow): GroupMatch[] {
 
 /** The terms that must have matched in the group's music or introduction. */
 function listRemainingTerms(group: GroupSummaryRow, query: TextQuery): TextQuery {
-  const text = listFacts(group)
+  const text = listProfileMatches(group)
     .map((fact) => fact.text)
     .join(' ');
   const matchedWords = listExactMatches(text, listWords(query));
@@ -82,7 +82,10 @@ function describeWork(work: ProgrammedWork, words: string[]): string {
 }
 
 function explainByProfile(group: GroupSummaryRow, words: string[]): GroupMatch {
-  const matches: GroupMatch[] = [...listFacts(group), { kind: 'intro', text: group.intro }];
+  const matches: GroupMatch[] = [
+    ...listProfileMatches(group),
+    { kind: 'intro', text: group.intro },
+  ];
   const match = findBestMatch(matches, ({ text }) => text, words);
   return match && match.kind !== 'intro'
     ? match

@@ -1,4 +1,4 @@
-import type { WantedPart } from '@ripieno/core/contracts/groupPages';
+import type { VacantPart } from '@ripieno/core/contracts/groupPages';
 import { subMonths } from 'date-fns/subMonths';
 import { eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -10,7 +10,7 @@ import { memberships } from '../../db/schema/memberships';
 import { performanceSearch } from '../../db/schema/search';
 import { isActiveMemberOf } from '../members/access';
 import { isListedGroup } from './visibility';
-import { listWantedParts } from './wantedParts';
+import { listVacantParts } from './vacantParts';
 
 const ACTIVE_MONTHS = 6;
 
@@ -41,7 +41,7 @@ export interface GroupSummaryRow
   isActive: boolean;
   memberCount: number;
   concertCount: number;
-  wantedParts: WantedPart[];
+  vacantParts: VacantPart[];
 }
 
 export function getActivityCutoff({ clock }: Context): string {
@@ -92,12 +92,12 @@ export async function listGroupSummaries(
     now: context.clock.now().toISOString(),
     activityCutoff: getActivityCutoff(context),
   });
-  const wantedParts = await listWantedParts(context, groupIds);
+  const vacantParts = await listVacantParts(context, groupIds);
   return rows
     .sort((first, second) => groupIds.indexOf(first.id) - groupIds.indexOf(second.id))
     .map(({ profile, ...group }) => ({
       ...(profile ?? EMPTY_PROFILE),
       ...group,
-      wantedParts: wantedParts.filter(({ groupId }) => groupId === group.id),
+      vacantParts: vacantParts.filter(({ groupId }) => groupId === group.id),
     }));
 }

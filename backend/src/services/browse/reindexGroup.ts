@@ -15,7 +15,7 @@ import { buildSearchVector } from '../search/searchVector';
 import { addToVocabulary } from '../search/vocabulary';
 import { getGroupDate } from '../shared/groupTime';
 import { listProgrammedWorks } from './programmedWorks';
-import { listWantedParts } from './wantedParts';
+import { listVacantParts } from './vacantParts';
 
 type GroupRow = typeof groups.$inferSelect;
 
@@ -33,13 +33,13 @@ async function listPerformanceDocuments(
   group: GroupRow,
 ): Promise<PerformanceDocument[]> {
   const { db } = transaction;
-  const isGoingAhead = notExists(
+  const isNotCancelled = notExists(
     db.select().from(events).where(and(isPerformanceEvent, events.isCancelled)),
   );
   const rows = await db
     .select()
     .from(performances)
-    .where(and(eq(performances.groupId, group.id), performances.isPublic, isGoingAhead))
+    .where(and(eq(performances.groupId, group.id), performances.isPublic, isNotCancelled))
     .orderBy(desc(performances.date));
   const worksByPerformance = await listProgrammedWorks(
     transaction,
@@ -93,7 +93,7 @@ async function getProfileText(transaction: Context, group: GroupRow): Promise<st
     .select()
     .from(groupProfiles)
     .where(eq(groupProfiles.groupId, group.id));
-  const wantedParts = await listWantedParts(transaction, [group.id]);
+  const vacantParts = await listVacantParts(transaction, [group.id]);
   return [
     group.name,
     group.type,
@@ -101,7 +101,7 @@ async function getProfileText(transaction: Context, group: GroupRow): Promise<st
     group.intro,
     profile?.town,
     ...(profile?.rehearsalDays ?? []).map((day) => WEEKDAY_LABELS[day]),
-    ...wantedParts.map(({ part }) => part),
+    ...vacantParts.map(({ part }) => part),
   ].join(' ');
 }
 

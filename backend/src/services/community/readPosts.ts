@@ -7,7 +7,7 @@ import { comments, posts } from '../../db/schema/community';
 import { groups } from '../../db/schema/groups';
 import { NotFoundError } from '../../errors';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
-import { assertFeedMember, canReadPost, isShownTo } from './visibility';
+import { assertFeedMember, canReadPost, isContentVisibleTo } from './visibility';
 
 const FEED_PAGE_SIZE = 20;
 const COMMENT_PAGE_SIZE = 100;
@@ -37,7 +37,7 @@ async function selectPosts(
       groupName: groups.name,
       commentCount: db.$count(
         comments,
-        and(eq(comments.postId, posts.id), isShownTo(userId, comments)),
+        and(eq(comments.postId, posts.id), isContentVisibleTo(userId, comments)),
       ),
     })
     .from(posts)
@@ -58,7 +58,7 @@ export async function listPosts(
   const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['infinity', MIN_UUID];
   const condition = and(
     groupId ? eq(posts.groupId, groupId) : isNull(posts.groupId),
-    isShownTo(userId, posts),
+    isContentVisibleTo(userId, posts),
     sql`(${posts.createdAt}, ${posts.id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
   );
   return selectPosts(context, userId, condition, limit);
@@ -93,7 +93,7 @@ export async function listComments(
     .where(
       and(
         eq(comments.postId, postId),
-        isShownTo(userId, comments),
+        isContentVisibleTo(userId, comments),
         sql`(${comments.createdAt}, ${comments.id}) > (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
       ),
     )

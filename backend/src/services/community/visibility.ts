@@ -16,7 +16,7 @@ export function isUnblocked(userId: UserId, otherUserId: UserId): SQL {
     select ${blocks.userId} from ${blocks} where ${blocks.blockedUserId} = ${userId})`;
 }
 
-export function isShownTo(
+export function isContentVisibleTo(
   userId: UserId,
   content: { authorId: SQLWrapper; hidden: SQLWrapper },
 ): SQL {
@@ -30,7 +30,7 @@ function isMembershipOf(userId: UserId, groupId: UserId): SQL {
 
 /** A condition on `posts`. */
 export function canReadPost(userId: string): SQL {
-  return sql`(${isShownTo(userId, posts)} and (${posts.groupId} is null
+  return sql`(${isContentVisibleTo(userId, posts)} and (${posts.groupId} is null
     or exists (select from ${memberships} where ${isMembershipOf(userId, posts.groupId)})))`;
 }
 

@@ -21,12 +21,12 @@ const performanceChairs = sql`
   ${chairs} join ${programItems} on ${programItems.id} = ${chairs.programItemId}
     and ${programItems.performanceId} = ${performances.id}`;
 
-const wasOnStage = sql`${attendance.mark} in ('present', 'late')`;
+const hasAttended = sql`${attendance.mark} in ('present', 'late')`;
 
 // An apology that is recorded in advance is not yet a roll call, but it does rule its player out.
-const tookPart = sql`case
-  when exists (select from ${attendance} where ${attendance.eventId} = ${events.id} and ${wasOnStage})
-    then ${wasOnStage}
+const isPerformer = sql`case
+  when exists (select from ${attendance} where ${attendance.eventId} = ${events.id} and ${hasAttended})
+    then ${hasAttended}
   when ${attendance.mark} is not null then false
   when exists (select from ${performanceChairs} where ${chairs.userId} is not null)
     then main_chair.part is not null and ${rsvps.answer} is distinct from 'no'
@@ -59,7 +59,7 @@ export function selectPerformers(condition: SQL): SQL {
       from ${performanceChairs} where ${chairs.userId} = ${users.id}
       group by ${chairs.part} order by count(*) desc, min(${programItems.position}) limit 1
     ) as main_chair on true
-    where not ${performances.arePerformersFinal} and ${condition} and ${tookPart}`;
+    where not ${performances.arePerformersFinal} and ${condition} and ${isPerformer}`;
 }
 
 /** In the order of the group's parts, then by rank. The caller decides who may see the names. */

@@ -76,9 +76,9 @@ export async function listMyDues(context: Context, userId: string): Promise<Page
     .orderBy(groups.name);
   const accounts = rows.map((row) => {
     const groupCharges = myCharges.filter((charge) => charge.groupId === row.groupId);
-    const seesInstructions =
+    const canReadInstructions =
       row.isMember || groupCharges.some((charge) => charge.status === 'open');
-    const paymentInstructions = seesInstructions ? (row.paymentInstructions ?? '') : '';
+    const paymentInstructions = canReadInstructions ? (row.paymentInstructions ?? '') : '';
     return { ...row, paymentInstructions, charges: groupCharges };
   });
   return buildSinglePage(

@@ -3,7 +3,7 @@ import { endpoints } from '@ripieno/core';
 import type { CalendarFeed } from '@ripieno/core/contracts/calendarFeed';
 import { buildUrl } from '@ripieno/core/contracts/endpoint';
 import { joinDetails } from '@ripieno/core/rules/text';
-import { formatPlace } from '@ripieno/core/rules/venues';
+import { formatLocation } from '@ripieno/core/rules/venues';
 import { getWallTime } from '@ripieno/core/rules/wallClock';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gt } from 'drizzle-orm';
@@ -94,7 +94,7 @@ async function listFeedEntries(context: Context, userId: string): Promise<Calend
     return {
       ...event,
       title: joinDetails(event.title, call, groupName),
-      location: formatPlace(event),
+      location: formatLocation(event),
       description: describeEvent(event, url),
       url,
       isFree: answer === 'no',

@@ -34,26 +34,26 @@ async function notifyAboutEvents(
   editor: Member,
   { headline, subjects, userIds }: { headline: string; subjects: EventRow[]; userIds: string[] },
 ): Promise<void> {
-  const [first, ...others] = subjects;
-  if (!first) return;
-  const last = others.at(-1);
-  const format = (instant: Date): string => formatGroupTime(instant, editor.timeZone);
+  const [firstEvent, ...otherEvents] = subjects;
+  if (!firstEvent) return;
+  const lastEvent = otherEvents.at(-1);
+  const formatInstant = (instant: Date): string => formatGroupTime(instant, editor.timeZone);
   await notifyUsers(
     transaction,
     userIds.filter((userId) => userId !== editor.userId),
     {
       kind: 'event',
-      groupId: first.groupId,
-      title: `${headline}: ${first.title}`,
+      groupId: firstEvent.groupId,
+      title: `${headline}: ${firstEvent.title}`,
       body: joinDetails(
-        `${formatDateTime(format(first.startsAt))}–${getWallTime(format(first.endsAt))}`,
-        first.callAt && `call ${getWallTime(format(first.callAt))}`,
-        first.venue,
-        last &&
-          `and ${formatCount(others.length, 'more date')} until ${formatDate(format(last.startsAt))}`,
-        first.cancelReason,
+        `${formatDateTime(formatInstant(firstEvent.startsAt))}–${getWallTime(formatInstant(firstEvent.endsAt))}`,
+        firstEvent.callAt && `call ${getWallTime(formatInstant(firstEvent.callAt))}`,
+        firstEvent.venue,
+        lastEvent &&
+          `and ${formatCount(otherEvents.length, 'more date')} until ${formatDate(formatInstant(lastEvent.startsAt))}`,
+        firstEvent.cancelReason,
       ),
-      link: `/events/${first.id}`,
+      link: `/events/${firstEvent.id}`,
     },
   );
 }
@@ -82,8 +82,9 @@ export async function notifyEventEdits(
   const openEdits = edits.filter(({ before, after }) => before.endsAt > now || after.endsAt > now);
   const changes = openEdits.flatMap((edit) => {
     // The editor's verdict is about the venue that they saw, which a later event may not share.
-    const verdict = edit.before.venue === edits[0]?.before.venue ? isNewVenue : undefined;
-    const headline = describeEdit(edit, verdict);
+    const venueChangeOverride =
+      edit.before.venue === edits[0]?.before.venue ? isNewVenue : undefined;
+    const headline = describeEdit(edit, venueChangeOverride);
     return headline ? [{ headline, event: edit.after }] : [];
   });
 

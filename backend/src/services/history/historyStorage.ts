@@ -15,22 +15,25 @@ import { addToRepertoire } from '../works/repertoire';
 /** A concert whose time is not known is stored at the start of its day. */
 const UNKNOWN_TIME = '00:00';
 
-type Occasion = Omit<ConcertHeading, 'conductor'>;
+type ConcertIdentity = Omit<ConcertHeading, 'conductor'>;
 
-export function getConcertInstant({ date, time }: Occasion, timeZone: string): Date {
+export function getConcertInstant({ date, time }: ConcertIdentity, timeZone: string): Date {
   return time
     ? parseGroupTime(`${date}T${time}`, timeZone, 'time')
     : getGroupDayStart(date, timeZone);
 }
 
-function splitConcertInstant(instant: Date, timeZone: string): Pick<Occasion, 'date' | 'time'> {
+function splitConcertInstant(
+  instant: Date,
+  timeZone: string,
+): Pick<ConcertIdentity, 'date' | 'time'> {
   const groupTime = formatGroupTime(instant, timeZone);
   const time = getWallTime(groupTime);
   return { date: getWallDate(groupTime), time: time === UNKNOWN_TIME ? '' : time };
 }
 
 /** Of two concerts on one day: the time tells them apart or, without it, the title and venue. */
-function isSameOccasion(first: Occasion, second: Occasion): boolean {
+function isSameConcert(first: ConcertIdentity, second: ConcertIdentity): boolean {
   if (first.time && second.time) return first.time === second.time;
   const isSameVenue =
     !first.venue || !second.venue || foldText(first.venue) === foldText(second.venue);
@@ -41,7 +44,7 @@ function isSameOccasion(first: Occasion, second: Occasion): boolean {
 export async function loadDuplicateCheck(
   { db }: Context,
   { groupId, timeZone }: Member,
-): Promise<(concert: Occasion) => boolean> {
+): Promise<(concert: ConcertIdentity) => boolean> {
   const rows = await db
     .select({ title: performances.title, venue: performances.venue, instant: performances.date })
     .from(performances)
@@ -52,7 +55,7 @@ export async function loadDuplicateCheck(
   }));
   const concertsByDate = groupBy(existingConcerts, ({ date }) => date);
   return (concert) =>
-    concertsByDate.get(concert.date)?.some((other) => isSameOccasion(concert, other)) ?? false;
+    concertsByDate.get(concert.date)?.some((other) => isSameConcert(concert, other)) ?? false;
 }
 
 /** Stores published performances without events, in a fixed number of statements. Returns their ids. */

@@ -73,12 +73,12 @@ function filterScoresForPart(
   const hasOwnLine = ['woodwind', 'brass'].includes(getPartCategory(groupParts, part));
   if (position === undefined || !hasOwnLine) return partScores;
 
-  const isMyLine = (score: PartScoreSummary): boolean =>
+  const matchesChairRank = (score: PartScoreSummary): boolean =>
     instrument ? matchesQuery(score.label, instrument) : listLabelNumbers(score).includes(position);
-  const myLines = partScores.filter(isMyLine);
-  if (myLines.length === 0) return partScores;
+  const rankScores = partScores.filter(matchesChairRank);
+  if (rankScores.length === 0) return partScores;
   // An unnumbered file may be shared by the section or be a doubling, so it stays.
-  return [...myLines, ...partScores.filter((score) => listLabelNumbers(score).length === 0)];
+  return [...rankScores, ...partScores.filter((score) => listLabelNumbers(score).length === 0)];
 }
 
 /** Without a chair in the item, a member plays their part in that concert, or their usual one. */

@@ -18,7 +18,7 @@ import { claimClientId } from '../shared/operations';
 import { getStageLayout } from './readLayouts';
 
 /** A former member keeps a seat that they already have in a past performance. */
-async function assertPlayersMaySit(
+async function assertSeatedUsersEligible(
   transaction: Context,
   layout: StageLayout,
   markers: Marker[],
@@ -77,7 +77,7 @@ export function editStageLayout(
       );
     }
     if (plan.markers.length > MAX_MARKER_COUNT) throw new RuleError('plan_full', PLAN_FULL_MESSAGE);
-    await assertPlayersMaySit(transaction, layout, plan.markers);
+    await assertSeatedUsersEligible(transaction, layout, plan.markers);
 
     const changedIds = new Set(
       edit.markers.flatMap(({ before, after }) => (before ?? after)?.id ?? []),

@@ -61,7 +61,7 @@ export function countRemainingDesks(layout: ArcLayout, section: SeatingSection):
 }
 
 /** Seats the next `deskCount` desks of `section` evenly across `span`, and reserves it. */
-export function placeDesks(
+export function positionDesks(
   layout: ArcLayout,
   { section, isReversed }: RowSection,
   deskCount: number,
@@ -147,7 +147,7 @@ function findRowSpan(
 }
 
 /** Seats the sections of `row` side by side, from the left, on the nearest arcs that are free. */
-export function placeRow(layout: ArcLayout, row: RowSection[], options: RowOptions): void {
+export function positionRow(layout: ArcLayout, row: RowSection[], options: RowOptions): void {
   if (row.length === 0) return;
   const { arcCount, ...span } = findRowSpan(layout, row, options);
   const anglePerMetre = (span.endAngle - span.startAngle) / measureRow(row, arcCount);
@@ -165,7 +165,7 @@ export function placeRow(layout: ArcLayout, row: RowSection[], options: RowOptio
       );
       const radiusRatio = frontRadius / getArcRadius(layout, arcIndex);
       const halfAngle = (deskCount * section.deskWidth * anglePerMetre * radiusRatio) / 2;
-      placeDesks(layout, rowSection, deskCount, {
+      positionDesks(layout, rowSection, deskCount, {
         arcIndex,
         startAngle: centreAngle - halfAngle,
         endAngle: centreAngle + halfAngle,

@@ -19,7 +19,7 @@ export function listRowCounts(singerCount: number): number[] {
 }
 
 /** Stands `sections` in blocks from the left, in curved rows behind everyone placed so far. */
-export function placeChoirRows(
+export function positionChoirRows(
   layout: ArcLayout,
   sections: SeatingSection[],
   rowCount: number,

@@ -16,7 +16,7 @@ import type { StagePlan } from '../stage/plan';
 import type { StageSection } from '../stage/sections';
 import { ARRANGEMENT_RULES } from './arrangements';
 import { listRowCounts } from './choirRows';
-import { placeSections } from './placeSections';
+import { positionSections } from './positionSections';
 import { createSeatingSection, type SeatingSection } from './roles';
 
 /** The usual spacing, then the closest at which markers still cannot overlap. */
@@ -58,9 +58,9 @@ function fitToStage(markers: Marker[], currentStage: Stage): StagePlan {
   const stage = { ...currentStage, ...(!currentStage.isMeasured && sizeStageAround(box)) };
   const { width, depth } = getBoxSize(box);
   const centringX = -(box.minX + box.maxX) / 2;
-  const slackX = Math.max(0, (stage.width - width) / 2 - EDGE_MARGIN);
+  const maxOffsetX = Math.max(0, (stage.width - width) / 2 - EDGE_MARGIN);
   const offset = {
-    x: clamp(0, centringX - slackX, centringX + slackX),
+    x: clamp(0, centringX - maxOffsetX, centringX + maxOffsetX),
     y: clamp((stage.depth - depth) / 2, 0, EDGE_MARGIN) - box.minY,
   };
   return {
@@ -94,7 +94,7 @@ export function seatEveryone(
 
   const rules = rule.shallowRows ? [rule, { ...rule, rows: rule.shallowRows }] : [rule];
   const placements = listRowCounts(singerCount).flatMap((rowCount) =>
-    rules.map((variant) => placeSections(sections, variant, rowCount)),
+    rules.map((variant) => positionSections(sections, variant, rowCount)),
   );
   const { stage, markers } = SPACING_FACTORS.flatMap((spacing) =>
     placements.map((placement) => {

@@ -1,5 +1,5 @@
 import { clamp } from '../../rules/numbers';
-import { type ArcLayout, countRemainingDesks, getArcRadius, placeDesks } from './arcs';
+import { type ArcLayout, countRemainingDesks, getArcRadius, positionDesks } from './arcs';
 import { type SeatingSection, STRING_DESK_WIDTH } from './roles';
 
 /** The strings fill this many arcs before they leave the middle to the winds. */
@@ -18,7 +18,7 @@ interface StringQuadrant {
 }
 
 /** Fans two string sections out from the conductor, sharing each arc by their remaining desks. */
-export function placeStringQuadrant(
+export function positionStringQuadrant(
   layout: ArcLayout,
   { side, outer, inner, windGap }: StringQuadrant,
 ): void {
@@ -44,18 +44,18 @@ export function placeStringQuadrant(
     const innerCount = Math.min(innerRemaining, innerShare, capacity - Math.min(1, outerRemaining));
     const outerCount = Math.min(outerRemaining, capacity - innerCount);
 
-    const placeSection = (section: SeatingSection, deskCount: number, from: number): void => {
+    const positionSection = (section: SeatingSection, deskCount: number, from: number): void => {
       const to = from + deskCount * deskAngle;
       const [startAngle, endAngle] = side === 'left' ? [from, to] : [Math.PI - to, Math.PI - from];
       const span = { arcIndex, startAngle, endAngle };
-      placeDesks(layout, { section, isReversed: side === 'right' }, deskCount, span);
+      positionDesks(layout, { section, isReversed: side === 'right' }, deskCount, span);
     };
-    if (outer && outerCount > 0) placeSection(outer, outerCount, 0);
+    if (outer && outerCount > 0) positionSection(outer, outerCount, 0);
     if (inner && innerCount > 0) {
       const halfAngle = (innerCount * deskAngle) / 2;
       const minCentreAngle = outerCount * deskAngle + halfAngle;
       innerCentreAngle = clamp(innerCentreAngle, minCentreAngle, maxAngle - halfAngle);
-      placeSection(inner, innerCount, innerCentreAngle - halfAngle);
+      positionSection(inner, innerCount, innerCentreAngle - halfAngle);
     }
   }
 }

@@ -45,17 +45,17 @@ function readChairList(note: Note, base: NamedInstrument): ParsedChair[] | null 
 
 /** Applies `III=picc`, `2. auch Picc.`, `pic` or `2pic` to `chairs`. False if any of it is unclear. */
 function applyDoublings(note: Note, chairs: ParsedChair[]): boolean {
-  let rest = note.text;
+  let remainingText = note.text;
   let ranks: number[] = [];
   let hasUnusedRanks = false;
   // A leading plus may mean further players.
-  if (rest.startsWith('+')) return false;
+  if (remainingText.startsWith('+')) return false;
 
-  while (rest) {
-    const filler = FILLER_PATTERN.exec(rest);
-    const range = RANK_RANGE_PATTERN.exec(rest) ?? /^(?:both|all)\b/i.exec(rest);
+  while (remainingText) {
+    const filler = FILLER_PATTERN.exec(remainingText);
+    const range = RANK_RANGE_PATTERN.exec(remainingText) ?? /^(?:both|all)\b/i.exec(remainingText);
     if (filler) {
-      rest = rest.slice(filler[0].length);
+      remainingText = remainingText.slice(filler[0].length);
     } else if (range) {
       const first = parseRank(range[1] ?? '1');
       const last = parseRank(range[2] ?? range[1] ?? String(chairs.length));
@@ -63,10 +63,10 @@ function applyDoublings(note: Note, chairs: ParsedChair[]): boolean {
       if (!hasUnusedRanks) ranks = [];
       for (let rank = first; rank <= last; rank++) ranks.push(rank);
       hasUnusedRanks = true;
-      rest = rest.slice(range[0].length);
+      remainingText = remainingText.slice(range[0].length);
     } else {
-      const digits = /^[1-9]?/.exec(rest)?.[0] ?? '';
-      const name = matchInstrumentName(rest.slice(digits.length));
+      const digits = /^[1-9]?/.exec(remainingText)?.[0] ?? '';
+      const name = matchInstrumentName(remainingText.slice(digits.length));
       const playerCount = Number(digits || 1);
       if (!name || playerCount > chairs.length) return false;
       const players =
@@ -76,7 +76,7 @@ function applyDoublings(note: Note, chairs: ParsedChair[]): boolean {
       if (players.some((chair) => !canDouble(chair, name.instrument))) return false;
       for (const chair of players) chair.doublings.push(name.instrument.name);
       hasUnusedRanks = false;
-      rest = rest.slice(digits.length + name.length);
+      remainingText = remainingText.slice(digits.length + name.length);
     }
   }
   return !hasUnusedRanks;

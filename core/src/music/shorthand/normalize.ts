@@ -67,8 +67,8 @@ function removePercussionList(text: string): string {
   const heading = /(?:perc(?:ussion)?|prc|schlz?)\.? ?(?:\([^)]*\))? ?:/i.exec(text);
   if (!heading || usesColonSeparators(text)) return text;
   const colonIndex = heading.index + heading[0].length - 1;
-  const rest = text.slice(colonIndex + 1);
-  return text.slice(0, colonIndex) + rest.slice(measurePercussionList(rest));
+  const remainingText = text.slice(colonIndex + 1);
+  return text.slice(0, colonIndex) + remainingText.slice(measurePercussionList(remainingText));
 }
 
 export function normalizeShorthand(text: string, warn: Warn): string {

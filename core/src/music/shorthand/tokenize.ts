@@ -126,14 +126,14 @@ function mergeSlashDoublings(tokens: Token[], warn: Warn): Token[] {
 /** Splits normalized shorthand into figures and names, each with the brackets that follow it. */
 export function tokenizeShorthand(text: string, warn: Warn): Token[] {
   const tokens: Token[] = [];
-  let rest = text;
-  while (rest) {
-    const separatorText = /^[-;:|/+,. ]*/.exec(rest)?.[0] ?? '';
-    rest = rest.slice(separatorText.length);
-    if (!rest) break;
+  let remainingText = text;
+  while (remainingText) {
+    const separatorText = /^[-;:|/+,. ]*/.exec(remainingText)?.[0] ?? '';
+    remainingText = remainingText.slice(separatorText.length);
+    if (!remainingText) break;
 
     const separator = classifySeparator(separatorText);
-    const brackets = rest.slice(0, measureBrackets(rest));
+    const brackets = remainingText.slice(0, measureBrackets(remainingText));
     const previous = tokens.at(-1);
     if (brackets && previous && /^[. ]*$/.test(separatorText)) {
       previous.notes.push({
@@ -141,13 +141,13 @@ export function tokenizeShorthand(text: string, warn: Warn): Token[] {
         isSquare: brackets.startsWith('['),
       });
       previous.text += separatorText + brackets;
-      rest = rest.slice(brackets.length);
+      remainingText = remainingText.slice(brackets.length);
     } else {
       const token: Token = brackets
         ? { kind: 'unknown', text: brackets, separator, notes: [] }
-        : readToken(rest, separator, tokens);
+        : readToken(remainingText, separator, tokens);
       tokens.push(token);
-      rest = rest.slice(token.text.length);
+      remainingText = remainingText.slice(token.text.length);
     }
   }
   return mergeSlashDoublings(tokens, warn);

@@ -97,7 +97,7 @@ function assignSlots(
   slots: InstrumentId[],
   mayEndEarly: boolean,
 ): InstrumentId[] | null {
-  function search(
+  function searchSlots(
     tokenIndex: number,
     slotIndex: number,
     hasFigure: boolean,
@@ -107,21 +107,21 @@ function assignSlots(
     if (token.kind === 'instrument') {
       const familyIndex = slots.findIndex((slot) => slot === token.instrument.family);
       const isTrailing = countFigures(block.slice(tokenIndex)) === 0;
-      if (familyIndex === slotIndex + 1) return search(tokenIndex + 1, familyIndex, false);
+      if (familyIndex === slotIndex + 1) return searchSlots(tokenIndex + 1, familyIndex, false);
       const fits =
         token.instrument.family === 'saxophone' ||
         (familyIndex >= 0 && familyIndex === slotIndex) ||
         isTrailing;
-      return fits ? search(tokenIndex + 1, slotIndex, hasFigure) : null;
+      return fits ? searchSlots(tokenIndex + 1, slotIndex, hasFigure) : null;
     }
     for (const index of hasFigure ? [slotIndex + 1] : [slotIndex + 1, slotIndex]) {
       const slot = slots[index];
-      const laterSlots = slot && search(tokenIndex + 1, index, true);
+      const laterSlots = slot && searchSlots(tokenIndex + 1, index, true);
       if (slot && laterSlots) return [slot, ...laterSlots];
     }
     return null;
   }
-  return search(0, -1, true);
+  return searchSlots(0, -1, true);
 }
 
 function readFigureChairs(token: FigureToken, slot: InstrumentId, warn: Warn): ParsedChair[] {
@@ -169,17 +169,18 @@ export function readWindFigures(tokens: Token[], warn: Warn): WindReading {
   if (!firstBlock) return { chairs: [], remainingTokens: tokens };
   const usedTokens = new Set<Token>([...firstBlock, ...nextBlock]);
   const remainingTokens = tokens.filter((token) => !usedTokens.has(token));
-  const isLoneBlock = nextBlock.length === 0;
+  const isOnlyBlock = nextBlock.length === 0;
 
   const namesBrass = (token: Token): boolean =>
     token.kind === 'instrument' && BRASS_SLOTS.some((slot) => slot === token.instrument.family);
   const woodwind = readBlock(firstBlock, WOODWIND_SLOTS, false, warn);
-  const loneBrass = !woodwind && isLoneBlock && readBlock(firstBlock, BRASS_SLOTS, false, warn);
-  if (loneBrass) return { chairs: loneBrass, remainingTokens };
+  const brassOnlyChairs =
+    !woodwind && isOnlyBlock && readBlock(firstBlock, BRASS_SLOTS, false, warn);
+  if (brassOnlyChairs) return { chairs: brassOnlyChairs, remainingTokens };
 
   if (!woodwind) {
     warn(`${quoteBlock(firstBlock)} doesn’t fit the order flute, oboe, clarinet, bassoon.`);
-  } else if (isLoneBlock && !tokens.some(namesBrass) && !/[a-z]/i.test(quoteBlock(firstBlock))) {
+  } else if (isOnlyBlock && !tokens.some(namesBrass) && !/[a-z]/i.test(quoteBlock(firstBlock))) {
     warn(
       `${quoteBlock(firstBlock)} is shown as woodwind, but one group of figures could also be brass.`,
     );
@@ -189,7 +190,7 @@ export function readWindFigures(tokens: Token[], warn: Warn): WindReading {
 
   for (const token of remainingTokens) {
     if (
-      !isLoneBlock &&
+      !isOnlyBlock &&
       token.kind === 'instrument' &&
       WIND_FAMILIES.includes(token.instrument.family)
     ) {

@@ -13,7 +13,7 @@ import {
 import { estimateTextWidth, getMarkerLayer, isSeat, MARKER_NAMES } from './markers';
 import type { StagePlan } from './plan';
 import type { Seat } from './seats';
-import { type Label, placeSectionLabels } from './sectionLabels';
+import { type Label, positionSectionLabels } from './sectionLabels';
 
 const STAND_DISTANCE = 0.55;
 const STAND_WIDTH = 0.36;
@@ -79,7 +79,7 @@ function colorSeats(seats: Seat[]): SceneSeat[] {
 }
 
 /** One stand for each desk, between its players and `focus`. */
-function placeStands(seats: Seat[], focus: Point): SceneStand[] {
+function positionStands(seats: Seat[], focus: Point): SceneStand[] {
   return seats.flatMap((seat) => {
     const partner = seats.find(({ id }) => id === seat.partnerId);
     if (!seat.isAtDesk || (partner && partner.id < seat.id)) return [];
@@ -96,7 +96,7 @@ function placeStands(seats: Seat[], focus: Point): SceneStand[] {
 }
 
 /** Captions lie on the audience's side of a fixture, because seats may cover the fixture itself. */
-function placeCaptions(fixtures: Marker[], fontSize: number): Label[] {
+function positionCaptions(fixtures: Marker[], fontSize: number): Label[] {
   return fixtures
     .filter(({ kind }) => kind !== 'text')
     .map((fixture) => ({
@@ -106,7 +106,7 @@ function placeCaptions(fixtures: Marker[], fontSize: number): Label[] {
     }));
 }
 
-function placeScaleBar({ stage }: StagePlan, fontSize: number): Segment & { caption: Label } {
+function positionScaleBar({ stage }: StagePlan, fontSize: number): Segment & { caption: Label } {
   const length = stage.width >= 10 ? 2 : 1;
   const from = { x: SCALE_BAR_INSET - stage.width / 2, y: stage.depth - SCALE_BAR_INSET };
   return {
@@ -151,12 +151,12 @@ export function buildScene(
   const fixtures = plan.markers
     .filter((marker) => !isSeat(marker))
     .sort((first, second) => getMarkerLayer(first) - getMarkerLayer(second));
-  const stands = placeStands(
+  const stands = positionStands(
     seats,
     fixtures.find(({ kind }) => kind === 'podium') ?? { x: 0, y: 0 },
   );
-  const scaleBar = placeScaleBar(plan, labelSize);
-  const captions = [...placeCaptions(fixtures, labelSize), scaleBar.caption];
+  const scaleBar = positionScaleBar(plan, labelSize);
+  const captions = [...positionCaptions(fixtures, labelSize), scaleBar.caption];
   const obstacles = [
     ...plan.markers.filter(({ kind }) => kind !== 'riser').map(getMarkerBox),
     ...stands.map(({ from, to }) =>
@@ -166,7 +166,7 @@ export function buildScene(
       createBox(caption, { width: estimateTextWidth(caption.text, labelSize), depth: labelSize }),
     ),
   ];
-  const sectionLabels = placeSectionLabels(seats, obstacles, { fontSize: labelSize, bounds });
+  const sectionLabels = positionSectionLabels(seats, obstacles, { fontSize: labelSize, bounds });
 
   const project = <Item extends Point>(item: Item): Item => ({
     ...item,

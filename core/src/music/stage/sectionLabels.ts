@@ -54,7 +54,7 @@ function getDistanceToBox({ x, y }: Point, box: Box): number {
 }
 
 /** Names each section beside its seats. A label that has no free space is left out. */
-export function placeSectionLabels(
+export function positionSectionLabels(
   seats: Seat[],
   obstacles: Box[],
   { fontSize, bounds }: { fontSize: number; bounds: Box },

@@ -38,7 +38,7 @@ export function ConfirmationHost(): ReactNode {
     resolve,
   } = confirmation;
 
-  function close(isConfirmed: boolean): void {
+  function closeDialog(isConfirmed: boolean): void {
     useConfirmationStore.setState({ confirmation: null });
     resolve(isConfirmed);
   }
@@ -46,15 +46,15 @@ export function ConfirmationHost(): ReactNode {
   return (
     <Sheet
       title={title}
-      onClose={() => close(false)}
+      onClose={() => closeDialog(false)}
       footer={
         <>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={() => close(true)}
+            onPress={() => closeDialog(true)}
           />
-          <Button variant="secondary" label={cancelLabel} onPress={() => close(false)} />
+          <Button variant="secondary" label={cancelLabel} onPress={() => closeDialog(false)} />
         </>
       }
     >

@@ -19,7 +19,7 @@ const DELETED_ITEMS = [
   'Your name among a concert’s players and seats',
 ];
 
-const KEPT_ITEMS = [
+const RETAINED_ITEMS = [
   'Attendance and dues, under “Former member”, so that your groups’ totals stay right',
   'Events, announcements and music that you added for a group',
 ];
@@ -59,7 +59,7 @@ export function DeleteAccountScreen(): ReactNode {
         <Text variant="heading" role="heading">
           What stays
         </Text>
-        {KEPT_ITEMS.map((item) => (
+        {RETAINED_ITEMS.map((item) => (
           <IconText key={item} icon="checkmark-circle-outline" color="primary" text={item} />
         ))}
       </Card>

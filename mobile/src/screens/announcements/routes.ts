@@ -1,7 +1,7 @@
 import type { ScreenTable } from '../../navigation/screenTable';
 import { AnnouncementListScreen } from './AnnouncementListScreen';
 import { AnnouncementScreen } from './AnnouncementScreen';
-import { ComposerScreen } from './ComposerScreen';
+import { NewAnnouncementScreen } from './NewAnnouncementScreen';
 
 export type AnnouncementRoutes = {
   Announcements: { groupId: string };
@@ -23,6 +23,6 @@ export const announcementScreens: ScreenTable<AnnouncementRoutes> = {
   NewAnnouncement: {
     path: 'groups/:groupId/announcements/new',
     title: 'New announcement',
-    component: ComposerScreen,
+    component: NewAnnouncementScreen,
   },
 };

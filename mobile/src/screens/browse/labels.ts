@@ -2,7 +2,7 @@ import {
   type AuditionPolicy,
   type GroupLevel,
   type GroupSummary,
-  type WantedPart,
+  type VacantPart,
   type Weekday,
   WEEKDAY_LABELS,
 } from '@ripieno/core/contracts/groupPages';
@@ -35,7 +35,7 @@ export function uncapitalize(name: string): string {
 }
 
 /** For example "Wants oboe" or "Guest oboe, 6 Feb". */
-export function describeWantedPart({ part, isGuest, date }: WantedPart): string {
+export function describeVacantPart({ part, isGuest, date }: VacantPart): string {
   if (!isGuest) return `Wants ${uncapitalize(part)}`;
   return `Guest ${uncapitalize(part)}${date ? `, ${formatDate(date, 'd MMM')}` : ''}`;
 }

@@ -17,7 +17,7 @@ import { spacing } from '../../theme/tokens';
 import { ContentMenu } from './ContentMenu';
 import { ContentView } from './ContentView';
 
-const EVERYONE = 'everyone';
+const PUBLIC_FEED_ID = 'everyone';
 
 function FeedCard({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
@@ -42,12 +42,12 @@ function FeedCard({ post }: { post: Post }): ReactNode {
 export function CommunityScreen(): ReactNode {
   const navigation = useNavigation();
   const groups = useMyGroups().data ?? [];
-  const [feedId, setFeedId] = useState(EVERYONE);
+  const [feedId, setFeedId] = useState(PUBLIC_FEED_ID);
   const group = groups.find(({ id }) => id === feedId);
   const posts = useRefetchOnFocus(usePosts(group?.id));
   const reportCount = useRefetchOnFocus(useReportedContent()).data?.length ?? 0;
   const feedOptions = [
-    { value: EVERYONE, label: 'Everyone' },
+    { value: PUBLIC_FEED_ID, label: 'Everyone' },
     ...groups.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
@@ -59,7 +59,7 @@ export function CommunityScreen(): ReactNode {
           {groups.length > 0 && (
             <SegmentedTabs
               options={feedOptions}
-              value={group?.id ?? EVERYONE}
+              value={group?.id ?? PUBLIC_FEED_ID}
               onChange={setFeedId}
             />
           )}

@@ -17,14 +17,14 @@ interface ContentMenuProps {
   contentId: ContentId;
   author: Pick<Comment, 'authorId' | 'authorName'>;
   /** Called once the content is deleted or its author blocked. */
-  onGone?: () => void;
+  onContentRemoved?: () => void;
 }
 
 /** Deletes the user's own post or comment; reports or blocks another's. */
 export function ContentMenu({
   contentId,
   author: { authorId, authorName },
-  onGone,
+  onContentRemoved,
 }: ContentMenuProps): ReactNode {
   const isOwn = useUserId() === authorId;
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
@@ -42,7 +42,7 @@ export function ContentMenu({
     });
     if (!isConfirmed) return;
     await deleteContent(contentId);
-    onGone?.();
+    onContentRemoved?.();
   }
 
   async function sendReport(reason: ReportReason): Promise<void> {
@@ -57,7 +57,7 @@ export function ContentMenu({
       label: 'Undo',
       onPress: () => setUserBlocked(authorId, false),
     });
-    onGone?.();
+    onContentRemoved?.();
   }
 
   if (isOwn)

@@ -33,7 +33,9 @@ function Thread({ post }: { post: Post }): ReactNode {
             <Card>
               <ContentView
                 content={post}
-                menu={<ContentMenu contentId={{ postId }} author={post} onGone={goBack} />}
+                menu={
+                  <ContentMenu contentId={{ postId }} author={post} onContentRemoved={goBack} />
+                }
               />
             </Card>
             <SectionHeading title="Comments" />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
-import { formatPlace } from '@ripieno/core/rules/venues';
+import { formatLocation } from '@ripieno/core/rules/venues';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -92,7 +92,7 @@ function AnswerCard({ eventId }: { eventId: string }): ReactNode {
           <Column fills>
             <IconText icon="map-outline" color="primary" text={event.address} />
           </Column>
-          <Button variant="link" label="Map" onPress={() => openMap(formatPlace(event))} />
+          <Button variant="link" label="Map" onPress={() => openMap(formatLocation(event))} />
         </Row>
       )}
       <IconText icon="information-circle-outline" color="primary" text={event.notes} />

@@ -13,7 +13,7 @@ export function describeAnswer({ answer }: Player): string {
 }
 
 /** Lowers the first letter of an instrument's name, unless it is a key as in "E♭ clarinet". */
-function toRunningText(name: string): string {
+function formatInstrumentInSentence(name: string): string {
   return name.replace(/^[A-Z](?=[a-z])(?!agner)/, (letter) => letter.toLowerCase());
 }
 
@@ -26,8 +26,8 @@ function formatOrdinal(rank: number): string {
 /** For example "plays piccolo" or "doubles piccolo and alto flute"; empty for a plain chair. */
 function describeDuties({ instrument, doublings }: SectionPlan['chairs'][number]): string {
   return [
-    instrument && `plays ${toRunningText(instrument)}`,
-    doublings.length > 0 && `doubles ${doublings.map(toRunningText).join(' and ')}`,
+    instrument && `plays ${formatInstrumentInSentence(instrument)}`,
+    doublings.length > 0 && `doubles ${doublings.map(formatInstrumentInSentence).join(' and ')}`,
   ]
     .filter(Boolean)
     .join(' and ');

@@ -12,7 +12,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import { GroupGate } from './GroupGate';
-import { useWaitingJobs } from './useWaitingJobs';
+import { usePendingTasks } from './usePendingTasks';
 
 const SECTIONS = [
   {
@@ -61,7 +61,7 @@ function Hub({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
   return (
     <ScrollFrame header={<TitleBar title="Manage" subtitle={group.name} />}>
-      <MenuCard heading="Waiting for you" tone="negative" items={useWaitingJobs(group.id)} />
+      <MenuCard heading="Waiting for you" tone="negative" items={usePendingTasks(group.id)} />
       {SECTIONS.map(({ heading, tone, tiles }) => (
         <Fragment key={heading}>
           <SectionHeading title={heading} />

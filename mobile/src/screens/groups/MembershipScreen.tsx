@@ -60,20 +60,20 @@ function HandoverButton({ candidates }: { candidates: Membership[] }): ReactNode
 function ExitActions({
   group,
   self,
-  others,
+  otherMembers,
 }: {
   group: Group;
   self: Membership;
-  others: Membership[];
+  otherMembers: Membership[];
 }): ReactNode {
-  if (others.length === 0)
+  if (otherMembers.length === 0)
     return (
       <Button variant="danger" label="Dissolve group" onPress={() => confirmDissolution(group)} />
     );
-  if (!others.some(({ role }) => role === 'manager')) {
+  if (!otherMembers.some(({ role }) => role === 'manager')) {
     return (
       <>
-        <HandoverButton candidates={others} />
+        <HandoverButton candidates={otherMembers} />
         <Text variant="caption" color="secondary" isCentered>
           You are the only manager, so name a successor before you leave. A group can be dissolved
           by its last member.
@@ -104,7 +104,7 @@ function MyMembership({ group }: { group: Group }): ReactNode {
   const myUserId = useUserId();
   const groupId = group.id;
   const members = useMembers(groupId);
-  const others = members.data?.filter(({ userId }) => userId !== myUserId) ?? [];
+  const otherMembers = members.data?.filter(({ userId }) => userId !== myUserId) ?? [];
   return (
     <DetailFrame
       header={<TitleBar title={TITLE} />}
@@ -133,7 +133,7 @@ function MyMembership({ group }: { group: Group }): ReactNode {
               },
             ]}
           />
-          <ExitActions group={group} self={self} others={others} />
+          <ExitActions group={group} self={self} otherMembers={otherMembers} />
         </>
       )}
     </DetailFrame>

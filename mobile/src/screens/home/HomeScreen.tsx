@@ -13,7 +13,7 @@ import { AttendanceTile } from '../attendance/AttendanceTile';
 import { NextConcertCard } from '../concerts/NextConcertCard';
 import { DuesTile } from '../dues/DuesTile';
 import { ActiveGroupGate } from '../groups/ActiveGroupGate';
-import { useWaitingJobs } from '../groups/useWaitingJobs';
+import { usePendingTasks } from '../groups/usePendingTasks';
 import { PermissionBanner } from '../inbox/PermissionBanner';
 import { PracticeTile } from '../practice/PracticeTile';
 import { NextEventCard } from '../schedule/NextEventCard';
@@ -29,7 +29,7 @@ function useGreeting(): string {
 
 function ManagerSection({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
-  const count = useWaitingJobs(group.id).length;
+  const count = usePendingTasks(group.id).length;
   return (
     <>
       <MenuCard

@@ -56,8 +56,8 @@ export function MovementsEditor({
 
   // A concerto can have two movements called "Allegro".
   const rows = movements.map((movement) => {
-    const namesakes = movements.filter(({ title }) => title === movement.title);
-    return { movement, key: `${namesakes.indexOf(movement)} ${movement.title}` };
+    const sameTitleMovements = movements.filter(({ title }) => title === movement.title);
+    return { movement, key: `${sameTitleMovements.indexOf(movement)} ${movement.title}` };
   });
 
   function replaceMovement(index: number, replacements: Movement[]): void {

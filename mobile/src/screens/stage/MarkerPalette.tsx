@@ -3,7 +3,7 @@ import { MARKER_NAMES } from '@ripieno/core/music/stage/markers';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { placeNewMarker } from './editorActions';
+import { insertMarker } from './editorActions';
 import { MARKER_ICONS } from './labels';
 import { DragSource } from './StageDragArea';
 import type { EditorProps } from './useStageEditor';
@@ -18,7 +18,7 @@ export function MarkerPalette({ editor }: EditorProps): ReactNode {
             key={kind}
             icon={MARKER_ICONS[kind]}
             isVerticalOnly
-            onPlace={(point) => placeNewMarker(editor, kind, point)}
+            onPlace={(point) => insertMarker(editor, kind, point)}
           >
             {(onPress) => <Chip label={MARKER_NAMES[kind]} icon="add" onPress={onPress} />}
           </DragSource>

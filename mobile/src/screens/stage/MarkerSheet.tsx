@@ -11,14 +11,14 @@ import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { getSelectionTitle } from './labels';
-import { formatSizeValues, SizeFields, typedLengthSchema } from './SizeFields';
+import { createLengthTextSchema, formatSizeValues, SizeFields } from './SizeFields';
 import type { EditorProps } from './useStageEditor';
 
 const seatFormSchema = markerSchema.pick({ userId: true, part: true, label: true });
 const fixtureFormSchema = z.object({
   label: markerSchema.shape.label,
-  width: typedLengthSchema(markerSchema.shape.width),
-  depth: typedLengthSchema(markerSchema.shape.depth),
+  width: createLengthTextSchema(markerSchema.shape.width),
+  depth: createLengthTextSchema(markerSchema.shape.depth),
 });
 const textFormSchema = fixtureFormSchema.extend({
   label: markerSchema.shape.label.min(1, 'Enter the text to show.'),

@@ -19,7 +19,7 @@ import { SeatRow } from './SeatRow';
 import type { EditorProps, StageEditorState } from './useStageEditor';
 
 const ROTATION_STEP = 45;
-const NUDGES = [
+const MOVE_STEPS = [
   { icon: 'arrow-back', direction: 'left', x: -GRID_STEP, y: 0 },
   { icon: 'arrow-up', direction: 'up', x: 0, y: -GRID_STEP },
   { icon: 'arrow-down', direction: 'down', x: 0, y: GRID_STEP },
@@ -62,7 +62,7 @@ function MoveControls({ editor }: EditorProps): ReactNode {
         action={{ label: 'Done', onPress: () => editor.setMode('select') }}
       />
       <Row justify="space-evenly">
-        {NUDGES.map(({ icon, direction, ...offset }) => (
+        {MOVE_STEPS.map(({ icon, direction, ...offset }) => (
           <RoundButton
             key={direction}
             icon={icon}

@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/Stack';
 import type { FieldBinding } from '../../hooks/useSchemaForm';
 
 /** Reads a length typed with a decimal point or comma, then applies the contract's `schema`. */
-export function typedLengthSchema(schema: z.ZodNumber): z.ZodType<number, string> {
+export function createLengthTextSchema(schema: z.ZodNumber): z.ZodType<number, string> {
   return z
     .string()
     .transform((text) => Number(text.replace(',', '.')))

@@ -15,12 +15,12 @@ import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { fetchStagePlan, useStageLayouts } from '../../services/stage';
-import { formatSizeValues, SizeFields, typedLengthSchema } from './SizeFields';
+import { createLengthTextSchema, formatSizeValues, SizeFields } from './SizeFields';
 import type { EditorProps } from './useStageEditor';
 
 const sizeFormSchema = z.object({
-  width: typedLengthSchema(stageSchema.shape.width),
-  depth: typedLengthSchema(stageSchema.shape.depth),
+  width: createLengthTextSchema(stageSchema.shape.width),
+  depth: createLengthTextSchema(stageSchema.shape.depth),
 });
 
 type SheetProps = EditorProps & { onClose: () => void };

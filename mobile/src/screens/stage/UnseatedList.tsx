@@ -9,7 +9,7 @@ import { ExpandableListCard } from '../../components/ExpandableListCard';
 import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { SectionHeading } from '../../components/SectionHeading';
-import { placePlayer } from './editorActions';
+import { seatPlayer } from './editorActions';
 import { DragSource } from './StageDragArea';
 import type { EditorProps } from './useStageEditor';
 
@@ -47,9 +47,9 @@ export function UnseatedList({ editor }: EditorProps): ReactNode {
                 tone={getPartCategory(concert.parts, player.part)}
               />
             }
-            onPress={() => placePlayer(editor, player)}
+            onPress={() => seatPlayer(editor, player)}
             accessory={
-              <DragSource icon="person" onPlace={(point) => placePlayer(editor, player, point)}>
+              <DragSource icon="person" onPlace={(point) => seatPlayer(editor, player, point)}>
                 {(onPress) => (
                   <RoundButton
                     icon="reorder-two"

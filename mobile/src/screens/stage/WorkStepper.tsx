@@ -38,7 +38,7 @@ function LineList({
   );
 }
 
-function listRestingPlayers(parts: Part[], { unusedSeats }: WorkSetup): string[] {
+function listTacetPlayers(parts: Part[], { unusedSeats }: WorkSetup): string[] {
   const occupiedSeats = unusedSeats.filter(({ name }) => name !== '');
   return groupByPart(parts, occupiedSeats).map(
     ({ part, items }) => `${part ?? 'Others'}: ${items.map(({ name }) => name).join(', ')}`,
@@ -81,7 +81,7 @@ export function WorkStepper({ parts, setups, setup, onChange }: WorkStepperProps
           <LineList title="Before this work" lines={setup.changes} emptyText="Nothing to change" />
           <LineList
             title="Sitting out"
-            lines={listRestingPlayers(parts, setup)}
+            lines={listTacetPlayers(parts, setup)}
             emptyText="Everyone plays"
           />
         </>

@@ -85,7 +85,7 @@ export function handleMarkerDrop(
 }
 
 /** Without `point`, the marker goes on free floor near the middle of the stage. */
-export function placeNewMarker(editor: StageEditorState, kind: MarkerKind, point?: Point): void {
+export function insertMarker(editor: StageEditorState, kind: MarkerKind, point?: Point): void {
   const { plan } = editor;
   const marker = createMarker(randomUUID(), kind, applySnap(editor, point ?? getStageCentre(plan)));
   const nextPlan = addMarker(plan, {
@@ -109,7 +109,7 @@ function buildPlanWithPlayer(editor: StageEditorState, player: Player, point?: P
 }
 
 /** Gives `player` the seat at `point`, a new seat there or, without `point`, one in their section. */
-export function placePlayer(editor: StageEditorState, player: Player, point?: Point): void {
+export function seatPlayer(editor: StageEditorState, player: Player, point?: Point): void {
   const plan = buildPlanWithPlayer(editor, player, point);
   commitAndSelect(
     editor,

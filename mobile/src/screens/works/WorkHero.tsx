@@ -9,7 +9,7 @@ import { formatLength, GENRE_LABELS } from './labels';
 const SPACE_BEFORE_NICKNAME = / (?=“[^”]*”$)/;
 
 export function WorkHero({ work }: { work: Work }): ReactNode {
-  const facts = [
+  const details = [
     work.catalogNo ?? '',
     work.genre ? GENRE_LABELS[work.genre] : '',
     formatLength(work),
@@ -25,9 +25,9 @@ export function WorkHero({ work }: { work: Work }): ReactNode {
         </Text>
         {work.subtitle ? <Text color="onSolid">{work.subtitle}</Text> : null}
       </Column>
-      {facts.length > 0 && (
+      {details.length > 0 && (
         <Row wraps>
-          {facts.map((fact) => (
+          {details.map((fact) => (
             <Badge key={fact} tone="onSolid" label={fact} />
           ))}
         </Row>

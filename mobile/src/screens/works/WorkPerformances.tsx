@@ -21,14 +21,14 @@ export function WorkPerformances({ workId, period }: WorkPerformancesProps): Rea
   const navigation = useNavigation();
   const region = useBrowseStore((state) => state.region);
   const performances = useWorkPerformances(workId, { period, region });
-  const nobody = region ? `No group in ${region}` : 'No group';
+  const emptyTitlePrefix = region ? `No group in ${region}` : 'No group';
   if (performances.data?.length === 0) {
     return (
       <Card>
         <Text color="secondary">
           {period === 'upcoming'
-            ? `${nobody} has announced it yet.`
-            : `${nobody} has it in its history yet.`}
+            ? `${emptyTitlePrefix} has announced it yet.`
+            : `${emptyTitlePrefix} has it in its history yet.`}
         </Text>
       </Card>
     );

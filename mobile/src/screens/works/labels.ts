@@ -34,10 +34,10 @@ export const PERIOD_TONES: Record<Period, Tone> = {
 
 /** Formats "1841–1904 · Romantic". */
 export function describeComposer({ birthYear, deathYear, period }: Composer): string {
-  const lifeYears = deathYear
+  const yearRange = deathYear
     ? `${birthYear ?? '?'}–${deathYear}`
     : birthYear !== null && `Born ${birthYear}`;
-  return joinDetails(lifeYears, period && PERIOD_LABELS[period]);
+  return joinDetails(yearRange, period && PERIOD_LABELS[period]);
 }
 
 export function formatLength({ durationMinutes }: Pick<Work, 'durationMinutes'>): string {

@@ -12,7 +12,7 @@ import { GroupLogo } from '../GroupLogo';
 import {
   AUDITION_LABELS,
   describeRehearsalDays,
-  describeWantedPart,
+  describeVacantPart,
   getMemberNoun,
   uncapitalize,
 } from '../labels';
@@ -57,14 +57,14 @@ function MatchReason({ match, query }: { match: GroupMatch; query: string }): Re
 }
 
 function GroupBadges({ group, preferredPartKey }: Omit<GroupResultCardProps, 'query'>): ReactNode {
-  const { wantedParts } = group;
-  const wantedPart = wantedParts.find(({ key }) => key === preferredPartKey) ?? wantedParts[0];
-  const otherPartsSuffix = wantedParts.length > 1 ? ` +${wantedParts.length - 1}` : '';
+  const { vacantParts } = group;
+  const vacantPart = vacantParts.find(({ key }) => key === preferredPartKey) ?? vacantParts[0];
+  const otherPartsSuffix = vacantParts.length > 1 ? ` +${vacantParts.length - 1}` : '';
   return (
     <Row gap="xs" wraps>
       {!group.isActive && <Badge tone="warning" label="Dormant" />}
-      {wantedPart && (
-        <Badge tone="positive" label={describeWantedPart(wantedPart) + otherPartsSuffix} />
+      {vacantPart && (
+        <Badge tone="positive" label={describeVacantPart(vacantPart) + otherPartsSuffix} />
       )}
       {group.audition && <Badge tone="accent" label={AUDITION_LABELS[group.audition]} />}
       {group.concertCount > 0 && <Badge label={formatCount(group.concertCount, 'concert')} />}

@@ -13,7 +13,7 @@ import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import {
   AUDITION_LABELS,
   describeRehearsalDays,
-  describeWantedPart,
+  describeVacantPart,
   LEVEL_LABELS,
 } from '../labels';
 
@@ -41,7 +41,7 @@ function Introduction({ text }: { text: string }): ReactNode {
 }
 
 export function AboutCard({ page }: { page: GroupPage }): ReactNode {
-  const { level, audition, conductor, website, wantedParts } = page;
+  const { level, audition, conductor, website, vacantParts } = page;
   const rehearsalTime = `${describeRehearsalDays(page.rehearsalDays)} ${page.rehearsalTime}`.trim();
   const rehearsals = joinDetails(rehearsalTime, page.rehearsalVenue);
   const terms = joinDetails(
@@ -68,10 +68,10 @@ export function AboutCard({ page }: { page: GroupPage }): ReactNode {
           )}
         </Column>
       )}
-      {wantedParts.length > 0 && (
+      {vacantParts.length > 0 && (
         <Row wraps>
-          {wantedParts.map((wantedPart) => (
-            <Badge key={wantedPart.part} tone="positive" label={describeWantedPart(wantedPart)} />
+          {vacantParts.map((vacantPart) => (
+            <Badge key={vacantPart.part} tone="positive" label={describeVacantPart(vacantPart)} />
           ))}
         </Row>
       )}

@@ -32,7 +32,7 @@ export function toFormValues(page: GroupPage): PageFormValues {
 /** The page as it would be after saving. A value that would be refused is left out. */
 export function previewPage(page: GroupPage, values: PageFormValues): GroupPage {
   const { vacancies } = values;
-  const noticeParts = page.wantedParts.filter(
+  const noticeParts = page.vacantParts.filter(
     ({ part }) => !page.vacancies.includes(part) && !vacancies.includes(part),
   );
   return {
@@ -40,7 +40,7 @@ export function previewPage(page: GroupPage, values: PageFormValues): GroupPage 
     ...values,
     foundedYear: pageFormSchema.shape.foundedYear.safeParse(values.foundedYear).data ?? null,
     website: pageFormSchema.shape.website.safeParse(values.website).data ?? '',
-    wantedParts: [
+    vacantParts: [
       ...vacancies.map((part) => ({ part, key: part, isGuest: false, date: null })),
       ...noticeParts,
     ],

@@ -68,7 +68,7 @@ export function ViewSheet({ score, framing, onClose }: ViewSheetProps): ReactNod
       <Column gap="none">
         <Stepper
           label="Zoom"
-          value={Math.round(framing.settledZoom * 100)}
+          value={Math.round(framing.committedZoom * 100)}
           min={100}
           max={MAX_ZOOM * 100}
           step={25}

@@ -17,7 +17,7 @@ export function ScoreViewport({
   targets: GestureTargets;
 }): ReactNode {
   const { isDimmed, isStylusOnly } = useReaderSettings();
-  const { animatedFraming, settledZoom } = paging.framing;
+  const { animatedFraming, committedZoom } = paging.framing;
   const framingStyle = useAnimatedStyle(() => {
     const { zoom, x, y } = animatedFraming.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
@@ -37,7 +37,7 @@ export function ScoreViewport({
             key={`${page.part.file.data?.fileRef ?? page.partScoreId}/${page.page}`}
             page={page}
             visibility={visibility}
-            zoom={settledZoom}
+            zoom={committedZoom}
             isDimmed={isDimmed}
             {...rect}
           />

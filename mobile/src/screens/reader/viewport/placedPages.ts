@@ -1,8 +1,8 @@
 import type { ReaderPage } from '../readerPages';
 import { type PageLayout, placePage, type ReadingPosition, type Rect } from './pageLayout';
 
-const PAGES_DRAWN_AHEAD = 2;
-const PAGES_KEPT_BEHIND = 1;
+const NEXT_PAGE_COUNT = 2;
+const PREVIOUS_PAGE_COUNT = 1;
 
 /** `ahead` and `behind` are drawn but not in view. */
 export type Visibility = 'whole' | 'topHalf' | 'bottomHalf' | 'ahead' | 'behind';
@@ -39,13 +39,13 @@ function getVisibility(offset: number, isHalfTurned: boolean, shownCount: number
 }
 
 /**
- * The pages in view and the neighbours of `settledIndex`, in page order. `settledIndex` lags
+ * The pages in view and the neighbours of `debouncedIndex`, in page order. `debouncedIndex` lags
  * behind the position, so that drawing a new neighbour never delays the turn itself.
  */
 export function listPlacedPages(
   pages: ReaderPage[],
   position: ReadingPosition,
-  settledIndex: number,
+  debouncedIndex: number,
   layout: PageLayout,
 ): PlacedPage[] {
   const shownCount = layout.arrangement === 'spread' ? 2 : 1;
@@ -53,8 +53,8 @@ export function listPlacedPages(
     const offset = index - position.index;
     const visibility = getVisibility(offset, position.isHalfTurned, shownCount);
     const isNeighbour =
-      index >= settledIndex - PAGES_KEPT_BEHIND &&
-      index < settledIndex + shownCount + PAGES_DRAWN_AHEAD;
+      index >= debouncedIndex - PREVIOUS_PAGE_COUNT &&
+      index < debouncedIndex + shownCount + NEXT_PAGE_COUNT;
     if (!isInView(visibility) && !isNeighbour) return [];
     return { page, visibility, rect: placePage(page.size, offset > 0 ? 'right' : 'left', layout) };
   });

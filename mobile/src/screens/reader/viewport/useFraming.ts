@@ -6,7 +6,7 @@ import type { Rect } from './pageLayout';
 import type { FramingGesture } from './pointerGestures';
 
 /** Long enough that the steps of a wheel zoom cause one redraw. */
-const SETTLE_DELAY_MS = 80;
+const COMMIT_DEBOUNCE_MS = 80;
 /** The rest of the screen overlaps, so that a system cut by its edge is seen whole. */
 const SCROLL_FRACTION = 0.75;
 
@@ -14,7 +14,7 @@ export interface FramingControl {
   /** Follows the fingers without a render. */
   animatedFraming: SharedValue<Framing>;
   /** The zoom at which pages are drawn. It changes once the fingers have lifted. */
-  settledZoom: number;
+  committedZoom: number;
   getFraming: () => Framing;
   startGesture: () => FramingGesture;
   setZoom: (zoom: number) => void;
@@ -27,9 +27,9 @@ export interface FramingControl {
 /** The zoom and pan of `content` within `area`. A page turn leaves them as they are. */
 export function useFraming(area: Rect, content: Rect): FramingControl {
   const framingRef = useRef(DEFAULT_FRAMING);
-  const settleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const commitTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const animatedFraming = useSharedValue(DEFAULT_FRAMING);
-  const [settledZoom, setSettledZoom] = useState(1);
+  const [committedZoom, setCommittedZoom] = useState(1);
 
   function setFraming(requested: Framing): Framing {
     const previous = framingRef.current;
@@ -41,28 +41,28 @@ export function useFraming(area: Rect, content: Rect): FramingControl {
     return framing;
   }
 
-  function settleZoom(): void {
-    clearTimeout(settleTimerRef.current);
-    settleTimerRef.current = setTimeout(
-      () => setSettledZoom(framingRef.current.zoom),
-      SETTLE_DELAY_MS,
+  function commitZoom(): void {
+    clearTimeout(commitTimerRef.current);
+    commitTimerRef.current = setTimeout(
+      () => setCommittedZoom(framingRef.current.zoom),
+      COMMIT_DEBOUNCE_MS,
     );
   }
 
   // Any render may have changed the limits.
   useLayoutEffect(() => void setFraming(framingRef.current));
-  useEffect(() => () => clearTimeout(settleTimerRef.current), []);
+  useEffect(() => () => clearTimeout(commitTimerRef.current), []);
 
   return {
     animatedFraming,
-    settledZoom,
+    committedZoom,
     getFraming: () => framingRef.current,
 
     startGesture() {
       const initial = framingRef.current;
       return {
         move: (from, to, scale) => setFraming(moveFraming(initial, from, to, scale)).x - initial.x,
-        commit: settleZoom,
+        commit: commitZoom,
         discard: () => void setFraming(initial),
       };
     },
@@ -70,7 +70,7 @@ export function useFraming(area: Rect, content: Rect): FramingControl {
     setZoom(zoom) {
       const center: Point = [area.x + area.width / 2, area.y + area.height / 2];
       const scale = zoom / framingRef.current.zoom;
-      setSettledZoom(setFraming(moveFraming(framingRef.current, center, center, scale)).zoom);
+      setCommittedZoom(setFraming(moveFraming(framingRef.current, center, center, scale)).zoom);
     },
 
     scrollScreen(direction) {

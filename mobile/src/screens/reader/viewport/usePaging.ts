@@ -38,8 +38,8 @@ export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: P
   }
 
   const position = resolvePosition(requested);
-  const settledIndex = useDebouncedValue(position.index, NEIGHBOUR_DELAY_MS);
-  const placedPages = listPlacedPages(pages, position, settledIndex, layout);
+  const debouncedIndex = useDebouncedValue(position.index, NEIGHBOUR_DELAY_MS);
+  const placedPages = listPlacedPages(pages, position, debouncedIndex, layout);
   const shownPages = placedPages.filter(({ visibility }) => isInView(visibility));
   const framing = useFraming(area, getBoundingRect(shownPages.map(({ rect }) => rect)));
 

@@ -13,7 +13,7 @@ import { ProgrammeCard } from '../../concerts/ProgrammeCard';
 import { MyPartsList } from '../../scores/MyPartsList';
 import { ClashBanner } from '../ClashBanner';
 import { EventGate, type EventProps } from '../EventGate';
-import { EventFacts, EventHeadline } from './EventSummary';
+import { EventDetails, EventHeadline } from './EventSummary';
 import { ManagerActions } from './ManagerActions';
 import { RehearsalPlan } from './RehearsalPlan';
 import { RepliesCard } from './RepliesCard';
@@ -56,7 +56,7 @@ function EventOverview({ event, group }: EventProps): ReactNode {
           )}
           <EventHeadline event={event} group={group} />
           {clashes && <ClashBanner clashes={clashes} />}
-          <EventFacts event={event} group={group} />
+          <EventDetails event={event} group={group} />
           {event.plan.length > 0 && <RehearsalPlan event={event} group={group} />}
           {performanceId && <ProgrammeCard performanceId={performanceId} />}
           {!event.plan.some(({ workId }) => workId) && (

@@ -1,5 +1,5 @@
 import { joinDetails } from '@ripieno/core/rules/text';
-import { formatPlace } from '@ripieno/core/rules/venues';
+import { formatLocation } from '@ripieno/core/rules/venues';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -53,17 +53,17 @@ export function EventHeadline({ event, group }: EventProps): ReactNode {
 }
 
 /** Where the event is, who is called, what to wear and the notes. */
-export function EventFacts({ event, group }: EventProps): ReactNode {
+export function EventDetails({ event, group }: EventProps): ReactNode {
   const { venue, address, dress, notes } = event;
-  const place = formatPlace(event);
+  const location = formatLocation(event);
   return (
     <ListCard>
-      {place !== '' && (
+      {location !== '' && (
         <ListRow
           leading={<IconTile icon="location-outline" />}
           title={venue || address}
           subtitle={venue && address}
-          accessory={<Button variant="link" label="Map" onPress={() => openMap(place)} />}
+          accessory={<Button variant="link" label="Map" onPress={() => openMap(location)} />}
         />
       )}
       <ListRow

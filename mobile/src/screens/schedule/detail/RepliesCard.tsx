@@ -65,7 +65,7 @@ function NudgeButton({ event, replies }: { event: GroupEvent; replies: EventRepl
   );
 }
 
-function listPartNames(parts: PartReplies[]): string {
+function formatPartNames(parts: PartReplies[]): string {
   return parts.flatMap(({ part }) => part ?? []).join(', ');
 }
 
@@ -75,16 +75,16 @@ function hasPlayers({ rsvpCounts }: PartReplies): boolean {
 
 function Coverage({ parts }: { parts: PartReplies[] }): ReactNode {
   const playedParts = parts.filter(hasPlayers);
-  const uncoveredNames = listPartNames(
+  const uncoveredNames = formatPartNames(
     playedParts.filter(({ rsvpCounts }) => rsvpCounts.yes === 0),
   );
-  const vacantNames = listPartNames(parts.filter((part) => !hasPlayers(part)));
+  const vacantNames = formatPartNames(parts.filter((part) => !hasPlayers(part)));
   return (
     <>
       {uncoveredNames !== '' && (
         <Banner tone="warning" icon="warning-outline" message={`No yes from ${uncoveredNames}`} />
       )}
-      {uncoveredNames === '' && listPartNames(playedParts) !== '' && (
+      {uncoveredNames === '' && formatPartNames(playedParts) !== '' && (
         <Banner
           tone="positive"
           icon="checkmark-circle-outline"

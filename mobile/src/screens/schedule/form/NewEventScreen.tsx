@@ -33,12 +33,12 @@ function NewEventForm({ group, values }: { group: Group; values: EventFormValues
       goBack();
     },
   });
-  const { keptCount } = previewSeries(form.values);
+  const { includedCount } = previewSeries(form.values);
   return (
     <FormFrame
       header={<TitleBar title={TITLE} subtitle={group.name} />}
       form={form}
-      submitLabel={keptCount > 1 ? `Save ${keptCount} events` : 'Save event'}
+      submitLabel={includedCount > 1 ? `Save ${includedCount} events` : 'Save event'}
     >
       <EventFields form={form} group={group} />
     </FormFrame>

@@ -20,7 +20,7 @@ const INTERVAL_OPTIONS = [
 interface SeriesPreview {
   /** Empty until the form describes a valid series. */
   dates: string[];
-  keptCount: number;
+  includedCount: number;
   error: string | null;
 }
 
@@ -32,15 +32,15 @@ export function previewSeries({
 }: EventFormValues): SeriesPreview {
   const isComplete =
     everyWeeks > 0 && [date, until].every((text) => dateSchema.safeParse(text).success);
-  if (!isComplete) return { dates: [], keptCount: 0, error: null };
+  if (!isComplete) return { dates: [], includedCount: 0, error: null };
   const recurrence = { firstDate: date, everyWeeks, until };
   const error = findSeriesError(recurrence);
   const dates = error ? [] : listSeriesDates(recurrence);
-  return { dates, keptCount: dates.filter((day) => !skippedDates.includes(day)).length, error };
+  return { dates, includedCount: dates.filter((day) => !skippedDates.includes(day)).length, error };
 }
 
 export function RepeatFields({ form }: { form: EventForm }): ReactNode {
-  const { dates, keptCount, error } = previewSeries(form.values);
+  const { dates, includedCount, error } = previewSeries(form.values);
   const untilField = form.bindField('until');
   const skipped = form.bindField('skippedDates');
 
@@ -63,18 +63,18 @@ export function RepeatFields({ form }: { form: EventForm }): ReactNode {
       {dates.length > 0 && (
         <FieldNotes error={skipped.error} hint="Untick holidays to leave them out.">
           <Text variant="label" color="secondary" aria-live="polite">
-            {formatCount(keptCount, formatDate(form.values.date, 'EEEE'))}
+            {formatCount(includedCount, formatDate(form.values.date, 'EEEE'))}
           </Text>
           <ChipRow>
             {dates.map((date) => {
-              const isKept = !skipped.value.includes(date);
+              const isIncluded = !skipped.value.includes(date);
               return (
                 <Chip
                   key={date}
                   role="checkbox"
                   label={formatDate(date, 'd MMM')}
-                  icon={isKept ? 'checkmark' : 'close'}
-                  isSelected={isKept}
+                  icon={isIncluded ? 'checkmark' : 'close'}
+                  isSelected={isIncluded}
                   onPress={() => toggleDate(date)}
                 />
               );

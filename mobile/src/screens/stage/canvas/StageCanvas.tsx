@@ -21,7 +21,7 @@ interface StageCanvasProps extends CanvasHandlers {
 /** A plan that fills its parent, with pinch, pan, tap and, given `onDrop`, dragging. */
 export function StageCanvas({ canvas, dimmedIds, ref, ...handlers }: StageCanvasProps): ReactNode {
   const { scene, viewport } = canvas;
-  const { fitScale, settledZoom, transform, handleLayout } = viewport;
+  const { fitScale, committedZoom, transform, handleLayout } = viewport;
   const { gesture, draggedIds, dragOffset } = useCanvasGesture(canvas, handlers);
   const viewportStyle = useAnimatedStyle(() => {
     const { x, y, zoom } = transform.get();
@@ -32,7 +32,7 @@ export function StageCanvas({ canvas, dimmedIds, ref, ...handlers }: StageCanvas
   // `viewportStyle` then never changes in step with a render, which would flicker on a phone.
   const { width, depth } = getBoxSize(scene.bounds);
   const maxScale = MAX_BITMAP_LENGTH / PixelRatio.get() / Math.max(width, depth);
-  const scale = Math.min(fitScale * settledZoom, maxScale);
+  const scale = Math.min(fitScale * committedZoom, maxScale);
   const drawingStyle = {
     width: width * scale,
     height: depth * scale,
@@ -58,7 +58,7 @@ export function StageCanvas({ canvas, dimmedIds, ref, ...handlers }: StageCanvas
                   dimmedIds={dimmedIds}
                   hasGrid={handlers.snapsToGrid}
                   selectedIds={handlers.selectedIds}
-                  liftedIds={draggedIds}
+                  draggedIds={draggedIds}
                 />
                 {draggedIds && (
                   <DragLayer

@@ -27,7 +27,7 @@ interface StageDrawingProps extends SceneProps {
   scale: number;
   selectedIds: string[];
   /** Markers whose copies are being dragged. */
-  liftedIds?: string[];
+  draggedIds?: string[];
 }
 
 export function listSceneMarkers({ fixtures, seats }: StageScene): Marker[] {
@@ -98,7 +98,7 @@ const SceneLayer = memo(function SceneLayer({ scene, dimmedIds = [], hasGrid }: 
 export function StageDrawing({
   scale,
   selectedIds,
-  liftedIds = [],
+  draggedIds = [],
   ...sceneProps
 }: StageDrawingProps): ReactNode {
   const { stage } = useTheme();
@@ -119,7 +119,7 @@ export function StageDrawing({
           strokeWidth={7}
         />
       ))}
-      {listMarkers(liftedIds).map((marker) => (
+      {listMarkers(draggedIds).map((marker) => (
         <MarkerOutline
           key={marker.id}
           marker={marker}

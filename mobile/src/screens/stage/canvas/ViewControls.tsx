@@ -23,7 +23,7 @@ export function ZoomButtons({
   function zoomBy(factor: number): void {
     viewport.zoomBy(factor);
     if (focus) viewport.centrePoint(projectPoint(focus, scene.view));
-    viewport.settleZoom();
+    viewport.commitZoom();
   }
 
   return (
@@ -32,14 +32,14 @@ export function ZoomButtons({
         icon="remove"
         label="Zoom out"
         surface={surface}
-        isDisabled={viewport.settledZoom <= 1}
+        isDisabled={viewport.committedZoom <= 1}
         onPress={() => zoomBy(1 / ZOOM_STEP)}
       />
       <RoundButton
         icon="add"
         label="Zoom in"
         surface={surface}
-        isDisabled={viewport.settledZoom >= viewport.maxZoom}
+        isDisabled={viewport.committedZoom >= viewport.maxZoom}
         onPress={() => zoomBy(ZOOM_STEP)}
       />
     </>

@@ -114,7 +114,7 @@ export function useCanvasGesture(
       pinchFocusRef.current = { x: focalX, y: focalY };
       viewport.zoomBy(scaleChange, pinchFocusRef.current);
     })
-    .onEnd(viewport.settleZoom);
+    .onEnd(viewport.commitZoom);
   /* eslint-enable react-hooks/refs */
 
   return { gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), draggedIds, dragOffset };

@@ -22,7 +22,7 @@ export interface StageCanvasState {
 export function useStageCanvas(plan: StagePlan, seats: Seat[]): StageCanvasState {
   const [view, setView] = useState<StageView>('conductor');
   const viewport = useViewport(getSceneBounds(plan, view));
-  const scale = Math.max(1, viewport.fitScale * viewport.settledZoom);
+  const scale = Math.max(1, viewport.fitScale * viewport.committedZoom);
   const labelSize = Math.max(
     MIN_LABEL_PIXELS / scale,
     Math.min(LABEL_PIXELS / scale, MAX_FITTING_LABEL_SIZE),

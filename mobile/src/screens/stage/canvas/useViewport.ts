@@ -20,7 +20,7 @@ export interface Viewport {
   /** The pixels a metre at which the whole scene fits; 0 before the first layout. */
   fitScale: number;
   /** The zoom at the end of the last gesture. `transform` has that of the current frame. */
-  settledZoom: number;
+  committedZoom: number;
   maxZoom: number;
   transform: SharedValue<Transform>;
   handleLayout: (event: LayoutChangeEvent) => void;
@@ -29,7 +29,7 @@ export interface Viewport {
   panBy: (pixels: Point) => void;
   /** Keeps `focus`, by default the centre of the canvas, in place. */
   zoomBy: (factor: number, focus?: Point) => void;
-  settleZoom: () => void;
+  commitZoom: () => void;
   centrePoint: (scenePoint: Point) => void;
   /** Centres `scenePoint` unless it is in view. */
   revealPoint: (scenePoint: Point) => void;
@@ -37,7 +37,7 @@ export interface Viewport {
 
 export function useViewport(bounds: Box): Viewport {
   const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 });
-  const [settledZoom, setSettledZoom] = useState(1);
+  const [committedZoom, setCommittedZoom] = useState(1);
   const transform = useSharedValue(FITTED_TRANSFORM);
   // On a phone a shared value is written asynchronously, so gestures read this copy.
   const transformRef = useRef(FITTED_TRANSFORM);
@@ -69,7 +69,7 @@ export function useViewport(bounds: Box): Viewport {
 
   return {
     fitScale,
-    settledZoom,
+    committedZoom,
     maxZoom,
     transform,
     getScale,
@@ -92,7 +92,7 @@ export function useViewport(bounds: Box): Viewport {
         zoom,
       });
     },
-    settleZoom: () => setSettledZoom(transformRef.current.zoom),
+    commitZoom: () => setCommittedZoom(transformRef.current.zoom),
     centrePoint: (scenePoint) => setTransform(getCentringTransform(scenePoint)),
     revealPoint(scenePoint) {
       const { x, y } = transformRef.current;

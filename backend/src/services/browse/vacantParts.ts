@@ -6,7 +6,7 @@ import { groupVacancies } from '../../db/schema/groupProfiles';
 import { groups, parts } from '../../db/schema/groups';
 import { noticeParts, notices } from '../../db/schema/recruitment';
 
-type WantedPartRow = {
+type VacantPartRow = {
   groupId: string;
   part: string;
   key: string;
@@ -15,10 +15,10 @@ type WantedPartRow = {
 };
 
 /**
- * The relation `wanted`: standing vacancies and the parts of open notices. `key` is the part's
+ * The relation `vacant`: standing vacancies and the parts of open notices. `key` is the part's
  * instrument, so that a violinist finds both Violin I and Violin II.
  */
-export function selectWantedParts(now: string): SQL {
+export function selectVacantParts(now: string): SQL {
   return sql`(
     select source.*, ${parts.position}, coalesce(${parts.instrument}, ${parts.name}) as key
     from (
@@ -30,22 +30,22 @@ export function selectWantedParts(now: string): SQL {
       where ${notices.status} = 'open' and ${notices.closesAt} > ${now}
     ) as source
     join ${parts} on ${parts.groupId} = source.group_id and ${parts.name} = source.part
-  ) as wanted`;
+  ) as vacant`;
 }
 
 /** Each part once, in score order. A lasting vacancy hides a guest notice for the same part. */
-export async function listWantedParts(
+export async function listVacantParts(
   { db, clock }: Context,
   groupIds: string[],
-): Promise<WantedPartRow[]> {
-  const { rows } = await db.execute<WantedPartRow>(sql`
-    select distinct on (wanted.group_id, wanted.position, wanted.part)
-      wanted.group_id as "groupId", wanted.part, wanted.key, wanted.is_guest as "isGuest",
+): Promise<VacantPartRow[]> {
+  const { rows } = await db.execute<VacantPartRow>(sql`
+    select distinct on (vacant.group_id, vacant.position, vacant.part)
+      vacant.group_id as "groupId", vacant.part, vacant.key, vacant.is_guest as "isGuest",
       (select to_char(${events.startsAt} at time zone ${groups.timeZone}, 'YYYY-MM-DD')
         from ${events} join ${groups} on ${groups.id} = ${events.groupId}
-        where ${events.id} = wanted.event_id and wanted.is_guest) as date
-    from ${selectWantedParts(clock.now().toISOString())}
-    where ${equalsAny(sql`wanted.group_id`, groupIds)}
-    order by wanted.group_id, wanted.position, wanted.part, wanted.is_guest, date`);
+        where ${events.id} = vacant.event_id and vacant.is_guest) as date
+    from ${selectVacantParts(clock.now().toISOString())}
+    where ${equalsAny(sql`vacant.group_id`, groupIds)}
+    order by vacant.group_id, vacant.position, vacant.part, vacant.is_guest, date`);
   return rows;
 }

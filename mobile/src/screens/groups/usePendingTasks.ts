@@ -5,7 +5,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useManagerSummary } from '../../services/management';
 
 /** What is waiting for a group's managers, each item leading to its screen. */
-export function useWaitingJobs(groupId: string): MenuItem[] {
+export function usePendingTasks(groupId: string): MenuItem[] {
   const navigation = useNavigation();
   const summary = useRefetchOnFocus(useManagerSummary(groupId)).data;
   if (!summary) return [];

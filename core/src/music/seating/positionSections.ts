@@ -1,9 +1,9 @@
 import type { Point } from '../stage/geometry';
-import { type ArcLayout, createArcLayout, measureRow, placeRow, type RowSection } from './arcs';
+import { type ArcLayout, createArcLayout, measureRow, positionRow, type RowSection } from './arcs';
 import type { ArrangementRule, RowRule } from './arrangements';
-import { placeChoirRows } from './choirRows';
+import { positionChoirRows } from './choirRows';
 import type { SeatingSection } from './roles';
-import { placeStringQuadrant } from './strings';
+import { positionStringQuadrant } from './strings';
 
 /** The smallest radius on which four string desks fit. */
 const CONDUCTED_RADIUS = 2.25;
@@ -39,7 +39,11 @@ function getFirstRadius(sections: SeatingSection[], rule: ArrangementRule): numb
   );
 }
 
-function placeStrings(layout: ArcLayout, sections: SeatingSection[], rule: ArrangementRule): void {
+function positionStrings(
+  layout: ArcLayout,
+  sections: SeatingSection[],
+  rule: ArrangementRule,
+): void {
   const [leftOuter, leftInner, rightInner, rightOuter] = (rule.strings ?? []).map((role) =>
     sections.find((section) => section.role === role),
   );
@@ -48,26 +52,27 @@ function placeStrings(layout: ArcLayout, sections: SeatingSection[], rule: Arran
     measureRow(buildRow(sections, { roles: ['clarinet', 'bassoon', 'saxophone'] })),
   );
   const windGap = windWidth > 0 ? Math.min(MAX_WIND_GAP, windWidth / 2 + WIND_MARGIN) : 0;
-  placeStringQuadrant(layout, { side: 'left', outer: leftOuter, inner: leftInner, windGap });
-  placeStringQuadrant(layout, { side: 'right', outer: rightOuter, inner: rightInner, windGap });
+  positionStringQuadrant(layout, { side: 'left', outer: leftOuter, inner: leftInner, windGap });
+  positionStringQuadrant(layout, { side: 'right', outer: rightOuter, inner: rightInner, windGap });
 }
 
 /** The seat positions of each section in rank order, relative to the conductor. */
-export function placeSections(
+export function positionSections(
   sections: SeatingSection[],
   rule: ArrangementRule,
   choirRowCount: number,
 ): Map<SeatingSection, Point[]> {
   const layout = createArcLayout(getFirstRadius(sections, rule));
-  const listUnplaced = (): SeatingSection[] =>
+  const listRemainingSections = (): SeatingSection[] =>
     sections.filter((section) => !layout.pointsBySection.has(section));
 
-  placeStrings(layout, sections, rule);
-  for (const rowRule of rule.rows) placeRow(layout, buildRow(listUnplaced(), rowRule), rowRule);
-  const otherPlayers = listUnplaced()
+  positionStrings(layout, sections, rule);
+  for (const rowRule of rule.rows)
+    positionRow(layout, buildRow(listRemainingSections(), rowRule), rowRule);
+  const otherPlayers = listRemainingSections()
     .filter(({ role }) => role !== 'voice')
     .map((section) => ({ section, isReversed: false }));
-  placeRow(layout, otherPlayers, { angle: 90, maxAngle: 140 });
-  placeChoirRows(layout, listUnplaced(), choirRowCount);
+  positionRow(layout, otherPlayers, { angle: 90, maxAngle: 140 });
+  positionChoirRows(layout, listRemainingSections(), choirRowCount);
   return layout.pointsBySection;
 }

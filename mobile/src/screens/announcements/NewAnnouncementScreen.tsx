@@ -60,7 +60,7 @@ function Composer({ group }: { group: Group }): ReactNode {
   );
 }
 
-export function ComposerScreen({ groupId }: { groupId: string }): ReactNode {
+export function NewAnnouncementScreen({ groupId }: { groupId: string }): ReactNode {
   return (
     <GroupGate groupId={groupId} title={TITLE} requiresManager>
       {(group) => <Composer group={group} />}
