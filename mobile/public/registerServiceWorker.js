@@ -1,4 +1,4 @@
-// pdf.js fetches these only when it first draws a scan, which may be in a hall with no signal.
+// pdf.js fetches these only when it first draws a scan, which may happen offline.
 const SCAN_DECODER_URLS = ['/pdfjs/wasm/jbig2.wasm', '/pdfjs/wasm/openjpeg.wasm'];
 
 /** On a first visit, the PDF renderer may load before the worker sees the page's requests. */

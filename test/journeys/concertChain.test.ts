@@ -84,7 +84,7 @@ async function dragFinger(page, source, target) {
   const end = await getCenter(target);
   await finger.press(start);
   await slidePointer(finger, start, end, 12);
-  // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+  // A finger that lifts while moving starts a fling, and Chromium consumes the next tap to stop it.
   await page.waitForTimeout(200);
   await finger.lift();
 }

@@ -179,7 +179,7 @@ test('a member’s concert page opens offline without an earlier visit', async (
 
   const page = await openDevice({ user: ann });
   await expect(findText(page, /Your seat: .*desk 1/)).toBeVisible();
-  // The PDF worker is the last thing to be fetched ahead, once the parts are on the device.
+  // The PDF worker is prefetched last, once the parts are on the device.
   await expect
     .poll(() => page.workers()[0]?.evaluate(() => 'pdfjsWorker' in globalThis))
     .toBe(true);

@@ -38,7 +38,7 @@ test('acceptance 11: an alert on a work gives exactly one push when a performanc
   for (const isPublic of [false, true]) {
     await group.manager.call(endpoints.setConcertPublication, { params, body: { isPublic } });
   }
-  // Pushes arrive in order, so this later one shows that no repeat is still on its way.
+  // Pushes arrive in order, so this later one shows that no duplicate is in flight.
   await publishConcert(server, group, [finlandia], { title: 'Nordic Night', hoursFromNow: 900 });
   await expect
     .poll(() => pushTitles)

@@ -1,6 +1,6 @@
 import sharedConfig from '../playwright.config';
 
-// The release brings its own web app, so the dev entry is not exported.
+// The release includes its own web app, so the dev entry is not exported.
 export default {
   ...sharedConfig,
   globalSetup: undefined,

@@ -19,7 +19,7 @@ import { createPdf } from '../support/scores';
 const EMAIL = 'founder@example.org';
 const GROUP_NAME = 'City <b>Strings</b> $& Co';
 
-// One installation goes through its life in order: start, use, stop.
+// The tests share one installation and run in order: start, use, stop.
 test.describe.configure({ mode: 'serial' });
 
 const databaseName = `ripieno_release_${randomUUID().slice(0, 8)}`;

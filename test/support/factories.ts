@@ -111,7 +111,7 @@ export function createEvent(
 
 let stampCount = 0;
 
-/** Later stamps have greater clientIds, so they also win while the test clock stands still. */
+/** Later stamps have greater clientIds, so they also win while the test clock is frozen. */
 export function createEditStamp(server: TestServer): EditStamp {
   return {
     clientId: `${String(stampCount++).padStart(8, '0')}-${randomUUID()}`,

@@ -91,7 +91,7 @@ export async function dragPointer(
   await pointer.lift();
 }
 
-/** Sends both events at once, so that a busy machine cannot stretch the tap into a hold. */
+/** Sends both events at once, so that CPU load cannot turn the tap into a long press. */
 export async function tapPointer(pointer: TestPointer, position: Point): Promise<void> {
   await Promise.all([pointer.press(position), pointer.lift()]);
 }

@@ -2,7 +2,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { type Database, getReusableHandle } from './database';
 
-/** Builds a hot query's SQL once per pool or connection instead of once per request. */
+/** Builds a frequent query's SQL once per pool or connection instead of once per request. */
 export function definePreparedQuery<Query>(
   prepare: (db: Database) => Query,
 ): (db: Database) => Query {

@@ -32,7 +32,7 @@ export async function convertPicture(
   const { default: sharp } = await import('sharp');
   // No picture is read twice, and the cache would keep deleted uploads open.
   sharp.cache(false);
-  // Cameras write harmless JPEG faults, which are warnings. The pixel limit is checked below.
+  // Camera JPEGs often cause harmless decoder warnings. The pixel limit is checked below.
   const picture = sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { format, width, height } = await picture.metadata().catch(refusePicture);
   if (!INPUT_FORMATS.includes(format)) refusePicture();

@@ -6,7 +6,7 @@ import { RuleError } from '../errors';
 import { type ProcessLimits, runPdfTask } from './pdfProcess';
 import type { UploadedFile } from './transfer';
 
-// PDF readers tolerate some junk before the header and after the end-of-file marker.
+// PDF readers tolerate extra bytes before the header and after the end-of-file marker.
 const HEADER_SEARCH_BYTES = 1024;
 const TRAILER_SEARCH_BYTES = 64 * 1024;
 

@@ -28,7 +28,7 @@ async function inspectDocument(data, { maxPageCount }) {
   }
 }
 
-/** The `drawPage` options that cover what a viewer shows of `page`, the right way up. */
+/** The `drawPage` options that cover the crop box of `page` and compensate for its rotation. */
 function getVisiblePlacement(page) {
   // A PDF rectangle may name its corners in any order, which makes its size negative.
   const boxes = [page.getMediaBox(), page.getCropBox()];

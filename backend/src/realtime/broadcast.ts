@@ -6,7 +6,7 @@ import { definePreparedQuery } from '../db/queries';
 
 export const BROADCAST_CHANNEL = 'ripieno';
 
-/** Travels between server processes by NOTIFY, whose payload must stay under 8,000 bytes. */
+/** Sent between server processes by NOTIFY, whose payload must stay under 8,000 bytes. */
 export type Broadcast =
   | {
       kind: 'group';

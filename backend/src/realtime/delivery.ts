@@ -4,7 +4,7 @@ import { canSeePerformance, listActiveMembers } from '../services/members/access
 import type { Broadcast } from './broadcast';
 import type { ConnectionRegistry } from './connections';
 
-/** Recipients are resolved at delivery, so a removed member's socket goes silent at once. */
+/** Recipients are resolved at delivery, so a removed member receives no further message. */
 export async function deliverBroadcast(
   context: Context,
   connections: ConnectionRegistry,

@@ -30,7 +30,7 @@ function describeEndpoint(endpoint: Endpoint): FastifySchema {
   };
 }
 
-/** Parsing strips undeclared fields. Compilation waits for the first use to keep startup light. */
+/** Parsing strips undeclared fields. Compilation is lazy, to reduce startup cost. */
 function createSerializer({ schema }: { schema: z.ZodType }): (data: unknown) => string {
   let compiledSchema: z.ZodType | undefined;
   return (data) => {

@@ -40,12 +40,12 @@ const vacantPartSchema = z.object({
   /** The value of the search's `part` filter that finds it. */
   key: z.string(),
   isGuest: z.boolean(),
-  /** The day of the event for which a guest is wanted. */
+  /** The date of the guest notice's event. */
   date: z.string().nullable(),
 });
 export type VacantPart = z.infer<typeof vacantPartSchema>;
 
-/** What anyone may know of a listed group at a glance. */
+/** The public summary of a listed group. */
 export const groupSummarySchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -75,7 +75,7 @@ const groupPageSchema = groupSummarySchema.extend({
   rehearsalVenue: z.string(),
   fees: z.string(),
   website: z.string(),
-  /** The wanted parts that the page names itself, without a notice. */
+  /** The vacant parts that the page names itself, without a notice. */
   vacancies: z.array(z.string()),
   partSizes: z.array(
     z.object({ part: z.string(), instrument: z.string().nullable(), memberCount: z.number() }),

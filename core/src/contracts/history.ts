@@ -9,7 +9,7 @@ export const MAX_PAST_CONCERT_WORKS = 100;
 export const pastConcertInputSchema = z.object({
   title: requiredTextSchema(120, 'Enter the concert’s title.'),
   date: dateSchema,
-  /** `HH:mm` on the group's clock; empty when nobody remembers. */
+  /** `HH:mm` on the group's clock; empty when the time is unknown. */
   time: z
     .string()
     .regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.')
@@ -39,7 +39,7 @@ export type DateOrder = z.infer<typeof dateOrderSchema>;
 const previewOptionsSchema = z.object({ dateOrder: dateOrderSchema.optional() });
 
 const importOptionsSchema = previewOptionsSchema.extend({
-  /** Comma-separated indexes into the preview's `works`, whose match is not wanted. */
+  /** Comma-separated indexes into the preview's `works`, whose match the manager rejected. */
   rejectedMatches: z
     .string()
     .max(9000)

@@ -60,7 +60,9 @@ interface EraserSweep {
   radius: number;
 }
 
-/** The strokes that a round eraser touches on its way, however far apart its samples are. */
+/**
+ * The strokes that intersect the path of a round eraser, including the part between two samples.
+ */
 export function findTouchedStrokes(
   strokes: Stroke[],
   { from, to, radius }: EraserSweep,

@@ -3,7 +3,7 @@ import { buildLineup, indexPlayers, isGap, type Staffing } from './lineup';
 
 // Each function takes the sections of one work and returns them changed. None gives a player two chairs.
 
-/** For a contested chair, a yes comes before no reply, and no reply before a maybe. */
+/** When candidates outnumber chairs, a yes sorts before no reply, and no reply before a maybe. */
 const ANSWER_PRIORITY: Player['answer'][] = ['yes', null, 'maybe'];
 
 function createChair(userId: string | null = null): Chair {

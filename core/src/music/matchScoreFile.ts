@@ -51,7 +51,7 @@ function matchWholeScore(parts: Part[], isVocalScore: boolean): ScoreAssignment 
   return { parts: readers.map(({ name }) => name), label: VOCAL_SCORE_LABEL };
 }
 
-/** Proposes the group's parts for a file. Null leaves the choice to the librarian. */
+/** Proposes the group's parts for a file. Null when the user must choose them. */
 export function matchScoreFile(
   fileName: string,
   { type, parts }: Pick<Group, 'type' | 'parts'>,

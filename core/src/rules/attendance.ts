@@ -28,7 +28,7 @@ export function countMarks({ present, late, absent, excused }: MarkCounts): numb
   return present + late + absent + excused;
 }
 
-/** An excuse protects the rate, but the rehearsal was still missed. */
+/** Includes `excused` marks, which the attendance rate excludes. */
 export function countMissed({ absent, excused }: MarkCounts): number {
   return absent + excused;
 }

@@ -1,4 +1,4 @@
-// The ISO 4217 exponents other than 2. Intl is not asked, because its answer differs between
+// The ISO 4217 exponents other than 2. Intl is not used, because its exponent differs between
 // platforms and releases, which would change the value of a stored amount.
 const CURRENCIES_BY_EXPONENT: [exponent: number, codes: string][] = [
   [0, 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'],

@@ -38,7 +38,7 @@ export function seedDemoOnce(context: Context): Promise<void> {
     await seedAnnouncements(transaction, groups);
     await seedPractice(transaction, groups);
     await seedCommunity(transaction, groups);
-    // Otherwise mail for the seeded inbox items would bury the first sign-in code in the outbox.
+    // Otherwise the outbox would fill with mail for the seeded inbox items.
     await transaction.db.update(inboxItems).set({ mailedAt: context.clock.now() });
   });
 }

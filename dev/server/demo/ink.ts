@@ -18,7 +18,7 @@ function buildStamp(stamp: StampName, color: string, center: Point): Mark {
   return { stamp, color, width: 27, points: [center] };
 }
 
-/** A little more than one turn, widening as a hand's would. */
+/** A spiral of slightly more than one revolution, which resembles a handwritten ring. */
 function buildRing([x, y]: Point): Mark {
   const points = Array.from({ length: 15 }, (_, step): Point => {
     const radius = 0.024 + step * 0.0004;

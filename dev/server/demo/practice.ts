@@ -19,7 +19,7 @@ const PRACTICE_PATTERNS = [
   { login: 'visitor', streakDays: 5, share: 0.6, pieces: 'Long notes and scales' },
 ] as const;
 
-/** Each streak ends yesterday, so that today is still there to log. */
+/** Each streak ends yesterday, so that today has no entry yet. */
 export async function seedPractice({ db, clock }: Context, { userIds }: DemoGroups): Promise<void> {
   const rows = PRACTICE_PATTERNS.flatMap(({ login, streakDays, share, pieces }) =>
     Array.from({ length: DAY_COUNT }, (_unused, index) => index + 1)

@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@ripieno/core/contracts/common';
 
-/** An error response of our server. `message` is fit to show. */
+/** An error response of our server. `message` can be displayed to the user. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;

@@ -42,7 +42,9 @@ export function createSocket(token: string, onMessage: (message: ServerMessage) 
     reconnectTimer = setTimeout(connect, getBackoffDelayMs(failureCount++));
   }
 
-  /** A connection that loses its network stays open, so silence is the only sign of it. */
+  /**
+   * A connection that loses its network stays open, so only a missing heartbeat reveals the loss.
+   */
   function checkHeartbeat(): void {
     if (isAwaitingMessage) return scheduleReconnect();
     isAwaitingMessage = true;

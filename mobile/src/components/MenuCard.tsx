@@ -12,7 +12,7 @@ export interface MenuItem {
   title: string;
   subtitle?: string;
   tone?: Tone;
-  /** The number of things that wait behind this item. */
+  /** The count of pending records on the item's screen. */
   count?: number;
   onPress: () => unknown;
 }

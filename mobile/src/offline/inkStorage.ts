@@ -75,7 +75,7 @@ function createInkStorage(userId: string): InkStorage {
   return storage;
 }
 
-/** Take it before a request, so that a response after sign-out reaches no other account. */
+/** Call it before a request, so that a response after sign-out reaches no other account. */
 export function getInkStorage(): InkStorage {
   if (!openStorage) throw new Error('Ink storage is not available while signed out');
   return openStorage;

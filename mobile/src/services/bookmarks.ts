@@ -13,7 +13,7 @@ function setBookmark(bookmarks: Bookmark[], scorePage: ScorePage, name: string |
   return name === null ? otherBookmarks : [...otherBookmarks, { ...scorePage, name }];
 }
 
-/** My bookmarks in all parts, with unsent edits, in page order. */
+/** The user's bookmarks in all parts, with unsent edits, in page order. */
 export function useBookmarks(): Bookmark[] {
   const { data } = useApiQuery(endpoints.listBookmarks, {}, { isStored: true });
   const inputs = usePendingInputs(endpoints.saveBookmark);

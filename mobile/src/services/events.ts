@@ -41,7 +41,7 @@ function applyReply(event: GroupEvent, reply: Reply | undefined): GroupEvent {
   return { ...event, myAnswer: reply.answer, myReason: reply.reason ?? '', rsvpCounts };
 }
 
-/** A null `groupId` merges the schedules of all my groups. */
+/** A null `groupId` merges the schedules of all of the user's groups. */
 export function useEvents(
   groupId: string | null,
   period: EventQuery['period'],
@@ -61,7 +61,7 @@ export function useEvents(
   return { ...events, data };
 }
 
-/** For each upcoming event id, the events of any of my groups that overlap it. */
+/** For each upcoming event id, the events of any of the user's groups that overlap it. */
 export function useClashes(): Map<string, GroupEvent[]> {
   const events = useEvents(null, 'upcoming').data;
   return useMemo(() => findClashes(events ?? []), [events]);

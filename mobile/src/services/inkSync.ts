@@ -23,7 +23,7 @@ let lastTask = Promise.resolve();
 
 /**
  * Runs tasks one at a time, so that a burst of messages causes few downloads. The `syncInk` of the
- * next connection makes up for a task that fails.
+ * next connection recovers from a task that fails.
  */
 function scheduleTask(task: (storage: InkStorage) => Promise<void>): void {
   const storage = getInkStorage();
@@ -44,7 +44,7 @@ export function syncInk(): void {
 export function handleInkMessage(message: Extract<ServerMessage, { type: 'ink' }>): void {
   const { partScoreId, page, revision, clientId } = message;
   const pendingInputs = selectPendingInputs(useQueueStore.getState(), endpoints.saveInkEdit);
-  // The message about this device's own edit can overtake the response to it.
+  // The socket message for this device's own edit can arrive before the HTTP response.
   if (pendingInputs.some(({ body }) => body.clientId === clientId)) return;
   scheduleTask(async (storage) => {
     const storedPage = (await storage.loadPages(partScoreId))[page];

@@ -21,7 +21,7 @@ export function useLastPage(partScoreId: string): number | undefined {
 }
 
 export function saveLastPage({ partScoreId, page }: ScorePage): void {
-  // A full device must not interrupt a page turn.
+  // A storage quota error must not interrupt a page turn.
   getStorage()
     ?.setItem(partScoreId, String(page))
     .catch(() => undefined);

@@ -16,7 +16,7 @@ export function useLibraryWorks(groupId: string): Resource<LibraryWork[]> {
   return useApiPages(endpoints.listLibraryWorks, { params: { groupId } });
 }
 
-/** The scores of every part, for a group or one work. It stays idle without `groupId`. */
+/** The scores of every part, for a group or one work. The query is disabled without `groupId`. */
 export function usePartScores(
   groupId: string | undefined,
   workId?: string,

@@ -24,7 +24,7 @@ async function deliverUnknownItems(
   const knownIds = parseJson(z.array(z.string()), (await storage.getItem(STORAGE_KEY)) ?? '');
   const unknownItems = items.filter(({ id }) => !knownIds?.includes(id));
 
-  // What is in the inbox at sign-in is history, and was not missed by this device.
+  // Items that are already in the inbox at sign-in are not delivered as notifications.
   if (knownIds || source === 'socket') {
     for (const item of unknownItems
       .filter(({ isRead, isMuted }) => !isRead && !isMuted)

@@ -5,7 +5,7 @@ import { hasEnded } from '@ripieno/core/rules/locks';
 import { useMemo } from 'react';
 import { type Resource, useApiQuery } from '../offline/queries';
 
-/** What is played on one occasion: the listed works or, without any, a whole programme. */
+/** The works of one event: the listed works or, without any, a whole programme. */
 export interface MusicSelection {
   performanceId?: string | null;
   workIds?: string[];
@@ -53,7 +53,7 @@ export function useEventScores(event: GroupEvent | undefined): PartScoreSummary[
   );
 }
 
-/** The events still to come at which the member has something to play. */
+/** The upcoming events in which the member plays at least one work. */
 export function listPlayedEvents(
   myScores: MyScores,
   events: GroupEvent[],

@@ -32,7 +32,7 @@ export function useComposers(query: ComposerQuery): Resource<Composer[]> {
   return useApiPages(endpoints.listComposers, { query }, { keepsPreviousData: true });
 }
 
-/** It stays idle without `composerId`. */
+/** The query is disabled without `composerId`. */
 export function useComposer(composerId: string | null): Resource<Composer> {
   return useApiQuery(endpoints.getComposer, composerId ? { params: { composerId } } : null);
 }

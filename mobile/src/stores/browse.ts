@@ -15,7 +15,7 @@ interface BrowseState {
   performanceFilters: PerformanceFilters;
 }
 
-/** Lives outside the screen, so that a search survives going back and signing in. */
+/** Stored outside the screen, so that a search persists across navigation and sign-in. */
 export const useBrowseStore = create<BrowseState>(() => ({
   segment: 'groups',
   text: '',

@@ -33,7 +33,7 @@ export const usePreferencesStore = create<Preferences>()(
       name: 'preferences',
       storage: createJSONStorage(() => ({
         ...AsyncStorage,
-        // A full device must not break the action that changed a preference.
+        // A storage quota error must not fail the action that changed a preference.
         setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
       })),
       skipHydration: true,

@@ -7,7 +7,9 @@ import { groups, referencePart } from './groups';
 export const groupLevel = pgEnum('group_level', GROUP_LEVELS);
 export const auditionPolicy = pgEnum('audition_policy', AUDITION_POLICIES);
 
-/** What a group says about itself on its page. A group has no row until the page is first saved. */
+/**
+ * The editable fields of a group's public page. A group has no row until the page is first saved.
+ */
 export const groupProfiles = pgTable(
   'group_profiles',
   {
@@ -28,7 +30,7 @@ export const groupProfiles = pgTable(
   (table) => [index().on(table.logoRef), index().on(table.coverRef)],
 );
 
-/** Standing vacancies. The parts of open notices are wanted too. */
+/** Standing vacancies. The parts of open notices count as vacant too. */
 export const groupVacancies = pgTable(
   'group_vacancies',
   { groupId: uuid().notNull(), part: text().notNull() },

@@ -30,7 +30,10 @@ export async function createSession({ db, clock }: Context, userId: string): Pro
   return token;
 }
 
-/** Refuses an expired session. Extends a live one, at most hourly so that reads stay reads. */
+/**
+ * Refuses an expired session. Extends a valid one at most hourly, so that most requests write
+ * nothing.
+ */
 export async function renewSession(
   { db, clock }: Context,
   tokenHash: string,

@@ -23,7 +23,7 @@ export async function assertCanReadOwnInk(
   if (!row.status) throw new ForbiddenError('You are not a member of this group.');
 }
 
-/** A score that a manager has removed still takes the edits that were waiting on a device. */
+/** A score that a manager has removed still accepts the edits in a device's write queue. */
 export async function assertCanAnnotate(
   context: Context,
   caller: Member,

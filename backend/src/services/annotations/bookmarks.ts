@@ -20,7 +20,7 @@ export async function listBookmarks({ db }: Context, userId: string): Promise<Pa
   );
 }
 
-/** Resolves to the bookmark as it stands, which a later edit may have decided. */
+/** Resolves to the stored bookmark, which may be the result of a later edit. */
 export function saveBookmark(
   context: Context,
   caller: Member,

@@ -22,7 +22,9 @@ import { listMarkEdits } from './rollCall';
 // Keeps a message under the NOTIFY payload limit with the longest clientIds.
 const MARKS_PER_MESSAGE = 20;
 
-/** Those called, and those who already have a row: a leaver's mark can still be corrected. */
+/**
+ * Those called, and those who already have a row: a former member's mark can still be corrected.
+ */
 async function findMarkableUserIds(
   transaction: Context,
   eventId: string,

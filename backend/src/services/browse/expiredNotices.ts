@@ -6,7 +6,7 @@ import { notices } from '../../db/schema/recruitment';
 import type { Job } from '../../jobs/job';
 import { reindexGroup } from './reindexGroup';
 
-// Longer than the schedule's interval, so that a missed run is made up for.
+// Longer than the schedule's interval, so that the next run covers a missed one.
 const LOOKBACK_HOURS = 24;
 
 /** A notice expires without a write, so its parts have to be taken out of the searched text. */

@@ -32,7 +32,9 @@ function selectOptions(name: GroupFilterName, now: string): SQL {
   }
 }
 
-/** A facet counts the groups that fail no filter but its own, so each count is what a tap gives. */
+/**
+ * A facet applies every filter except its own, so each count is the result count of that option.
+ */
 function selectFacet(name: GroupFilterName, now: string): SQL {
   return sql`(
     with candidates as not materialized (select * from matches where failed_filters in ('', ${name}))

@@ -9,7 +9,7 @@ import { getActivityCutoff, isActiveGroup } from './groupSummaries';
 import { isListedGroup } from './visibility';
 import { selectVacantParts } from './vacantParts';
 
-/** The index holds only listed groups, but privacy does not rest on its being up to date. */
+/** The index holds only listed groups, but visibility is checked again in case it is stale. */
 export const searchableGroups = sql`${groupSearch}
   join ${groups} on ${groups.id} = ${groupSearch.groupId} and ${isListedGroup}
   left join ${groupProfiles} on ${groupProfiles.groupId} = ${groupSearch.groupId}`;

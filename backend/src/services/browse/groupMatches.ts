@@ -26,7 +26,7 @@ function findBestMatch<Candidate>(
   return candidates[scores.indexOf(Math.max(1, ...scores))];
 }
 
-/** The short facts of a group's page that the index holds. */
+/** The short profile fields of `group` that the index contains. */
 function listProfileMatches(group: GroupSummaryRow): GroupMatch[] {
   return [
     { kind: 'name', text: group.name },

@@ -24,7 +24,7 @@ function listPartSizes({ db }: Context, groupId: string): Promise<GroupPage['par
     .orderBy(parts.position);
 }
 
-/** Counts concerts, not works, so that a set of songs weighs no more than a symphony. */
+/** Counts concerts, not works, so that several works in one concert count once. */
 async function countComposers(
   { db, clock }: Context,
   groupId: string,

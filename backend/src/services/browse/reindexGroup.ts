@@ -27,7 +27,7 @@ interface PerformanceDocument {
   workTexts: string[];
 }
 
-/** Newest first, so that the oldest works are the ones to go if a group's vector overflows. */
+/** Newest first, so that the oldest works are truncated if a group's vector overflows. */
 async function listPerformanceDocuments(
   transaction: Context,
   group: GroupRow,

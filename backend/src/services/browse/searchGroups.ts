@@ -40,7 +40,7 @@ async function listRankConditions(
   const matchesName = matchesText(groupSearch.nameTokens, query);
   const matchesOneEntry = matchesText(groupSearch.tokens, query, 'sameEntry');
   const matchesAnywhere = matchesText(groupSearch.tokens, query);
-  // Unless some work has all the words, the middle rank would read every candidate in vain.
+  // Unless some work has all the words, the middle rank would scan every candidate and match none.
   if (query.length < 2 || !(await hasMatchingWork(context, query))) {
     return [matchesName, sql`${matchesAnywhere} and not ${matchesName}`];
   }

@@ -81,7 +81,7 @@ async function findPerformanceIds(
       : isInPeriod(date, context.clock.now()),
   );
 
-  // A group's history answers "have they played it?", so its scope is never widened.
+  // A search of one group's history always matches within a single work.
   const scope =
     cursor?.scope ?? (groupId ? 'sameEntry' : await chooseScope(context, filter, textQuery));
   const rows = await context.db
@@ -112,7 +112,7 @@ const getSummariesQuery = definePreparedQuery((db) =>
     .from(performances)
     .innerJoin(groups, eq(groups.id, performances.groupId))
     .where(
-      // Visibility is checked again here, so that privacy does not rest on the index being current.
+      // Visibility is checked again here, in case the index is stale.
       sql`${performances.id} = any(${sql.placeholder('ids')}) and ${performances.isPublic}
         and (${isListedGroup} or ${groups.id} = ${sql.placeholder('groupId')})`,
     )

@@ -31,7 +31,7 @@ export async function lockContent(
   return { ...comment, table: comments };
 }
 
-/** Inbox items quote the content, so they go with it. Each has its content's id. */
+/** Inbox items quote the content, so they are deleted with it. Each has its content's id. */
 export async function deleteContentNotifications(
   { db }: Context,
   contentId: string,

@@ -8,7 +8,7 @@ import { isActiveMemberOf } from '../members/access';
 
 type UserId = SQLWrapper | string;
 
-/** A block works both ways. */
+/** A block is symmetric. */
 export function isUnblocked(userId: UserId, otherUserId: UserId): SQL {
   return sql`${otherUserId} not in (
     select ${blocks.blockedUserId} from ${blocks} where ${blocks.userId} = ${userId}
@@ -34,7 +34,10 @@ export function canReadPost(userId: string): SQL {
     or exists (select from ${memberships} where ${isMembershipOf(userId, posts.groupId)})))`;
 }
 
-/** A condition on `posts`: moderators review anything, and managers their group's feed but not their own words. */
+/**
+ * A condition on `posts`: moderators review anything, and managers their group's feed except their
+ * own content.
+ */
 export function canReview(userId: string, authorId: SQLWrapper): SQL {
   return sql`(
     exists (select from ${users} as reviewer where reviewer.id = ${userId} and reviewer.is_moderator)

@@ -23,7 +23,9 @@ export function runWithLockedConcert(
   });
 }
 
-/** Tells the group's devices and, for a published concert, the works' followers and the search. */
+/**
+ * Invalidates the group's caches. For a published concert, also sends work alerts and reindexes.
+ */
 export async function propagateConcertChange(
   transaction: Context,
   concert: Concert,

@@ -23,7 +23,7 @@ const performanceChairs = sql`
 
 const hasAttended = sql`${attendance.mark} in ('present', 'late')`;
 
-// An apology that is recorded in advance is not yet a roll call, but it does rule its player out.
+// An `excused` mark alone does not count as a roll call, but it excludes its member.
 const isPerformer = sql`case
   when exists (select from ${attendance} where ${attendance.eventId} = ${events.id} and ${hasAttended})
     then ${hasAttended}

@@ -7,7 +7,7 @@ import type { Download } from '../../media/transfer';
 import { listPerformers } from './performers';
 import { getConcert } from './readConcerts';
 
-/** The programme is handed to an audience, so it leaves out the names that their owners hide. */
+/** The printed programme is public, so it omits performers whose `isNamePublic` is false. */
 export async function downloadProgramme(
   context: Context,
   caller: Member,

@@ -17,7 +17,10 @@ import { refreshUpcomingRsvpCounts } from './rsvpCounts';
 const MAX_ABSENCE_COUNT = 50;
 const EARLIEST_UTC_OFFSET_MINUTES = -12 * 60;
 
-/** An absence can span groups in several time zones, so a day is over once it is over everywhere. */
+/**
+ * An absence can span groups in several time zones, so this uses the date at the earliest UTC
+ * offset.
+ */
 function getEarliestToday({ clock }: Context): string {
   return getDateAtOffset(clock.now(), EARLIEST_UTC_OFFSET_MINUTES);
 }

@@ -12,7 +12,7 @@ export interface EventEdit {
   after: EventRow;
 }
 
-/** Null for an edit that nobody needs to hear about. */
+/** Null for an edit that causes no notification. */
 function describeEdit(
   { before, after }: EventEdit,
   isNewVenue: boolean | undefined,
@@ -81,7 +81,7 @@ export async function notifyEventEdits(
   const now = transaction.clock.now();
   const openEdits = edits.filter(({ before, after }) => before.endsAt > now || after.endsAt > now);
   const changes = openEdits.flatMap((edit) => {
-    // The editor's verdict is about the venue that they saw, which a later event may not share.
+    // `isNewVenue` refers to the first event's previous venue, which a later event may not share.
     const venueChangeOverride =
       edit.before.venue === edits[0]?.before.venue ? isNewVenue : undefined;
     const headline = describeEdit(edit, venueChangeOverride);

@@ -9,7 +9,7 @@ import { broadcastInvalidation } from '../../realtime/broadcast';
 import { lockGroup } from '../groups/lockGroup';
 import { lockEvent, lockFollowingEvents } from './readEvents';
 
-/** Only a cancelled rehearsal can be deleted, so that no event vanishes before members are told. */
+/** Only a cancelled rehearsal can be deleted, so that members are notified before it is removed. */
 export function deleteEvent(
   context: Context,
   { groupId }: Member,

@@ -5,7 +5,10 @@ import { convertPicture, type PictureSize } from '../../media/convertPicture';
 import { deleteMedia, type MediaSource } from '../../media/mediaStore';
 import { storeFile } from './storedFiles';
 
-/** The only way in for a picture. Like `storeFile`, call it before the transaction that uses it. */
+/**
+ * Every picture upload must use this function. Like `storeFile`, call it before the transaction
+ * that uses it.
+ */
 export async function storePicture(
   context: Context,
   kind: StoredFile['kind'],
@@ -28,7 +31,7 @@ export async function storePicture(
 /** Deletes pictures at once. Call it after the transaction that removed the references to them. */
 export async function deletePictures(context: Context, fileRefs: (string | null)[]): Promise<void> {
   const fileIds = fileRefs.filter((fileRef) => fileRef !== null);
-  // The content goes first, so that after a failure the clean-up job still finds the rows.
+  // The content is deleted first, so that after a failure the clean-up job still finds the rows.
   for (const fileId of fileIds) await deleteMedia(context, fileId);
   await context.db.delete(files).where(equalsAny(files.id, fileIds));
 }

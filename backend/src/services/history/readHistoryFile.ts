@@ -38,7 +38,7 @@ export interface HistoryFile extends Pick<
 
 type DatedRow = TableRow & { text: string; timeText: string; readings: DateReadings };
 
-/** Its message tells the manager how to mend the row. */
+/** Its message tells the manager how to correct the row. */
 class RowError extends Error {}
 
 function parseCell(schema: z.ZodType<string>, columnLabel: string, cell: string): string {

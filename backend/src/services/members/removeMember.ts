@@ -11,7 +11,7 @@ import { freeFutureSeats } from '../stage/freeSeats';
 import { assertManager, isActiveMemberOf } from './access';
 import { changeRoster } from './changeRoster';
 
-/** Every way of leaving a group ends here. Call it under `lockGroup`. */
+/** Every operation that ends a membership calls this. Call it under `lockGroup`. */
 export async function endMembership(
   transaction: Context,
   { groupId, userId }: { groupId: string; userId: string },

@@ -64,7 +64,7 @@ function editEntry(
   });
 }
 
-/** An addition always counts, however late it arrives, so that no practice is lost. */
+/** An addition is applied regardless of its `editedAt`, so that no minutes are lost. */
 export function addPractice(
   context: Context,
   userId: string,

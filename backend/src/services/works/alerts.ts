@@ -95,7 +95,9 @@ export async function handleProgrammePublished(
   }
 }
 
-/** Call it when a group is listed, because its published programmes become public only then. */
+/**
+ * Call it when a group becomes listed, because its published programmes become public only then.
+ */
 export async function handleGroupListed(transaction: Context, groupId: string): Promise<void> {
   const isPending = or(gt(performances.date, transaction.clock.now()), eq(works.scope, 'group'));
   const rows = await transaction.db

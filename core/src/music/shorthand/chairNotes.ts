@@ -82,7 +82,9 @@ function applyDoublings(note: Note, chairs: ParsedChair[]): boolean {
   return !hasUnusedRanks;
 }
 
-/** A cor anglais among the flutes is more likely a misplaced figure than a versatile player. */
+/**
+ * A doubling from another family, such as cor anglais in the flutes, suggests a misplaced figure.
+ */
 function canDouble(chair: ParsedChair, { family }: NamedInstrument): boolean {
   const isSpecialist = ['flute', 'oboe', 'clarinet', 'bassoon', 'strings', 'voice'].includes(
     family,

@@ -41,7 +41,7 @@ function readTimpani(token: InstrumentToken, warn: Warn): ParsedChair[] {
   return createChairs(token.instrument, countsPlayers ? count : 1);
 }
 
-/** Named instruments add nobody once the line has a count of percussionists. */
+/** Named instruments add no chairs once the line has a count of percussionists. */
 function countPercussionists(tokens: InstrumentToken[], warn: Warn): number {
   const playerTokens = tokens.filter(({ instrument }) => instrument.instrument === 'percussion');
   const counts = playerTokens.flatMap((token) => readCount(token, warn).count ?? []);

@@ -1,7 +1,9 @@
 import type { Warn } from './types';
 import { matchInstrumentName } from './vocabulary';
 
-/** Applied in order. Each rewrites one publisher's habit into the form that the tokenizer reads. */
+/**
+ * Applied in order. Each rewrites one publisher's notation into the form that the tokenizer reads.
+ */
 const REWRITES: [RegExp, string][] = [
   [/[\u0300-\u036f]/g, ''],
   [/♭/g, 'b'],
@@ -11,7 +13,7 @@ const REWRITES: [RegExp, string][] = [
   [/[‒–—―−]|--+/g, ' - '],
   [/[\r\n]+/g, '; '],
   [/\s+/g, ' '],
-  // Keys and labels count nobody.
+  // Keys and labels add no chairs.
   [/ in [A-H](?:b|s|[- ]?(?:flat|sharp))?(?![A-Za-z])/g, ''],
   [/\bB(?:b|[- ]flat) (?=[a-z])(?!bass(?! cl))/gi, ''],
   [/\bE(?:b|[- ]flat) (?=[a-z])(?!bass|cl|cornet)|\bF (?=horn)/gi, ''],

@@ -13,7 +13,8 @@ function isUnread(token: Token): boolean {
 
 /**
  * Reads publishers' instrumentation shorthand, a spelled-out list or a choir's voicing. Each step
- * takes what it understands and passes the rest on; whatever is left at the end becomes a warning.
+ * consumes the input that it recognizes and returns the remainder. Any final remainder becomes a
+ * warning.
  */
 export function parseInstrumentation(text: string): ParsedInstrumentation {
   const warnings = new Set<string>();

@@ -63,7 +63,7 @@ function readToken(text: string, separator: string, previousTokens: Token[]): To
     };
   }
 
-  // The count of an unknown name, as in `3tb`, must not pass for a figure.
+  // The count of an unknown name, as in `3tb`, must not be parsed as a figure.
   const countedWord = /^\d+ ?([a-z]+)\b/i.exec(text);
   if (countedWord && isCount && !STRINGS_PATTERN.test(countedWord[1] ?? '')) {
     return { ...base, kind: 'unknown', text: countedWord[0] };

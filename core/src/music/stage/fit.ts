@@ -14,7 +14,7 @@ export function roundUpToHalfMetre(metres: number): number {
   return Math.ceil(metres * 2) / 2;
 }
 
-/** Says "Fits" only of a stage that a manager has measured. */
+/** Reports "Fits" only for a stage that a manager has measured. */
 export function describeFit({ stage, markers }: StagePlan): StageFit {
   const stageSize = formatSize(stage);
   if (markers.length === 0) return { summary: `Stage ${stageSize}`, warning: null };

@@ -69,6 +69,6 @@ export function findMarkerAt(
     .map((marker) => ({ marker, distance: getDistanceToMarker(point, marker) }))
     .filter(({ distance }) => distance <= tolerance)
     .sort((first, second) => first.distance - second.distance);
-  // A near miss of a seat must not select the riser below it.
+  // A point within `tolerance` of a seat must not select the riser below it.
   return (candidates.find(({ marker }) => marker.kind !== 'riser') ?? candidates[0])?.marker;
 }

@@ -151,8 +151,8 @@ export function seatPlayers(
 }
 
 /**
- * Adapts another performance's plan. Who plays the same part again keeps their seat, and a measured
- * `currentStage` keeps its size.
+ * Adapts another performance's plan. A player with the same part in both keeps their seat, and a
+ * measured `currentStage` keeps its size.
  */
 export function copyPlan(
   source: StagePlan,

@@ -2,7 +2,10 @@ import { Component, type ReactNode, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 
-/** On web the chart library loads on demand, which can fail offline. The screen must survive. */
+/**
+ * On web the chart library loads on demand, which can fail offline. That error must not unmount the
+ * screen.
+ */
 class ChartErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 

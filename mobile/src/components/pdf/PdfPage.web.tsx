@@ -2,7 +2,10 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { drawPdfPage, loadRenderer, releaseCanvas, retainPdfDocument } from './pdfjs.web';
 import type * as Native from './PdfPage';
 
-/** pdf.js draws no line thinner than a pixel, which clogs small staves unless they are oversampled. */
+/**
+ * pdf.js draws no line thinner than a pixel, so small staves are too dark unless they are
+ * oversampled.
+ */
 const MIN_PLAIN_PIXEL_WIDTH = 700;
 
 export const preloadPdfRenderer: typeof Native.preloadPdfRenderer = () => {

@@ -15,7 +15,7 @@ export interface PlaceholderProps {
   action?: ButtonAction;
 }
 
-/** Stands where content is empty or could not be loaded. */
+/** Rendered when content is empty or could not be loaded. */
 export function Placeholder({ icon, title, message, action }: PlaceholderProps): ReactNode {
   return (
     <Card style={styles.card}>

@@ -177,7 +177,7 @@ function ConcertPage({ concert, group }: ConcertProps): ReactNode {
   );
 }
 
-/** Everything that one member needs on the night. */
+/** One member's details for the concert. */
 export function ConcertScreen({ performanceId }: { performanceId: string }): ReactNode {
   return (
     <ConcertGate performanceId={performanceId} title="Concert">

@@ -23,7 +23,7 @@ import { ManageChargeSheet } from './ManageChargeSheet';
 /** One person's unpaid charges, oldest first. */
 type Debt = [Charge, ...Charge[]];
 
-/** Whoever has owed for longest comes first. */
+/** Sorted by each debtor's earliest due date. */
 function groupByDebtor(unpaidCharges: Charge[]): Debt[] {
   const debtsByUserId = groupBy(sortByUrgency(unpaidCharges), ({ userId }) => userId);
   return [...debtsByUserId.values()];
@@ -58,7 +58,7 @@ function DebtorRow({
   );
 }
 
-/** Who still owes, across all items. */
+/** The users with unpaid charges, across all items. */
 export function DebtorsView({ group }: { group: Group }): ReactNode {
   const now = useNow();
   const resource = useCharges(group.id, { status: 'open' });

@@ -30,7 +30,10 @@ interface ItemChargeListProps {
   onOpenCharge: (chargeId: string) => void;
 }
 
-/** An item's charges by status. Unpaid ones can be ticked, and ticks outlast a search. */
+/**
+ * An item's charges by status. Unpaid ones can be selected, and the selection persists across
+ * searches.
+ */
 export function ItemChargeList({
   charges,
   selectedIds,

@@ -46,7 +46,7 @@ function BillForm({ group, members }: { group: Group; members: Membership[] }): 
       else goBack();
     },
   });
-  // Someone who leaves while the form is open disappears from the picker, so cannot be unticked.
+  // Someone who leaves while the form is open disappears from the picker, so cannot be deselected.
   const userIds: string[] = members
     .map(({ userId }) => userId)
     .filter((userId) => form.values.userIds.includes(userId));

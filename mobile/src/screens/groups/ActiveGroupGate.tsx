@@ -47,14 +47,14 @@ function VisitorActions(): ReactNode {
   );
 }
 
-/** For a tab that needs a group. A user who has none gets the ways to find one. */
+/** For a tab that needs a group. Without one, it renders the join, create and browse actions. */
 export function ActiveGroupGate({
   title,
   visitorContent,
   children,
 }: {
   title: string;
-  /** Follows the ways to find a group. */
+  /** Rendered after the join, create and browse actions. */
   visitorContent?: ReactNode;
   children: (group: Group) => ReactNode;
 }): ReactNode {

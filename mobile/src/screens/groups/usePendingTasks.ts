@@ -4,7 +4,7 @@ import type { MenuItem } from '../../components/MenuCard';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useManagerSummary } from '../../services/management';
 
-/** What is waiting for a group's managers, each item leading to its screen. */
+/** The pending tasks of a group's managers, as menu items that open their screens. */
 export function usePendingTasks(groupId: string): MenuItem[] {
   const navigation = useNavigation();
   const summary = useRefetchOnFocus(useManagerSummary(groupId)).data;

@@ -24,7 +24,7 @@ interface OpenPartsProps {
   initialPage: number;
 }
 
-/** Opens the file of every part, so that the next work's first page can be drawn ahead. */
+/** Opens the file of every part, so that the next work's first page can be prerendered. */
 function OpenParts({ score, programme, initialPage }: OpenPartsProps): ReactNode {
   const [filesById, setFilesById] = useState<Record<string, PartFiles>>({});
   const [earlierFileRefs, setEarlierFileRefs] = useState<Record<string, string | undefined>>({});

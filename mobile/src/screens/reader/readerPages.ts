@@ -5,7 +5,7 @@ import type { useScoreFile } from '../../services/scoreFiles';
 const A4_SIZE = { width: 595, height: 842 };
 
 export interface PartFiles {
-  /** The file on the stand. */
+  /** The file that is open. */
   file: ReturnType<typeof useScoreFile>;
   earlierFiles: ScoreFile[];
 }
@@ -19,7 +19,7 @@ export interface ReaderPage extends ScorePage {
   part: OpenPart;
 }
 
-/** The pages of all parts in playing order. A part without its file stands as one blank page. */
+/** The pages of all parts in playing order. A part without its file is one blank page. */
 export function listReaderPages(parts: OpenPart[]): ReaderPage[] {
   return parts.flatMap((part) =>
     (part.file.data?.pageSizes ?? [A4_SIZE]).map((size, index) => ({

@@ -2,7 +2,7 @@ import type { ScreenTable } from '../../navigation/screenTable';
 import { ReaderScreen } from './ReaderScreen';
 
 export type ReaderRoutes = {
-  /** With `eventId`, turning runs on through my parts for that event. */
+  /** With `eventId`, paging continues through the user's parts for that event. */
   Reader: { partScoreId: string; eventId?: string };
 };
 

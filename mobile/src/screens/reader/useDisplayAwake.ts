@@ -2,7 +2,10 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 import { AppState } from 'react-native';
 
-/** Unlike `useKeepAwake`, this asks again on return: a browser drops the lock of a hidden tab. */
+/**
+ * Unlike `useKeepAwake`, this requests the lock again in the foreground: a browser releases the
+ * lock of a hidden tab.
+ */
 export function useDisplayAwake(isEnabled: boolean): void {
   const tag = useId();
   useEffect(() => {

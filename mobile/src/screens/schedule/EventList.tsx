@@ -11,9 +11,9 @@ import { ScheduleCard } from './ScheduleCard';
 
 export interface ScheduleViewProps {
   activeGroup: Group;
-  /** The group whose events are listed; null for all my groups. */
+  /** The group whose events are listed; null for all of the user's groups. */
   groupId: string | null;
-  /** Switches between the active group and all my groups. */
+  /** Switches between the active group and all of the user's groups. */
   scopeAction: ButtonAction | undefined;
 }
 

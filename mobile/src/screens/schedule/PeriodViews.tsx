@@ -57,7 +57,7 @@ export function UpcomingView(props: ScheduleViewProps): ReactNode {
 export function PastView(props: ScheduleViewProps): ReactNode {
   const now = useNow();
   const past = useEvents(props.groupId, 'past');
-  // Offline, tonight's rehearsal exists only in the stored upcoming list, and its roll call is due.
+  // Offline, an event that has just ended exists only in the stored upcoming list.
   const upcoming = useEvents(props.groupId, 'upcoming');
   const endedEvents = mergeEvents(upcoming.data, past.data)
     .filter((event) => hasEnded(event, now))

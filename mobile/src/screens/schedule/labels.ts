@@ -69,7 +69,7 @@ export function describeCountdown(startsAt: string, now: Date): string {
   return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
 }
 
-/** Null unless the event has a reply-by date and is still waiting for my answer. */
+/** Null unless the event has a reply-by date and the user has not answered. */
 export function describeReplyBy(event: GroupEvent, now: Date): string | null {
   const { replyBy, startsAt, isCalled, isCancelled, myAnswer } = event;
   if (!replyBy || !isCalled || isCancelled || myAnswer || isRsvpLocked(startsAt, now)) return null;

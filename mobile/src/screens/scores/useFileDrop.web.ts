@@ -2,7 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type * as Native from './useFileDrop';
 
-/** The whole window is the drop target, so that a near miss does not navigate to the PDF. */
+/**
+ * The whole window is the drop target, so that a drop outside the zone does not navigate to the
+ * PDF.
+ */
 export const useFileDrop: typeof Native.useFileDrop = (onDrop) => {
   const isFocused = useIsFocused();
   const [isDragging, setDragging] = useState(false);

@@ -10,7 +10,7 @@ import { chooseMarker } from './editorActions';
 import { getSeatTitle, getSelectionTitle } from './labels';
 import type { EditorProps } from './useStageEditor';
 
-/** Reaches any marker by name, and so without sight or a precise tap. */
+/** Selects any marker by name, which needs no precise tap and works with a screen reader. */
 function FindSheet({ editor, onClose }: EditorProps & { onClose: () => void }): ReactNode {
   const { seats, canvas, selection } = editor;
   const options = [

@@ -52,7 +52,7 @@ function FacetSheet({ name, query, onClose }: FacetSheetProps): ReactNode {
 }
 
 export function GroupFilterBar({ query }: { query: GroupQuery }): ReactNode {
-  // Filters that are on come first, so that none narrows the results from out of sight.
+  // Filters that are on come first, so that no active filter is scrolled out of view.
   const names = [
     ...CHIP_NAMES.filter((name) => query[name]),
     ...CHIP_NAMES.filter((name) => !query[name]),

@@ -21,7 +21,7 @@ import { MatchedText } from '../MatchedText';
 interface GroupResultCardProps {
   group: GroupResult;
   query: string;
-  /** Of several wanted parts, the one with this key is named. */
+  /** Of several vacant parts, the one with this key is named. */
   preferredPartKey: string | undefined;
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MenuCard } from '../../../components/MenuCard';
 
-/** A manager's two ways to fill in the group's history. */
+/** The manager's actions that add past concerts: the form and the CSV import. */
 export function HistoryActions({ groupId }: { groupId: string }): ReactNode {
   const navigation = useNavigation();
   return (

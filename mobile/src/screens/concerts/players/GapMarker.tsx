@@ -4,7 +4,7 @@ import { Column } from '../../../components/Stack';
 import { radii } from '../../../theme/tokens';
 import { defineStyles } from '../../../theme/useTheme';
 
-/** Stands in for the avatar of an empty chair. */
+/** Replaces the avatar for an empty chair. */
 export function GapMarker({ size }: { size: number }): ReactNode {
   return (
     <Column

@@ -14,7 +14,10 @@ interface PlayerPickerProps extends Scope {
   onClose: () => void;
 }
 
-/** Offers everyone who has not said no: first the part's own players, and free ones before busy ones. */
+/**
+ * Offers everyone who has not said no: first the part's own players, and unassigned players before
+ * assigned ones.
+ */
 export function PlayerPicker({ chair, onClose, ...scope }: PlayerPickerProps): ReactNode {
   const { concert, item } = scope;
   const programme = listScopeItems(scope);

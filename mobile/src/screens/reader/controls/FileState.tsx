@@ -4,7 +4,7 @@ import { ResourceView } from '../../../components/states/ResourceView';
 import { spacing } from '../../../theme/tokens';
 import { getClipRect, type PlacedPage } from '../viewport/placedPages';
 
-/** Stands in place of a page whose file is still loading, or could not be loaded. */
+/** Replaces a page whose file is still loading, or could not be loaded. */
 export function FileState({ shownPages }: { shownPages: PlacedPage[] }): ReactNode {
   return shownPages
     .filter(({ page }) => !page.part.file.data)

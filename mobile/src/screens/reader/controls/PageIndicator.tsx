@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/Touchable';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import type { ReaderPage } from '../readerPages';
 
-/** All that remains of the controls in full screen. Pressing it brings them back. */
+/** The only control in full-screen mode. Pressing it shows the others. */
 export function PageIndicator({
   page,
   onPress,

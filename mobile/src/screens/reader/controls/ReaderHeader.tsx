@@ -8,7 +8,7 @@ import { spacing } from '../../../theme/tokens';
 import { isShowingEarlierFile, type OpenPart, type ReaderPage } from '../readerPages';
 import { SaveStatus } from './SaveStatus';
 
-/** A longer part name goes last, so that truncation spares the page number. */
+/** A longer part name goes last, so that the page number is never truncated. */
 const LONG_NAME_LENGTH = 12;
 
 interface ReaderHeaderProps {

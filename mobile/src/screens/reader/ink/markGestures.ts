@@ -22,7 +22,7 @@ function toPagePoint([x, y]: Point, pageRect: Rect): Point {
   ];
 }
 
-/** A pen or highlighter line. One that outgrows a stroke continues in another. */
+/** A pen or highlighter line. Past `MAX_STROKE_POINTS`, it continues as a new stroke. */
 export function startLine(
   pageRect: Rect,
   style: MarkStyle,
@@ -49,7 +49,7 @@ export function startLine(
   };
 }
 
-/** A stamp, or the spot for a text. It follows the pointer until that lifts. */
+/** A stamp, or the position of a text mark. It follows the pointer until release. */
 export function startPlacement(
   pageRect: Rect,
   style: MarkStyle,

@@ -22,7 +22,7 @@ export function transformRect(rect: Rect, { zoom, x, y }: Framing): Rect {
   };
 }
 
-/** Zooms by `scale` and brings what lay under `from` to `to`. */
+/** Zooms by `scale` and translates the content at `from` to `to`. */
 export function moveFraming(framing: Framing, from: Point, to: Point, scale: number): Framing {
   const zoom = clamp(framing.zoom * scale, 1, MAX_ZOOM);
   const ratio = zoom / framing.zoom;
@@ -49,7 +49,7 @@ function limitOffset(offset: number, zoom: number, area: Interval, content: Inte
   );
 }
 
-/** Keeps `content` over the middle of `area`, and in its laid-out place when not zoomed. */
+/** Keeps `content` over the middle of `area`, and at its layout position when not zoomed. */
 export function limitFraming({ zoom, x, y }: Framing, area: Rect, content: Rect): Framing {
   const getXInterval = (rect: Rect): Interval => [rect.x, rect.x + rect.width];
   const getYInterval = (rect: Rect): Interval => [rect.y, rect.y + rect.height];

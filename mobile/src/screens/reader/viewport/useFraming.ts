@@ -11,9 +11,9 @@ const COMMIT_DEBOUNCE_MS = 80;
 const SCROLL_FRACTION = 0.75;
 
 export interface FramingControl {
-  /** Follows the fingers without a render. */
+  /** Updated during a gesture without a React render. */
   animatedFraming: SharedValue<Framing>;
-  /** The zoom at which pages are drawn. It changes once the fingers have lifted. */
+  /** The zoom at which pages are drawn. It changes when a gesture ends. */
   committedZoom: number;
   getFraming: () => Framing;
   startGesture: () => FramingGesture;

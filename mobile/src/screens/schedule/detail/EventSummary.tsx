@@ -20,7 +20,7 @@ import type { EventProps } from '../EventGate';
 import { describeReplyBy, describeStatus, describeTimeRange, EVENT_TYPE_LABELS } from '../labels';
 import { RsvpButtons } from '../RsvpButtons';
 
-/** When the event is, and my answer. */
+/** The event's date and time, and the user's answer. */
 export function EventHeadline({ event, group }: EventProps): ReactNode {
   const now = useNow();
   return (
@@ -52,7 +52,7 @@ export function EventHeadline({ event, group }: EventProps): ReactNode {
   );
 }
 
-/** Where the event is, who is called, what to wear and the notes. */
+/** The event's venue, audience, dress and notes. */
 export function EventDetails({ event, group }: EventProps): ReactNode {
   const { venue, address, dress, notes } = event;
   const location = formatLocation(event);

@@ -16,7 +16,7 @@ import type { EventProps } from '../EventGate';
 interface PlanRowProps {
   eventId: string;
   item: PlanItem;
-  /** My files for the item's work. */
+  /** The user's scores for the item's work. */
   scores: PartScoreSummary[];
   hasTimeColumn: boolean;
 }

@@ -24,7 +24,7 @@ interface ReplyNamesSheetProps {
   onClose: () => void;
 }
 
-/** For managers: who said what, and why. */
+/** For managers: each member's answer and reason. */
 export function ReplyNamesSheet({ title, parts, onClose }: ReplyNamesSheetProps): ReactNode {
   const [filter, setFilter] = useState<AnswerFilter>('all');
   const replies = parts

@@ -16,7 +16,7 @@ export function VenueFields({ form, groupId }: { form: EventForm; groupId: strin
     const similarVenue = knownVenue ?? venues.find(({ venue }) => isSameVenue(venue, name));
     const hasTypedAddress =
       addressField.value !== '' && !venues.some(({ address }) => address === addressField.value);
-    // The previous venue's address must not stay behind, or the map would lead to the wrong place.
+    // Clears the previous venue's address, which would give the map link a wrong location.
     if (knownVenue?.address || !hasTypedAddress) addressField.onChange(similarVenue?.address ?? '');
   }
 

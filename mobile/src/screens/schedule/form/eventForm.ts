@@ -114,7 +114,7 @@ export function isVenueEdited(initial: EventFormValues, edited: EventFormValues)
   return initial.venue !== edited.venue || initial.address !== edited.address;
 }
 
-/** The editor's own verdict or, without one, the same guess that the server makes. */
+/** The editor's explicit choice or, without one, the same heuristic that the server applies. */
 export function hasNewVenue(initial: EventFormValues, edited: EventFormValues): boolean {
   return edited.isNewVenue ?? !isSameVenue(initial.venue, edited.venue);
 }

@@ -28,8 +28,8 @@ export function StageCanvas({ canvas, dimmedIds, ref, ...handlers }: StageCanvas
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
 
-  // The drawing is laid out at the settled zoom, to stay sharp, and scaled back to its fitted size.
-  // `viewportStyle` then never changes in step with a render, which would flicker on a phone.
+  // The drawing is laid out at the committed zoom, to stay sharp, and scaled back to its fitted
+  // size. `viewportStyle` then never changes in step with a render, which would flicker on a phone.
   const { width, depth } = getBoxSize(scene.bounds);
   const maxScale = MAX_BITMAP_LENGTH / PixelRatio.get() / Math.max(width, depth);
   const scale = Math.min(fitScale * committedZoom, maxScale);

@@ -18,7 +18,7 @@ export interface StageCanvasState {
   toStagePoint: (canvasPoint: Point) => Point;
 }
 
-/** How one device looks at a plan: from which side, and how closely. */
+/** The perspective and the viewport of a plan on this device. */
 export function useStageCanvas(plan: StagePlan, seats: Seat[]): StageCanvasState {
   const [view, setView] = useState<StageView>('conductor');
   const viewport = useViewport(getSceneBounds(plan, view));

@@ -27,7 +27,7 @@ export interface Viewport {
   getScale: () => number;
   toScenePoint: (canvasPoint: Point) => Point;
   panBy: (pixels: Point) => void;
-  /** Keeps `focus`, by default the centre of the canvas, in place. */
+  /** `focus`, by default the centre of the canvas, is the fixed point of the zoom. */
   zoomBy: (factor: number, focus?: Point) => void;
   commitZoom: () => void;
   centrePoint: (scenePoint: Point) => void;
