@@ -71,6 +71,18 @@ test('dates are read in the group’s time zone', async () => {
   expect(await listAnswers(sydneyGroup)).toEqual(['no', null]);
 });
 
+test('a new time zone answers events by their new date', async () => {
+  await createAbsence();
+  for (const date of ['2027-01-18', '2027-01-26']) {
+    await createEvent(server, group, { startsAt: `${date}T19:30`, endsAt: `${date}T21:30` });
+  }
+  await group.manager.call(endpoints.updateGroupSettings, {
+    params: group.params,
+    body: { timeZone: 'Asia/Seoul' },
+  });
+  expect(await listAnswers()).toEqual(['no', null]);
+});
+
 test('a later answer overrides the absence, also after the event is edited', async () => {
   const events = await createSeries(group);
   await createAbsence();

@@ -215,6 +215,15 @@ describe('the automatic reminder', () => {
     expect(await countRemindersAt('2027-01-17T10:00:00Z')).toBe(1);
   });
 
+  test('is due at 10:00 in the group’s new time zone', async () => {
+    await group.manager.call(endpoints.updateGroupSettings, {
+      params: group.params,
+      body: { timeZone: 'Europe/Berlin' },
+    });
+    expect(await countRemindersAt('2027-01-17T08:59:00Z')).toBe(0);
+    expect(await countRemindersAt('2027-01-17T09:00:00Z')).toBe(1);
+  });
+
   test('is due the day before a reply-by date', async () => {
     await updateEvent(group, event.id, { replyBy: '2027-01-14' });
     expect(await countRemindersAt('2027-01-13T10:00:00Z')).toBe(1);

@@ -3,7 +3,7 @@ import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate, formatDateTime, shiftDate } from '@ripieno/core/rules/wallClock';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
-import { and, eq, gt, isNull, lte, min, not, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, min, not, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type Context, type Member, runTransaction } from '../../context';
 import { type EventRow, events, rsvps } from '../../db/schema/events';
@@ -86,6 +86,25 @@ export async function scheduleRsvpReminders(transaction: Context, groupId: strin
   if (!next?.runAt) return;
   const options = { runAt: next.runAt, jobKey: `${sendRsvpRemindersJob.name}:${groupId}` };
   await enqueueJob(transaction, sendRsvpRemindersJob, { groupId }, options);
+}
+
+/** Keeps unsent reminders at their hour when the group's time zone changes. Call it under `lockGroup`. */
+export async function moveRsvpReminders(
+  transaction: Context,
+  groupId: string,
+  timeZone: string,
+): Promise<void> {
+  const rows = await transaction.db
+    .select()
+    .from(events)
+    .where(isAwaitingReminder(transaction, groupId));
+  const eventIds = rows.map(({ id }) => id);
+  const times = rows.map((event) => getReminderTime(transaction, event, timeZone).toISOString());
+  await transaction.db.execute(sql`
+    update ${events} set remind_at = moved.remind_at
+    from unnest(${sql.param(eventIds)}::uuid[], ${sql.param(times)}::timestamptz[]) as moved (event_id, remind_at)
+    where ${events.id} = moved.event_id`);
+  await scheduleRsvpReminders(transaction, groupId);
 }
 
 export const sendRsvpRemindersJob: Job<{ groupId: string }> = {

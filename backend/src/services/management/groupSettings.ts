@@ -1,10 +1,13 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import type { GroupSettings } from '@ripieno/core/contracts/management';
+import { topicSchema } from '@ripieno/core/contracts/topics';
 import { eq } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { groups } from '../../db/schema/groups';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { reindexGroup } from '../browse/reindexGroup';
+import { moveRsvpReminders } from '../events/reminders';
+import { refreshUpcomingRsvpCounts } from '../events/rsvpCounts';
 import { assertCurrency, assertTimeZone } from '../groups/locale';
 import { lockGroup } from '../groups/lockGroup';
 import { getMyGroup } from '../groups/myGroups';
@@ -24,14 +27,15 @@ export function updateGroupSettings(
       .update(groups)
       .set({ name, type, timeZone, currency })
       .where(eq(groups.id, groupId));
-    if (timeZone !== before.timeZone) await moveNoticeDeadlines(transaction, groupId, timeZone);
+    if (timeZone !== before.timeZone) {
+      // An event can now fall on another date, and so enter or leave a member's absence.
+      await refreshUpcomingRsvpCounts(transaction, groupId);
+      await moveRsvpReminders(transaction, groupId, timeZone);
+      await moveNoticeDeadlines(transaction, groupId, timeZone);
+    }
     await reindexGroup(transaction, groupId);
-    await broadcastInvalidation(transaction, { groupId }, [
-      'groups',
-      'events',
-      'performances',
-      'dues',
-    ]);
+    // Most responses hold the group's name or a time in its zone.
+    await broadcastInvalidation(transaction, { groupId }, topicSchema.options);
     return getMyGroup(transaction, userId, groupId);
   });
 }
