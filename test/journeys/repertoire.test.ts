@@ -9,6 +9,7 @@ import {
   selectTab,
   test,
 } from '../support/journey';
+import { createPointers, slidePointer } from '../support/pointers';
 import { uploadScore } from '../support/scores';
 
 test('a manager adds a work and its details, and a member reads them', async ({
@@ -78,4 +79,27 @@ test('a manager adds, renames, reorders and deletes parts', async ({ server, ope
   await expect
     .poll(async () => (await singer.call(endpoints.listMyGroups, {})).items[0])
     .toMatchObject({ part: 'Bass', parts: expectedNames.map((name) => ({ name })) });
+});
+
+test('a list scrolls while a row is held at its bottom edge', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  const [firstName, ...otherNames] = group.parts.map(({ name }) => name);
+  const page = await openDevice({ user: group.manager, path: `/groups/${group.id}/parts` });
+  const findHandle = (name) => page.getByRole('button', { name: `Reorder ${name}`, exact: true });
+  const { x, y } = await findHandle(firstName).boundingBox();
+  const lastHandle = findHandle(otherNames.at(-1));
+  await expect(lastHandle).not.toBeInViewport();
+
+  const { finger } = await createPointers(page);
+  await finger.press([x + 20, y + 20]);
+  await slidePointer(finger, [x + 20, y + 20], [x + 20, page.viewportSize().height - 1], 30);
+  const getTop = async (handle) => (await handle.boundingBox()).y;
+  await expect
+    .poll(async () => (await getTop(findHandle(firstName))) - (await getTop(lastHandle)))
+    .toBeGreaterThan(0);
+  await finger.lift();
+
+  await expect
+    .poll(async () => (await group.manager.call(endpoints.listMyGroups, {})).items[0].parts)
+    .toMatchObject([...otherNames, firstName].map((name) => ({ name })));
 });

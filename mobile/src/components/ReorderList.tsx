@@ -34,6 +34,10 @@ function findDropIndex(heights: number[], fromIndex: number, translationY: numbe
   return index;
 }
 
+function sumHeights(heights: number[]): number {
+  return heights.reduce((total, height) => total + height, 0);
+}
+
 /** How far the row at `index` shifts to make room for the dragged row. */
 function getShiftY(heights: number[], index: number, { fromIndex, toIndex }: Drag): number {
   const draggedHeight = heights[fromIndex] ?? 0;
@@ -88,6 +92,8 @@ export function ReorderList<Item>({
             rowCount={items.length}
             isDragged={drag?.fromIndex === index}
             shiftY={drag ? getShiftY(heights, index, drag) : 0}
+            heightAbove={sumHeights(heights.slice(0, index))}
+            heightBelow={sumHeights(heights.slice(index + 1))}
             isExpanded={expandedKey === key}
             onToggle={() => setExpandedKey(expandedKey === key ? null : key)}
             onMeasure={(height) => setHeightsByKey((current) => ({ ...current, [key]: height }))}

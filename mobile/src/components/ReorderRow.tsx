@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
+import { useDragScroller } from './DragScrollView';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
@@ -18,6 +19,9 @@ interface ReorderRowProps {
   rowCount: number;
   isDragged: boolean;
   shiftY: number;
+  /** The total heights of the rows before and after this one. */
+  heightAbove: number;
+  heightBelow: number;
   isExpanded: boolean;
   onToggle: () => void;
   onMeasure: (height: number) => void;
@@ -57,18 +61,36 @@ export function ReorderRow(props: ReorderRowProps): ReactNode {
   const hasDragged = useSharedValue(false);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
 
+  const scroller = useDragScroller();
+
+  useEffect(() => {
+    // A row that another manager removes during the drag gets no end event.
+    if (isDragged) return () => void scroller.endDrag();
+  }, [isDragged, scroller]);
+
+  function moveRow(distance: number): void {
+    translationY.set(distance);
+    onDrag(distance);
+  }
+
   const pan = Gesture.Pan()
     .withTestId(`reorder:${label}`)
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate((event) => {
       hasDragged.set(true);
-      translationY.set(event.translationY);
-      onDrag(event.translationY);
+      scroller.updateDrag({
+        absoluteY: event.absoluteY,
+        translationY: event.translationY,
+        minTranslationY: -props.heightAbove,
+        maxTranslationY: props.heightBelow,
+        onMove: moveRow,
+      });
     })
     .onEnd((event, isCompleted) => {
+      const scrollDistance = scroller.endDrag();
       translationY.set(0);
-      onDrop(isCompleted ? event.translationY : 0);
+      onDrop(isCompleted ? event.translationY + scrollDistance : 0);
       setTimeout(() => hasDragged.set(false));
     });
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useBottomClearance, useGutter } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
+import { DragScrollView } from '../DragScrollView';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 
 interface ScrollFrameProps extends FrameProps {
@@ -23,7 +24,7 @@ export function ScrollFrame({ onRefresh, children, ...frameProps }: ScrollFrameP
   };
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
+      <DragScrollView
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         refreshControl={
@@ -31,7 +32,7 @@ export function ScrollFrame({ onRefresh, children, ...frameProps }: ScrollFrameP
         }
       >
         {children}
-      </ScrollView>
+      </DragScrollView>
     </ScreenFrame>
   );
 }

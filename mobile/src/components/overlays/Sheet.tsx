@@ -1,10 +1,11 @@
 import { type ReactNode, useRef } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideWindow } from '../../hooks/useLayout';
 import { radii, spacing } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
+import { DragScrollView } from '../DragScrollView';
 import { RoundButton } from '../RoundButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -51,9 +52,9 @@ function SheetPanel({ title, onClose, toolbar, footer, children }: SheetProps): 
         </Row>
         {toolbar ? <Column style={styles.section}>{toolbar}</Column> : null}
         {/* Focusable, so that a keyboard can scroll content that holds no control. */}
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <DragScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
           <Column style={styles.section}>{children}</Column>
-        </ScrollView>
+        </DragScrollView>
         {footer ? (
           <Column gap="sm" style={styles.section}>
             {footer}
