@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import { sendAnnouncement } from '@ripieno/test/support/announcements';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
+import { openSocket } from '@ripieno/test/support/socketClient';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { mailUnreadItemsJob } from '../src/services/inbox/unreadMail';
 import { server } from './server';
@@ -60,6 +61,17 @@ test('search finds a word of the body without its accents', async () => {
   await sendAnnouncement(group, { title: 'Parts', body: 'The Dvořák has arrived.' });
   await sendAnnouncement(group);
   expect(await listTitles(violist, { q: 'dvor' })).toEqual(['Parts']);
+});
+
+test('reading an announcement makes a manager’s device refetch its readers', async () => {
+  const socket = await openSocket(server.url, group.manager.token);
+  const countInvalidations = () =>
+    socket.messages.filter(({ topics }) => topics?.includes('announcements')).length;
+  await sendAnnouncement(group);
+  await expect.poll(countInvalidations).toBe(1);
+  await markRead(oboist);
+  await expect.poll(countInvalidations).toBe(2);
+  socket.close();
 });
 
 test('managers see who has read an announcement', async () => {

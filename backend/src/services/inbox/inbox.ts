@@ -6,6 +6,7 @@ import { definePreparedQuery, equalsAny } from '../../db/queries';
 import { groups } from '../../db/schema/groups';
 import { inboxItems, notifications } from '../../db/schema/inbox';
 import { broadcastInvalidation } from '../../realtime/broadcast';
+import { broadcastReadReceipts } from '../announcements/readReceipts';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -80,7 +81,7 @@ export async function listDeliveries(
 /** Without `ids`, marks every item. */
 export function markInboxRead(context: Context, userId: string, ids?: string[]): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await transaction.db
+    const readItems = await transaction.db
       .update(inboxItems)
       .set({ readAt: context.clock.now() })
       .where(
@@ -89,7 +90,12 @@ export function markInboxRead(context: Context, userId: string, ids?: string[]):
           isNull(inboxItems.readAt),
           ids && equalsAny(inboxItems.notificationId, ids),
         ),
-      );
+      )
+      .returning({ id: inboxItems.notificationId });
     await broadcastInvalidation(transaction, { userId }, ['inbox']);
+    await broadcastReadReceipts(
+      transaction,
+      readItems.map(({ id }) => id),
+    );
   });
 }
