@@ -77,6 +77,14 @@ test('a file that is not a picture is refused and the text is kept', async ({
   await expect(phone.getByLabel('Your post')).toHaveValue('Look at this');
 });
 
+test('leaving a post that has only a photo asks first', async ({ server, openDevice }) => {
+  const phone = await openDevice({ user: await createUser(server), path: '/posts/new' });
+  await choosePhoto(phone, await readPhoto());
+  await expect(phone.getByRole('button', { name: 'Change photo' })).toBeVisible();
+  await pressButton(phone, 'Back');
+  await expect(phone.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+});
+
 test('a user adds a profile photo', async ({ server, openDevice }) => {
   const user = await createUser(server);
   const phone = await openDevice({ user, path: '/profile/edit' });

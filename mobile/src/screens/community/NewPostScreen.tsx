@@ -34,7 +34,11 @@ export function NewPostScreen({ groupId }: { groupId?: string }): ReactNode {
   ];
 
   return (
-    <FormFrame header={<TitleBar title="New post" />} form={form} submitLabel="Post">
+    <FormFrame
+      header={<TitleBar title="New post" />}
+      form={{ ...form, isDirty: form.isDirty || photo !== null }}
+      submitLabel="Post"
+    >
       <Card>
         <TextField label="Your post" multiline autoFocus {...form.bindField('body')} />
         <Row justify="flex-end">
