@@ -1,5 +1,6 @@
 import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
+import { getEvent, updateEvent } from '@ripieno/test/support/events';
 import {
   createEvent,
   createGroup,
@@ -175,6 +176,18 @@ describe('guests', () => {
       'Dress',
       'Concert',
     ]);
+  });
+
+  test('a guest is called to a concert for chosen people', async () => {
+    await updateEvent(group, concert.eventId, {
+      audience: 'people',
+      audienceUserIds: [group.manager.id],
+    });
+    const guest = await createGuest(server, group, concert.eventId);
+    expect(await getEvent(guest, concert.eventId)).toMatchObject({
+      isCalled: true,
+      rsvpCounts: { noReply: 2 },
+    });
   });
 
   test('a guest notice without an event gives a whole membership marked as guest', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
+import { updateEvent } from '@ripieno/test/support/events';
 import { createEvent, createGroup, createUser } from '@ripieno/test/support/factories';
 import { createNotice } from '@ripieno/test/support/recruitment';
 import { beforeEach, expect, test } from 'vitest';
@@ -86,4 +87,14 @@ test('another group’s event is refused', async () => {
   await expect(createNotice(server, group, { eventId: event.id })).rejects.toHaveProperty(
     'fields.eventId',
   );
+});
+
+test.each([
+  ['guest', 'closed'],
+  ['member', 'open'],
+])('cancelling an event leaves its %s notice %s', async (kind, status) => {
+  const concert = await createEvent(server, group, { type: 'performance' });
+  const notice = await createNotice(server, group, { kind, eventId: concert.id });
+  await updateEvent(group, concert.id, { isCancelled: true });
+  expect(await getNotice(notice)).toMatchObject({ status });
 });

@@ -1,6 +1,6 @@
 import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
-import { createGroup, createMember } from '@ripieno/test/support/factories';
+import { createEvent, createGroup, createMember } from '@ripieno/test/support/factories';
 import { uploadScore } from '@ripieno/test/support/scores';
 import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, expect, test } from 'vitest';
@@ -86,6 +86,11 @@ test('another group’s part cannot be the replacement', async () => {
 test('a part with chairs in a coming concert cannot be deleted', async () => {
   await seatViolist();
   await expect(deleteViola()).rejects.toThrow('“Spring Concert” has chairs for Viola');
+});
+
+test('a part with a coming sectional of its own cannot be deleted', async () => {
+  await createEvent(server, group, { audience: 'parts', audienceParts: ['Viola'] });
+  await expect(deleteViola()).rejects.toThrow('calls only Viola');
 });
 
 test('a part with a file of its own cannot be deleted', async () => {

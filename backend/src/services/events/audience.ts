@@ -72,6 +72,20 @@ async function insertCalledPeople(
     from unnest(${sql.param(eventIds)}::uuid[]) as event_id, unnest(${sql.param(userIds)}::uuid[]) as user_id`);
 }
 
+/** Adds the user to those called to a performance's own event, if it calls chosen people. */
+export async function callToPerformance(
+  { db }: Context,
+  performanceId: string,
+  userId: string,
+): Promise<void> {
+  await db.execute(sql`
+    insert into ${eventPeople} (event_id, user_id)
+    select ${events.id}, ${userId}::uuid from ${events}
+    where ${events.performanceId} = ${performanceId}
+      and ${events.type} = 'performance' and ${events.audience} = 'people'
+    on conflict do nothing`);
+}
+
 /** Replaces the parts or people called to the events. Without `audience` it changes nothing. */
 export async function saveAudience(
   transaction: Context,

@@ -19,6 +19,7 @@ import { FieldError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { reindexGroup } from '../browse/reindexGroup';
 import { lockGroup } from '../groups/lockGroup';
+import { closeGuestNotices } from '../recruitment/writeNotices';
 import { getGroupDate } from '../shared/groupTime';
 import { buildSinglePage } from '../shared/pagination';
 import { listCalledUserIds, saveAudience } from './audience';
@@ -186,6 +187,7 @@ export function updateEvent(
       .onConflictDoUpdate({ target: events.id, set: REPLACE_EVERY_COLUMN });
     if (event.type === 'performance') await updateLinkedPerformances(transaction, eventIds);
     await saveAudience(transaction, groupId, eventIds, update);
+    if (update.isCancelled) await closeGuestNotices(transaction, groupId, eventIds);
     await notifyEventEdits(transaction, caller, edits, { previousUserIds, isNewVenue });
 
     // Correcting a past event must not recount it against today's roster.

@@ -1,12 +1,13 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { eventParts, events } from '../../db/schema/events';
 import { chairs, performances, programItems } from '../../db/schema/performances';
 import { noticeParts, notices } from '../../db/schema/recruitment';
 import { partScoreParts, partScores } from '../../db/schema/scores';
 import { works } from '../../db/schema/works';
 import { RuleError } from '../../errors';
 
-/** Refuses when deleting `part` would empty a concert's section, a file or an open notice. */
+/** Refuses when deleting `part` would empty a concert's section, a sectional, a file or an open notice. */
 export async function assertPartUnused(
   { db, clock }: Context,
   groupId: string,
@@ -31,6 +32,21 @@ export async function assertPartUnused(
       'part_in_use',
       `“${concert.title}” has chairs for ${part}. Remove them, or wait until two weeks after the concert.`,
     );
+  }
+
+  const [sectional] = await db
+    .select({ title: events.title })
+    .from(events)
+    .innerJoin(eventParts, eq(eventParts.eventId, events.id))
+    .where(
+      and(eq(events.groupId, groupId), gt(events.endsAt, clock.now()), not(events.isCancelled)),
+    )
+    .groupBy(events.id)
+    .having(sql`every(${eventParts.part} = ${part})`)
+    .limit(1);
+  if (sectional) {
+    const message = `“${sectional.title}” calls only ${part}. Change who is called, or cancel it first.`;
+    throw new RuleError('part_in_use', message);
   }
 
   const [score] = await db

@@ -35,7 +35,7 @@ async function requestGuestReviews(transaction: Context): Promise<void> {
       kind: 'membership',
       groupId,
       title: `Keep or release ${formatCount(guestCount, 'guest')}`,
-      body: 'The concert that they joined for is over.',
+      body: 'The concert that they joined for is over or cancelled.',
       link: `/groups/${groupId}/members`,
     });
     await broadcastInvalidation(transaction, { groupId }, ['members']);

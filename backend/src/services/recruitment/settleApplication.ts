@@ -7,6 +7,7 @@ import { applications, notices } from '../../db/schema/recruitment';
 import { ConflictError, NotFoundError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { assignGuestToChair } from '../concerts/writeChairs';
+import { callToPerformance } from '../events/audience';
 import { lockGroup } from '../groups/lockGroup';
 import { listParts, resolvePartName } from '../groups/parts';
 import { notifyUsers } from '../inbox/notifyUsers';
@@ -61,6 +62,7 @@ async function admitGuest(
   const hasOtherEngagement =
     current && !current.isGuestReviewDue && current.guestPerformanceId !== performanceId;
 
+  if (performanceId) await callToPerformance(transaction, performanceId, userId);
   await activateMembership(transaction, {
     groupId,
     userId,

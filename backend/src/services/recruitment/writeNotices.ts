@@ -2,7 +2,7 @@ import type { Notice, NoticeInput, NoticeUpdate } from '@ripieno/core/contracts/
 import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { and, eq } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
-import { getOnlyRow } from '../../db/queries';
+import { equalsAny, getOnlyRow } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { noticeParts, notices } from '../../db/schema/recruitment';
 import { FieldError } from '../../errors';
@@ -86,6 +86,27 @@ export function updateNotice(
     }
     return storeNotice(transaction, caller, after);
   });
+}
+
+/** Closes the notices that ask for guests at `eventIds`. Call it under `lockGroup`. */
+export async function closeGuestNotices(
+  transaction: Context,
+  groupId: string,
+  eventIds: string[],
+): Promise<void> {
+  const { rowCount } = await transaction.db
+    .update(notices)
+    .set({ status: 'closed' })
+    .where(
+      and(
+        eq(notices.groupId, groupId),
+        eq(notices.kind, 'guest'),
+        equalsAny(notices.eventId, eventIds),
+      ),
+    );
+  if (rowCount === 0) return;
+  await reindexGroup(transaction, groupId);
+  await broadcastInvalidation(transaction, { groupId }, ['notices']);
 }
 
 /** Keeps each deadline at the end of its day when the group's time zone changes. */
