@@ -129,3 +129,14 @@ test('signing out everywhere closes the sessions of other devices', async () => 
   await expect(tablet.call(endpoints.getUser, {})).rejects.toMatchObject({ status: 401 });
   expect(await socket.closeCode).toBe(4401);
 });
+
+test('a new name makes the group’s devices refetch the roster', async () => {
+  const group = await createGroup(server);
+  const member = await createMember(server, group);
+  const socket = await openSocket(server.url, group.manager.token);
+  await member.call(endpoints.updateUser, { body: { displayName: 'Ada Reed' } });
+  await expect
+    .poll(() => socket.messages)
+    .toContainEqual({ type: 'invalidate', topics: expect.arrayContaining(['members', 'posts']) });
+  socket.close();
+});

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { endpoints } from '@ripieno/core';
 import { createGroup, type TestGroup } from '@ripieno/test/support/factories';
+import { createNotice } from '@ripieno/test/support/recruitment';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { getMediaPath } from '../src/media/mediaStore';
@@ -128,4 +129,14 @@ test('the clean-up job keeps a picture that is in use', async () => {
   server.clock.setTime('2027-02-11T12:00:00Z');
   await deleteUnusedFilesJob.run(server.context, null);
   expect((await download(picture)).status).toBe(200);
+});
+
+test('a logo is listed with my groups and with the group’s notices', async () => {
+  const content = new Uint8Array(await createImage(40, 40).png().toBuffer());
+  const { fileRef: logoRef } = await group.manager.call(endpoints.saveGroupPicture, {
+    params: { ...group.params, kind: 'logo' },
+    file: new File([content], 'logo.png'),
+  });
+  expect((await group.manager.call(endpoints.listMyGroups, {})).items).toMatchObject([{ logoRef }]);
+  expect((await createNotice(server, group)).group).toMatchObject({ logoRef });
 });

@@ -29,6 +29,7 @@ export const groupSchema = z.object({
   type: groupTypeSchema,
   region: z.string(),
   intro: z.string(),
+  logoRef: idSchema.nullable(),
   isPublic: z.boolean(),
   timeZone: z.string(),
   /** The current offset of `timeZone`, so that devices need no time zone database. */

@@ -21,7 +21,7 @@ export const NOTICE_STATUSES = ['open', 'closed'] as const;
 const noticeSchema = z.object({
   id: idSchema,
   groupId: idSchema,
-  group: groupSchema.pick({ name: true, type: true, region: true, timeZone: true }),
+  group: groupSchema.pick({ name: true, type: true, region: true, timeZone: true, logoRef: true }),
   kind: z.enum(NOTICE_KINDS),
   parts: z.array(z.string()),
   eventId: idSchema.nullable(),

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../components/Avatar';
 import { Button } from '../components/Button';
 import { OptionRow } from '../components/fields/OptionRow';
 import { Icon } from '../components/Icon';
 import { Sheet } from '../components/overlays/Sheet';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { GroupLogo } from '../screens/browse/GroupLogo';
 import { describeMembership } from '../screens/groups/labels';
 import { useActiveGroup, useMyGroups } from '../services/groups';
 import { setActiveGroupId } from '../stores/preferences';
@@ -56,7 +56,7 @@ export function GroupSwitcher(): ReactNode {
                 role="radio"
                 label={group.name}
                 detail={describeMembership(group)}
-                leading={<Avatar name={group.name} />}
+                leading={<GroupLogo name={group.name} source={group.logoRef} size={40} />}
                 isSelected={group.id === activeGroup.id}
                 onPress={() => selectGroup(group.id)}
               />

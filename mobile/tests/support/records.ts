@@ -26,6 +26,7 @@ export const group = {
   intro: '',
   isPublic: true,
   timeZone: 'UTC',
+  logoRef: null,
   utcOffsetMinutes: 0,
   currency: 'GBP',
   parts: [{ id: randomUUID(), name: 'Violin II', instrument: 'violin' }],

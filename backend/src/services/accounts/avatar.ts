@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { users } from '../../db/schema/accounts';
 import type { MediaSource } from '../../media/mediaStore';
 import { deletePictures, storePicture } from '../files/pictures';
-import { getUser } from './profile';
+import { broadcastProfileChange, getUser } from './profile';
 
 const AVATAR_SIZE = { maxSide: 384, isSquare: true };
 
@@ -17,6 +17,7 @@ export async function setAvatar(
   const avatarRef = source && (await storePicture(context, 'avatar', source, AVATAR_SIZE)).fileRef;
   const user = await getUser(context, userId);
   await context.db.update(users).set({ avatarRef }).where(eq(users.id, userId));
+  await broadcastProfileChange(context, userId);
   await deletePictures(context, [user.avatarRef]);
   return { ...user, avatarRef };
 }

@@ -97,6 +97,7 @@ export async function replaceGroupPicture(
       .from(groupProfiles)
       .where(eq(groupProfiles.groupId, groupId));
     await saveProfile(transaction, { groupId, [column]: fileRef });
+    await broadcastInvalidation(transaction, { groupId }, ['groups', 'browse', 'notices']);
     return profile?.[column] ?? null;
   });
   await deletePictures(context, [previousRef]);

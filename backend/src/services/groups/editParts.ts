@@ -9,6 +9,7 @@ import { parts } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { chairs } from '../../db/schema/performances';
 import { ConflictError, FieldError, NotFoundError, RuleError } from '../../errors';
+import { broadcastInvalidation } from '../../realtime/broadcast';
 import { reindexGroup } from '../browse/reindexGroup';
 import { recordPerformers } from '../concerts/recordPerformers';
 import { propagateRosterChange } from '../members/membership';
@@ -26,6 +27,12 @@ function changeParts<Result>(
     const result = await change(transaction, await listParts(transaction, groupId));
     await propagateRosterChange(transaction, groupId);
     await reindexGroup(transaction, groupId);
+    await broadcastInvalidation(transaction, { groupId }, [
+      'announcements',
+      'browse',
+      'notices',
+      'repertoire',
+    ]);
     return result;
   });
 }

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { definePreparedQuery, getOnlyRow } from '../../db/queries';
 import { groups, parts } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
+import { groupLogoRef } from '../browse/groupLogo';
 import { isActiveMemberOf } from '../members/access';
 import { formatGroupTime, getUtcOffsetMinutes } from '../shared/groupTime';
 import { buildSinglePage } from '../shared/pagination';
@@ -13,6 +14,7 @@ const getMyGroupsQuery = definePreparedQuery((db) =>
   db
     .select({
       group: groups,
+      logoRef: groupLogoRef,
       membership: { role: memberships.role, part: memberships.part, isGuest: memberships.isGuest },
       memberCount: db.$count(memberships, isActiveMemberOf(groups.id)),
       parts: sql<Part[]>`(
@@ -31,11 +33,12 @@ const getMyGroupsQuery = definePreparedQuery((db) =>
 export async function listMyGroups({ db, clock }: Context, userId: string): Promise<Page<Group>> {
   const rows = await getMyGroupsQuery(db).execute({ userId });
   return buildSinglePage(
-    rows.map(({ group, membership, memberCount, parts }) => {
+    rows.map(({ group, logoRef, membership, memberCount, parts }) => {
       const isManager = membership.role === 'manager';
       return {
         ...group,
         ...membership,
+        logoRef,
         memberCount,
         parts,
         utcOffsetMinutes: getUtcOffsetMinutes(clock.now(), group.timeZone),

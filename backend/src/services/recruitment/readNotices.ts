@@ -6,6 +6,7 @@ import { events } from '../../db/schema/events';
 import { groups, parts } from '../../db/schema/groups';
 import { noticeParts, notices } from '../../db/schema/recruitment';
 import { NotFoundError } from '../../errors';
+import { groupLogoRef } from '../browse/groupLogo';
 import { isListedGroup } from '../browse/visibility';
 import { listManagerIds } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
@@ -29,7 +30,13 @@ export const fromNoticeParts = sql`
 
 export const noticeColumns = {
   notice: notices,
-  group: { name: groups.name, type: groups.type, region: groups.region, timeZone: groups.timeZone },
+  group: {
+    name: groups.name,
+    type: groups.type,
+    region: groups.region,
+    timeZone: groups.timeZone,
+    logoRef: groupLogoRef,
+  },
   isListed: isListedGroup,
   parts: sql<string[]>`array(select ${parts.name} ${fromNoticeParts} order by ${parts.position})`,
 };

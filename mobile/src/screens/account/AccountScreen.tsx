@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { User } from '@ripieno/core/contracts/accounts';
 import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { Avatar, getNameTone } from '../../components/Avatar';
+import { Avatar } from '../../components/Avatar';
 import { Card, ListCard } from '../../components/Card';
 import { toOptions } from '../../components/fields/option';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
@@ -19,6 +19,7 @@ import { TwoPanes } from '../../components/TwoPanes';
 import { useMyGroups } from '../../services/groups';
 import { useUser } from '../../services/profile';
 import { usePreferencesStore } from '../../stores/preferences';
+import { GroupLogo } from '../browse/GroupLogo';
 import { PerformanceRecordList } from '../concerts/PerformanceRecordList';
 import { FormerGroupDues } from '../dues/FormerGroupDues';
 import { describeMembership } from '../groups/labels';
@@ -53,7 +54,7 @@ function MyGroups(): ReactNode {
         {groups.map((group) => (
           <ListRow
             key={group.id}
-            leading={<Avatar name={group.name} tone={getNameTone(group.name)} />}
+            leading={<GroupLogo name={group.name} source={group.logoRef} size={40} />}
             title={group.name}
             titleVariant="name"
             subtitle={describeMembership(group)}

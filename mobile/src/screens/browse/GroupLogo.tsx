@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '../../components/Avatar';
+import { Avatar, getNameTone } from '../../components/Avatar';
 import { Picture } from '../../components/Picture';
 import type { PictureSource } from '../../services/pictures';
-import { lightTheme, type Tone } from '../../theme/tokens';
-
-const TONES: Tone[] = ['accent', 'woodwind', 'brass', 'percussion', 'voice'];
+import { lightTheme } from '../../theme/tokens';
 
 interface GroupLogoProps {
   name: string;
@@ -14,8 +12,7 @@ interface GroupLogoProps {
 
 /** Without a logo, shows the group's initials in a colour that follows from its name. */
 export function GroupLogo({ name, source, size = 48 }: GroupLogoProps): ReactNode {
-  if (source === null)
-    return <Avatar name={name} size={size} tone={TONES[name.length % TONES.length]} />;
+  if (source === null) return <Avatar name={name} size={size} tone={getNameTone(name)} />;
   // Logos are drawn for paper, so they lie on white in both themes.
   const tile = {
     width: size,

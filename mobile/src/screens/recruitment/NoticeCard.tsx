@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Notice } from '@ripieno/core/contracts/notices';
 import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { GroupLogo } from '../browse/GroupLogo';
 import { GROUP_TYPE_LABELS } from '../groups/labels';
 import { NoticeBadges } from './NoticeBadges';
 
@@ -17,12 +17,12 @@ export function NoticeCard({
   showsGroup?: boolean;
 }): ReactNode {
   const navigation = useNavigation();
-  const { name, type, region } = notice.group;
+  const { name, type, region, logoRef } = notice.group;
   return (
     <Card onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}>
       {showsGroup && (
         <Row gap="md">
-          <Avatar name={name} size={46} />
+          <GroupLogo name={name} source={logoRef} />
           <Column gap="none" fills>
             <Text variant="name">{name}</Text>
             <Text variant="detail" color="secondary">

@@ -3,7 +3,6 @@ import type { NoticeDetail } from '@ripieno/core/contracts/notices';
 import { findNoticeRefusal, NOTICE_REFUSALS } from '@ripieno/core/rules/notices';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
@@ -19,6 +18,7 @@ import { useNow } from '../../hooks/useNow';
 import { shareLink } from '../../navigation/shareLink';
 import { useGroup } from '../../services/groups';
 import { updateNotice, useNotice } from '../../services/notices';
+import { GroupLogo } from '../browse/GroupLogo';
 import { GROUP_TYPE_LABELS } from '../groups/labels';
 import { describeEventTime, EVENT_TYPE_LABELS } from '../schedule/labels';
 import { ApplyButton } from './ApplyButton';
@@ -121,7 +121,7 @@ function NoticeOverview({ notice }: { notice: NoticeDetail }): ReactNode {
       </Card>
       <ListCard>
         <ListRow
-          leading={<Avatar name={group.name} size={46} />}
+          leading={<GroupLogo name={group.name} source={group.logoRef} />}
           title={group.name}
           titleVariant="name"
           subtitle={joinDetails(GROUP_TYPE_LABELS[group.type], group.region)}
