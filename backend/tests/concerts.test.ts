@@ -1,9 +1,9 @@
-import { listInbox } from '@ripieno/test/support/inbox';
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
 import { MAX_PROGRAMME_ITEMS } from '@ripieno/core/contracts/programmes';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
 import { createGroup, createUser } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { activateMembership } from '../src/services/members/membership';

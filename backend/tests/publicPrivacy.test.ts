@@ -190,14 +190,14 @@ describe('people', () => {
       displayName: 'Shown Oboist',
       part: 'Oboe',
     });
-    const hidden = await createMember(server, group, {
+    const hiddenMember = await createMember(server, group, {
       displayName: 'Hidden Oboist',
       part: 'Oboe',
       isNamePublic: false,
     });
-    for (const member of [namedMember, hidden])
+    for (const member of [namedMember, hiddenMember])
       await saveRsvp(server, member, concert.eventId, 'yes');
-    return { group, shown: namedMember, hidden, params: { ...group.params, ...concert.params } };
+    return { group, namedMember, hiddenMember, params: { ...group.params, ...concert.params } };
   }
 
   test('a signed-in reader sees public names and counts hidden ones', async () => {
@@ -218,11 +218,11 @@ describe('people', () => {
   });
 
   test('no public reply holds a hidden name, user id, address or invite code', async () => {
-    const { group, namedMember, hidden, params } = await createConcertWithPerformers();
+    const { group, namedMember, hiddenMember, params } = await createConcertWithPerformers();
     const secrets = [
-      hidden.displayName,
+      hiddenMember.displayName,
       group.inviteCode,
-      ...[namedMember, hidden, group.manager].flatMap(({ id, email }) => [id, email]),
+      ...[namedMember, hiddenMember, group.manager].flatMap(({ id, email }) => [id, email]),
     ];
     for (const client of [server.anonymous, await createUser(server), group.manager]) {
       const text = JSON.stringify(await readPublicReplies(client, params));

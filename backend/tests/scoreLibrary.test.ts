@@ -1,9 +1,9 @@
-import { listInbox } from '@ripieno/test/support/inbox';
-import { removeMember } from '@ripieno/test/support/members';
 import { existsSync } from 'node:fs';
 import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
 import { createGroup, createMember, createUser } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
+import { removeMember } from '@ripieno/test/support/members';
 import { createPdf, uploadScore } from '@ripieno/test/support/scores';
 import { createWork } from '@ripieno/test/support/works';
 import { describe, expect, test } from 'vitest';

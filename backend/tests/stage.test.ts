@@ -1,10 +1,10 @@
-import { removeMember } from '@ripieno/test/support/members';
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
 import { MAX_MARKER_COUNT } from '@ripieno/core/contracts/stage';
 import { createMarker } from '@ripieno/core/music/stage/markers';
 import { createConcert, insertProgrammeItem } from '@ripieno/test/support/concerts';
 import { createGroup, createMember, createUser } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import { readPdfText } from '@ripieno/test/support/pdfText';
 import { createGuest } from '@ripieno/test/support/recruitment';
 import { createStageLayout, readStageLayout } from '@ripieno/test/support/stage';

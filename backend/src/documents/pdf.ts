@@ -1,5 +1,5 @@
-import { sumBy } from '@ripieno/core/rules/numbers';
 import { buffer } from 'node:stream/consumers';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { splitFontRuns, type Typeface } from './fonts';
 
 export type PdfDocument = PDFKit.PDFDocument;

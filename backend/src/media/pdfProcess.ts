@@ -1,6 +1,6 @@
-import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import pLimit from 'p-limit';
 
 const DEFAULT_LIMITS = { timeoutMs: 45_000, maxMemoryBytes: 640 * BYTES_PER_MEGABYTE };

@@ -1,6 +1,6 @@
-import { groupBy } from '@ripieno/core/rules/collections';
 import { randomUUID } from 'node:crypto';
 import type { ConcertHeading, PastConcertInput } from '@ripieno/core/contracts/history';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { foldText } from '@ripieno/core/rules/text';
 import { getWallDate, getWallTime } from '@ripieno/core/rules/wallClock';
 import { eq, sql } from 'drizzle-orm';
