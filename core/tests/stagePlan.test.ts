@@ -3,16 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { listWorkSetups } from '../src/music/stage/changeovers';
 import { getDistance, listOverlappingSeats } from '../src/music/stage/geometry';
 import { createMarker, findMarkerAt } from '../src/music/stage/markers';
-import {
-  copyPlan,
-  deleteMarkers,
-  moveMarkers,
-  seatPlayers,
-  swapSeats,
-  updateMarker,
-} from '../src/music/stage/operations';
+import { deleteMarkers, moveMarkers, swapSeats, updateMarker } from '../src/music/stage/operations';
 import { applyEdit, DEFAULT_STAGE, diffPlans, invertEdit } from '../src/music/stage/plan';
 import { buildScene } from '../src/music/stage/scene';
+import { copyPlan, seatPlayers } from '../src/music/stage/seatPlayers';
 import {
   countEquipment,
   describeNeighbours,

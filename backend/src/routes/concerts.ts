@@ -1,12 +1,12 @@
 import { endpoints } from '@ripieno/core';
-import { listPerformanceRecord } from '../services/concerts/performanceRecord';
-import { downloadProgramme } from '../services/concerts/printedProgramme';
-import { getConcert, listConcerts, listPlayers } from '../services/concerts/readConcerts';
 import {
   getPerformerList,
   removePerformer,
   savePerformer,
-} from '../services/concerts/recordPerformers';
+} from '../services/concerts/correctPerformers';
+import { listPerformanceRecord } from '../services/concerts/performanceRecord';
+import { downloadProgramme } from '../services/concerts/printedProgramme';
+import { getConcert, listConcerts, listPlayers } from '../services/concerts/readConcerts';
 import {
   fillChairs,
   saveAssignment,

@@ -1,17 +1,11 @@
 import { endpoints } from '@ripieno/core';
 import type {
-  Assignment,
-  InstrumentationInput,
-  SectionOrder,
-} from '@ripieno/core/contracts/chairs';
-import type {
   Concert,
   ConcertInput,
   ConcertQuery,
   ConcertSummary,
   ConcertUpdate,
 } from '@ripieno/core/contracts/concerts';
-import type { PerformanceRecordEntry, PerformerList } from '@ripieno/core/contracts/performers';
 import type { NewProgrammeItem, ProgrammeItemUpdate } from '@ripieno/core/contracts/programmes';
 import { useMemo } from 'react';
 import { shareDownload } from '../api/shareDownload';
@@ -89,49 +83,10 @@ export async function orderProgramme(performanceId: string, itemIds: string[]): 
   await sendWrite(endpoints.orderProgramme, { params: { performanceId }, body: { itemIds } });
 }
 
-export async function saveInstrumentation(
-  performanceId: string,
-  body: InstrumentationInput,
-): Promise<void> {
-  await sendWrite(endpoints.saveInstrumentation, { params: { performanceId }, body });
-}
-
-export async function fillChairs(performanceId: string, itemId?: string): Promise<void> {
-  await sendWrite(endpoints.fillChairs, { params: { performanceId }, body: { itemId } });
-}
-
-export async function assignChair(performanceId: string, body: Assignment): Promise<void> {
-  await sendWrite(endpoints.assignChair, { params: { performanceId }, body });
-}
-
-export async function orderSection(performanceId: string, body: SectionOrder): Promise<void> {
-  await sendWrite(endpoints.orderSection, { params: { performanceId }, body });
-}
-
 export function shareProgramme({ id: performanceId, title }: Concert): Promise<void> {
   return shareDownload(
     endpoints.downloadProgramme,
     { params: { performanceId } },
     `${title} programme.pdf`,
   );
-}
-
-export function usePerformanceRecord(): Resource<PerformanceRecordEntry[]> {
-  return useApiPages(endpoints.listPerformanceRecord, { query: {} }, { isStored: true });
-}
-
-export function usePerformerList(performanceId: string): Resource<PerformerList> {
-  return useApiQuery(endpoints.getPerformerList, { params: { performanceId } });
-}
-
-export async function savePerformer(
-  performanceId: string,
-  userId: string,
-  part: string | null,
-): Promise<void> {
-  await sendWrite(endpoints.savePerformer, { params: { performanceId, userId }, body: { part } });
-}
-
-export async function removePerformer(performanceId: string, userId: string): Promise<void> {
-  await sendWrite(endpoints.removePerformer, { params: { performanceId, userId } });
 }

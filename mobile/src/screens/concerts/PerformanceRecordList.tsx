@@ -10,7 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ResourceView } from '../../components/states/ResourceView';
-import { usePerformanceRecord } from '../../services/concerts';
+import { usePerformanceRecord } from '../../services/performers';
 import { summarizeList } from './labels';
 
 const INITIAL_ROW_COUNT = 3;

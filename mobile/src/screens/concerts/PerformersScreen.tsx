@@ -14,7 +14,7 @@ import { showToast } from '../../components/overlays/toast';
 import { RoundButton } from '../../components/RoundButton';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Placeholder } from '../../components/states/Placeholder';
-import { removePerformer, savePerformer, usePerformerList } from '../../services/concerts';
+import { removePerformer, savePerformer, usePerformerList } from '../../services/performers';
 import { ConcertGate } from './ConcertGate';
 
 const FINAL_MESSAGE =

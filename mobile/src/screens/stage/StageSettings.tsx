@@ -1,6 +1,6 @@
 import { type StageLayoutSummary, stageSchema } from '@ripieno/core/contracts/stage';
 import { formatSize } from '@ripieno/core/music/stage/geometry';
-import { copyPlan } from '@ripieno/core/music/stage/operations';
+import { copyPlan } from '@ripieno/core/music/stage/seatPlayers';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { randomUUID } from 'expo-crypto';

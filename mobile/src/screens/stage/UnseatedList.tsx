@@ -1,5 +1,5 @@
 import { getPartCategory } from '@ripieno/core/music/parts';
-import { seatPlayers } from '@ripieno/core/music/stage/operations';
+import { seatPlayers } from '@ripieno/core/music/stage/seatPlayers';
 import { listUnseatedPlayers } from '@ripieno/core/music/stage/sections';
 import { formatCount } from '@ripieno/core/rules/text';
 import { randomUUID } from 'expo-crypto';

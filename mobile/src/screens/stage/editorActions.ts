@@ -9,15 +9,14 @@ import {
 } from '@ripieno/core/music/stage/markers';
 import {
   addMarker,
-  createPlayerSeat,
   findFreePoint,
   getStageCentre,
   moveMarkers,
-  seatPlayers,
   swapSeats,
   updateMarker,
 } from '@ripieno/core/music/stage/operations';
 import type { StagePlan } from '@ripieno/core/music/stage/plan';
+import { createPlayerSeat, seatPlayers } from '@ripieno/core/music/stage/seatPlayers';
 import { randomUUID } from 'expo-crypto';
 import type { MarkerDrop } from './canvas/useCanvasGesture';
 import { getSelectionTitle } from './labels';

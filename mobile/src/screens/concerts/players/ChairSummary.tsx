@@ -11,7 +11,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
-import { fillChairs } from '../../../services/concerts';
+import { fillChairs } from '../../../services/chairs';
 import { spacing } from '../../../theme/tokens';
 import { countChairs, listGapLabels } from '../chairLabels';
 import { summarizeList } from '../labels';

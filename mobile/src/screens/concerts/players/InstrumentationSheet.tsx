@@ -10,7 +10,7 @@ import { SwitchField } from '../../../components/fields/SwitchField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormSheet } from '../../../components/overlays/FormSheet';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { saveInstrumentation } from '../../../services/concerts';
+import { saveInstrumentation } from '../../../services/chairs';
 import { getItemLabel } from '../labels';
 import { SectionSteppers } from './SectionSteppers';
 

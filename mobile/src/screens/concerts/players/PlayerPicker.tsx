@@ -5,7 +5,7 @@ import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import type { Option } from '../../../components/fields/option';
 import { SelectSheet } from '../../../components/fields/SelectField';
-import { assignChair } from '../../../services/concerts';
+import { assignChair } from '../../../services/chairs';
 import { describeAnswer } from '../chairLabels';
 import { listScopeItems, type Scope } from './scope';
 

@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { ReorderList } from '../../../components/ReorderList';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { orderSection } from '../../../services/concerts';
+import { orderSection } from '../../../services/chairs';
 import { describeAnswer, describeChair, describeUserChair } from '../chairLabels';
 import { getItemLabel } from '../labels';
 import { GapMarker } from './GapMarker';
