@@ -1,6 +1,5 @@
 import { MAX_POST_LENGTH, postInputSchema } from '@ripieno/core/contracts/posts';
 import { countCharacters, sanitizeText } from '@ripieno/core/rules/text';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/fields/ChoiceField';
@@ -10,6 +9,7 @@ import { FormFrame } from '../../components/frames/FormFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useClientId } from '../../hooks/useClientId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { replaceScreen } from '../../navigation/rootNavigationRef';
 import { useMyGroups } from '../../services/groups';
@@ -19,8 +19,7 @@ import { createPost } from '../../services/posts';
 export function NewPostScreen({ groupId }: { groupId?: string }): ReactNode {
   const groups = useMyGroups().data ?? [];
   const [photo, setPhoto] = useState<PickedFile | null>(null);
-  // One id for every attempt, so that a retry after a lost response does not post twice.
-  const [clientId] = useState(randomUUID);
+  const clientId = useClientId();
   const form = useSchemaForm({
     schema: postInputSchema,
     defaultValues: { body: '', groupId: groupId ?? null, clientId },
