@@ -1,12 +1,12 @@
 import type { Page, PageQuery } from '@ripieno/core/contracts/common';
 import type { Comment, FeedQuery, Post } from '@ripieno/core/contracts/posts';
-import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { comments, posts } from '../../db/schema/community';
 import { groups } from '../../db/schema/groups';
 import { NotFoundError } from '../../errors';
-import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
+import { buildPage, isAfterTimeCursor } from '../shared/pagination';
 import { assertFeedMember, canReadPost, isContentVisibleTo } from './visibility';
 
 const FEED_PAGE_SIZE = 20;
@@ -55,11 +55,10 @@ export async function listPosts(
   { groupId, cursor, limit = FEED_PAGE_SIZE }: FeedQuery,
 ): Promise<Page<Post>> {
   if (groupId) await assertFeedMember(context, userId, groupId);
-  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['infinity', MIN_UUID];
   const condition = and(
     groupId ? eq(posts.groupId, groupId) : isNull(posts.groupId),
     isContentVisibleTo(userId, posts),
-    sql`(${posts.createdAt}, ${posts.id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
+    isAfterTimeCursor(cursor, [posts.createdAt, posts.id], 'desc'),
   );
   return selectPosts(context, userId, condition, limit);
 }
@@ -85,7 +84,6 @@ export async function listComments(
   { cursor, limit = COMMENT_PAGE_SIZE }: PageQuery,
 ): Promise<Page<Comment>> {
   await getPost(context, userId, postId);
-  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['-infinity', MIN_UUID];
   const rows = await context.db
     .select({ ...getTableColumns(comments), ...authorColumns })
     .from(comments)
@@ -94,7 +92,7 @@ export async function listComments(
       and(
         eq(comments.postId, postId),
         isContentVisibleTo(userId, comments),
-        sql`(${comments.createdAt}, ${comments.id}) > (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
+        isAfterTimeCursor(cursor, [comments.createdAt, comments.id], 'asc'),
       ),
     )
     .orderBy(comments.createdAt, comments.id)

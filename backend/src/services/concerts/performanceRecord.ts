@@ -9,7 +9,7 @@ import { memberships } from '../../db/schema/memberships';
 import { performances } from '../../db/schema/performances';
 import { isListedGroup } from '../browse/visibility';
 import { formatGroupTime } from '../shared/groupTime';
-import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
+import { buildPage, isAfterTimeCursor } from '../shared/pagination';
 import { selectPerformers } from './performers';
 import { hasPerformanceEnded, isPerformanceEvent, isPerformanceMember } from './readConcerts';
 import { listProgrammes } from './readProgramme';
@@ -22,7 +22,7 @@ export async function listPerformanceRecord(
   userId: string,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery = {},
 ): Promise<Page<PerformanceRecordEntry>> {
-  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['infinity', MIN_UUID];
+  const isAfterCursor = isAfterTimeCursor(cursor, [performances.date, performances.id], 'desc');
   const isInUserGroup = sql`${performances.groupId} in (
     select ${memberships.groupId} from ${memberships} where ${memberships.userId} = ${userId})`;
   const rows = await context.db
@@ -51,7 +51,7 @@ export async function listPerformanceRecord(
     .where(
       sql`${hasPerformanceEnded(context)}
         and ${events.isCancelled} is not true
-        and (${performances.date}, ${performances.id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
+        and ${isAfterCursor ?? sql`true`}`,
     )
     .orderBy(desc(performances.date), desc(performances.id))
     .limit(limit + 1);

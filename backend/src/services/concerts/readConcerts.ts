@@ -2,7 +2,7 @@ import type { Player } from '@ripieno/core/contracts/chairs';
 import type { Page } from '@ripieno/core/contracts/common';
 import type { Concert, ConcertQuery, ConcertSummary } from '@ripieno/core/contracts/concerts';
 import { listComposers } from '@ripieno/core/music/programme';
-import { and, asc, desc, eq, gt, lt, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, not, or, type SQL, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { events, rsvps } from '../../db/schema/events';
@@ -13,7 +13,7 @@ import { isCalledToEvent } from '../events/audience';
 import { listParts } from '../groups/parts';
 import { canSeePerformance, isActiveMemberOf } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
-import { buildPage, decodeCursor, timeCursorSchema } from '../shared/pagination';
+import { buildPage, isAfterTimeCursor } from '../shared/pagination';
 import { listConcertItems, listProgrammes } from './readProgramme';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -97,8 +97,7 @@ export async function listConcerts(
   { period, cursor, limit = DEFAULT_PAGE_SIZE }: ConcertQuery,
 ): Promise<Page<ConcertSummary>> {
   const isUpcoming = period === 'upcoming';
-  const [sort, isAfter] = isUpcoming ? [asc, gt] : [desc, lt];
-  const keyset = decodeCursor(timeCursorSchema, cursor);
+  const sort = isUpcoming ? asc : desc;
   const rows = await context.db
     .select({ performance: performances, isCancelled: events.isCancelled })
     .from(performances)
@@ -108,11 +107,11 @@ export async function listConcerts(
         eq(performances.groupId, groupId),
         guestPerformanceId ? eq(performances.id, guestPerformanceId) : undefined,
         isUpcoming ? not(hasPerformanceEnded(context)) : hasPerformanceEnded(context),
-        keyset &&
-          isAfter(
-            sql`(${performances.date}, ${performances.id})`,
-            sql`(${keyset[0]}::timestamptz, ${keyset[1]}::uuid)`,
-          ),
+        isAfterTimeCursor(
+          cursor,
+          [performances.date, performances.id],
+          isUpcoming ? 'asc' : 'desc',
+        ),
       ),
     )
     .orderBy(sort(performances.date), sort(performances.id))

@@ -10,7 +10,7 @@ import { groupLogoRef } from '../browse/groupLogo';
 import { isListedGroup } from '../browse/visibility';
 import { listManagerIds } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
-import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
+import { buildPage, isAfterTimeCursor } from '../shared/pagination';
 
 export const NOTICE_PAGE_SIZE = 30;
 const MAX_DATES = 60;
@@ -111,7 +111,6 @@ export async function listGroupNotices(
   groupId: string,
   { cursor, limit = NOTICE_PAGE_SIZE }: PageQuery,
 ): Promise<Page<Notice>> {
-  const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['infinity', MIN_UUID];
   const rows = await db
     .select(noticeColumns)
     .from(notices)
@@ -119,7 +118,7 @@ export async function listGroupNotices(
     .where(
       and(
         eq(groups.id, groupId),
-        sql`(${notices.closesAt}, ${notices.id}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`,
+        isAfterTimeCursor(cursor, [notices.closesAt, notices.id], 'desc'),
       ),
     )
     .orderBy(desc(notices.closesAt), desc(notices.id))

@@ -1,5 +1,6 @@
 import { idSchema, type Page } from '@ripieno/core/contracts/common';
 import { parseJson } from '@ripieno/core/rules/json';
+import { type Column, gt, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { FieldError } from '../../errors';
 
@@ -16,6 +17,19 @@ export function decodeCursor<Schema extends z.ZodType>(
   const keyset = parseJson(schema, Buffer.from(cursor, 'base64url').toString());
   if (keyset === null) throw new FieldError('cursor', 'This cursor is not valid.');
   return keyset;
+}
+
+/** Selects the rows after `cursor` in a list sorted by `columns`; undefined for the first page. */
+export function isAfterTimeCursor(
+  cursor: string | undefined,
+  columns: [time: Column, id: Column],
+  direction: 'asc' | 'desc',
+): SQL | undefined {
+  const keyset = decodeCursor(timeCursorSchema, cursor);
+  if (!keyset) return undefined;
+  const [time, id] = keyset;
+  const compareRows = direction === 'asc' ? gt : lt;
+  return compareRows(sql`${columns}`, sql`(${time}::timestamptz, ${id}::uuid)`);
 }
 
 /** `rows` must be queried with `limit + 1`: the extra row shows that another page exists. */
