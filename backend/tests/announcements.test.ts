@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import { sendAnnouncement } from '@ripieno/test/support/announcements';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { mailUnreadItemsJob } from '../src/services/inbox/unreadMail';
@@ -17,7 +18,6 @@ const listTitles = async (user, query = {}) =>
   (await user.call(endpoints.listAnnouncements, { params: group.params, query })).items.map(
     ({ title }) => title,
   );
-const listInbox = async (user) => (await user.call(endpoints.listInbox, { query: {} })).items;
 const markRead = (user) => user.call(endpoints.markInboxRead, { body: {} });
 const listMail = (user) => server.outbox.listMessages(user.email);
 

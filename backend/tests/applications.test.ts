@@ -7,6 +7,7 @@ import {
   createMember,
   createUser,
 } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import {
   applyToGroup,
   createGuest,
@@ -28,7 +29,6 @@ const withdraw = (application, user = applicant) =>
   user.call(endpoints.withdrawApplication, { params: { applicationId: application.id } });
 const listStatuses = async () =>
   (await applicant.call(endpoints.listMyApplications, {})).items.map(({ status }) => status);
-const listInbox = async (user) => (await user.call(endpoints.listInbox, { query: {} })).items;
 const listGroups = async (user) => (await user.call(endpoints.listMyGroups, {})).items;
 const listEventTitles = async (user) =>
   (await user.call(endpoints.listEvents, { params: group.params, query: {} })).items.map(

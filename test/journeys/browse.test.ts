@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { createGroupWithPage, publishProgramme } from '../support/browse';
 import { createGroup, createMember, createUser, saveRsvp } from '../support/factories';
 import {
+  chooseFiles,
   expect,
   fillField,
   findText,
@@ -44,9 +45,7 @@ async function chooseFilter(page: Page, name: string, option: RegExp): Promise<v
 }
 
 async function choosePicture(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles({ name: 'picture.png', mimeType: 'image/png', buffer });
+  await chooseFiles(page, buttonName, { name: 'picture.png', mimeType: 'image/png', buffer });
 }
 
 test('an oboist goes from one search to membership', async ({ server, openDevice }) => {

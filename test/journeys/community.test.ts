@@ -2,6 +2,7 @@ import { endpoints } from '@ripieno/core';
 import { createPhoto } from '../support/community';
 import { createGroup, createMember, createUser } from '../support/factories';
 import {
+  chooseFiles,
   expect,
   fillField,
   findText,
@@ -12,11 +13,7 @@ import {
 } from '../support/journey';
 
 async function choosePhoto(page, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Add photo'),
-  ]);
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(page, 'Add photo', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 const readPhoto = async () => Buffer.from(await (await createPhoto()).arrayBuffer());

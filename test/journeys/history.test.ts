@@ -1,11 +1,7 @@
 import { createGroup } from '../support/factories';
-import { expect, fillField, findText, pressButton, test } from '../support/journey';
+import { chooseFiles, expect, fillField, findText, pressButton, test } from '../support/journey';
 
-async function chooseFile(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (await chooser).setFiles(file);
-}
+const chooseFile = (page, file) => chooseFiles(page, 'Choose a file', file);
 
 const buildCsv = (rows, encoding) => ({
   name: 'seasons.csv',

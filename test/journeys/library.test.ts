@@ -1,19 +1,17 @@
 import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
 import { createGroup } from '../support/factories';
-import { expect, findText, pressButton, test } from '../support/journey';
+import { chooseFiles, expect, findText, pressButton, test } from '../support/journey';
 import { createPdf, uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
-async function chooseFiles(page, buttonName, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
+async function choosePdfs(page, buttonName, files) {
   const payloads = files.map(async (file) => ({
     name: file.name,
     mimeType: 'application/pdf',
     buffer: Buffer.from(await file.arrayBuffer()),
   }));
-  await (await chooser).setFiles(await Promise.all(payloads));
+  await chooseFiles(page, buttonName, await Promise.all(payloads));
 }
 
 const createPdfs = (...fileNames) => Promise.all(fileNames.map((name) => createPdf(2, name)));
@@ -43,7 +41,7 @@ test('a librarian uploads a set of parts and assigns the one that has no match',
   const page = await openDevice({ user: group.manager, path: '/scores' });
   await pressButton(page, 'Upload parts');
   await pressButton(page, /Harbour Overture/);
-  await chooseFiles(
+  await choosePdfs(
     page,
     'Choose PDFs',
     await createPdfs(
@@ -93,7 +91,7 @@ test('each file has its own progress, refusal and retry', async ({ server, openD
   const group = await createGroup(server);
   const page = await openWorkFiles(openDevice, group, (await createWork(group)).id);
   const files = [...(await createPdfs('Flute.pdf', 'Viola.pdf')), new File(['text'], 'Tuba.pdf')];
-  await chooseFiles(page, 'Choose PDFs', files);
+  await choosePdfs(page, 'Choose PDFs', files);
   const firstUpload = new Promise((resolve) => page.route('**/part-scores', resolve, { times: 1 }));
   await pressButton(page, 'Upload 3 files');
 
@@ -112,7 +110,7 @@ test('two files for the same part are held back until one is left out', async ({
 }) => {
   const group = await createGroup(server);
   const page = await openWorkFiles(openDevice, group, (await createWork(group)).id);
-  await chooseFiles(page, 'Choose PDFs', await createPdfs('Viola.pdf', 'Bratsche.pdf'));
+  await choosePdfs(page, 'Choose PDFs', await createPdfs('Viola.pdf', 'Bratsche.pdf'));
   await expect(findText(page, 'Another file here has the same part.')).toHaveCount(2);
 
   await pressButton(page, 'Leave out Bratsche.pdf');
@@ -127,7 +125,7 @@ test('a librarian replaces a file and goes back to the earlier one', async ({
   const score = await uploadScore(group, { file: await createPdf(6, 'first edition.pdf') });
   const page = await openWorkFiles(openDevice, group, score.workId);
   await pressButton(page, /^Violin I 6 pages/);
-  await chooseFiles(page, 'Replace file', [await createPdf(4, 'second edition.pdf')]);
+  await choosePdfs(page, 'Replace file', [await createPdf(4, 'second edition.pdf')]);
   await expect(findText(page, 'Replaces first edition.pdf.')).toBeVisible();
   await pressButton(page, 'Upload 1 file');
 

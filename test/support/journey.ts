@@ -1,4 +1,10 @@
-import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type FileChooser,
+  type Locator,
+  type Page,
+  test as baseTest,
+} from '@playwright/test';
 import { type Device, type DeviceOptions, openDevice } from './browser';
 import { WEB_DIRECTORY } from './buildWebApp';
 import { readSignInCode } from './factories';
@@ -67,4 +73,17 @@ export async function signInByCode(page: Page, server: TestServer, email: string
   await pressButton(page, 'Send code');
   await expect(page.getByLabel('Sign-in code')).toBeAttached();
   await fillField(page, 'Sign-in code', readSignInCode(server, email));
+}
+
+/** Presses the button that opens the file chooser, and selects `files` in it. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(files);
 }
