@@ -25,7 +25,7 @@ beforeEach(async () => {
   applicant = await createUser(server, { instrument: 'Oboe' });
 });
 
-const withdraw = (application, user = applicant) =>
+const withdrawApplication = (application, user = applicant) =>
   user.call(endpoints.withdrawApplication, { params: { applicationId: application.id } });
 const listStatuses = async () =>
   (await applicant.call(endpoints.listMyApplications, {})).items.map(({ status }) => status);
@@ -90,7 +90,7 @@ describe('applying', () => {
 
   test('only the applicant can withdraw', async () => {
     await expect(
-      withdraw(await applyToGroup(applicant, group), group.manager),
+      withdrawApplication(await applyToGroup(applicant, group), group.manager),
     ).rejects.toMatchObject({ status: 404 });
   });
 
@@ -125,7 +125,7 @@ describe('deciding', () => {
     const application = await applyToGroup(applicant, group);
     const results = await Promise.allSettled([
       decideApplication(group, application.id),
-      withdraw(application),
+      withdrawApplication(application),
     ]);
     const isAccepted = results[0].status === 'fulfilled';
     expect(results[isAccepted ? 1 : 0].reason).toMatchObject({ status: 409 });

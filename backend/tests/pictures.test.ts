@@ -24,11 +24,11 @@ function uploadCover(content: Buffer | string) {
   });
 }
 
-const download = (params: { fileRef: string }) =>
+const downloadPicture = (params: { fileRef: string }) =>
   server.anonymous.request(endpoints.getFile, { params });
 
 async function readStoredCopy(content: Buffer): Promise<Buffer> {
-  return Buffer.from(await (await download(await uploadCover(content))).arrayBuffer());
+  return Buffer.from(await (await downloadPicture(await uploadCover(content))).arrayBuffer());
 }
 
 beforeEach(async () => {
@@ -67,7 +67,9 @@ test('location and author are stripped', async () => {
 });
 
 test('the uploaded file name is not served', async () => {
-  const response = await download(await uploadCover(await createImage(8, 8).png().toBuffer()));
+  const response = await downloadPicture(
+    await uploadCover(await createImage(8, 8).png().toBuffer()),
+  );
   expect(response.headers.get('content-disposition')).not.toContain('Helen');
 });
 
@@ -128,7 +130,7 @@ test('the clean-up job keeps a picture that is in use', async () => {
   const picture = await uploadCover(await createImage(8, 8).png().toBuffer());
   server.clock.setTime('2027-02-11T12:00:00Z');
   await deleteUnusedFilesJob.run(server.context, null);
-  expect((await download(picture)).status).toBe(200);
+  expect((await downloadPicture(picture)).status).toBe(200);
 });
 
 test('a logo is listed with my groups and with the group’s notices', async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { textSchema } from '../src/contracts/common';
+import { createTextSchema } from '../src/contracts/common';
 import { foldText, getInitials, matchesQuery } from '../src/rules/text';
 
 test.each([
@@ -20,10 +20,10 @@ test('initials come from the first and last word', () => {
 });
 
 test('text limits count an emoji as one character', () => {
-  expect(textSchema(2).safeParse('🎻🎺').success).toBe(true);
-  expect(textSchema(2).safeParse('🎻🎺🥁').success).toBe(false);
+  expect(createTextSchema(2).safeParse('🎻🎺').success).toBe(true);
+  expect(createTextSchema(2).safeParse('🎻🎺🥁').success).toBe(false);
 });
 
 test('text loses only the characters that PostgreSQL cannot store', () => {
-  expect(textSchema(10).parse('a\0b\ud800🎻')).toBe('ab🎻');
+  expect(createTextSchema(10).parse('a\0b\ud800🎻')).toBe('ab🎻');
 });

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, okSchema, requiredTextSchema, textSchema, timestampSchema } from './common';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  okSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { PICTURE_UPLOAD } from './pictures';
 
@@ -23,25 +29,27 @@ const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const profileSchema = z.object({
-  displayName: requiredTextSchema(80, 'Enter your name.'),
-  instrument: textSchema(60),
-  part: textSchema(60),
-  region: textSchema(80),
+  displayName: createRequiredTextSchema(80, 'Enter your name.'),
+  instrument: createTextSchema(60),
+  part: createTextSchema(60),
+  region: createTextSchema(80),
   isNamePublic: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-const userUpdateSchema = profileSchema.extend({ pushToken: textSchema(200).nullable() }).partial();
+const userUpdateSchema = profileSchema
+  .extend({ pushToken: createTextSchema(200).nullable() })
+  .partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 
-const emailSchema = textSchema(254)
+const emailSchema = createTextSchema(254)
   .toLowerCase()
   .regex(z.regexes.email, 'Enter an email address such as name@example.org.');
 
 export const signInAddressSchema = z
   .object({
     email: emailSchema.optional(),
-    phone: requiredTextSchema(30, 'Enter your mobile number.').optional(),
+    phone: createRequiredTextSchema(30, 'Enter your mobile number.').optional(),
   })
   .refine(({ email, phone }) => (email === undefined) !== (phone === undefined), {
     path: ['email'],

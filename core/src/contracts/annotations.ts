@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { STAMP_NAMES } from '../ink/stamps';
 import {
+  createPageSchema,
+  createRequiredTextSchema,
   editStampSchema,
   idSchema,
   pageQuerySchema,
-  pageSchema,
-  requiredTextSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -23,7 +23,7 @@ const strokeIdSchema = z
 const COORDINATE_MESSAGE = 'A point must lie on the page, from 0 to 1.';
 const coordinateSchema = z.number().min(0, COORDINATE_MESSAGE).max(1, COORDINATE_MESSAGE);
 
-export const markTextSchema = requiredTextSchema(60, 'Enter the text.');
+export const markTextSchema = createRequiredTextSchema(60, 'Enter the text.');
 
 /** A pen line, unless it has one of the optional fields. */
 const strokeSchema = z.object({
@@ -84,7 +84,7 @@ export type AnnotationQuery = z.infer<typeof annotationQuerySchema>;
 const inkRevisionSchema = z.object({ partScoreId: idSchema, revision: z.number() });
 export type InkRevision = z.infer<typeof inkRevisionSchema>;
 
-export const bookmarkNameSchema = requiredTextSchema(60, 'Enter a name.');
+export const bookmarkNameSchema = createRequiredTextSchema(60, 'Enter a name.');
 
 const bookmarkSchema = z.object({ partScoreId: idSchema, page: z.number(), name: z.string() });
 export type Bookmark = z.infer<typeof bookmarkSchema>;
@@ -102,7 +102,7 @@ export const annotationEndpoints = {
     topic: 'annotations',
     params: partScoreParams,
     query: annotationQuerySchema,
-    response: pageSchema(annotationSchema),
+    response: createPageSchema(annotationSchema),
   }),
   saveInkEdit: defineEndpoint({
     method: 'PATCH',
@@ -120,7 +120,7 @@ export const annotationEndpoints = {
     summary: 'List the parts that I have marked, most recent first',
     access: 'user',
     topic: 'annotations',
-    response: pageSchema(inkRevisionSchema),
+    response: createPageSchema(inkRevisionSchema),
   }),
   exportMarkedCopy: defineEndpoint({
     method: 'GET',
@@ -137,7 +137,7 @@ export const annotationEndpoints = {
     summary: 'List my bookmarks',
     access: 'user',
     topic: 'annotations',
-    response: pageSchema(bookmarkSchema),
+    response: createPageSchema(bookmarkSchema),
   }),
   saveBookmark: defineEndpoint({
     method: 'PUT',

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import {
   clientIdSchema,
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
   groupParams,
   idSchema,
   pageQuerySchema,
-  pageSchema,
-  requiredTextSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -28,14 +28,14 @@ const announcementSchema = z.object({
 export type Announcement = z.infer<typeof announcementSchema>;
 
 export const announcementInputSchema = z.object({
-  title: requiredTextSchema(120, 'Enter a title.'),
-  body: requiredTextSchema(4000, 'Write your announcement.'),
+  title: createRequiredTextSchema(120, 'Enter a title.'),
+  body: createRequiredTextSchema(4000, 'Write your announcement.'),
   parts: z.array(partNameSchema).max(100).optional(),
   clientId: clientIdSchema,
 });
 export type AnnouncementInput = z.infer<typeof announcementInputSchema>;
 
-const announcementQuerySchema = pageQuerySchema.extend({ q: textSchema(100).optional() });
+const announcementQuerySchema = pageQuerySchema.extend({ q: createTextSchema(100).optional() });
 export type AnnouncementQuery = z.infer<typeof announcementQuerySchema>;
 
 const recipientSchema = z.object({
@@ -57,7 +57,7 @@ export const announcementEndpoints = {
     topic: 'announcements',
     params: groupParams,
     query: announcementQuerySchema,
-    response: pageSchema(announcementSchema),
+    response: createPageSchema(announcementSchema),
   }),
   sendAnnouncement: defineEndpoint({
     method: 'POST',
@@ -97,6 +97,6 @@ export const announcementEndpoints = {
     access: 'manager',
     topic: 'announcements',
     params: announcementParams,
-    response: pageSchema(recipientSchema),
+    response: createPageSchema(recipientSchema),
   }),
 };

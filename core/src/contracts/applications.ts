@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { groupParams, idSchema, okSchema, pageSchema, textSchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  createTextSchema,
+  groupParams,
+  idSchema,
+  okSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { partNameSchema } from './groups';
 import { invitationSchema } from './members';
@@ -28,7 +35,7 @@ export type Application = z.infer<typeof applicationSchema>;
 export const applicationInputSchema = z.object({
   noticeId: idSchema.nullish(),
   part: partNameSchema.nullish(),
-  message: textSchema(2000),
+  message: createTextSchema(2000),
 });
 export type ApplicationInput = z.infer<typeof applicationInputSchema>;
 
@@ -36,7 +43,7 @@ export const decisionSchema = z.object({
   status: z.enum(['accepted', 'declined']),
   /** Omitted: the part that the applicant asked for. */
   part: partNameSchema.nullish(),
-  reply: textSchema(2000).optional(),
+  reply: createTextSchema(2000).optional(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
 
@@ -69,7 +76,7 @@ export const applicationEndpoints = {
     summary: 'List my applications',
     access: 'user',
     topic: 'applications',
-    response: pageSchema(applicationSchema),
+    response: createPageSchema(applicationSchema),
   }),
   withdrawApplication: defineEndpoint({
     method: 'DELETE',
@@ -88,7 +95,7 @@ export const applicationEndpoints = {
     access: 'manager',
     topic: 'applications',
     params: groupParams,
-    response: pageSchema(applicationSchema),
+    response: createPageSchema(applicationSchema),
   }),
   listApplicantRecord: defineEndpoint({
     method: 'GET',

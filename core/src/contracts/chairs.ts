@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, okSchema, requiredTextSchema, textSchema } from './common';
+import { createRequiredTextSchema, createTextSchema, idSchema, okSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { rsvpAnswerSchema } from './events';
 import { partNameSchema } from './groups';
@@ -46,7 +46,7 @@ export const playerSchema = z.object({
 });
 export type Player = z.infer<typeof playerSchema>;
 
-const instrumentNameSchema = requiredTextSchema(60, 'Name the instrument.');
+const instrumentNameSchema = createRequiredTextSchema(60, 'Name the instrument.');
 
 const sectionPlanSchema = z.object({
   part: partNameSchema,
@@ -71,7 +71,7 @@ export type SectionPlan = z.infer<typeof sectionPlanSchema>;
 export const instrumentationInputSchema = z.object({
   itemIds: z.array(idSchema).min(1, 'Choose a work.').max(MAX_PROGRAMME_ITEMS),
   /** Kept as a note; only `sections` decides the chairs. */
-  text: textSchema(MAX_SHORTHAND_LENGTH),
+  text: createTextSchema(MAX_SHORTHAND_LENGTH),
   sections: z
     .array(sectionPlanSchema)
     .max(MAX_ITEM_SECTIONS, `A work has at most ${MAX_ITEM_SECTIONS} parts.`)

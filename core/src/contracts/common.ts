@@ -7,7 +7,7 @@ export const groupParams = z.object({ groupId: idSchema });
 export const eventParams = z.object({ eventId: idSchema });
 
 /** User-typed text of at most `maxLength` characters, sanitized and trimmed. It may be empty. */
-export function textSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   const message = `Use at most ${maxLength.toLocaleString('en')} characters.`;
   // Unicode normalization is quadratic in a run of combining marks, so huge input must not reach it.
   const maxRawLength = Math.max(4 * maxLength, 1000);
@@ -20,8 +20,8 @@ export function textSchema(maxLength: number): z.ZodString {
     .meta({ maxLength });
 }
 
-export function requiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
-  return textSchema(maxLength).min(1, emptyMessage);
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
+  return createTextSchema(maxLength).min(1, emptyMessage);
 }
 
 function isSupportedYear(isoText: string): boolean {
@@ -63,7 +63,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function pageSchema<Item extends z.ZodType>(
+export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

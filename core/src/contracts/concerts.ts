@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { chairEndpoints, playerSchema, sectionSchema } from './chairs';
 import {
+  createPageSchema,
+  createTextSchema,
   groupParams,
   idSchema,
   okSchema,
   pageQuerySchema,
-  pageSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -68,7 +68,7 @@ const concertQuerySchema = pageQuerySchema.extend({
 });
 export type ConcertQuery = z.infer<typeof concertQuerySchema>;
 
-const ticketUrlSchema = textSchema(500)
+const ticketUrlSchema = createTextSchema(500)
   .overwrite((url) => (url === '' || /^[a-z]+:/i.test(url) ? url : `https://${url}`))
   .refine(
     (url) => url === '' || /^https?:\/\/[^\s/@]+\.[^\s/@]+(\/\S*)?$/i.test(url),
@@ -88,8 +88,8 @@ export const concertInputSchema = eventInputSchema
     clientId: true,
   })
   .extend({
-    conductor: textSchema(120).optional(),
-    description: textSchema(4000).optional(),
+    conductor: createTextSchema(120).optional(),
+    description: createTextSchema(4000).optional(),
     ticketUrl: ticketUrlSchema.optional(),
   });
 export type ConcertInput = z.infer<typeof concertInputSchema>;
@@ -111,7 +111,7 @@ export const concertEndpoints = {
     topic: 'performances',
     params: groupParams,
     query: concertQuerySchema,
-    response: pageSchema(concertSummarySchema),
+    response: createPageSchema(concertSummarySchema),
   }),
   createConcert: defineEndpoint({
     method: 'POST',
@@ -172,6 +172,6 @@ export const concertEndpoints = {
     access: 'manager',
     topic: 'rsvps',
     params: performanceParams,
-    response: pageSchema(playerSchema),
+    response: createPageSchema(playerSchema),
   }),
 };

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import {
   clientIdSchema,
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
   dateSchema,
   groupParams,
   idSchema,
   okSchema,
-  pageSchema,
-  requiredTextSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -121,7 +121,7 @@ const duesActionSchema = z.object({
 export type DuesAction = z.infer<typeof duesActionSchema>;
 
 export const itemTermsSchema = z.object({
-  item: requiredTextSchema(100, 'Say what the bill is for.'),
+  item: createRequiredTextSchema(100, 'Say what the bill is for.'),
   amountMinor: amountSchema,
   dueDate: dateSchema,
 });
@@ -130,7 +130,7 @@ export type ItemCorrection = Partial<z.infer<typeof itemTermsSchema>>;
 export const billSchema = itemTermsSchema.extend({
   userIds: createIdListSchema('Choose at least one member.'),
   /** The currency that the amount was entered in. It is refused if it is no longer the group's. */
-  currency: textSchema(3).optional(),
+  currency: createTextSchema(3).optional(),
   clientId: clientIdSchema,
 });
 export type BillInput = z.infer<typeof billSchema>;
@@ -147,7 +147,7 @@ export type BillReceipt = z.infer<typeof billReceiptSchema>;
 
 export const paymentSchema = z.object({
   paidAt: dateSchema,
-  method: requiredTextSchema(40, 'Choose how it was paid.'),
+  method: createRequiredTextSchema(40, 'Choose how it was paid.'),
 });
 export const amountChangeSchema = z.object({ amountMinor: amountSchema });
 
@@ -162,7 +162,7 @@ const chargeChangeSchema = z.discriminatedUnion(
 );
 export type ChargeChange = z.infer<typeof chargeChangeSchema>;
 
-export const paymentInstructionsSchema = z.object({ paymentInstructions: textSchema(1000) });
+export const paymentInstructionsSchema = z.object({ paymentInstructions: createTextSchema(1000) });
 
 const chargeQuerySchema = z.object({
   itemId: idSchema.optional(),
@@ -182,7 +182,7 @@ export const duesEndpoints = {
     summary: 'List my dues in each of my groups, including those that I have left',
     access: 'user',
     topic: 'dues',
-    response: pageSchema(duesAccountSchema),
+    response: createPageSchema(duesAccountSchema),
   }),
   listChargeHistory: defineEndpoint({
     method: 'GET',
@@ -191,7 +191,7 @@ export const duesEndpoints = {
     access: 'user',
     topic: 'dues',
     params: z.object({ chargeId: idSchema }),
-    response: pageSchema(duesActionSchema),
+    response: createPageSchema(duesActionSchema),
   }),
   listCharges: defineEndpoint({
     method: 'GET',
@@ -201,7 +201,7 @@ export const duesEndpoints = {
     topic: 'dues',
     params: groupParams,
     query: chargeQuerySchema,
-    response: pageSchema(chargeSchema),
+    response: createPageSchema(chargeSchema),
   }),
   createBill: defineEndpoint({
     method: 'POST',

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import {
   clientIdSchema,
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
   dateSchema,
   editStampSchema,
   eventParams,
@@ -9,9 +12,6 @@ import {
   idSchema,
   okSchema,
   pageQuerySchema,
-  pageSchema,
-  requiredTextSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -83,21 +83,21 @@ export type GroupEvent = z.infer<typeof eventSchema>;
 export const planItemInputSchema = z.object({
   time: z.iso.time({ precision: -1, error: 'Choose a time.' }).nullable().default(null),
   workId: idSchema.nullable().default(null),
-  title: requiredTextSchema(200, 'Choose a work, or say what happens.'),
-  note: textSchema(200).default(''),
+  title: createRequiredTextSchema(200, 'Choose a work, or say what happens.'),
+  note: createTextSchema(200).default(''),
 });
 
 export const eventInputSchema = z.object({
   type: z.enum(EVENT_TYPES, 'Choose rehearsal or performance.'),
-  title: requiredTextSchema(120, 'Enter a title.'),
+  title: createRequiredTextSchema(120, 'Enter a title.'),
   startsAt: groupTimeSchema,
   endsAt: groupTimeSchema,
   callAt: groupTimeSchema.nullish(),
   replyBy: dateSchema.nullish(),
-  venue: textSchema(160),
-  address: textSchema(200).optional(),
-  dress: textSchema(200).optional(),
-  notes: textSchema(2000).optional(),
+  venue: createTextSchema(160),
+  address: createTextSchema(200).optional(),
+  dress: createTextSchema(200).optional(),
+  notes: createTextSchema(2000).optional(),
   plan: z
     .array(planItemInputSchema)
     .max(MAX_PLAN_ITEMS, `A plan holds at most ${MAX_PLAN_ITEMS} items.`)
@@ -133,7 +133,7 @@ export const eventUpdateSchema = eventInputSchema
   .omit({ type: true, isAnnounced: true, clientId: true })
   .extend({
     isCancelled: z.boolean(),
-    cancelReason: textSchema(200),
+    cancelReason: createTextSchema(200),
     scope: eventScopeSchema,
     /** Overrides the server's guess at whether the venue has changed or was only respelled. */
     isNewVenue: z.boolean(),
@@ -150,7 +150,7 @@ export type EventQuery = z.infer<typeof eventQuerySchema>;
 const venueSchema = eventSchema.pick({ venue: true, address: true });
 export type Venue = z.infer<typeof venueSchema>;
 
-export const rsvpReasonSchema = textSchema(200);
+export const rsvpReasonSchema = createTextSchema(200);
 
 const rsvpInputSchema = editStampSchema.extend({
   answer: rsvpAnswerSchema,
@@ -181,7 +181,7 @@ export const eventEndpoints = {
     topic: 'events',
     params: groupParams,
     query: eventQuerySchema,
-    response: pageSchema(eventSchema),
+    response: createPageSchema(eventSchema),
   }),
   listMyEvents: defineEndpoint({
     method: 'GET',
@@ -190,7 +190,7 @@ export const eventEndpoints = {
     access: 'user',
     topic: 'events',
     query: eventQuerySchema,
-    response: pageSchema(eventSchema),
+    response: createPageSchema(eventSchema),
   }),
   listVenues: defineEndpoint({
     method: 'GET',
@@ -199,7 +199,7 @@ export const eventEndpoints = {
     access: 'manager',
     topic: 'events',
     params: groupParams,
-    response: pageSchema(venueSchema),
+    response: createPageSchema(venueSchema),
   }),
   createEvent: defineEndpoint({
     method: 'POST',
@@ -220,7 +220,7 @@ export const eventEndpoints = {
     topic: 'events',
     params: groupParams,
     body: eventSeriesInputSchema,
-    response: pageSchema(eventSchema),
+    response: createPageSchema(eventSchema),
     invalidates: EVENT_CHANGE_TOPICS,
   }),
   getEvent: defineEndpoint({

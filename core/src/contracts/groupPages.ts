@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { groupParams, idSchema, okSchema, textSchema } from './common';
+import { createTextSchema, groupParams, idSchema, okSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { groupInputSchema, groupTypeSchema, partNameSchema } from './groups';
 import { PICTURE_UPLOAD } from './pictures';
@@ -89,7 +89,7 @@ export type GroupPage = z.infer<typeof groupPageSchema>;
 
 const YEAR_MESSAGE = 'Enter a year such as 1998.';
 
-const websiteSchema = textSchema(300)
+const websiteSchema = createTextSchema(300)
   .overwrite((text) => (text === '' || /^[a-z]+:/i.test(text) ? text : `https://${text}`))
   .refine(
     (text) => text === '' || z.httpUrl().safeParse(text).success,
@@ -98,18 +98,18 @@ const websiteSchema = textSchema(300)
 
 export const groupPageInputSchema = groupInputSchema.pick({ intro: true, region: true }).extend({
   isPublic: z.boolean(),
-  town: textSchema(80),
-  conductor: textSchema(80),
+  town: createTextSchema(80),
+  conductor: createTextSchema(80),
   foundedYear: z.int(YEAR_MESSAGE).min(1000, YEAR_MESSAGE).max(2199, YEAR_MESSAGE).nullable(),
   rehearsalDays: z
     .array(z.enum(WEEKDAYS))
     .max(WEEKDAYS.length)
     .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day))),
   rehearsalTime: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.'),
-  rehearsalVenue: textSchema(120),
+  rehearsalVenue: createTextSchema(120),
   level: z.enum(GROUP_LEVELS).nullable(),
   audition: z.enum(AUDITION_POLICIES).nullable(),
-  fees: textSchema(120),
+  fees: createTextSchema(120),
   website: websiteSchema,
   vacancies: z.array(partNameSchema).max(200),
 });

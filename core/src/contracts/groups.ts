@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { PART_TEMPLATE_IDS } from '../music/partTemplates';
-import { idSchema, pageSchema, requiredTextSchema, textSchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 
 export const GROUP_TYPES = ['orchestra', 'choir', 'ensemble'] as const;
@@ -20,7 +26,7 @@ export const partSchema = z.object({
 });
 export type Part = z.infer<typeof partSchema>;
 
-export const partNameSchema = requiredTextSchema(60, 'Choose a part.');
+export const partNameSchema = createRequiredTextSchema(60, 'Choose a part.');
 
 /** A group as its members see it, with the caller's own membership. */
 export const groupSchema = z.object({
@@ -47,12 +53,12 @@ export const groupSchema = z.object({
 export type Group = z.infer<typeof groupSchema>;
 
 export const groupInputSchema = z.object({
-  name: requiredTextSchema(100, 'Enter the group’s name.'),
+  name: createRequiredTextSchema(100, 'Enter the group’s name.'),
   type: groupTypeSchema,
-  region: requiredTextSchema(80, 'Enter the region where you rehearse.'),
-  intro: textSchema(4000),
-  timeZone: requiredTextSchema(60, 'Choose a time zone.'),
-  currency: requiredTextSchema(3, 'Choose a currency.').toUpperCase(),
+  region: createRequiredTextSchema(80, 'Enter the region where you rehearse.'),
+  intro: createTextSchema(4000),
+  timeZone: createRequiredTextSchema(60, 'Choose a time zone.'),
+  currency: createRequiredTextSchema(3, 'Choose a currency.').toUpperCase(),
   isPublic: z.boolean().optional(),
   partTemplate: z.enum(PART_TEMPLATE_IDS).optional(),
 });
@@ -71,7 +77,7 @@ export const groupEndpoints = {
     summary: 'List my groups',
     access: 'user',
     topic: 'groups',
-    response: pageSchema(groupSchema),
+    response: createPageSchema(groupSchema),
   }),
   createGroup: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { dateSchema, groupParams, idSchema, requiredTextSchema, textSchema } from './common';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  dateSchema,
+  groupParams,
+  idSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { workSummarySchema } from './works';
 
@@ -7,15 +13,15 @@ export const MAX_HISTORY_MEGABYTES = 5;
 export const MAX_PAST_CONCERT_WORKS = 100;
 
 export const pastConcertInputSchema = z.object({
-  title: requiredTextSchema(120, 'Enter the concert’s title.'),
+  title: createRequiredTextSchema(120, 'Enter the concert’s title.'),
   date: dateSchema,
   /** `HH:mm` on the group's clock; empty when the time is unknown. */
   time: z
     .string()
     .regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.')
     .default(''),
-  venue: textSchema(200).default(''),
-  conductor: textSchema(120).default(''),
+  venue: createTextSchema(200).default(''),
+  conductor: createTextSchema(120).default(''),
   workIds: z
     .array(idSchema)
     .max(MAX_PAST_CONCERT_WORKS, `List at most ${MAX_PAST_CONCERT_WORKS} works.`)

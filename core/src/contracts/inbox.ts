@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, okSchema, pageQuerySchema, pageSchema, timestampSchema } from './common';
+import { createPageSchema, idSchema, okSchema, pageQuerySchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 export const NOTIFICATION_KINDS = [
@@ -47,7 +47,7 @@ export const inboxEndpoints = {
     access: 'user',
     topic: 'inbox',
     query: pageQuerySchema,
-    response: pageSchema(inboxItemSchema),
+    response: createPageSchema(inboxItemSchema),
   }),
   markInboxRead: defineEndpoint({
     method: 'POST',

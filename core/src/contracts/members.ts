@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { normalizeInviteCode } from '../rules/inviteCode';
-import { groupParams, idSchema, okSchema, pageSchema, textSchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  createTextSchema,
+  groupParams,
+  idSchema,
+  okSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { groupSchema, partNameSchema, roleSchema } from './groups';
 
@@ -22,7 +29,7 @@ const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-const inviteCodeSchema = textSchema(100).overwrite(normalizeInviteCode);
+const inviteCodeSchema = createTextSchema(100).overwrite(normalizeInviteCode);
 
 const joinSchema = z.object({
   code: inviteCodeSchema,
@@ -73,7 +80,7 @@ export const memberEndpoints = {
     access: 'member',
     topic: 'members',
     params: groupParams,
-    response: pageSchema(membershipSchema),
+    response: createPageSchema(membershipSchema),
   }),
   updateMember: defineEndpoint({
     method: 'PATCH',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, okSchema, pageSchema } from './common';
+import { createPageSchema, idSchema, okSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { postSchema } from './posts';
 
@@ -43,7 +43,7 @@ export const moderationEndpoints = {
     summary: 'List the reported posts and comments that I may review',
     access: 'user',
     topic: 'posts',
-    response: pageSchema(reportedContentSchema),
+    response: createPageSchema(reportedContentSchema),
   }),
   reviewContent: defineEndpoint({
     method: 'POST',
@@ -61,7 +61,7 @@ export const moderationEndpoints = {
     summary: 'List the people whom I have blocked',
     access: 'user',
     topic: 'posts',
-    response: pageSchema(blockedUserSchema),
+    response: createPageSchema(blockedUserSchema),
   }),
   setUserBlocked: defineEndpoint({
     method: 'PUT',

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import {
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
   dateSchema,
   groupParams,
   idSchema,
   pageQuerySchema,
-  pageSchema,
-  requiredTextSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -49,7 +49,7 @@ export const noticeInputSchema = z.object({
   parts: z.array(partNameSchema).min(1, 'Choose at least one part.').max(100),
   eventId: idSchema.nullish(),
   deadline: dateSchema,
-  description: requiredTextSchema(2000, 'Say who you are looking for.'),
+  description: createRequiredTextSchema(2000, 'Say who you are looking for.'),
 });
 export type NoticeInput = z.infer<typeof noticeInputSchema>;
 
@@ -59,7 +59,7 @@ export type NoticeUpdate = z.infer<typeof noticeUpdateSchema>;
 const noticeQuerySchema = searchQuerySchema.extend({
   kind: z.enum(NOTICE_KINDS).optional(),
   /** A part or instrument name, such as "Oboe". */
-  part: textSchema(60).optional(),
+  part: createTextSchema(60).optional(),
   groupId: idSchema.optional(),
 });
 export type NoticeQuery = z.infer<typeof noticeQuerySchema>;
@@ -74,7 +74,7 @@ export const noticeEndpoints = {
     access: 'public',
     topic: 'notices',
     query: noticeQuerySchema,
-    response: pageSchema(boardNoticeSchema),
+    response: createPageSchema(boardNoticeSchema),
   }),
   getNotice: defineEndpoint({
     method: 'GET',
@@ -93,7 +93,7 @@ export const noticeEndpoints = {
     topic: 'notices',
     params: groupParams,
     query: pageQuerySchema,
-    response: pageSchema(noticeSchema),
+    response: createPageSchema(noticeSchema),
   }),
   createNotice: defineEndpoint({
     method: 'POST',

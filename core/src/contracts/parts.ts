@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getInstrument } from '../music/instruments';
-import { groupParams, idSchema, okSchema, requiredTextSchema } from './common';
+import { createRequiredTextSchema, groupParams, idSchema, okSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { partSchema } from './groups';
 
@@ -8,7 +8,7 @@ export const MAX_PART_COUNT = 100;
 
 export const partInputSchema = z.object({
   // Links join part names with a vertical bar.
-  name: requiredTextSchema(60, 'Name the part.').regex(/^[^|]*$/, 'Leave out the “|”.'),
+  name: createRequiredTextSchema(60, 'Name the part.').regex(/^[^|]*$/, 'Leave out the “|”.'),
   /** An id of the instrument table. Omitted: the instrument that the name suggests. */
   instrument: z
     .string()

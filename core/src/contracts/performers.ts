@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, okSchema, pageQuerySchema, pageSchema, timestampSchema } from './common';
+import { createPageSchema, idSchema, okSchema, pageQuerySchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { partNameSchema } from './groups';
 import { performanceParams } from './programmes';
@@ -83,6 +83,6 @@ export const performerEndpoints = {
     access: 'user',
     topic: 'performances',
     query: pageQuerySchema,
-    response: pageSchema(performanceRecordEntrySchema),
+    response: createPageSchema(performanceRecordEntrySchema),
   }),
 };

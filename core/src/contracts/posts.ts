@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
   clientIdSchema,
+  createPageSchema,
+  createRequiredTextSchema,
   idSchema,
   okSchema,
   pageQuerySchema,
-  pageSchema,
-  requiredTextSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -36,7 +36,7 @@ export const postSchema = commentSchema.extend({
 export type Post = z.infer<typeof postSchema>;
 
 export const commentInputSchema = z.object({
-  body: requiredTextSchema(MAX_POST_LENGTH, 'Write something first.'),
+  body: createRequiredTextSchema(MAX_POST_LENGTH, 'Write something first.'),
   clientId: clientIdSchema,
 });
 export type CommentInput = z.infer<typeof commentInputSchema>;
@@ -58,7 +58,7 @@ export const postEndpoints = {
     access: 'user',
     topic: 'posts',
     query: feedQuerySchema,
-    response: pageSchema(postSchema),
+    response: createPageSchema(postSchema),
   }),
   createPost: defineEndpoint({
     method: 'POST',
@@ -108,7 +108,7 @@ export const postEndpoints = {
     topic: 'posts',
     params: postParams,
     query: pageQuerySchema,
-    response: pageSchema(commentSchema),
+    response: createPageSchema(commentSchema),
   }),
   createComment: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, editStampSchema, pageSchema, textSchema } from './common';
+import { createPageSchema, createTextSchema, dateSchema, editStampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 const MINUTES_MESSAGE = 'A day’s practice is between 1 and 1,440 minutes.';
@@ -8,8 +8,8 @@ export const practiceEntrySchema = z.object({
   /** The day on the user's device. It identifies the entry. */
   date: dateSchema,
   minutes: z.int(MINUTES_MESSAGE).min(1, MINUTES_MESSAGE).max(1440, MINUTES_MESSAGE),
-  pieces: textSchema(1000).default(''),
-  note: textSchema(2000).default(''),
+  pieces: createTextSchema(1000).default(''),
+  note: createTextSchema(2000).default(''),
 });
 export type PracticeEntry = z.infer<typeof practiceEntrySchema>;
 
@@ -34,7 +34,7 @@ export const practiceEndpoints = {
     summary: 'List my practice entries, newest first',
     access: 'user',
     topic: 'practice',
-    response: pageSchema(storedEntrySchema),
+    response: createPageSchema(storedEntrySchema),
   }),
   addPractice: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { clientIdSchema, idSchema, okSchema, requiredTextSchema, textSchema } from './common';
+import {
+  clientIdSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  okSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { workSummarySchema } from './works';
 
@@ -19,9 +25,9 @@ export const performanceParams = z.object({ performanceId: idSchema });
 const itemParams = performanceParams.extend({ itemId: idSchema });
 
 const soloistSchema = z.object({
-  name: requiredTextSchema(80, 'Enter the soloist’s name.'),
+  name: createRequiredTextSchema(80, 'Enter the soloist’s name.'),
   /** An instrument or a voice. */
-  role: textSchema(60),
+  role: createTextSchema(60),
 });
 export type Soloist = z.infer<typeof soloistSchema>;
 
@@ -56,7 +62,7 @@ export const programmeItemFieldsSchema = z.object({
     .max(MAX_ITEM_MINUTES, MINUTES_MESSAGE)
     .nullable(),
   movements: z
-    .array(requiredTextSchema(200, 'Name the movement.'))
+    .array(createRequiredTextSchema(200, 'Name the movement.'))
     .max(100, 'Choose at most 100 movements.'),
   soloists: z
     .array(soloistSchema)

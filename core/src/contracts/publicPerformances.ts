@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, groupParams, idSchema, pageSchema, timestampSchema } from './common';
+import { createPageSchema, dateSchema, groupParams, idSchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { groupSummarySchema } from './groupPages';
 import { performanceParams, programmeItemSchema } from './programmes';
@@ -68,7 +68,7 @@ export const publicPerformanceEndpoints = {
     access: 'public',
     topic: 'browse',
     query: performanceQuerySchema,
-    response: pageSchema(performanceSummarySchema),
+    response: createPageSchema(performanceSummarySchema),
   }),
   searchGroupPerformances: defineEndpoint({
     method: 'GET',
@@ -78,7 +78,7 @@ export const publicPerformanceEndpoints = {
     topic: 'browse',
     params: groupParams,
     query: performanceQuerySchema,
-    response: pageSchema(performanceSummarySchema),
+    response: createPageSchema(performanceSummarySchema),
   }),
   getPerformance: defineEndpoint({
     method: 'GET',

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
   groupParams,
   idSchema,
   okSchema,
-  pageSchema,
-  requiredTextSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -29,9 +29,9 @@ const repertoireEntrySchema = workSchema.extend({
 export type RepertoireEntry = z.infer<typeof repertoireEntrySchema>;
 
 export const workNameSchema = z.object({
-  title: requiredTextSchema(200, 'Enter the title.'),
-  composer: requiredTextSchema(120, 'Enter the composer, or “Traditional”.'),
-  catalogNo: textSchema(60).nullish(),
+  title: createRequiredTextSchema(200, 'Enter the title.'),
+  composer: createRequiredTextSchema(120, 'Enter the composer, or “Traditional”.'),
+  catalogNo: createTextSchema(60).nullish(),
 });
 export type WorkName = z.infer<typeof workNameSchema>;
 
@@ -48,7 +48,7 @@ export const durationSchema = z
   .nullable();
 
 export const movementInputSchema = z.object({
-  title: requiredTextSchema(120, 'Name the movement.'),
+  title: createRequiredTextSchema(120, 'Name the movement.'),
   durationMinutes: durationSchema,
 });
 
@@ -58,9 +58,9 @@ export const repertoireDetailsSchema = z.object({
   movements: z
     .array(movementInputSchema)
     .max(MAX_MOVEMENT_COUNT, `List at most ${MAX_MOVEMENT_COUNT} movements.`),
-  instrumentation: textSchema(1000),
-  edition: textSchema(200),
-  notes: textSchema(4000),
+  instrumentation: createTextSchema(1000),
+  edition: createTextSchema(200),
+  notes: createTextSchema(4000),
 });
 
 const repertoireUpdateSchema = repertoireDetailsSchema.extend({ name: workNameSchema }).partial();
@@ -76,7 +76,7 @@ export const repertoireEndpoints = {
     access: 'member',
     topic: 'repertoire',
     params: groupParams,
-    response: pageSchema(repertoireEntrySchema),
+    response: createPageSchema(repertoireEntrySchema),
   }),
   listCloseWorks: defineEndpoint({
     method: 'GET',
@@ -86,7 +86,7 @@ export const repertoireEndpoints = {
     topic: 'works',
     params: groupParams,
     query: workNameSchema,
-    response: pageSchema(workSchema),
+    response: createPageSchema(workSchema),
   }),
   addRepertoireWork: defineEndpoint({
     method: 'POST',

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { countDaysBetween } from '../rules/wallClock';
-import { dateSchema, eventParams, idSchema, okSchema, pageSchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  dateSchema,
+  eventParams,
+  idSchema,
+  okSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { rsvpAnswerSchema, rsvpCountsSchema, rsvpReasonSchema } from './events';
 
@@ -82,7 +89,7 @@ export const replyEndpoints = {
     summary: 'List my current and future times away',
     access: 'user',
     topic: 'events',
-    response: pageSchema(absenceSchema),
+    response: createPageSchema(absenceSchema),
   }),
   createAbsence: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { groupParams, idSchema, okSchema, pageSchema, textSchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  createTextSchema,
+  groupParams,
+  idSchema,
+  okSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { partNameSchema } from './groups';
 import { workSummarySchema } from './works';
@@ -55,7 +62,7 @@ export type PartScoreSummary = z.infer<typeof partScoreSummarySchema>;
 export const scoreAssignmentSchema = z.object({
   parts: z.array(partNameSchema).min(1, 'Choose a part.').max(100, 'Choose at most 100 parts.'),
   /** Distinguishes files of the same parts, for example "Oboe 1" and "Oboe 2". May be empty. */
-  label: textSchema(MAX_SCORE_LABEL_LENGTH),
+  label: createTextSchema(MAX_SCORE_LABEL_LENGTH),
 });
 export type ScoreAssignment = z.infer<typeof scoreAssignmentSchema>;
 
@@ -122,7 +129,7 @@ export const scoreEndpoints = {
     access: 'manager',
     topic: 'repertoire',
     params: groupParams,
-    response: pageSchema(libraryWorkSchema),
+    response: createPageSchema(libraryWorkSchema),
   }),
   listPartScores: defineEndpoint({
     method: 'GET',
@@ -136,7 +143,7 @@ export const scoreEndpoints = {
       /** `all` includes removed scores, for a manager. */
       status: z.enum(['current', 'all']).optional(),
     }),
-    response: pageSchema(partScoreSummarySchema),
+    response: createPageSchema(partScoreSummarySchema),
   }),
   uploadPartScore: defineEndpoint({
     method: 'POST',

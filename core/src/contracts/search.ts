@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema, pageSchema, textSchema, timestampSchema } from './common';
+import { createPageSchema, createTextSchema, pageQuerySchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { AUDITION_POLICIES, GROUP_LEVELS, groupSummarySchema, WEEKDAYS } from './groupPages';
 import { groupTypeSchema } from './groups';
@@ -8,8 +8,8 @@ export const SEARCH_PAGE_SIZE = 20;
 
 /** The query that every public search takes. An empty `q` or `region` filters nothing. */
 export const searchQuerySchema = pageQuerySchema.extend({
-  q: textSchema(100).optional(),
-  region: textSchema(100).optional(),
+  q: createTextSchema(100).optional(),
+  region: createTextSchema(100).optional(),
 });
 
 export const GROUP_FILTER_NAMES = [
@@ -25,7 +25,7 @@ export type GroupFilterName = (typeof GROUP_FILTER_NAMES)[number];
 
 const groupQuerySchema = searchQuerySchema.extend({
   /** An id of the instrument table, or the name of a part that has none. */
-  part: textSchema(60).optional(),
+  part: createTextSchema(60).optional(),
   type: groupTypeSchema.optional(),
   day: z.enum(WEEKDAYS).optional(),
   level: z.enum(GROUP_LEVELS).optional(),
@@ -70,7 +70,7 @@ export const searchEndpoints = {
     access: 'public',
     topic: 'browse',
     query: groupQuerySchema,
-    response: pageSchema(groupResultSchema),
+    response: createPageSchema(groupResultSchema),
   }),
   listGroupFacets: defineEndpoint({
     method: 'GET',
@@ -79,7 +79,7 @@ export const searchEndpoints = {
     access: 'public',
     topic: 'browse',
     query: groupQuerySchema.omit({ cursor: true, limit: true }),
-    response: pageSchema(facetSchema),
+    response: createPageSchema(facetSchema),
   }),
   listRegions: defineEndpoint({
     method: 'GET',
@@ -87,7 +87,7 @@ export const searchEndpoints = {
     summary: 'List the regions that have listed groups, then the other regions of a country',
     access: 'public',
     topic: 'browse',
-    query: z.object({ country: textSchema(3).toUpperCase().optional() }),
-    response: pageSchema(z.object({ name: z.string() })),
+    query: z.object({ country: createTextSchema(3).toUpperCase().optional() }),
+    response: createPageSchema(z.object({ name: z.string() })),
   }),
 };

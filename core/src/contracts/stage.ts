@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
   clientIdSchema,
+  createPageSchema,
+  createTextSchema,
   groupParams,
   idSchema,
-  pageSchema,
-  textSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -60,7 +60,7 @@ export const markerSchema = z.object({
   /** Degrees, clockwise from above. */
   rotation: z.int().min(0).max(359),
   /** Free text. A member's name is never stored here, but looked up by `userId`. */
-  label: textSchema(40),
+  label: createTextSchema(40),
   part: partNameSchema.nullable(),
   /** The chair number within `part`, from 1 for the principal. */
   rank: z.int().min(1).max(MAX_MARKER_COUNT).nullable(),
@@ -155,6 +155,6 @@ export const stageEndpoints = {
     access: 'manager',
     topic: 'stage',
     params: groupParams,
-    response: pageSchema(layoutSummarySchema),
+    response: createPageSchema(layoutSummarySchema),
   }),
 };

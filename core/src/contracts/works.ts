@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, okSchema, pageSchema, timestampSchema } from './common';
+import { createPageSchema, idSchema, okSchema, timestampSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { searchQuerySchema } from './search';
 
@@ -102,7 +102,7 @@ export const workEndpoints = {
     access: 'public',
     topic: 'works',
     query: workQuerySchema,
-    response: pageSchema(workSchema),
+    response: createPageSchema(workSchema),
   }),
   getWork: defineEndpoint({
     method: 'GET',
@@ -121,7 +121,7 @@ export const workEndpoints = {
     topic: 'browse',
     params: workParams,
     query: workPerformanceQuerySchema,
-    response: pageSchema(workPerformanceSchema),
+    response: createPageSchema(workPerformanceSchema),
   }),
   listComposers: defineEndpoint({
     method: 'GET',
@@ -130,7 +130,7 @@ export const workEndpoints = {
     access: 'public',
     topic: 'works',
     query: composerQuerySchema,
-    response: pageSchema(composerSchema),
+    response: createPageSchema(composerSchema),
   }),
   getComposer: defineEndpoint({
     method: 'GET',
@@ -147,7 +147,7 @@ export const workEndpoints = {
     summary: 'List the works that I have an alert on',
     access: 'user',
     topic: 'alerts',
-    response: pageSchema(workAlertSchema),
+    response: createPageSchema(workAlertSchema),
   }),
   saveWorkAlert: defineEndpoint({
     method: 'PUT',

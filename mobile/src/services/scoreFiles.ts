@@ -65,15 +65,15 @@ export function useScoreFile(score: PartScore, fileRef = score.fileRef): Resourc
 
   useEffect(() => {
     let isCurrent = true;
-    const opening = openRequestedFile();
-    opening.then(
+    const openPromise = openRequestedFile();
+    openPromise.then(
       (data) => isCurrent && setResult({ requestKey, data }),
       (error: Error) => isCurrent && setResult({ requestKey, error }),
     );
     return () => {
       isCurrent = false;
       setResult(undefined);
-      opening.then((file) => file.close()).catch(() => undefined);
+      openPromise.then((file) => file.close()).catch(() => undefined);
     };
   }, [requestKey]);
 

@@ -83,12 +83,12 @@ function listNameForms(composer: ComposerName): NameForm[] {
   });
 }
 
-function fitsNameForm(typed: ReturnType<typeof splitName>, form: NameForm): boolean {
-  const spellings = typed.words.map(normalizeSpelling);
+function fitsNameForm(typedName: ReturnType<typeof splitName>, form: NameForm): boolean {
+  const spellings = typedName.words.map(normalizeSpelling);
   return (
     form.surnameWords.every((word) => spellings.includes(word)) &&
-    (!typed.generation || !form.generation || typed.generation === form.generation) &&
-    typed.words
+    (!typedName.generation || !form.generation || typedName.generation === form.generation) &&
+    typedName.words
       .filter((word) => !form.surnameWords.includes(normalizeSpelling(word)))
       .every((word) => form.givenWords.some((given) => isSameGivenName(word, given)))
   );
@@ -106,14 +106,14 @@ export function createComposerLookup<Composer extends ComposerName>(
   );
   const entriesBySurname = groupBy(entries, ({ form }) => form.surnameWords[0] ?? '');
   return (text) => {
-    const typed = splitName(parseComposerName(text).name);
-    const matches = typed.words
+    const typedName = splitName(parseComposerName(text).name);
+    const matches = typedName.words
       .flatMap((word) => entriesBySurname.get(normalizeSpelling(word)) ?? [])
-      .filter(({ form }) => fitsNameForm(typed, form))
+      .filter(({ form }) => fitsNameForm(typedName, form))
       .map(({ composer }) => composer);
     // Schumann is not Schuman when the spelling says which.
     const exactMatches = matches.filter(({ surname }) =>
-      splitName(surname).words.every((word) => typed.words.includes(word)),
+      splitName(surname).words.every((word) => typedName.words.includes(word)),
     );
     return [...new Set(exactMatches.length > 0 ? exactMatches : matches)];
   };

@@ -1,4 +1,4 @@
-import { textSchema } from '@ripieno/core/contracts/common';
+import { createTextSchema } from '@ripieno/core/contracts/common';
 import type { Period, WorkGenre } from '@ripieno/core/contracts/works';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -32,7 +32,7 @@ const CATALOG_SEGMENT =
   /^(op\.? ?(posth\.? ?)?|([A-Z]\w{0,3}[A-Z]|[A-Z]|Hob|Sz|Wq)\.? ?)([IVX]+[a-z]?[:/.])?\d\S*( no\. ?\d+)?$/;
 const NUMBER_SEGMENT = /^no\. ?\d+$/;
 
-const cellSchema = textSchema(500).overwrite((text) => text.replace(/\s+/g, ' '));
+const cellSchema = createTextSchema(500).overwrite((text) => text.replace(/\s+/g, ' '));
 const optionalCellSchema = cellSchema.nullish().transform((text) => text ?? '');
 const yearSchema = optionalCellSchema
   .refine((text) => /^(\d{4}(-.*)?)?$/.test(text), 'Expected a date such as 1841-09-08.')

@@ -44,8 +44,9 @@ function getPart(groupParts: Part[], partId: string): Part {
 }
 
 function assertNameUnused(otherParts: Part[], name: string): void {
-  const namesake = otherParts.find((part) => foldText(part.name) === foldText(name));
-  if (namesake) throw new FieldError('name', `There is already a part called “${namesake.name}”.`);
+  const conflictingPart = otherParts.find((part) => foldText(part.name) === foldText(name));
+  if (conflictingPart)
+    throw new FieldError('name', `There is already a part called “${conflictingPart.name}”.`);
 }
 
 async function savePartOrder({ db }: Context, groupId: string, partIds: string[]): Promise<void> {

@@ -18,7 +18,7 @@ function getClosingTime(deadline: string, timeZone: string): Date {
   return getGroupDayStart(shiftDate(deadline, 1), timeZone);
 }
 
-function assertDeadlineAhead({ clock }: Context, deadline: string, timeZone: string): void {
+function assertDeadlineNotPast({ clock }: Context, deadline: string, timeZone: string): void {
   if (getClosingTime(deadline, timeZone) <= clock.now()) {
     throw new FieldError('deadline', 'Choose today or a later deadline.');
   }
@@ -65,7 +65,7 @@ export function createNotice(
   input: NoticeInput,
 ): Promise<Notice> {
   return runTransaction(context, async (transaction) => {
-    assertDeadlineAhead(context, input.deadline, caller.timeZone);
+    assertDeadlineNotPast(context, input.deadline, caller.timeZone);
     await lockGroup(transaction, caller.groupId);
     return storeNotice(transaction, caller, input);
   });
@@ -82,7 +82,7 @@ export function updateNotice(
     const before = toNotice(await getNoticeRow(transaction, noticeId));
     const after = { ...before, ...update };
     if (after.deadline !== before.deadline || update.status === 'open') {
-      assertDeadlineAhead(context, after.deadline, caller.timeZone);
+      assertDeadlineNotPast(context, after.deadline, caller.timeZone);
     }
     return storeNotice(transaction, caller, after);
   });

@@ -18,7 +18,7 @@ export async function listLibraryWorks(
 ): Promise<Page<LibraryWork>> {
   const { db, clock } = context;
   const isUpcoming = gte(performances.date, clock.now());
-  const programmed = db
+  const programmedWorks = db
     .select({
       workId: programItems.workId,
       nextDate: sql`min(${performances.date}) filter (where ${isUpcoming})`.as('next_date'),
@@ -35,14 +35,14 @@ export async function listLibraryWorks(
   const rows = await db
     .select({
       ...workSummaryColumns,
-      chairParts: programmed.chairParts,
-      nextDate: programmed.nextDate,
+      chairParts: programmedWorks.chairParts,
+      nextDate: programmedWorks.nextDate,
     })
     .from(repertoire)
     .innerJoin(works, eq(works.id, repertoire.workId))
-    .leftJoin(programmed, eq(programmed.workId, works.id))
+    .leftJoin(programmedWorks, eq(programmedWorks.workId, works.id))
     .where(eq(repertoire.groupId, groupId))
-    .orderBy(programmed.nextDate, works.composerSurname, works.title);
+    .orderBy(programmedWorks.nextDate, works.composerSurname, works.title);
   const partsWithFiles = await listPartsWithFiles(context, groupId);
   const members = await listActiveMembers(context, groupId);
   const playedParts = [...new Set(members.flatMap(({ part }) => part ?? []))];

@@ -112,8 +112,8 @@ export async function savePartScore(
   const file = await storeFile(context, description, { path });
 
   return changeLibrary(context, caller, async (transaction) => {
-    const requested = { parts: [part].flat(), label };
-    const assignment = await resolveAssignment(transaction, groupId, requested, 'part');
+    const requestedAssignment = { parts: [part].flat(), label };
+    const assignment = await resolveAssignment(transaction, groupId, requestedAssignment, 'part');
     const existing = await findScoreByAssignment(transaction, caller, workId, assignment);
     if (!existing) {
       const partScoreId = await insertScore(transaction, groupId, workId, assignment);

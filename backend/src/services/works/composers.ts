@@ -1,4 +1,4 @@
-import { type Page, textSchema } from '@ripieno/core/contracts/common';
+import { createTextSchema, type Page } from '@ripieno/core/contracts/common';
 import type { Composer, ComposerQuery, WorkGenre } from '@ripieno/core/contracts/works';
 import { and, count, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -46,7 +46,7 @@ export async function listComposers(
   query: ComposerQuery,
 ): Promise<Page<Composer>> {
   const { period, region, limit = DEFAULT_PAGE_SIZE } = query;
-  const lastSortKey = decodeCursor(textSchema(500), query.cursor);
+  const lastSortKey = decodeCursor(createTextSchema(500), query.cursor);
   const condition = and(
     matchesText(composers.tokens, await parseTextQuery(context, query.q)),
     period && eq(composers.period, period),

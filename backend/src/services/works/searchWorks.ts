@@ -1,4 +1,4 @@
-import { idSchema, type Page, textSchema } from '@ripieno/core/contracts/common';
+import { createTextSchema, idSchema, type Page } from '@ripieno/core/contracts/common';
 import type { Work, WorkQuery } from '@ripieno/core/contracts/works';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -11,7 +11,7 @@ import { workColumns } from './workColumns';
 
 const DEFAULT_PAGE_SIZE = 30;
 
-const cursorSchema = z.tuple([z.int32(), textSchema(500), idSchema]);
+const cursorSchema = z.tuple([z.int32(), createTextSchema(500), idSchema]);
 
 /** Well-known works come first, except in a composer's own list, which is alphabetical. */
 export async function searchWorks(context: Context, query: WorkQuery): Promise<Page<Work>> {

@@ -16,11 +16,13 @@ export function HomeAnnouncements({ groupId }: { groupId: string }): ReactNode {
   const announcements = useAnnouncements(groupId).data ?? [];
   if (announcements.length === 0) return null;
 
-  const highlighted = announcements.filter(
+  const priorityAnnouncements = announcements.filter(
     ({ id, isPinned }) => isPinned || unreadIds.includes(id),
   );
-  const listed =
-    highlighted.length > 0 ? highlighted.slice(0, MAX_ROW_COUNT) : announcements.slice(0, 1);
+  const visibleAnnouncements =
+    priorityAnnouncements.length > 0
+      ? priorityAnnouncements.slice(0, MAX_ROW_COUNT)
+      : announcements.slice(0, 1);
   return (
     <>
       <SectionHeading
@@ -31,7 +33,7 @@ export function HomeAnnouncements({ groupId }: { groupId: string }): ReactNode {
         }}
       />
       <ListCard>
-        {listed.map((announcement) => (
+        {visibleAnnouncements.map((announcement) => (
           <AnnouncementRow key={announcement.id} announcement={announcement} />
         ))}
       </ListCard>

@@ -13,8 +13,8 @@ export const usePedal: typeof Native.usePedal = (isEnabled, onTurn) => {
   });
   useEffect(() => {
     if (!isEnabled) return;
-    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
-    window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
+    const forwardKeyDown = (event: KeyboardEvent): void => handleKeyDown(event);
+    window.addEventListener('keydown', forwardKeyDown, true);
+    return () => window.removeEventListener('keydown', forwardKeyDown, true);
   }, [isEnabled]);
 };

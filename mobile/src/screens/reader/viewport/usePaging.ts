@@ -51,11 +51,11 @@ export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: P
 
   function turnPage(direction: 1 | -1): void {
     const latestPosition = resolvePosition(requestedRef.current);
-    const turned = getTurnedPosition(latestPosition, direction, arrangement, pages.length);
-    const page = turned && pages[turned.index];
+    const nextPosition = getTurnedPosition(latestPosition, direction, arrangement, pages.length);
+    const page = nextPosition && pages[nextPosition.index];
     if (!page) return;
     if (arrangement === 'fitWidth') framing.scrollToEdge(direction === 1 ? 'top' : 'bottom');
-    requestPage(page, turned.isHalfTurned);
+    requestPage(page, nextPosition.isHalfTurned);
   }
 
   return {
