@@ -16,7 +16,10 @@ import { activateMembership } from '../members/membership';
 import { fillEmptySeat } from '../stage/fillEmptySeat';
 import { getApplication } from './readApplications';
 
-/** Ends a pending application under the group's lock, so that only one of two racing outcomes holds. */
+/**
+ * Ends a pending application under the group's lock, so that only one of two concurrent decisions
+ * commits.
+ */
 async function endApplication(
   transaction: Context,
   { id, groupId, userId }: Application,

@@ -13,7 +13,7 @@ interface GroupLogoProps {
 /** Without a logo, shows the group's initials in a colour that follows from its name. */
 export function GroupLogo({ name, source, size = 48 }: GroupLogoProps): ReactNode {
   if (source === null) return <Avatar name={name} size={size} tone={getNameTone(name)} />;
-  // Logos are drawn for paper, so they lie on white in both themes.
+  // Logos assume a white background, so they get one in both themes.
   const tile = {
     width: size,
     height: size,
