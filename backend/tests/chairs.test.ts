@@ -7,7 +7,7 @@ import { removeMember } from '@ripieno/test/support/members';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { assignGuestToChair } from '../src/services/concerts/writeChairs';
+import { assignGuestToChair } from '../src/services/concerts/membershipChairs';
 import { server } from './server';
 
 let group, concert, ann, bo;

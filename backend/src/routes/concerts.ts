@@ -7,18 +7,14 @@ import {
 import { listPerformanceRecord } from '../services/concerts/performanceRecord';
 import { downloadProgramme } from '../services/concerts/printedProgramme';
 import { getConcert, listConcerts, listPlayers } from '../services/concerts/readConcerts';
-import {
-  fillChairs,
-  saveAssignment,
-  saveInstrumentation,
-  saveSectionOrder,
-} from '../services/concerts/writeChairs';
+import { fillChairs, saveAssignment, saveSectionOrder } from '../services/concerts/writeChairs';
 import {
   createConcert,
   deleteConcert,
   setConcertPublication,
   updateConcert,
 } from '../services/concerts/writeConcerts';
+import { saveInstrumentation } from '../services/concerts/writeInstrumentation';
 import {
   addProgrammeItem,
   orderProgramme,

@@ -1,12 +1,13 @@
 import type { Context } from '@ripieno/backend/context';
 import { getConcert } from '@ripieno/backend/services/concerts/readConcerts';
 import { recordPerformers } from '@ripieno/backend/services/concerts/recordPerformers';
-import { fillChairs, saveInstrumentation } from '@ripieno/backend/services/concerts/writeChairs';
+import { fillChairs } from '@ripieno/backend/services/concerts/writeChairs';
 import {
   createConcert,
   setConcertPublication,
   updateConcert,
 } from '@ripieno/backend/services/concerts/writeConcerts';
+import { saveInstrumentation } from '@ripieno/backend/services/concerts/writeInstrumentation';
 import {
   addProgrammeItem,
   updateProgrammeItem,

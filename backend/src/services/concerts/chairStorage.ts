@@ -1,9 +1,10 @@
-import type { Section } from '@ripieno/core/contracts/chairs';
+import { CHAIR_CHANGE_TOPICS, type Section } from '@ripieno/core/contracts/chairs';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { parts } from '../../db/schema/groups';
 import { chairs, programItems } from '../../db/schema/performances';
+import { broadcastInvalidation } from '../../realtime/broadcast';
 
 /** The sections of each programme item by item id, in the order of the group's parts. */
 export async function listSectionsByItem(
@@ -58,4 +59,13 @@ export async function replaceSections(
   await transaction.db.execute(sql`
     insert into ${chairs}
     select * from jsonb_populate_recordset(null::${chairs}, ${JSON.stringify(rows)}::jsonb)`);
+}
+
+export async function saveSections(
+  transaction: Context,
+  groupId: string,
+  items: { id: string; sections: Section[] }[],
+): Promise<void> {
+  await replaceSections(transaction, groupId, items);
+  await broadcastInvalidation(transaction, { groupId }, [...CHAIR_CHANGE_TOPICS]);
 }

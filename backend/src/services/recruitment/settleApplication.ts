@@ -6,7 +6,7 @@ import { memberships } from '../../db/schema/memberships';
 import { applications, notices } from '../../db/schema/recruitment';
 import { ConflictError, NotFoundError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
-import { assignGuestToChair } from '../concerts/writeChairs';
+import { assignGuestToChair } from '../concerts/membershipChairs';
 import { callToPerformance } from '../events/audience';
 import { lockGroup } from '../groups/lockGroup';
 import { listParts, resolvePartName } from '../groups/parts';
