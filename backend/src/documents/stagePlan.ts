@@ -1,18 +1,10 @@
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import type { StageView } from '@ripieno/core/contracts/stage';
-import { groupByPart } from '@ripieno/core/music/parts';
-import { listWorkSetups } from '@ripieno/core/music/stage/changeovers';
 import { describeFit } from '@ripieno/core/music/stage/fit';
 import { getBoxSize, type Size } from '@ripieno/core/music/stage/geometry';
 import type { StagePlan } from '@ripieno/core/music/stage/plan';
 import { buildScene, getSceneBounds, VIEW_NAMES } from '@ripieno/core/music/stage/scene';
-import {
-  countEquipment,
-  formatEquipment,
-  listSeats,
-  type Seat,
-} from '@ripieno/core/music/stage/seats';
-import { listStageSections, listUnseatedPlayers } from '@ripieno/core/music/stage/sections';
+import { countEquipment, formatEquipment, listSeats } from '@ripieno/core/music/stage/seats';
 import { sumBy } from '@ripieno/core/rules/numbers';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
@@ -25,6 +17,12 @@ import {
   type TextOptions,
 } from './pdf';
 import { drawScene } from './stageDrawing';
+import {
+  type ListBlock,
+  listChangeoverBlocks,
+  type ListRow,
+  listSectionBlocks,
+} from './stageLists';
 
 // Lengths are in points.
 const MARGIN = 28;
@@ -37,17 +35,6 @@ const COLUMN_COUNT = 4;
 const COLUMN_GAP = 18;
 const NOTE_WIDTH = 82;
 const BLOCK_GAP = 12;
-
-/** A heading and its rows in the lists that follow the drawing. */
-interface ListBlock {
-  heading: ListRow;
-  rows: ListRow[];
-}
-
-interface ListRow {
-  text: string;
-  note?: string | null;
-}
 
 function getDrawingArea(page: Size): Size {
   return { width: page.width - 2 * MARGIN, depth: page.depth - 2 * MARGIN - HEADER_HEIGHT };
@@ -124,33 +111,6 @@ function drawLists(
     }
     y += BLOCK_GAP;
   }
-}
-
-function listSectionBlocks(concert: Concert, plan: StagePlan, seats: Seat[]): ListBlock[] {
-  const blocks = groupByPart(concert.parts, seats).map(({ part, items }) => ({
-    heading: { text: part ?? 'Other seats', note: formatEquipment(countEquipment(items)) },
-    rows: items.map(({ name, position }) => ({ text: name || 'Empty', note: position })),
-  }));
-  const unseatedRows = listUnseatedPlayers(plan, listStageSections(concert)).map((player) => ({
-    text: player.displayName,
-    note: player.part,
-  }));
-  return [...blocks, { heading: { text: 'Not seated' }, rows: unseatedRows }].filter(
-    ({ rows }) => rows.length > 0,
-  );
-}
-
-/** Empty when the stage stays the same throughout. */
-function listChangeoverBlocks(concert: Concert, seats: Seat[]): ListBlock[] {
-  const setups = listWorkSetups(seats, concert);
-  if (setups.every(({ changes }) => changes.length === 0)) return [];
-  return setups.map(({ title, equipment, changes }, index) => ({
-    heading: { text: `${index + 1}. ${title}` },
-    rows: [
-      ...(changes.length > 0 ? changes : ['No change']),
-      `On stage: ${formatEquipment(equipment) || 'nobody'}`,
-    ].map((text) => ({ text })),
-  }));
 }
 
 /** The drawing, then who sits where by section, then what the crew changes between works. */

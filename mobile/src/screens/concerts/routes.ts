@@ -1,8 +1,9 @@
 import type { ScreenTable } from '../../navigation/screenTable';
-import { ChangeConcertScreen, NewConcertScreen } from './ConcertFormScreens';
+import { ChangeConcertScreen } from './ChangeConcertScreen';
 import { ConcertPrepScreen } from './ConcertPrepScreen';
 import { ConcertScreen } from './ConcertScreen';
 import { ConcertsScreen } from './ConcertsScreen';
+import { NewConcertScreen } from './NewConcertScreen';
 import type { PrepTab } from './labels';
 import { PerformersScreen } from './PerformersScreen';
 
