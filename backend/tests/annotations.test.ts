@@ -144,11 +144,16 @@ describe('changes by a manager', () => {
     expect(await saveEdit({ add: [stroke] }, { ...params, page: 1 })).toEqual({ revision: 1 });
   });
 
-  test('a removed member can read their ink but not add to it', async () => {
+  test('a removed member cannot add ink', async () => {
     await saveEdit({ add: [stroke] });
-    const params = { ...group.params, userId: member.id };
-    await group.manager.call(endpoints.removeMember, { params });
+    await removeMember(group, member);
     await expect(saveEdit({ add: [buildStroke()] })).rejects.toMatchObject({ status: 403 });
+    expect(await listStrokes(member, scorePage)).toHaveLength(1);
+  });
+
+  test('a removed member can read their ink', async () => {
+    await saveEdit({ add: [stroke] });
+    await removeMember(group, member);
     expect(await listStrokes(member, scorePage)).toEqual([stroke]);
   });
 });

@@ -50,11 +50,23 @@ describe('posts', () => {
     expect(await listFeed(author)).toHaveLength(2);
   });
 
-  test('a group’s post, comments and photo are for its members only', async () => {
+  test('the public feed excludes a group’s post', async () => {
     const outsider = await createUser(server);
     expect((await listFeed(outsider, {})).map(({ id }) => id)).not.toContain(post.id);
+  });
+
+  test('a group’s feed is for its members only', async () => {
+    const outsider = await createUser(server);
     await expect(listFeed(outsider)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('a group’s comments are for its members only', async () => {
+    const outsider = await createUser(server);
     await expect(listComments(outsider)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('a group’s photo is for its members only', async () => {
+    const outsider = await createUser(server);
     expect([await getPhotoStatus(outsider), await getPhotoStatus(readers[0])]).toEqual([404, 200]);
   });
 
@@ -72,10 +84,15 @@ describe('posts', () => {
     ).rejects.toMatchObject({ status: 403 });
   });
 
-  test('deleting a post deletes its photo and the inbox items that quote it', async () => {
+  test('deleting a post deletes its photo', async () => {
     await createComment(readers[0], post.id);
     await author.call(endpoints.deletePost, { params: { postId: post.id } });
     expect(await getPhotoStatus(author)).toBe(404);
+  });
+
+  test('deleting a post deletes the inbox items that quote it', async () => {
+    await createComment(readers[0], post.id);
+    await author.call(endpoints.deletePost, { params: { postId: post.id } });
     expect([...(await listInboxKinds(readers[0])), ...(await listInboxKinds(author))]).toEqual([]);
   });
 

@@ -30,10 +30,14 @@ const correctItem = (body) =>
   });
 
 describe('payments', () => {
-  test('several are confirmed at once, and their payers are told', async () => {
+  test('several are confirmed at once', async () => {
     await changeCharges(group, [adaCharge, benCharge], PAYMENT);
     const paid = { status: 'paid', paidAt: '2027-01-10', method: 'Cash' };
     expect(await listCharges(group)).toMatchObject([paid, paid, { status: 'open' }]);
+  });
+
+  test('a confirmation notifies the payer', async () => {
+    await changeCharges(group, [adaCharge, benCharge], PAYMENT);
     expect(await listInboxTitles(ben)).toContain('Payment confirmed: Spring term');
   });
 

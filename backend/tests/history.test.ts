@@ -110,12 +110,16 @@ describe('the import', () => {
     ]);
   });
 
-  test('keeps unmatched works out of the catalogue, but gives them a page', async () => {
+  test('gives an unmatched work a page', async () => {
     await importCsv();
     const params = { workId: (await listRepertoire())[1].id };
     expect(await server.anonymous.call(endpoints.getWork, { params })).toMatchObject({
       isInCatalogue: false,
     });
+  });
+
+  test('excludes an unmatched work from the catalogue', async () => {
+    await importCsv();
     expect(
       (await server.anonymous.call(endpoints.searchWorks, { query: { q: 'slipway' } })).items,
     ).toEqual([]);

@@ -132,10 +132,15 @@ describe('dissolving', () => {
     });
   });
 
-  test('unlists the group and ends its code', async () => {
+  test('invalidates the invite code', async () => {
     await removeMember(group, member, member);
     await callAsManager(endpoints.dissolveGroup);
     await expect(joinGroup(member, group.inviteCode)).rejects.toThrow('Code not valid');
+  });
+
+  test('unlists the group', async () => {
+    await removeMember(group, member, member);
+    await callAsManager(endpoints.dissolveGroup);
     await expect(
       member.call(endpoints.getGroupPage, { params: group.params }),
     ).rejects.toMatchObject({ status: 404 });

@@ -58,12 +58,19 @@ test('reopening needs a deadline that has not passed', async () => {
   await expect(updateNotice(notice, { status: 'open' })).rejects.toHaveProperty('fields.deadline');
 });
 
-test('an unlisted group’s notice is in no search and behind no link', async () => {
-  const notice = await createNotice(
+test('the search excludes an unlisted group’s notice', async () => {
+  await createNotice(
     server,
     await createGroup(server, { region: group.region, isPublic: false }),
   );
   expect(await listFoundParts({})).toEqual([]);
+});
+
+test('an unlisted group’s notice cannot be read by its id', async () => {
+  const notice = await createNotice(
+    server,
+    await createGroup(server, { region: group.region, isPublic: false }),
+  );
   await expect(getNotice(notice)).rejects.toMatchObject({ status: 404 });
 });
 

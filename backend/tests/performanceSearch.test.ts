@@ -119,13 +119,21 @@ test('editing a concert’s event updates the search', async () => {
   expect(await findTitles({ q: 'gala' })).toEqual(['Gala']);
 });
 
-test('a cancelled concert leaves the search, and its link says so', async () => {
-  const { eventId, params } = await publishProgramme(server, group, ['coriolan']);
+test('the search excludes a cancelled concert', async () => {
+  const { eventId } = await publishProgramme(server, group, ['coriolan']);
   await group.manager.call(endpoints.updateEvent, {
     params: { eventId },
     body: { isCancelled: true },
   });
   expect(await findTitles({})).toEqual([]);
+});
+
+test('the page of a cancelled concert reports the cancellation', async () => {
+  const { eventId, params } = await publishProgramme(server, group, ['coriolan']);
+  await group.manager.call(endpoints.updateEvent, {
+    params: { eventId },
+    body: { isCancelled: true },
+  });
   expect(await server.anonymous.call(endpoints.getPerformance, { params })).toMatchObject({
     isCancelled: true,
   });
