@@ -19,8 +19,10 @@ export interface BannerProps {
 export function Banner({ icon, message, tone = 'accent', action }: BannerProps): ReactNode {
   const { colors, tones } = useTheme();
   const backgroundColor = tone === 'onSolid' ? colors.snackbar : tones[tone].tint;
+  // The edge separates the accent tint from the backdrop, which has nearly the same colour.
+  const borderColor = tone === 'onSolid' ? colors.snackbar : colors.cardEdge;
   return (
-    <Row role="status" aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <Row role="status" aria-live="polite" style={[styles.banner, { backgroundColor, borderColor }]}>
       <Icon name={icon} size={18} color={tone} />
       <Text variant="detail" color={tone} style={styles.message}>
         {message}
@@ -37,7 +39,7 @@ export function Banner({ icon, message, tone = 'accent', action }: BannerProps):
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, borderRadius: radii.control },
+  banner: { paddingHorizontal: spacing.md, borderRadius: radii.control, borderWidth: 1 },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: MIN_TARGET_SIZE,

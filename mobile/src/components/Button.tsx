@@ -19,7 +19,7 @@ export interface ButtonAction {
 
 const CONTENT_COLORS = {
   primary: 'onSolid',
-  secondary: 'primary',
+  secondary: 'accent',
   danger: 'negative',
   link: 'accent',
 } satisfies Record<string, ContentColor>;
@@ -86,7 +86,7 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     overflow: 'hidden',
   },
   primary: { minHeight: 50, backgroundColor: tones.accent.solid },
-  secondary: { backgroundColor: colors.control },
+  secondary: { borderWidth: 1, borderColor: colors.buttonEdge, backgroundColor: colors.card },
   danger: { backgroundColor: tones.negative.tint },
   link: { paddingHorizontal: spacing.xs },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useLayout';
 import { spacing, type TextVariant } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -29,10 +30,12 @@ export function ListRow({
   accessory,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
       {leading}
-      <Column gap="none" fills>
+      <Column gap="none" fills style={isLargeText && styles.wrappingText}>
         <Text variant={titleVariant}>{title}</Text>
         {subtitle ? (
           <Text variant="detail" color="secondary" numberOfLines={subtitleLineLimit}>
@@ -47,11 +50,11 @@ export function ListRow({
   return (
     <Row>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} style={rowStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={rowStyle}>{content}</View>
       )}
       {accessory}
     </Row>
@@ -67,4 +70,12 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 10,
   },
+  // Wide trailing content moves to a line of its own instead of squeezing the title.
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    rowGap: spacing.xs,
+  },
+  wrappingText: { minWidth: '55%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { type TextVariant, textVariants } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, type TextVariant, textVariants } from '../theme/tokens';
 import { type ContentColor, useContentColor } from '../theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -17,8 +17,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colorStyle = { color: useContentColor(color) };
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : undefined}
       style={[
         styles.base,
         variantStyles[variant],

@@ -4,6 +4,12 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, spacing, WIDE_BREAKPOINT, WIDE_COLUMN_WIDTH } from '../theme/tokens';
 
+const LARGE_FONT_SCALE = 1.3;
+
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
 export function useIsWideWindow(): boolean {
   return useWindowDimensions().width >= WIDE_BREAKPOINT;
 }

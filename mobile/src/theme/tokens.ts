@@ -8,6 +8,8 @@ export const COLUMN_WIDTH = 680;
 export const WIDE_COLUMN_WIDTH = 1240;
 /** From this window width, a screen may show two panes. */
 export const WIDE_BREAKPOINT = 800;
+/** Titles grow less than body text with the system's text size, so that their words stay whole. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
 
 export const textVariants = {
   display: { fontFamily: fontFamilies.serif, fontSize: 26, lineHeight: 32 },
@@ -87,6 +89,7 @@ export const lightTheme = {
     field: '#FFFFFF',
     fieldEdge: '#8290A5',
     control: 'rgba(15, 23, 42, 0.06)',
+    buttonEdge: 'rgba(67, 56, 202, 0.24)',
     divider: 'rgba(15, 23, 42, 0.09)',
     text: '#0F172A',
     secondaryText: '#475569',
@@ -134,6 +137,7 @@ export const darkTheme: Theme = {
     field: '#1A1D36',
     fieldEdge: '#727C9B',
     control: 'rgba(255, 255, 255, 0.09)',
+    buttonEdge: 'rgba(165, 180, 252, 0.3)',
     divider: 'rgba(255, 255, 255, 0.1)',
     text: '#F1F5F9',
     secondaryText: '#B4BDD0',

@@ -19,14 +19,8 @@ export interface FrameProps {
   offlineMessage?: string;
 }
 
-export function FooterBar({
-  isWide,
-  children,
-}: {
-  isWide?: boolean;
-  children: ReactNode;
-}): ReactNode {
-  const paddingHorizontal = useGutter(isWide);
+export function FooterBar({ children }: { children: ReactNode }): ReactNode {
+  const paddingHorizontal = useGutter();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
     <FrostedBar style={[styles.footer, { paddingHorizontal, paddingBottom }]}>
@@ -57,7 +51,7 @@ export function ScreenFrame({
         <Column gap="none" fills>
           {children}
         </Column>
-        {footer ? <FooterBar isWide={isWide}>{footer}</FooterBar> : null}
+        {footer ? <FooterBar>{footer}</FooterBar> : null}
       </KeyboardAvoidingView>
     </Column>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { goBack } from '../../navigation/rootNavigationRef';
+import { MAX_TITLE_FONT_SCALE } from '../../theme/tokens';
 import { RoundButton } from '../RoundButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -23,15 +24,16 @@ export function TitleBar({
   lineLimit = 2,
   children,
 }: TitleBarProps): ReactNode {
+  const textLimits = { numberOfLines: lineLimit, maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE };
   return (
     <Row>
       <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
       <Column gap="none" fills>
-        <Text variant={isName ? 'name' : 'subtitle'} role="heading" numberOfLines={lineLimit}>
+        <Text variant={isName ? 'name' : 'subtitle'} role="heading" {...textLimits}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="secondary" numberOfLines={lineLimit}>
+          <Text variant="detail" color="secondary" {...textLimits}>
             {subtitle}
           </Text>
         ) : null}

@@ -4,6 +4,7 @@ import type { Membership } from '@ripieno/core/contracts/members';
 import { formatCount } from '@ripieno/core/rules/text';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { MemberPicker } from '../../components/fields/MemberPicker';
 import { TextField } from '../../components/fields/TextField';
@@ -58,29 +59,40 @@ function BillForm({ group, members }: { group: Group; members: Membership[] }): 
       form={form}
       submitLabel="Send bill"
     >
-      <TextField
-        label="Item"
-        hint={
-          isRepeatedName
-            ? 'You have billed this before. To add people to that bill, open it from Dues.'
-            : 'For example, Spring term subscription'
-        }
-        {...form.bindField('item')}
-      />
-      <AmountField currency={currency} hint="For each member" {...form.bindField('amountMinor')} />
-      <DateTimeField mode="date" label="Due date" minDate={today} {...form.bindField('dueDate')} />
-      <MemberPicker
-        label="Who pays"
-        parts={group.parts}
-        members={members}
-        hint={
-          members.some(({ isGuest }) => isGuest)
-            ? 'Guests are left out unless you tick them.'
-            : undefined
-        }
-        {...form.bindField('userIds')}
-        value={userIds}
-      />
+      <Card>
+        <TextField
+          label="Item"
+          hint={
+            isRepeatedName
+              ? 'You have billed this before. To add people to that bill, open it from Dues.'
+              : 'For example, Spring term subscription'
+          }
+          {...form.bindField('item')}
+        />
+        <AmountField
+          currency={currency}
+          hint="For each member"
+          {...form.bindField('amountMinor')}
+        />
+        <DateTimeField
+          mode="date"
+          label="Due date"
+          minDate={today}
+          {...form.bindField('dueDate')}
+        />
+        <MemberPicker
+          label="Who pays"
+          parts={group.parts}
+          members={members}
+          hint={
+            members.some(({ isGuest }) => isGuest)
+              ? 'Guests are left out unless you tick them.'
+              : undefined
+          }
+          {...form.bindField('userIds')}
+          value={userIds}
+        />
+      </Card>
       <BillTotal
         amountMinor={form.values.amountMinor}
         currency={currency}

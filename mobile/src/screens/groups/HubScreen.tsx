@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
@@ -10,9 +10,12 @@ import { MenuCard } from '../../components/MenuCard';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useGutter } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
 import { GroupGate } from './GroupGate';
 import { usePendingTasks } from './usePendingTasks';
+
+const MIN_TILE_WIDTH = 160;
 
 const SECTIONS = [
   {
@@ -59,6 +62,8 @@ const SECTIONS = [
 
 function Hub({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
+  const { fontScale, width } = useWindowDimensions();
+  const minWidth = Math.min(MIN_TILE_WIDTH * fontScale, width - 2 * useGutter());
   return (
     <ScrollFrame header={<TitleBar title="Manage" subtitle={group.name} />}>
       <MenuCard heading="Waiting for you" tone="negative" items={usePendingTasks(group.id)} />
@@ -70,7 +75,7 @@ function Hub({ group }: { group: Group }): ReactNode {
               <Card
                 key={route}
                 onPress={() => navigation.navigate(route, { groupId: group.id })}
-                style={styles.tile}
+                style={[styles.tile, { minWidth }]}
               >
                 <IconTile icon={icon} tone={tone} size={36} />
                 <Text variant="strong">{label}</Text>
@@ -95,7 +100,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '45%',
-    minWidth: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

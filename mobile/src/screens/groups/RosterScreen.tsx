@@ -53,7 +53,11 @@ function Roster({ group }: { group: Group }): ReactNode {
                 />
               }
               title={member.displayName}
-              subtitle={describeMembership({ ...member, part: null })}
+              subtitle={
+                member.role === 'manager' || member.isGuest
+                  ? describeMembership({ ...member, part: null })
+                  : undefined
+              }
               onPress={getPressHandler(member)}
             />
           ))}

@@ -3,8 +3,7 @@ import type { Group } from '@ripieno/core/contracts/groups';
 import type { ReactNode } from 'react';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { MenuCard } from '../../components/MenuCard';
-import { Column, Row } from '../../components/Stack';
-import { TwoPanes } from '../../components/TwoPanes';
+import { Row } from '../../components/Stack';
 import { useNow } from '../../hooks/useNow';
 import { TabHeader } from '../../navigation/TabHeader';
 import { useUser } from '../../services/profile';
@@ -51,44 +50,38 @@ function GroupHome({ group, title }: { group: Group; title: string }): ReactNode
   const navigation = useNavigation();
   const groupId = group.id;
   return (
-    <ScrollFrame header={<TabHeader title={title} />} onRefresh={refreshAll} isWide>
-      <TwoPanes>
-        <Column>
-          <NextEventCard group={group} />
-          <Row wraps align="stretch">
-            <PracticeTile />
-            <AttendanceTile group={group} />
-            <DuesTile group={group} />
-          </Row>
-          {group.role === 'manager' && <ManagerSection group={group} />}
-          <PermissionBanner />
-          <HomeAnnouncements groupId={groupId} />
-        </Column>
-        <Column>
-          <NextConcertCard group={group} />
-          <HomeUpdates activeGroupId={groupId} />
-          <MenuCard
-            heading={group.name}
-            items={[
-              {
-                icon: 'people-outline',
-                title: 'Members',
-                onPress: () => navigation.navigate('Members', { groupId }),
-              },
-              {
-                icon: 'musical-notes-outline',
-                title: 'Repertoire',
-                onPress: () => navigation.navigate('Repertoire', { groupId }),
-              },
-              {
-                icon: 'globe-outline',
-                title: 'Group page and history',
-                onPress: () => navigation.navigate('GroupPage', { groupId }),
-              },
-            ]}
-          />
-        </Column>
-      </TwoPanes>
+    <ScrollFrame header={<TabHeader title={title} />} onRefresh={refreshAll}>
+      <NextEventCard group={group} />
+      <Row wraps align="stretch">
+        <PracticeTile />
+        <AttendanceTile group={group} />
+        <DuesTile group={group} />
+      </Row>
+      {group.role === 'manager' && <ManagerSection group={group} />}
+      <PermissionBanner />
+      <HomeAnnouncements groupId={groupId} />
+      <NextConcertCard group={group} />
+      <HomeUpdates activeGroupId={groupId} />
+      <MenuCard
+        heading={group.name}
+        items={[
+          {
+            icon: 'people-outline',
+            title: 'Members',
+            onPress: () => navigation.navigate('Members', { groupId }),
+          },
+          {
+            icon: 'musical-notes-outline',
+            title: 'Repertoire',
+            onPress: () => navigation.navigate('Repertoire', { groupId }),
+          },
+          {
+            icon: 'globe-outline',
+            title: 'Group page and history',
+            onPress: () => navigation.navigate('GroupPage', { groupId }),
+          },
+        ]}
+      />
     </ScrollFrame>
   );
 }

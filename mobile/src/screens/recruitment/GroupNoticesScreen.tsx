@@ -24,6 +24,7 @@ function GroupNotices({ group }: { group: Group }): ReactNode {
       footer={
         <Button
           label="New notice"
+          icon="add"
           onPress={() => navigation.navigate('NoticeForm', { groupId: group.id })}
         />
       }
