@@ -15,7 +15,6 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Column, Row } from '../../components/Stack';
 import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
-import { TwoPanes } from '../../components/TwoPanes';
 import { useMyGroups } from '../../services/groups';
 import { useUser } from '../../services/profile';
 import { usePreferencesStore } from '../../stores/preferences';
@@ -133,7 +132,6 @@ export function AccountScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <ScrollFrame
-      isWide
       header={
         <TitleBar title="Profile">
           <RoundButton
@@ -144,17 +142,13 @@ export function AccountScreen(): ReactNode {
         </TitleBar>
       }
     >
-      <TwoPanes>
-        <Column>
-          <ResourceView resource={useUser()} skeletonCardCount={1}>
-            {(user) => <ProfileCard user={user} />}
-          </ResourceView>
-          <MyGroups />
-          <PerformanceRecordList />
-          <FormerGroupDues />
-        </Column>
-        <Settings />
-      </TwoPanes>
+      <ResourceView resource={useUser()} skeletonCardCount={1}>
+        {(user) => <ProfileCard user={user} />}
+      </ResourceView>
+      <MyGroups />
+      <PerformanceRecordList />
+      <FormerGroupDues />
+      <Settings />
     </ScrollFrame>
   );
 }

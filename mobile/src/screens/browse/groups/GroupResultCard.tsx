@@ -60,6 +60,7 @@ function GroupBadges({ group, preferredPartKey }: Omit<GroupResultCardProps, 'qu
   const { vacantParts } = group;
   const vacantPart = vacantParts.find(({ key }) => key === preferredPartKey) ?? vacantParts[0];
   const otherPartsSuffix = vacantParts.length > 1 ? ` +${vacantParts.length - 1}` : '';
+  if (group.isActive && !vacantPart && !group.audition && group.concertCount === 0) return null;
   return (
     <Row gap="xs" wraps>
       {!group.isActive && <Badge tone="warning" label="Dormant" />}
