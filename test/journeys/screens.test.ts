@@ -1,0 +1,97 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { ROOT_DIRECTORY } from '../../scripts/expoCli';
+import { expect, test } from '../support/journey';
+import { DATA_SET_SEEDERS } from '../support/screens/dataSets';
+import { LOGINS, SCREENS_BY_LOGIN } from '../support/screens/screenList';
+import { visitScreens } from '../support/screens/visitScreens';
+
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
+
+function readDeclaredRoutes(): string[] {
+  const screensDirectory = join(ROOT_DIRECTORY, 'mobile/src/screens');
+  return readdirSync(screensDirectory, { recursive: true, encoding: 'utf8' })
+    .filter((path) => basename(path) === 'routes.ts')
+    .map((path) => readFileSync(join(screensDirectory, path), 'utf8'))
+    .flatMap((source) => source.match(/\w+(?=: \{\s+path:)/g) ?? []);
+}
+
+/**
+ * Lists the texts and controls that cross a side of the window outside a horizontal scroller.
+ * The document's scrollWidth would not reveal them, because every ScrollView clips its content.
+ */
+function listOverflowingElements(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto], [tabindex], input, textarea').evaluateAll((elements) =>
+    elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        if (left > -1 && right < window.innerWidth + 1) return false;
+        for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+          if (['auto', 'scroll'].includes(getComputedStyle(parent).overflowX)) return false;
+        }
+        return element.checkVisibility({ opacityProperty: true });
+      })
+      .map((element) => element.ariaLabel ?? element.textContent),
+  );
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode skips a second page that only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+}
+
+test('the screen list has every declared route', () => {
+  const declaredRoutes = readDeclaredRoutes();
+  const listedRoutes = LOGINS.flatMap((login) => SCREENS_BY_LOGIN[login].map(({ route }) => route));
+
+  expect(declaredRoutes).toContain('SignIn');
+  expect(declaredRoutes.filter((route) => !listedRoutes.includes(route))).toEqual([]);
+});
+
+test('the overflow check reports a button that is wider than the window', async ({
+  openDevice,
+}) => {
+  const phone = await openDevice({ viewport: SMALL_PHONE_VIEWPORT });
+  await phone.getByRole('button', { name: 'Send code' }).evaluate((button) => {
+    button.style.width = '400px';
+  });
+
+  expect(await listOverflowingElements(phone)).toContain('Send code');
+});
+
+for (const [dataSetName, colorScheme] of [
+  ['demo', 'light'],
+  ['empty', 'dark'],
+] as const) {
+  for (const login of LOGINS) {
+    test(`${login} screens with ${dataSetName} data have no console error, overflow or axe violation`, async ({
+      server,
+      openDevice,
+    }) => {
+      test.slow();
+      const dataSet = await DATA_SET_SEEDERS[dataSetName](server);
+      const user = dataSet.users[login];
+      const phone = await openDevice({ user, viewport: SMALL_PHONE_VIEWPORT, colorScheme });
+      const consoleErrors: string[] = [];
+      phone.on('console', (message) => {
+        if (message.type() === 'error') {
+          consoleErrors.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+
+      for await (const { name } of visitScreens(phone, SCREENS_BY_LOGIN[login], dataSet)) {
+        expect.soft(await listOverflowingElements(phone), `${name}: overflow`).toEqual([]);
+        expect.soft(await listSeriousViolations(phone), `${name}: axe`).toEqual([]);
+        expect.soft(consoleErrors.splice(0), `${name}: console`).toEqual([]);
+      }
+    });
+  }
+}
