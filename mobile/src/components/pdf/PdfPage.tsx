@@ -1,4 +1,5 @@
-import { memo, type ReactNode, useReducer } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
@@ -18,36 +19,33 @@ export interface PdfPageProps {
   onError?: () => void;
 }
 
-interface PdfViewProps extends Omit<PdfPageProps, 'width' | 'height'> {
-  maxScale: number;
-  onLoad: () => void;
-}
-
-/** Memoized, because Android reloads the file whenever a prop of `Pdf` changes. */
+/** The native props of `Pdf` never change, because both platforms would reload the file. */
 const PdfView = memo(function PdfView({
   uri,
   page,
-  maxScale,
-  onLoad,
   onError,
-}: PdfViewProps): ReactNode {
+}: Omit<PdfPageProps, 'width' | 'height'>): ReactNode {
+  // iOS fits a new view to the file's first page, and a resized view to the page that it shows.
+  const [needsResize, setNeedsResize] = useState(Platform.OS === 'ios');
   return (
-    <Pdf
-      source={{ uri }}
-      page={page}
-      singlePage
-      spacing={0}
-      minScale={MIN_SCALE}
-      maxScale={maxScale}
-      trustAllCerts={false}
-      enableTextSelection={false}
-      showsHorizontalScrollIndicator={false}
-      showsVerticalScrollIndicator={false}
-      renderActivityIndicator={() => <View />}
-      onLoadComplete={onLoad}
-      onError={onError}
-      style={styles.pdf}
-    />
+    <View testID="pdf-frame" style={[styles.fill, needsResize && styles.beforeResize]}>
+      <Pdf
+        source={{ uri }}
+        page={page}
+        singlePage
+        spacing={0}
+        minScale={MIN_SCALE}
+        maxScale={MAX_SCALE}
+        trustAllCerts={false}
+        enableTextSelection={false}
+        showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
+        renderActivityIndicator={() => <View />}
+        onLoadComplete={() => setNeedsResize(false)}
+        onError={onError}
+        style={styles.pdf}
+      />
+    </View>
   );
 });
 
@@ -56,17 +54,19 @@ export const preloadPdfRenderer = (): void => undefined;
 
 /** One page of a PDF as a still picture. Its parent does any zooming and panning. */
 export function PdfPage({ width, height, ...viewProps }: PdfPageProps): ReactNode {
-  // iOS fits the view once, and to the file's first page. A new `maxScale` makes it fit again.
-  const [fitCount, requestFit] = useReducer((count: number) => count + 1, 0);
-  const maxScale = Platform.OS === 'ios' ? MAX_SCALE + fitCount : MAX_SCALE;
+  // Android reloads a single-page view at page 1 when it is attached again. So the view is unmounted
+  // under another screen, and its parent is not flattened, which could move it to another parent.
+  const isFocused = useIsFocused();
   return (
-    <View style={[styles.frame, { width, height }]} onLayout={requestFit} aria-hidden>
-      <PdfView {...viewProps} maxScale={maxScale} onLoad={requestFit} />
+    <View style={[styles.frame, { width, height }]} collapsable={false} aria-hidden>
+      {isFocused && <PdfView key={`${viewProps.uri}/${viewProps.page}`} {...viewProps} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { pointerEvents: 'none' },
+  fill: { flex: 1 },
+  beforeResize: { paddingBottom: 1 },
   pdf: { flex: 1, backgroundColor: 'transparent' },
 });

@@ -64,6 +64,8 @@ export const PageView = memo(function PageView({
       ]}
     >
       <View
+        // Flattening this view at scale 1 would detach the PDF view on every zoom.
+        collapsable={false}
         style={[styles.content, size, { top: rect.y - clip.y, transform: [{ scale: 1 / scale }] }]}
       >
         <View style={[styles.paper, isDimmed && styles.dimmedPaper]} collapsable={false}>
