@@ -71,6 +71,13 @@ describe('while marking', () => {
     expect(marks[0].move.mock.calls).toEqual([[[120, 100]]]);
   });
 
+  test('a palm that is reported with the pointer type of the stylus does not draw', () => {
+    pressPointer(STYLUS, 100);
+    tracker.addPointer({ id: PALM, position: [300, 100] }, true, targets);
+    expect(marks).toHaveLength(1);
+    expect(marks[0].commit).not.toHaveBeenCalled();
+  });
+
   test('a palm with two wavering contacts does not move the page', () => {
     pressPointer(FINGER, 300);
     pressPointer(SECOND_FINGER, 330);

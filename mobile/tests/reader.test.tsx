@@ -4,7 +4,7 @@ import { endpoints } from '@ripieno/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useKeyEventListener } from 'expo-key-event';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
@@ -26,6 +26,7 @@ const score = {
 
 const buildStroke = () => ({ id: randomUUID(), color: '#2563EB', width: 3, points: [[0.5, 0.5]] });
 const listPdfProps = () => screen.UNSAFE_getAllByType('Pdf').map(({ props }) => props);
+const getPdfFrame = () => screen.getAllByTestId('pdf-frame', { includeHiddenElements: true })[0];
 const findPage = (name) => screen.findByRole('img', { name });
 const pressKey = (event) => useKeyEventListener.mock.lastCall[0](event);
 
@@ -65,6 +66,7 @@ beforeEach(async () => {
   standIn.setResponse(endpoints.listPartScores, buildPage(score));
   standIn.setResponse(endpoints.saveInkEdit, { revision: 1 });
   standIn.setDownload(endpoints.getFile, PDF_CONTENT);
+  jest.spyOn(BackHandler, 'addEventListener');
   await launchApp();
   await openReader();
 });
@@ -83,10 +85,33 @@ test('a turn does not render the native view of the page drawn ahead again', asy
   expect(listPdfProps().find(({ page }) => page === 2)).toBe(propsBeforeTurn);
 });
 
-test('on iOS a loaded page is asked to fit its view again', async () => {
-  const [{ maxScale, onLoadComplete }] = listPdfProps();
-  onLoadComplete();
-  await waitFor(() => expect(listPdfProps()[0].maxScale).not.toBe(maxScale));
+describe('when iOS has loaded a page', () => {
+  const completeLoad = () => act(() => listPdfProps()[0].onLoadComplete());
+
+  test('its view is resized, which fits it to that page', () => {
+    expect(getPdfFrame()).toHaveStyle({ paddingBottom: 1 });
+    completeLoad();
+    expect(getPdfFrame()).not.toHaveStyle({ paddingBottom: 1 });
+  });
+
+  test('no native prop changes, which would load it again', () => {
+    const expectedProps = JSON.stringify(listPdfProps()[0]);
+    completeLoad();
+    expect(JSON.stringify(listPdfProps()[0])).toBe(expectedProps);
+  });
+});
+
+test('the native views are created again after another screen has covered the reader', () => {
+  act(() => rootNavigationRef.navigate('NotSaved'));
+  expect(screen.UNSAFE_queryAllByType('Pdf')).toEqual([]);
+  act(() => rootNavigationRef.goBack());
+  expect(listPdfProps()).toHaveLength(3);
+});
+
+test('Android’s back gesture ends marking and keeps the reader open', async () => {
+  const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+  expect(handleBackPress()).toBe(true);
+  expect(await screen.findByRole('button', { name: 'Mark' })).toBeOnTheScreen();
 });
 
 test('presses that arrive together each turn a page, and a held key does not', async () => {

@@ -95,6 +95,14 @@ test('a drag sends the seat as it was seen and as it was dropped', async () => {
   );
 });
 
+test('the back swipe is disabled only while the editor is open', async () => {
+  const listScreensWithoutSwipe = () => screen.UNSAFE_queryAllByProps({ gestureEnabled: false });
+  await openEditor();
+  expect(listScreensWithoutSwipe()).not.toHaveLength(0);
+  fireEvent.press(screen.getByRole('tab', { name: 'Players' }));
+  expect(listScreensWithoutSwipe()).toHaveLength(0);
+});
+
 test('an edit made offline is still on the plan after a restart', async () => {
   await openEditor();
   standIn.setFault({ kind: 'drop' });

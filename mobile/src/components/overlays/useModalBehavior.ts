@@ -1,5 +1,6 @@
-import { type RefObject, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, type View } from 'react-native';
+import { type RefObject, useEffect } from 'react';
+import { Keyboard, type View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useSystemBack';
 
 /** While mounted, the system's dismiss key calls `onDismiss` instead of leaving the screen. */
 export function useModalBehavior({
@@ -8,13 +9,8 @@ export function useModalBehavior({
   panelRef: RefObject<View | null>;
   onDismiss: () => void;
 }): void {
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  useAndroidBack(onDismiss);
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
   }, []);
 }

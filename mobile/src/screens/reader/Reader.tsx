@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ScorePage } from '@ripieno/core/contracts/annotations';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '../../components/Backdrop';
+import { useAndroidBack, useDisabledSwipeBack } from '../../hooks/useSystemBack';
 import { useForcedDarkTheme } from '../../theme/forcedDarkTheme';
 import { PAGE_COLORS } from '../../theme/inkColors';
 import { FileState } from './controls/FileState';
@@ -41,7 +42,6 @@ interface ReaderProps {
 }
 
 export function Reader({ parts, initialPage, onSelectFile }: ReaderProps): ReactNode {
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { isDimmed, isStylusOnly } = useReaderSettings();
   const [mode, setMode] = useState<Mode>('controls');
@@ -88,8 +88,9 @@ export function Reader({ parts, initialPage, onSelectFile }: ReaderProps): React
   useDisplayAwake(isFocused);
   useForcedDarkTheme(isFocused && isDimmed);
   usePedal(isFocused && !sheet && !marking.isAwaitingText, advanceView);
-  // On iOS a swipe to the previous page would otherwise close the reader.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  // A page turn or a stroke that starts at the edge must not close the reader.
+  useDisabledSwipeBack();
+  useAndroidBack(() => setMode('controls'), isFocused && mode !== 'controls');
 
   const shownPages = paging.shownPages.map(({ page }) => page);
   const [currentPage] = shownPages;

@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { ResourceView } from '../../components/states/ResourceView';
 import { useGutter } from '../../hooks/useLayout';
+import { useDisabledSwipeBack } from '../../hooks/useSystemBack';
 import { useStagePlan } from '../../services/stage';
 import { COLUMN_WIDTH, spacing } from '../../theme/tokens';
 import { ArrangeCard } from './ArrangeCard';
@@ -34,6 +35,7 @@ const MIN_TALL_HEIGHT = 640;
 function LoadedEditor({ concert, plan }: { concert: Concert; plan: StagePlan }): ReactNode {
   const editor = useStageEditor(concert, plan);
   const { canvas, seats, selection } = editor;
+  useDisabledSwipeBack();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isTall = height >= MIN_TALL_HEIGHT;

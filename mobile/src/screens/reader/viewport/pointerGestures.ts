@@ -122,7 +122,7 @@ function startPinching(first: Contact, second: Contact, targets: GestureTargets)
 }
 
 export interface GestureTracker {
-  addPointer(pointer: Pointer, isStylus: boolean, targets: GestureTargets): void;
+  addPointer(pointer: Pointer, isStylusEvent: boolean, targets: GestureTargets): void;
   movePointers(pointers: Pointer[]): void;
   removePointer(pointer: Pointer): void;
   cancelPointers(): void;
@@ -156,12 +156,15 @@ export function createGestureTracker(): GestureTracker {
   return {
     movePointers,
 
-    addPointer(pointer, isStylus, targets) {
+    addPointer(pointer, isStylusEvent, targets) {
       const otherContacts = [...contacts.values()];
+      // A phone reports one pointer type for the whole event, so a palm can have the stylus's type.
+      const isPalm = otherContacts.some((other) => other.isStylus);
+      const isStylus = isStylusEvent && !isPalm;
       const contact: Contact = {
         ...pointer,
         isStylus,
-        isPalm: !isStylus && otherContacts.some((other) => other.isStylus),
+        isPalm,
         origin: pointer.position,
         startTimeMs: Date.now(),
         travel: 0,
