@@ -4,6 +4,7 @@ import {
   type PushGateway,
   type PushHandler,
   type PushMessage,
+  type PushPermission,
   pushMessageSchema,
   type Reminder,
 } from '../src/ports/pushGateway';
@@ -23,6 +24,13 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** `status` is not used, because Android 13 reports `denied` before the user has been asked. */
+async function readPermission(): Promise<PushPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 function forwardMessage(notification: Notifications.Notification, handler: PushHandler): void {
   const message = pushMessageSchema.safeParse(notification.request.content.data);
   if (message.success) handler(message.data);
@@ -34,14 +42,14 @@ async function scheduleMessage(
 ): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: message.id,
-    content: { title: message.title, body: message.body, data: message },
+    content: { title: message.title, body: message.body, data: message, sound: true },
     trigger,
   });
 }
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  if ((await readPermission()) !== 'granted') return;
   for (const { message, dueAt } of reminders.slice(0, MAX_REMINDER_COUNT)) {
     if (dueAt.getTime() < Date.now() + MIN_REMINDER_DELAY_MS) continue;
     await scheduleMessage(message, {
@@ -70,14 +78,15 @@ export function createDevicePushGateway(): PushGateway {
       Promise.resolve({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: Platform.OS === 'android',
         shouldSetBadge: false,
       }),
   });
 
   return {
     register: ensureChannel,
-    permissionState: async () => (await Notifications.getPermissionsAsync()).status,
+    permissionState: readPermission,
     async requestPermission() {
       await ensureChannel();
       await Notifications.requestPermissionsAsync();
@@ -85,7 +94,7 @@ export function createDevicePushGateway(): PushGateway {
     },
     scheduleReminders,
     async deliver(message) {
-      if (!(await Notifications.getPermissionsAsync()).granted) return;
+      if ((await readPermission()) !== 'granted') return;
       await scheduleMessage(message, Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null);
     },
     onReceive(handler) {

@@ -1,5 +1,5 @@
 import mitt from 'mitt';
-import type { PushMessage, PushPermission } from '../src/ports/pushGateway';
+import { type PushMessage, pushMessageSchema, type PushPermission } from '../src/ports/pushGateway';
 import type * as Native from './devicePushGateway';
 import { createReminderTimers } from './reminderTimers';
 
@@ -16,19 +16,22 @@ export const createDevicePushGateway: typeof Native.createDevicePushGateway = ()
     return (): void => emitter.off(type, handler);
   };
 
-  function deliver(message: PushMessage): Promise<void> {
-    if (readPermission() === 'granted') {
-      const notification = new Notification(message.title, {
-        body: message.body,
-        tag: message.id,
-      });
-      notification.onshow = () => emitter.emit('receive', message);
-      notification.onclick = () => {
-        window.focus();
-        emitter.emit('open', message);
-      };
-    }
-    return Promise.resolve();
+  // Absent on an insecure origin.
+  const serviceWorker = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+  // `notificationClick.js` posts the message of a notification that was tapped.
+  serviceWorker?.addEventListener('message', ({ data }) => {
+    const message = pushMessageSchema.safeParse(data);
+    if (message.success) emitter.emit('open', message.data);
+  });
+
+  async function deliver(message: PushMessage): Promise<void> {
+    if (readPermission() !== 'granted') return;
+    const options = { body: message.body, tag: message.id, icon: '/icon-192.png', data: message };
+    const registration = await serviceWorker?.getRegistration();
+    // On phones the `Notification` constructor throws, and only a service worker can notify.
+    if (!registration?.active) return;
+    await registration.showNotification(message.title, options);
+    emitter.emit('receive', message);
   }
 
   return {

@@ -2,12 +2,16 @@ import * as Notifications from 'expo-notifications';
 import { createDevicePushGateway } from '../adapters/devicePushGateway';
 import { createReminderTimers } from '../adapters/reminderTimers';
 
-const mockDevice = { isGranted: true, pendingIds: [] };
+const mockDevice = { isGranted: true, canAskAgain: true, pendingIds: [] };
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => {},
-  getPermissionsAsync: async () => ({ granted: mockDevice.isGranted }),
+  getPermissionsAsync: async () => ({
+    granted: mockDevice.isGranted,
+    canAskAgain: mockDevice.canAskAgain,
+    status: mockDevice.isGranted ? 'granted' : 'denied',
+  }),
   requestPermissionsAsync: async () => void (mockDevice.isGranted = true),
   cancelAllScheduledNotificationsAsync: async () => void (mockDevice.pendingIds = []),
   scheduleNotificationAsync: jest.fn(async ({ identifier }) =>
@@ -25,15 +29,25 @@ const buildReminder = (hoursFromNow) => ({
 describe('the device gateway', () => {
   let gateway;
   beforeEach(() => {
-    Object.assign(mockDevice, { isGranted: true, pendingIds: [] });
+    Object.assign(mockDevice, { isGranted: true, canAskAgain: true, pendingIds: [] });
     gateway = createDevicePushGateway();
+  });
+
+  test('reads Android’s “denied” before the first prompt as undetermined', async () => {
+    mockDevice.isGranted = false;
+    expect(await gateway.permissionState()).toBe('undetermined');
+  });
+
+  test('reports a denial once the system no longer prompts', async () => {
+    Object.assign(mockDevice, { isGranted: false, canAskAgain: false });
+    expect(await gateway.permissionState()).toBe('denied');
   });
 
   test('schedules a reminder for its date', async () => {
     const reminder = buildReminder(1);
     await gateway.scheduleReminders([reminder]);
     expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
-      content: { data: reminder.message },
+      content: { data: reminder.message, sound: true },
       trigger: { type: 'date', date: reminder.dueAt },
     });
   });

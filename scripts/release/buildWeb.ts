@@ -37,6 +37,7 @@ async function writeServiceWorker(directory: string): Promise<void> {
         options: { cacheName: 'chunks', expiration: { maxEntries: 8 } },
       },
     ],
+    importScripts: ['/notificationClick.js'],
     clientsClaim: true,
     skipWaiting: true,
     inlineWorkboxRuntime: true,
@@ -60,7 +61,9 @@ async function writeCompressedCopies(path: string): Promise<void> {
 /** Exports the production web app, with its service worker and compressed copies of its files. */
 export async function buildWeb(directory: string): Promise<void> {
   runExpo('mobile', ['export', '--platform', 'web', '--output-dir', directory], {
+    // The web app uses its own origin, whatever `mobile/.env` sets for phone builds.
     EXPO_PUBLIC_API_URL: undefined,
+    EXPO_NO_DOTENV: '1',
   });
   await writeServiceWorker(directory);
   const fileNames = (await readdir(directory, { recursive: true })).filter((name) =>
