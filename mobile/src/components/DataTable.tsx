@@ -147,6 +147,7 @@ export function DataTable<Item>({
       )}
       <Animated.ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         onContentSizeChange={(width) => setContentWidth(width)}
         contentContainerStyle={styles.fill}

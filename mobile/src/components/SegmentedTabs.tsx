@@ -29,6 +29,7 @@ export function SegmentedTabs<Value extends string>({
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
         {options.map((option) => {
@@ -72,7 +73,8 @@ const useStyles = defineStyles(({ colors, tones, isDark }) => ({
     overflow: 'hidden',
   },
   content: { flexGrow: 1 },
-  target: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, padding: spacing.xs },
+  // In a column, Yoga would grow a segment with large text to the height of the screen.
+  target: { flexGrow: 1, flexDirection: 'row', minHeight: MIN_TARGET_SIZE, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

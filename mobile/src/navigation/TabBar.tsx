@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '17%',
+    // Not a percentage, which Yoga would take from the window's width instead of the bar's.
+    minWidth: 53,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

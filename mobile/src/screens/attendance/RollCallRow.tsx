@@ -26,7 +26,12 @@ function MarkButtons({ member, mark, onChange }: MarkButtonsProps): ReactNode {
   const { tones } = useTheme();
   const showsLabels = useIsWideWindow();
   return (
-    <Row role="radiogroup" aria-label={member.displayName} gap="xs" style={styles.buttons}>
+    <Row
+      role="radiogroup"
+      aria-label={member.displayName}
+      gap="xs"
+      style={!showsLabels && styles.iconButtons}
+    >
       {MARKS.map((option) => {
         const { icon, tone } = MARK_STYLES[option];
         const isSelected = option === mark;
@@ -38,7 +43,11 @@ function MarkButtons({ member, mark, onChange }: MarkButtonsProps): ReactNode {
             aria-label={`${MARK_LABELS[option]}: ${member.displayName}`}
             aria-checked={isSelected}
             onPress={() => onChange({ member, mark: isSelected ? null : option })}
-            style={[styles.button, isSelected && { backgroundColor: tones[tone].solid }]}
+            style={[
+              styles.button,
+              !showsLabels && styles.iconButton,
+              isSelected && { backgroundColor: tones[tone].solid },
+            ]}
           >
             <Icon name={icon} size={18} color={color} />
             {showsLabels && (
@@ -109,9 +118,13 @@ const useStyles = defineStyles(({ colors }) => ({
   divider: { borderTopWidth: 1, borderColor: colors.divider },
   // The name takes the spare width; on a narrow screen the buttons wrap and fill their own line.
   person: { flexBasis: 104, flexGrow: 100 },
-  buttons: { flexGrow: 1 },
-  button: {
+  // Without a basis, Yoga gives a row with growing children all the available width.
+  iconButtons: {
+    flexBasis: MARKS.length * (MIN_TARGET_SIZE + spacing.xs) - spacing.xs,
     flexGrow: 1,
+  },
+  iconButton: { flexGrow: 1 },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
