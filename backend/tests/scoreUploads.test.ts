@@ -30,6 +30,15 @@ async function createTruncatedPdf() {
   return new File([file.slice(0, file.size - 40)], 'part.pdf');
 }
 
+test.each([
+  ['a phone', encodeURIComponent('Fauré 100%.pdf')],
+  ['a browser', 'Fauré 100%.pdf'],
+])('a file name from %s is stored as it was picked', async (_client, sentName) => {
+  const { fileName } = await uploadScore(group, { file: await createPdf(1, sentName) });
+
+  expect(fileName).toBe('Fauré 100%.pdf');
+});
+
 test('an uploaded file is served unchanged, as a PDF of known length', async () => {
   const file = await createPdf(2, 'Dvořák – Violin I.pdf');
   const { fileRef, fileName } = await uploadScore(group, { file });

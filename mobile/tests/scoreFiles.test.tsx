@@ -70,6 +70,15 @@ test.each([
   expect([...deviceFiles]).toEqual([[scorePath, PDF_CONTENT]]);
 });
 
+test('a refused download keeps the non-ASCII characters of its message', async () => {
+  const message = 'This part isn’t yours.';
+  standIn.setFault({ kind: 'refuse', status: 403, message }, endpoints.getFile);
+  await launchApp();
+  await openScoresTab();
+
+  await expect(cacheNewFile()).rejects.toThrow(message);
+});
+
 test('a full device says so instead of downloading', async () => {
   await launchApp();
   await openScoresTab();

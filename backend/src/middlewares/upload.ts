@@ -21,6 +21,15 @@ function readTextFields(fields: MultipartFields): Record<string, unknown> {
   );
 }
 
+/** React Native percent-encodes a file name. A browser does not, so its name can hold a bare `%`. */
+function decodeFileName(fileName: string): string {
+  try {
+    return decodeURIComponent(fileName);
+  } catch {
+    return fileName;
+  }
+}
+
 /** Streams the request's file to a temporary path, which is deleted after the response. */
 export async function receiveUpload(
   request: FastifyRequest,
@@ -44,7 +53,7 @@ export async function receiveUpload(
   return {
     file: {
       path: savedFile.filepath,
-      fileName: sanitizeText(savedFile.filename.slice(0, MAX_FILE_NAME_LENGTH)),
+      fileName: sanitizeText(decodeFileName(savedFile.filename).slice(0, MAX_FILE_NAME_LENGTH)),
       byteCount: savedFile.file.bytesRead,
     },
     fields: readTextFields(savedFile.fields),

@@ -3,9 +3,7 @@ import {
   type DownloadEndpoint,
   type EndpointInput,
 } from '@ripieno/core/contracts/endpoint';
-import { parseJson } from '@ripieno/core/rules/json';
 import BlobUtil from 'react-native-blob-util';
-import { z } from 'zod';
 import { assertSuccess, getAuthHeaders, getSessionToken, reportUnreachable } from './client';
 import { getServerUrl } from './serverUrl';
 import { withStallTimeout } from './stallTimeout';
@@ -26,6 +24,8 @@ export async function downloadToPath<E extends DownloadEndpoint>(
 
   const { status } = response.info();
   const headers = new Headers(response.info().headers as Record<string, string>);
-  const body = status < 400 ? null : parseJson(z.unknown(), String(await response.text()));
+  // `response.text()` would decode the UTF-8 file as Latin-1.
+  const body: unknown =
+    status < 400 ? null : await Promise.resolve(response.json()).catch(() => null);
   assertSuccess({ status, serverTime: headers.get('x-server-time'), body }, token);
 }

@@ -29,7 +29,7 @@ async function downloadToPath(url, headers, path) {
   for await (const chunk of response) deviceFiles.set(path, deviceFiles.get(path) + chunk);
   return {
     info: () => ({ status: response.statusCode, headers: response.headers }),
-    text: async () => deviceFiles.get(path),
+    json: async () => JSON.parse(Buffer.from(deviceFiles.get(path), 'latin1').toString()),
   };
 }
 
