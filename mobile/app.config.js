@@ -1,32 +1,48 @@
-const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+const {
+  withAsyncStorageSize,
+  withoutPushEntitlement,
+  withServerLinks,
+} = require('./configPlugins');
 
 const LIGHT_BACKDROP = '#ECEEFE';
 
-/** AsyncStorage holds 6 MB on Android by default, too little for a season of ink. */
-function withAsyncStorageSize(config) {
-  return withGradleProperties(config, (gradleConfig) => {
-    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      gradleConfig.modResults,
-      'AsyncStorage_db_size_in_MB',
-      '200',
-    );
-    return gradleConfig;
-  });
-}
+/** Added by Expo's template or by libraries, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.VIBRATE',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
 
-module.exports = ({ assetDirectory = './assets' }) => ({
-  name: 'Ripieno',
+module.exports = ({
+  assetDirectory = './assets',
+  name = 'Ripieno',
+  appId = process.env.APP_ID ?? 'org.ripieno.app',
+  releasePlugins = [withServerLinks],
+}) => ({
+  name,
   slug: 'ripieno',
   description: 'Rehearsals, parts and concerts, for everyone in the ensemble.',
   scheme: 'ripieno',
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
   icon: `${assetDirectory}/icon.png`,
-  ios: { bundleIdentifier: 'org.ripieno.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
-    package: 'org.ripieno.app',
+    package: appId,
+    versionCode: 1,
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: `${assetDirectory}/mark.png`,
+      monochromeImage: `${assetDirectory}/mark.png`,
       backgroundColor: LIGHT_BACKDROP,
     },
   },
@@ -35,7 +51,9 @@ module.exports = ({ assetDirectory = './assets' }) => ({
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     '@react-native-community/datetimepicker',
-    'expo-notifications',
+    // A plugin's changes are applied after those of the plugins below it.
+    withoutPushEntitlement,
+    ['expo-notifications', { icon: `${assetDirectory}/notification.png`, color: '#4F46E5' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -55,5 +73,6 @@ module.exports = ({ assetDirectory = './assets' }) => ({
       },
     ],
     withAsyncStorageSize,
+    ...releasePlugins,
   ],
 });

@@ -33,6 +33,8 @@ const ICONS = [
   // These fit the central circle that Android's adaptive icon and splash masks keep.
   { path: 'assets/mark.png', pixels: 1024, scale: 0.46, seatColor: '#4F46E5', background: '' },
   { path: 'assets/mark-dark.png', pixels: 1024, scale: 0.46, seatColor: '#A5B4FC', background: '' },
+  // Android uses only the alpha channel of a notification icon.
+  { path: 'assets/notification.png', pixels: 96, scale: 0.8, seatColor: '#FFFFFF', background: '' },
 ];
 
 for (const { path, pixels, scale, seatColor, background } of ICONS) {

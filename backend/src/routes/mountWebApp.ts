@@ -45,6 +45,12 @@ export async function mountWebApp(
       async (request, reply) => {
         if (request.url.startsWith(`${API_PREFIX}/`)) throw new NotFoundError('address');
         const path = request.params['*'];
+        // Phones verify app links against these JSON files. Apple's has no extension.
+        if (path.startsWith('.well-known/')) {
+          return reply
+            .type('application/json')
+            .sendFile(path, { contentType: false, dotfiles: 'allow' });
+        }
         if (extname(path)) {
           return reply.sendFile(
             path,

@@ -11,7 +11,7 @@ import { useSessionStore } from '../stores/session';
 import type { Theme } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { AccountSync } from './AccountSync';
-import { linking } from './linking';
+import { createLinkingOptions } from './linking';
 import { rootNavigationRef } from './rootNavigationRef';
 import { RootStack } from './RootStack';
 
@@ -34,6 +34,7 @@ export function RootNavigation(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const token = useSessionStore((state) => state.credentials?.token);
+  const [linking] = useState(createLinkingOptions);
   const [isReady, setReady] = useState(false);
   return (
     <NavigationContainer

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { getServerUrl } from '../api/serverUrl';
 import { type RootRoutes, stackScreens } from './routes';
 
 const stackPaths = Object.entries(stackScreens).map(([name, { path }]): [string, string] => [
@@ -7,21 +8,23 @@ const stackPaths = Object.entries(stackScreens).map(([name, { path }]): [string,
   path,
 ]);
 
-export const linking: LinkingOptions<RootRoutes> = {
-  prefixes: [createURL('/')],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Home: '',
-          Schedule: 'schedule',
-          Scores: 'scores',
-          Browse: 'browse',
-          Community: 'community',
+export function createLinkingOptions(): LinkingOptions<RootRoutes> {
+  return {
+    prefixes: [createURL('/'), getServerUrl()],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Home: '',
+            Schedule: 'schedule',
+            Scores: 'scores',
+            Browse: 'browse',
+            Community: 'community',
+          },
         },
+        ...Object.fromEntries(stackPaths),
       },
-      ...Object.fromEntries(stackPaths),
     },
-  },
-};
+  };
+}

@@ -1,5 +1,7 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatDate } from '@ripieno/core/rules/wallClock';
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
@@ -49,9 +51,14 @@ export function DateTimeField({
   }
 
   function openPicker(): void {
-    const initialDate = value
+    const currentDate = value
       ? parseISO(isDate ? value : `${TIME_PICKER_DAY}T${value}`)
       : new Date();
+    // iOS shows the nearest allowed day without reporting it as a change.
+    const initialDate = clamp(currentDate, {
+      start: range.minimumDate ?? minTime,
+      end: range.maximumDate ?? maxTime,
+    });
     if (Platform.OS === 'ios') return setDraft(initialDate);
     DateTimePickerAndroid.open({
       ...range,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -70,6 +71,8 @@ function SheetPanel({ title, onClose, toolbar, footer, children }: SheetProps): 
  * because iOS cannot present a second native modal, picker or share sheet beside a native modal.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  // A link or a notification can open another screen, which the portal would cover.
+  if (!useIsFocused()) return null;
   return (
     <Portal>
       <SheetPanel {...props} />

@@ -1,0 +1,24 @@
+import { endpoints } from '@ripieno/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { launchApp, pushGateway, standIn } from './support/app';
+import { event } from './support/records';
+
+test('a link to the server opens its screen', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(`${process.env.EXPO_PUBLIC_API_URL}/join/ABCD2345`);
+  await launchApp();
+  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
+});
+
+test('an open sheet does not cover the screen that a notification opens', async () => {
+  standIn.setResponse(endpoints.getEvent, event);
+  await launchApp();
+  fireEvent.press(await screen.findByRole('button', { name: /switch group/ }));
+  await screen.findByText('Your groups');
+
+  const [openNotification] = pushGateway.onOpen.mock.lastCall;
+  act(() => openNotification({ id: event.id, groupId: null, link: `/events/${event.id}` }));
+
+  await screen.findByText('Who is called');
+  expect(screen.queryByText('Your groups')).toBeNull();
+});
