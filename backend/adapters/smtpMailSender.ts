@@ -1,8 +1,14 @@
 import { createTransport } from 'nodemailer';
-import type { MailSender } from '../src/ports/mailSender';
+import { z } from 'zod';
+import { type MailSender, RecipientRejectedError } from '../src/ports/mailSender';
 
 // Shorter than the app's request timeout, so that the user receives the server's explanation.
 const SMTP_TIMEOUT_MS = 10_000;
+
+const recipientRejectionSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.number().min(500),
+});
 
 export interface SmtpSettings {
   url: string;
@@ -17,7 +23,12 @@ export function createSmtpMailSender({ url, from }: SmtpSettings): MailSender {
   const transport = createTransport(transportUrl.href);
   return {
     async send(mail) {
-      await transport.sendMail({ from, ...mail });
+      try {
+        await transport.sendMail({ from, ...mail });
+      } catch (error) {
+        const isRejection = recipientRejectionSchema.safeParse(error).success;
+        throw isRejection ? new RecipientRejectedError(String(error)) : error;
+      }
     },
   };
 }

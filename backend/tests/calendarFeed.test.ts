@@ -80,6 +80,13 @@ test('long text with separators, line breaks and Hangul survives the round trip'
   ]);
 });
 
+test('control characters, which iCalendar forbids, are left out', async () => {
+  await createEvent(server, group, { notes: 'Bring\u000b stands' });
+  expect(await readFeed()).toMatchObject([
+    { description: expect.stringContaining('Bring stands') },
+  ]);
+});
+
 test('events that I am not called to are left out', async () => {
   await createEvent(server, group, { audience: 'parts', audienceParts: ['Oboe'] });
   expect(await readFeed()).toEqual([]);

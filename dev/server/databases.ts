@@ -11,7 +11,10 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runAdminQuery(statement: string, values: string[] = []): Promise<pg.QueryResult> {
+export async function runAdminQuery(
+  statement: string,
+  values: string[] = [],
+): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,

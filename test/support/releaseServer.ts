@@ -12,8 +12,8 @@ export interface ReleaseServer {
   url: string;
   processId: number | undefined;
   logLines: string[];
-  /** Resolves to the exit code. */
-  stop(): Promise<number | null>;
+  /** Sends `signal`, by default SIGTERM, and resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs the built release as a process of its own. Rejects with its error output if it exits early. */
@@ -21,10 +21,11 @@ export async function startReleaseServer(
   { databaseUrl, mediaDirectory }: Pick<Settings, 'databaseUrl' | 'mediaDirectory'>,
   {
     directory = RELEASE_DIRECTORY,
+    nodeArguments = ['server/main.js'],
     environment = {},
-  }: { directory?: string; environment?: NodeJS.ProcessEnv } = {},
+  }: { directory?: string; nodeArguments?: string[]; environment?: NodeJS.ProcessEnv } = {},
 ): Promise<ReleaseServer> {
-  const child = spawn(process.execPath, ['server/main.js'], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: directory,
     env: {
       DATABASE_URL: databaseUrl,
@@ -52,8 +53,8 @@ export async function startReleaseServer(
     url,
     logLines,
     processId: child.pid,
-    async stop() {
-      child.kill('SIGTERM');
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
       await exit;
       return child.exitCode;
     },

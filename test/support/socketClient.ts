@@ -10,6 +10,7 @@ export interface SocketClient {
   messages: ServerMessage[];
   /** Resolves to the close code. */
   closeCode: Promise<number>;
+  sendPing(): void;
   close(): void;
 }
 
@@ -25,5 +26,10 @@ export async function openSocket(serverUrl: string, token: string): Promise<Sock
   await new Promise((resolve, reject) =>
     socket.once('message', resolve).once('close', resolve).on('error', reject),
   );
-  return { messages, closeCode, close: () => socket.close() };
+  return {
+    messages,
+    closeCode,
+    sendPing: () => socket.send(JSON.stringify({ type: 'ping' })),
+    close: () => socket.close(),
+  };
 }

@@ -23,6 +23,11 @@ interface CalendarDocument {
 
 const FEED_REFRESH_SECONDS = 3600;
 
+/** RFC 5545 forbids control characters in text, and ical-generator escapes only line breaks. */
+function removeControlCharacters(document: string): string {
+  return document.replace(/(?![\t\r\n])\p{Cc}/gu, '');
+}
+
 /** Renders an iCalendar document. Every time is in UTC, so none floats with the reader's zone. */
 export async function renderCalendar({
   entries,
@@ -51,5 +56,5 @@ export async function renderCalendar({
       url: entry.url ?? null,
     })),
   });
-  return `${calendar.toString()}\r\n`;
+  return `${removeControlCharacters(calendar.toString())}\r\n`;
 }

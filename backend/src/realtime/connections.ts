@@ -2,6 +2,7 @@ import { type ServerMessage, UNAUTHORIZED_CLOSE_CODE } from '@ripieno/core/contr
 import type { WebSocket } from 'ws';
 import type { UserCaller } from '../context';
 
+const SERVICE_RESTART_CLOSE_CODE = 1012;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 /** The authenticated sockets of this process. */
@@ -30,15 +31,18 @@ export class ConnectionRegistry {
     const payload = JSON.stringify(message);
     for (const userId of userIds) {
       for (const socket of this.socketsByUser.get(userId)?.keys() ?? []) {
-        // A client that has stopped reading refetches when it reconnects.
+        // A device that has stopped reading refetches when it reconnects.
         if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
         else socket.send(payload);
       }
     }
   }
 
-  sendToAll(message: ServerMessage): void {
-    this.sendToUsers(this.socketsByUser.keys(), message);
+  /** For when broadcasts, revocations included, were missed: devices authenticate again and refetch. */
+  closeAll(): void {
+    for (const sockets of this.socketsByUser.values()) {
+      for (const socket of sockets.keys()) socket.close(SERVICE_RESTART_CLOSE_CODE);
+    }
   }
 
   closeSession({ userId, tokenHash }: UserCaller): void {

@@ -4,17 +4,21 @@ import { canSeePerformance, listActiveMembers } from '../services/members/access
 import type { Broadcast } from './broadcast';
 import type { ConnectionRegistry } from './connections';
 
+type MembersByGroup = Map<string, Awaited<ReturnType<typeof listActiveMembers>>>;
+
 /** Recipients are resolved at delivery, so a removed member receives no further message. */
-export async function deliverBroadcast(
+async function deliverBroadcast(
   context: Context,
   connections: ConnectionRegistry,
+  membersByGroup: MembersByGroup,
   broadcast: Broadcast,
 ): Promise<void> {
   if (connections.isEmpty) return;
   switch (broadcast.kind) {
     case 'group': {
       const { groupId, performanceId, message } = broadcast;
-      const members = await listActiveMembers(context, groupId);
+      const members = membersByGroup.get(groupId) ?? (await listActiveMembers(context, groupId));
+      membersByGroup.set(groupId, members);
       const userIds = members
         .filter((member) => performanceId === undefined || canSeePerformance(member, performanceId))
         .map((member) => member.userId);
@@ -30,4 +34,33 @@ export async function deliverBroadcast(
     case 'sessionRevoked':
       return connections.closeSession(broadcast);
   }
+}
+
+/**
+ * Returns a function that delivers broadcasts in commit order. Those that arrive during a delivery
+ * form the next batch, which reads each group's members once. With a query for every broadcast,
+ * deliveries would fall ever further behind the concurrent writes that share the pool.
+ */
+export function createDeliveryQueue(
+  context: Context,
+  connections: ConnectionRegistry,
+): (broadcast: Broadcast) => void {
+  const nextBatch: Broadcast[] = [];
+  let lastDelivery = Promise.resolve();
+
+  async function deliverBatch(): Promise<void> {
+    const membersByGroup: MembersByGroup = new Map();
+    try {
+      for (const broadcast of nextBatch.splice(0))
+        await deliverBroadcast(context, connections, membersByGroup, broadcast);
+    } catch (error) {
+      context.log.error({ err: error }, 'Broadcast delivery failed');
+      connections.closeAll();
+    }
+  }
+
+  return (broadcast) => {
+    nextBatch.push(broadcast);
+    if (nextBatch.length === 1) lastDelivery = lastDelivery.then(deliverBatch);
+  };
 }

@@ -3,6 +3,9 @@ import type { Context } from '../context';
 import { type Broadcast, BROADCAST_CHANNEL } from './broadcast';
 
 const RECONNECT_DELAY_MS = 1000;
+const CONNECTION_TIMEOUT_MS = 10_000;
+// The connection only receives, and by default the system probes a silent one after two hours.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 interface ListenerCallbacks {
   onBroadcast: (broadcast: Broadcast) => void;
@@ -20,7 +23,12 @@ export async function listenForBroadcasts(
   let isStopped = false;
 
   async function connect(): Promise<void> {
-    client = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+    client = new pg.Client({
+      connectionString: settings.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
     client.on('notification', ({ payload = '' }) => onBroadcast(JSON.parse(payload) as Broadcast));
     client.on('error', (error) => log.warn(`LISTEN connection lost: ${error.message}`));
     client.once('end', () => {

@@ -13,7 +13,7 @@ import type { Context } from '../context';
 import { UnauthorizedError } from '../errors';
 import { authenticateToken } from '../services/accounts/sessions';
 import { ConnectionRegistry } from './connections';
-import { deliverBroadcast } from './delivery';
+import { createDeliveryQueue } from './delivery';
 import { listenForBroadcasts } from './listener';
 
 const MAX_MESSAGE_BYTES = 1024;
@@ -58,6 +58,8 @@ function handleConnection(
       }
       connections.addSocket(socket, caller);
       sendMessage({ type: 'ready' });
+      // A revocation that was delivered during the first query did not find this socket.
+      await authenticateToken(context, token);
     } catch (error) {
       const isUnauthorized = error instanceof UnauthorizedError;
       socket.close(isUnauthorized ? UNAUTHORIZED_CLOSE_CODE : INTERNAL_ERROR_CLOSE_CODE);
@@ -82,15 +84,9 @@ function handleConnection(
 
 export async function mountSocket(app: FastifyInstance, context: Context): Promise<void> {
   const connections = new ConnectionRegistry();
-  // Deliveries are chained, so that devices receive messages in commit order.
-  let lastDelivery = Promise.resolve();
   const stopListening = await listenForBroadcasts(context, {
-    onListening: () => connections.sendToAll({ type: 'ready' }),
-    onBroadcast(broadcast) {
-      lastDelivery = lastDelivery
-        .then(() => deliverBroadcast(context, connections, broadcast))
-        .catch((error: unknown) => context.log.error({ err: error }, 'Broadcast delivery failed'));
-    },
+    onListening: () => connections.closeAll(),
+    onBroadcast: createDeliveryQueue(context, connections),
   });
   app.addHook('preClose', stopListening);
 

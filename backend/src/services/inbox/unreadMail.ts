@@ -10,7 +10,7 @@ import { users } from '../../db/schema/accounts';
 import { inboxItems } from '../../db/schema/inbox';
 import { renderMail } from '../../documents/mail';
 import { enqueueJob, type Job } from '../../jobs/job';
-import type { Mail } from '../../ports/mailSender';
+import { type Mail, RecipientRejectedError } from '../../ports/mailSender';
 import { listDeliveries } from './inbox';
 import { createUnsubscribeToken } from './settings';
 
@@ -57,10 +57,15 @@ async function mailItemOnce(transaction: Context, userId: string, item: InboxIte
     )
     .returning({ email: users.authSubject });
   if (!recipient?.email) return;
-  await transaction.mailSender.send({
-    to: recipient.email,
-    ...buildMail(transaction, userId, item),
-  });
+  try {
+    await transaction.mailSender.send({
+      to: recipient.email,
+      ...buildMail(transaction, userId, item),
+    });
+  } catch (error) {
+    // Retrying an address that does not exist harms the sender's reputation, so the claim stays.
+    if (!(error instanceof RecipientRejectedError)) throw error;
+  }
 }
 
 export const mailUnreadItemsJob: Job<{ notificationId: string }> = {
@@ -70,7 +75,7 @@ export const mailUnreadItemsJob: Job<{ notificationId: string }> = {
     let failureCount = 0;
     for (const { userId, item } of await listDeliveries(context, notificationId)) {
       if (item.isRead || item.isMuted) continue;
-      // One bad address must not hold up the others. Its error names the address, so it is not logged.
+      // One failure must not hold up the others. Its error names the address, so it is not logged.
       await runTransaction(context, (transaction) => mailItemOnce(transaction, userId, item)).catch(
         () => failureCount++,
       );
