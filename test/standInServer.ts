@@ -25,6 +25,9 @@ type Fault =
 
 type ReceivedRequest = UntypedInput & { token: string | undefined };
 
+/** Avoids `Date.now`, which a test replaces to make only the device's clock wrong. */
+const getServerTimeMs = (): number => new Date().getTime();
+
 /**
  * An in-memory server for the app's tests. It mounts the endpoint table, validates input and
  * output, and answers with what a test has set. It holds no business rule.
@@ -110,7 +113,10 @@ export class StandInServer {
   ): Promise<unknown> {
     const sendJson = (status: number, body: unknown): unknown =>
       response
-        .writeHead(status, { 'content-type': 'application/json', 'x-server-time': Date.now() })
+        .writeHead(status, {
+          'content-type': 'application/json',
+          'x-server-time': getServerTimeMs(),
+        })
         .end(JSON.stringify(body));
     const input = {
       token: request.headers.authorization?.replace('Bearer ', ''),
@@ -128,7 +134,7 @@ export class StandInServer {
       return sendJson(fault.status, { code: 'refused', message: fault.message });
     if (fault?.kind === 'delay') await sleep(fault.delayMs);
     if ('download' in endpoint && preset)
-      return response.writeHead(200, { 'x-server-time': Date.now() }).end(preset);
+      return response.writeHead(200, { 'x-server-time': getServerTimeMs() }).end(preset);
 
     const schema = 'response' in endpoint ? endpoint.response : undefined;
     const body = preset

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@ripieno/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useQueueStore } from '../src/offline/queueStore';
-import { launchApp, restartApp, standIn } from './support/app';
+import { usePreferencesStore } from '../src/stores/preferences';
+import { launchApp, pushGateway, restartApp, standIn } from './support/app';
 import { buildPage, event } from './support/records';
 
 const pressAnswer = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
@@ -70,14 +71,111 @@ test('a refused write is reported and later writes continue', async () => {
   expect(screen.getByRole('radio', { name: 'No' })).toBeChecked();
 });
 
-test('a write that a full device cannot store is reported and still sent', async () => {
-  standIn.setFault({ kind: 'drop' }, endpoints.saveRsvp);
-  const button = await screen.findByRole('radio', { name: 'Yes' });
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-  fireEvent.press(button);
-  await screen.findByText(/This device is full/);
+describe('when device storage fails', () => {
+  const implementations = Object.fromEntries(
+    ['getItem', 'setItem', 'removeItem'].map((name) => [
+      name,
+      AsyncStorage[name].getMockImplementation(),
+    ]),
+  );
+  const failMethod = (name) =>
+    AsyncStorage[name].mockRejectedValue(new Error('database or disk is full'));
+  function restoreStorage() {
+    for (const [name, implementation] of Object.entries(implementations))
+      AsyncStorage[name].mockImplementation(implementation);
+  }
+  afterEach(restoreStorage);
 
-  standIn.setFault(null, endpoints.saveRsvp);
-  await waitForEmptyQueue();
-  expect(button).toBeChecked();
+  async function answerOnFullDevice() {
+    standIn.setFault({ kind: 'drop' }, endpoints.saveRsvp);
+    failMethod('setItem');
+    await pressAnswer('Yes');
+    await screen.findByText(/This device is full/);
+  }
+
+  test('a write that cannot be stored is reported and still sent', async () => {
+    await answerOnFullDevice();
+    standIn.setFault(null, endpoints.saveRsvp);
+    await waitForEmptyQueue();
+    expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();
+  });
+
+  test('a write is stored once space is freed, and survives a restart', async () => {
+    await answerOnFullDevice();
+    restoreStorage();
+    await waitFor(() => expect(useQueueStore.getState().isStorageFull).toBe(false));
+    await restartApp();
+    expect(await screen.findByRole('radio', { name: 'Yes' })).toBeChecked();
+  });
+
+  test('a sent write that cannot be deleted does not block later writes', async () => {
+    failMethod('removeItem');
+    await pressAnswer('Yes');
+    await pressAnswer('No');
+    await waitForEmptyQueue();
+    expect(listSentBodies()).toMatchObject([{ answer: 'yes' }, { answer: 'no' }]);
+  });
+
+  test('cached values that Android cannot read back lose neither the session nor the queue', async () => {
+    standIn.setFault({ kind: 'drop' }, endpoints.saveRsvp);
+    await pressAnswer('Yes');
+    await waitFor(() => expect(listSentBodies()).not.toEqual([]));
+    AsyncStorage.getItem.mockImplementation(async (key) => {
+      if (key.includes('/cache/')) throw new Error('Row too big to fit into CursorWindow');
+      return implementations.getItem(key);
+    });
+    await restartApp();
+    expect(await screen.findByRole('radio', { name: 'Yes' })).toBeChecked();
+  });
+});
+
+const YEAR_MS = 365 * 24 * 3600 * 1000;
+
+describe.each([
+  ['ahead', YEAR_MS],
+  ['behind', -YEAR_MS],
+])('with the device clock a year %s', (_direction, errorMs) => {
+  const getTrueTimeMs = Date.now;
+  const misadjustClock = () => (Date.now = () => getTrueTimeMs() + errorMs);
+  afterEach(() => {
+    Date.now = getTrueTimeMs;
+    usePreferencesStore.setState({ clockOffsetMs: 0 });
+  });
+
+  async function sendAnswer(name) {
+    await pressAnswer(name);
+    await waitForEmptyQueue();
+    return Date.parse(listSentBodies().at(-1).editedAt);
+  }
+
+  test('an edit carries the server’s time once a response has arrived', async () => {
+    misadjustClock();
+    await sendAnswer('Yes');
+    const editTimeMs = await sendAnswer('No');
+    expect((editTimeMs - getTrueTimeMs()) / YEAR_MS).toBeCloseTo(0);
+  });
+
+  test('an edit after an offline restart is still later than the edit that it replaces', async () => {
+    const firstEditTimeMs = await sendAnswer('Yes');
+    standIn.setFault({ kind: 'drop' });
+    misadjustClock();
+    // Fresh modules know only what the device has stored.
+    await jest.isolateModulesAsync(async () => {
+      await jest.requireActual('../src/api/serverClock').restoreServerTime();
+      const { editedAt } = jest.requireActual('../src/offline/editStamps').createEditStamp();
+      expect(Date.parse(editedAt)).toBeGreaterThanOrEqual(firstEditTimeMs);
+    });
+  });
+
+  test('a reminder is due when the device’s clock reaches the right moment', async () => {
+    misadjustClock();
+    await sendAnswer('Yes');
+    const leadMs = usePreferencesStore.getState().reminderLeadMinutes * 60_000;
+    const dueAt = new Date(Date.parse(event.startsAt) - leadMs + errorMs);
+    await waitFor(() =>
+      expect(pushGateway.scheduleReminders).toHaveBeenLastCalledWith([
+        expect.objectContaining({ dueAt }),
+      ]),
+    );
+  });
 });

@@ -28,7 +28,8 @@ export function createAccountStorage(userId: string, namespace: Namespace): Acco
     setItem: (key, value) => deviceStorage.setItem(prefix + key, value),
     async entries() {
       const keys = await listKeys();
-      const values = await Promise.all(keys.map(getItem));
+      // Android stores a value over 2 MB but cannot read it. It must not hide the other entries.
+      const values = await Promise.all(keys.map((key) => getItem(key).catch(() => null)));
       return keys.flatMap((key, index): [string, string][] =>
         values[index] ? [[key, values[index]]] : [],
       );

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type * as Native from './credentialStorage';
 
-const STORAGE_KEY = 'ripieno.session';
+export const STORAGE_KEY = 'ripieno.session';
 
 /** A browser has no keychain; AsyncStorage is the origin's localStorage. */
 export const credentialStorage: typeof Native.credentialStorage = {

@@ -12,6 +12,7 @@ import type { Credentials } from '../stores/session';
 import { type AccountStorage, createAccountStorage } from './accountStorage';
 import { createEditStamp } from './editStamps';
 import { getJsonEndpoint } from './endpointLookup';
+import { otherTabs } from './otherTabs';
 import { invalidateTopics } from './queryClient';
 import { type QueuedWrite, queuedWriteSchema, useQueueStore } from './queueStore';
 
@@ -28,6 +29,10 @@ interface Queue {
   token: string;
   storage: AccountStorage;
   handlers: WriteHandler[];
+  /** The ids of every write that this queue has held, so that none is loaded twice. */
+  knownIds: Set<string>;
+  /** The ids of the writes that the device could not store. */
+  unstoredIds: Set<string>;
   isSending: boolean;
   failureCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
@@ -44,28 +49,69 @@ async function sendQueuedWrite(queue: Queue, write: QueuedWrite): Promise<string
   const handler = queue.handlers.find((candidate) => candidate.endpoint === endpoint);
   await handler?.applyResult(input, response);
   if (endpoint.invalidates) void invalidateTopics(endpoint.invalidates);
-  const refusal = handler?.getPartialRefusal?.(response) ?? null;
-  if (!refusal) await queue.storage.removeItem(write.id);
-  return refusal;
+  return handler?.getPartialRefusal?.(response) ?? null;
+}
+
+function listUnstoredWrites(queue: Queue): QueuedWrite[] {
+  return useQueueStore.getState().pendingWrites.filter(({ id }) => queue.unstoredIds.has(id));
+}
+
+function publishStorageState(queue: Queue): void {
+  if (queue !== openQueue) return;
+  const isStorageFull = listUnstoredWrites(queue).length > 0;
+  if (isStorageFull !== useQueueStore.getState().isStorageFull)
+    useQueueStore.setState({ isStorageFull });
 }
 
 async function storeWrite(queue: Queue, write: QueuedWrite): Promise<void> {
   try {
     await queue.storage.setItem(write.id, JSON.stringify(write));
+    queue.unstoredIds.delete(write.id);
   } catch {
-    useQueueStore.setState({ isStorageFull: true });
+    queue.unstoredIds.add(write.id);
   }
+  publishStorageState(queue);
 }
 
-function settleWrite(write: QueuedWrite): void {
-  useQueueStore.setState((state) => {
-    const pendingWrites = state.pendingWrites.filter(({ id }) => id !== write.id);
+/** A full device can also fail to delete. The write is then repeated at the next launch, to no effect. */
+function removeStoredWrite(queue: Queue, writeId: string): Promise<void> {
+  return queue.storage.removeItem(writeId).catch(() => undefined);
+}
+
+/** Adds the stored writes that `queue` has never held, and resolves to their count. */
+async function loadStoredWrites(queue: Queue): Promise<number> {
+  const entries = await queue.storage.entries();
+  if (queue !== openQueue) return 0;
+  const newWrites = entries
+    .filter(([id]) => !queue.knownIds.has(id))
+    .flatMap(([, text]) => parseJson(queuedWriteSchema, text) ?? []);
+  for (const { id } of newWrites) queue.knownIds.add(id);
+
+  useQueueStore.setState(({ pendingWrites, refusedWrites }) => {
+    const writes = [...pendingWrites, ...refusedWrites, ...newWrites].sort((first, second) =>
+      first.id < second.id ? -1 : 1,
+    );
     return {
-      pendingWrites,
-      refusedWrites: write.refusal ? [...state.refusedWrites, write] : state.refusedWrites,
-      isStorageFull: state.isStorageFull && pendingWrites.length > 0,
+      pendingWrites: writes.filter((write) => write.refusal === null),
+      refusedWrites: writes.filter((write) => write.refusal !== null),
     };
   });
+  return newWrites.length;
+}
+
+function settleWrite(queue: Queue, write: QueuedWrite): void {
+  useQueueStore.setState(({ pendingWrites, refusedWrites }) => ({
+    pendingWrites: pendingWrites.filter(({ id }) => id !== write.id),
+    refusedWrites: write.refusal ? [...refusedWrites, write] : refusedWrites,
+  }));
+  publishStorageState(queue);
+}
+
+function scheduleRetry(queue: Queue): void {
+  queue.retryTimer = setTimeout(() => void flushQueue(), getBackoffDelayMs(queue.failureCount++));
+  // The user may have freed some space meanwhile.
+  for (const write of listUnstoredWrites(queue)) void storeWrite(queue, write);
+  otherTabs.announceUnsentWrites();
 }
 
 /** Sends pending writes in order. Only a refusal drops one; any other failure retries for ever. */
@@ -83,25 +129,30 @@ async function flushQueue(): Promise<void> {
     } catch (error) {
       if (queue !== openQueue) break;
       if (!isRefusal(error)) {
-        queue.retryTimer = setTimeout(
-          () => void flushQueue(),
-          getBackoffDelayMs(queue.failureCount++),
-        );
+        scheduleRetry(queue);
         break;
       }
       write = { ...write, refusal: error.message };
     }
-    if (write.refusal) await storeWrite(queue, write);
+    if (queue !== openQueue) break;
+    await (write.refusal ? storeWrite(queue, write) : removeStoredWrite(queue, write.id));
     queue.failureCount = 0;
-    if (queue === openQueue) settleWrite(write);
+    if (queue === openQueue) settleWrite(queue, write);
   }
   queue.isSending = false;
 }
 
+/** Both tabs then send such a write, and the server applies it once by its clientId. */
+async function adoptOtherTabsWrites(queue: Queue): Promise<void> {
+  if ((await loadStoredWrites(queue)) > 0) await flushQueue();
+}
+
 /** Sends at once after a reconnect. Failures from the outage no longer lengthen the backoff. */
-export function resumeQueue(): Promise<void> {
-  if (openQueue) openQueue.failureCount = 0;
-  return flushQueue();
+export async function resumeQueue(): Promise<void> {
+  if (!openQueue) return;
+  openQueue.failureCount = 0;
+  // A tab that crashed has announced nothing.
+  await Promise.all([adoptOtherTabsWrites(openQueue), flushQueue()]);
 }
 
 /** Shows the write at once, stores it on the device and sends it when the server is reachable. */
@@ -119,6 +170,7 @@ export function enqueueWrite<E extends JsonEndpoint>(
     description,
     refusal: null,
   };
+  openQueue.knownIds.add(write.id);
   void storeWrite(openQueue, write).then(flushQueue);
   useQueueStore.setState((state) => ({ pendingWrites: [...state.pendingWrites, write] }));
 }
@@ -127,7 +179,7 @@ export async function dismissRefusedWrite(writeId: string): Promise<void> {
   useQueueStore.setState((state) => ({
     refusedWrites: state.refusedWrites.filter(({ id }) => id !== writeId),
   }));
-  await openQueue?.storage.removeItem(writeId);
+  if (openQueue) await removeStoredWrite(openQueue, writeId);
 }
 
 /** Loads an account's stored writes and starts sending them. Resolves to a stop function. */
@@ -135,19 +187,21 @@ export async function startWriteQueue(
   { token, userId }: Credentials,
   handlers: WriteHandler[],
 ): Promise<() => void> {
-  const storage = createAccountStorage(userId, 'queue');
-  const writes = (await storage.entries())
-    .flatMap(([, text]) => parseJson(queuedWriteSchema, text) ?? [])
-    .sort((first, second) => (first.id < second.id ? -1 : 1));
-  useQueueStore.setState({
-    pendingWrites: writes.filter((write) => write.refusal === null),
-    refusedWrites: writes.filter((write) => write.refusal !== null),
-  });
-
-  const queue: Queue = { token, storage, handlers, isSending: false, failureCount: 0 };
+  const queue: Queue = {
+    token,
+    storage: createAccountStorage(userId, 'queue'),
+    handlers,
+    knownIds: new Set(),
+    unstoredIds: new Set(),
+    isSending: false,
+    failureCount: 0,
+  };
   openQueue = queue;
+  await loadStoredWrites(queue);
   void flushQueue();
+  const unsubscribe = otherTabs.onUnsentWrites(() => void adoptOtherTabsWrites(queue));
   return () => {
+    unsubscribe();
     clearTimeout(queue.retryTimer);
     openQueue = null;
     useQueueStore.setState(useQueueStore.getInitialState());

@@ -5,18 +5,23 @@ import { formatDateTime, getWallTime } from '@ripieno/core/rules/wallClock';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { toDeviceTime } from '../api/serverClock';
 import { type Reminder, usePushGateway } from '../ports/pushGateway';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
 import { useEvents } from './events';
 
-function listReminders(events: GroupEvent[], leadMinutes: number | null): Reminder[] {
+function listReminders(
+  events: GroupEvent[],
+  leadMinutes: number | null,
+  clockOffsetMs: number,
+): Reminder[] {
   if (leadMinutes === null) return [];
   return events
     .filter((event) => event.isCalled && !event.isCancelled && event.myAnswer === 'yes')
     .sort((first, second) => getArrivalMs(first) - getArrivalMs(second))
     .map((event) => ({
-      dueAt: subMinutes(getArrivalMs(event), leadMinutes),
+      dueAt: toDeviceTime(subMinutes(getArrivalMs(event), leadMinutes), clockOffsetMs),
       message: {
         id: event.id,
         groupId: event.groupId,
@@ -36,7 +41,8 @@ export function useEventReminders(): void {
   const pushGateway = usePushGateway();
   const events = useEvents(null, 'upcoming').data;
   const leadMinutes = usePreferencesStore((state) => state.reminderLeadMinutes);
-  const reminders = events && listReminders(events, leadMinutes);
+  const clockOffsetMs = usePreferencesStore((state) => state.clockOffsetMs);
+  const reminders = events && listReminders(events, leadMinutes, clockOffsetMs);
 
   const syncReminders = useEffectEvent(() => {
     if (!reminders) return;

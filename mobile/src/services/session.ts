@@ -7,10 +7,12 @@ import type {
 } from '@ripieno/core/contracts/accounts';
 import { parseJson } from '@ripieno/core/rules/json';
 import { callApi } from '../api/client';
+import { restoreServerTime } from '../api/serverClock';
 import { createAccountStorage } from '../offline/accountStorage';
 import { credentialStorage } from '../offline/credentialStorage';
 import { clearFileCache, startFileCache } from '../offline/fileCache';
 import { startInkStorage } from '../offline/inkStorage';
+import { otherTabs } from '../offline/otherTabs';
 import { useApiQuery } from '../offline/queries';
 import { queryClient } from '../offline/queryClient';
 import { startQueryStorage } from '../offline/storedQueries';
@@ -20,6 +22,23 @@ import { type Credentials, credentialsSchema, useSessionStore } from '../stores/
 import { writeHandlers } from './writeHandlers';
 
 let stopCallbacks: (() => void)[] = [];
+let lastTransition: Promise<unknown> = Promise.resolve();
+
+/** Opens and closes accounts one at a time: a tap, a 401 and another tab can each start one. */
+function runTransition(transition: () => Promise<void>): Promise<void> {
+  const result = lastTransition.then(transition);
+  lastTransition = result.catch(() => undefined);
+  return result;
+}
+
+async function readCredentials(): Promise<Credentials | null> {
+  return parseJson(credentialsSchema, (await credentialStorage.read()) ?? '');
+}
+
+/** Keeps the credentials of a newer session that another tab has stored. */
+async function removeCredentials(token: string): Promise<void> {
+  if ((await readCredentials())?.token === token) await credentialStorage.remove();
+}
 
 async function openAccount(credentials: Credentials): Promise<void> {
   // The cache loads first, so that the first accepted write finds the data that it updates.
@@ -33,21 +52,38 @@ async function openAccount(credentials: Credentials): Promise<void> {
 }
 
 /** Removes everything of the account from this device, except its unsent writes. */
-export async function closeAccount(): Promise<void> {
-  const { credentials } = useSessionStore.getState();
-  if (!credentials) return;
+async function clearAccount({ token, userId }: Credentials): Promise<void> {
+  if (useSessionStore.getState().credentials?.token !== token) return;
   for (const stop of stopCallbacks) stop();
   useSessionStore.setState({ credentials: null });
   setActiveGroupId(null);
   queryClient.clear();
-  await Promise.all([credentialStorage.remove(), clearFileCache()]);
-  await createAccountStorage(credentials.userId, 'cache').clear();
+  await Promise.all([removeCredentials(token), clearFileCache()]);
+  await createAccountStorage(userId, 'cache').clear();
 }
 
-export async function restoreSession(): Promise<void> {
-  await usePreferencesStore.persist.rehydrate();
-  const credentials = parseJson(credentialsSchema, (await credentialStorage.read()) ?? '');
+export async function closeAccount(): Promise<void> {
+  const { credentials } = useSessionStore.getState();
+  if (credentials) await runTransition(() => clearAccount(credentials));
+}
+
+/** Does nothing when the account is open already, as it is when Android recreates the activity. */
+async function switchAccount(credentials: Credentials | null): Promise<void> {
+  const openCredentials = useSessionStore.getState().credentials;
+  if (credentials?.token === openCredentials?.token) return;
+  if (openCredentials) await clearAccount(openCredentials);
   if (credentials) await openAccount(credentials);
+}
+
+function openStoredAccount(): Promise<void> {
+  return runTransition(async () => switchAccount(await readCredentials()));
+}
+
+/** Opens the stored account, and follows later sign-ins and sign-outs in other browser tabs. */
+export async function restoreSession(): Promise<void> {
+  await Promise.all([usePreferencesStore.persist.rehydrate(), restoreServerTime()]);
+  otherTabs.setCredentialsListener(() => void openStoredAccount());
+  await openStoredAccount();
 }
 
 export function useIsPhoneSignInOffered(): boolean {
@@ -67,7 +103,7 @@ export async function completeSignIn({ token, user }: Session, profile?: Profile
   if (profile) await callApi(endpoints.updateUser, { body: profile }, { token });
   const credentials = { token, userId: user.id };
   await credentialStorage.write(JSON.stringify(credentials));
-  await openAccount(credentials);
+  await runTransition(() => switchAccount(credentials));
 }
 
 export async function signOut(): Promise<void> {
