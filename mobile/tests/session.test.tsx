@@ -59,6 +59,8 @@ test('signing out clears the token and the cache', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Profile' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
 
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']));
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).sort()).toEqual(['lastServerTime', 'preferences']),
+  );
   expect(await SecureStore.getItemAsync('ripieno.session')).toBeNull();
 });

@@ -169,7 +169,8 @@ describe.each([
 
   test('a reminder is due when the device’s clock reaches the right moment', async () => {
     misadjustClock();
-    await sendAnswer('Yes');
+    standIn.setResponse(endpoints.listMyEvents, buildPage({ ...event, myAnswer: 'yes' }));
+    await restartApp();
     const leadMs = usePreferencesStore.getState().reminderLeadMinutes * 60_000;
     const dueAt = new Date(Date.parse(event.startsAt) - leadMs + errorMs);
     await waitFor(() =>

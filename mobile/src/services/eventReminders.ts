@@ -46,7 +46,9 @@ export function useEventReminders(): void {
 
   const syncReminders = useEffectEvent(() => {
     if (!reminders) return;
-    void pushGateway.scheduleReminders(reminders.filter(({ dueAt }) => dueAt > new Date()));
+    void pushGateway.scheduleReminders(
+      reminders.filter(({ dueAt }) => dueAt.getTime() > Date.now()),
+    );
   });
 
   // Other members' answers replace the event objects all the time, so the content is compared.
