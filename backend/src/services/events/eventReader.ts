@@ -1,7 +1,7 @@
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import { and, asc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { definePreparedQuery, getOnlyRow } from '../../db/queries';
+import { type ColumnValues, defineColumnarQuery, getCell } from '../../db/columnarQuery';
 import { eventParts, events, rsvps } from '../../db/schema/events';
 import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
@@ -51,14 +51,7 @@ const eventColumns: Record<keyof MemberEventRow, SQLWrapper> = {
   myReason: sql`coalesce(${rsvps.reason}, '')`,
 };
 
-/** For each column, its value in every row. */
-type ColumnValues = { [Key in keyof MemberEventRow]: MemberEventRow[Key][] };
-
-function getCell<Value>(column: Value[], index: number): Value {
-  return column[index] as Value;
-}
-
-function toGroupEvent(columns: ColumnValues, index: number): GroupEvent {
+function toGroupEvent(columns: ColumnValues<MemberEventRow>, index: number): GroupEvent {
   const timeZone = getCell(columns.timeZone, index);
   const callAt = getCell(columns.callAt, index);
   return {
@@ -88,39 +81,23 @@ function toGroupEvent(columns: ColumnValues, index: number): GroupEvent {
   };
 }
 
-const rowSelection = Object.fromEntries(
-  Object.entries(eventColumns).map(([key, column]) => [key, sql`${column}`.as(key)]),
-);
-const columnSelection = Object.fromEntries(
-  Object.keys(eventColumns).map((key) => [
-    key,
-    sql`coalesce(json_agg(page.${sql.identifier(key)}), '[]')`,
-  ]),
-);
-
 type EventReader = (context: Context, values: Record<string, unknown>) => Promise<GroupEvent[]>;
 
-/**
- * Prepares a read of the events that the placeholder `userId` may see. Each column arrives as one
- * JSON array, because decoding a schedule cell by cell costs several times as much as the query.
- */
+/** Prepares a read of the events that the placeholder `userId` may see. */
 export function defineEventReader(name: string, filter: SQL | undefined, order = asc): EventReader {
-  const getQuery = definePreparedQuery((db) => {
-    const page = db
-      .select(rowSelection)
-      .from(events)
-      .innerJoin(memberships, and(canSeeEvent, eq(memberships.userId, sql.placeholder('userId'))))
-      .innerJoin(groups, eq(groups.id, memberships.groupId))
-      .leftJoin(rsvps, isMemberRsvp)
-      .where(filter)
-      .orderBy(order(events.startsAt), order(events.id))
-      .limit(sql.placeholder('rowLimit'))
-      .as('page');
-    return db.select(columnSelection).from(page).prepare(name);
+  const readEvents = defineColumnarQuery<MemberEventRow, GroupEvent>({
+    name,
+    columns: eventColumns,
+    buildQuery: (selection) =>
+      selection
+        .from(events)
+        .innerJoin(memberships, and(canSeeEvent, eq(memberships.userId, sql.placeholder('userId'))))
+        .innerJoin(groups, eq(groups.id, memberships.groupId))
+        .leftJoin(rsvps, isMemberRsvp)
+        .where(filter)
+        .orderBy(order(events.startsAt), order(events.id))
+        .limit(sql.placeholder('rowLimit')),
+    toItem: toGroupEvent,
   });
-  return async ({ db }, values) => {
-    const rows = await getQuery(db).execute({ rowLimit: null, ...values });
-    const columns = getOnlyRow(rows) as ColumnValues;
-    return columns.id.map((_id, index) => toGroupEvent(columns, index));
-  };
+  return ({ db }, values) => readEvents(db, { rowLimit: null, ...values });
 }

@@ -1,8 +1,16 @@
 import type { Page, PageQuery } from '@ripieno/core/contracts/common';
 import type { InboxItem } from '@ripieno/core/contracts/inbox';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
 import { type Context, runTransaction } from '../../context';
-import { definePreparedQuery, equalsAny } from '../../db/queries';
+import {
+  type ColumnValues,
+  defineColumnarQuery,
+  getCell,
+  type RowSelection,
+  toIsoText,
+} from '../../db/columnarQuery';
+import { equalsAny } from '../../db/queries';
 import { groups } from '../../db/schema/groups';
 import { inboxItems, notifications } from '../../db/schema/inbox';
 import { broadcastInvalidation } from '../../realtime/broadcast';
@@ -11,40 +19,73 @@ import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/p
 
 const DEFAULT_PAGE_SIZE = 50;
 
-interface InboxRow {
-  item: typeof inboxItems.$inferSelect;
-  notification: typeof notifications.$inferSelect;
-  groupName: string | null;
+interface Delivery {
+  userId: string;
+  item: InboxItem;
 }
 
-const inboxColumns = { item: inboxItems, notification: notifications, groupName: groups.name };
+const inboxColumns: Record<keyof InboxItem, SQLWrapper> = {
+  id: notifications.id,
+  kind: notifications.kind,
+  groupId: notifications.groupId,
+  groupName: groups.name,
+  title: notifications.title,
+  body: notifications.body,
+  link: notifications.link,
+  createdAt: toIsoText(inboxItems.createdAt),
+  isRead: isNotNull(inboxItems.readAt),
+  isMuted: inboxItems.isMuted,
+};
 
-const getInboxQuery = definePreparedQuery((db) =>
-  db
-    .select(inboxColumns)
+function joinInboxTables(selection: RowSelection): PgSelect {
+  return selection
     .from(inboxItems)
     .innerJoin(notifications, eq(notifications.id, inboxItems.notificationId))
     .leftJoin(groups, eq(groups.id, notifications.groupId))
-    .where(
-      and(
-        eq(inboxItems.userId, sql.placeholder('userId')),
-        sql`(${inboxItems.createdAt}, ${inboxItems.notificationId}) < (${sql.placeholder('cursorTime')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`,
-      ),
-    )
-    .orderBy(desc(inboxItems.createdAt), desc(inboxItems.notificationId))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_inbox'),
-);
+    .$dynamic();
+}
 
-function toInboxItem({ item, notification, groupName }: InboxRow): InboxItem {
+function toInboxItem(columns: ColumnValues<InboxItem>, index: number): InboxItem {
   return {
-    ...notification,
-    groupName,
-    isMuted: item.isMuted,
-    createdAt: item.createdAt.toISOString(),
-    isRead: item.readAt !== null,
+    id: getCell(columns.id, index),
+    kind: getCell(columns.kind, index),
+    groupId: getCell(columns.groupId, index),
+    groupName: getCell(columns.groupName, index),
+    title: getCell(columns.title, index),
+    body: getCell(columns.body, index),
+    link: getCell(columns.link, index),
+    createdAt: getCell(columns.createdAt, index),
+    isRead: getCell(columns.isRead, index),
+    isMuted: getCell(columns.isMuted, index),
   };
 }
+
+const readInboxPage = defineColumnarQuery<InboxItem>({
+  name: 'list_inbox',
+  columns: inboxColumns,
+  buildQuery: (selection) =>
+    joinInboxTables(selection)
+      .where(
+        and(
+          eq(inboxItems.userId, sql.placeholder('userId')),
+          sql`(${inboxItems.createdAt}, ${inboxItems.notificationId}) < (${sql.placeholder('cursorTime')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`,
+        ),
+      )
+      .orderBy(desc(inboxItems.createdAt), desc(inboxItems.notificationId))
+      .limit(sql.placeholder('rowLimit')),
+  toItem: toInboxItem,
+});
+
+const readDeliveries = defineColumnarQuery<InboxItem & { userId: string }, Delivery>({
+  name: 'list_deliveries',
+  columns: { ...inboxColumns, userId: inboxItems.userId },
+  buildQuery: (selection) =>
+    joinInboxTables(selection).where(eq(notifications.id, sql.placeholder('notificationId'))),
+  toItem: (columns, index) => ({
+    userId: getCell(columns.userId, index),
+    item: toInboxItem(columns, index),
+  }),
+});
 
 export async function listInbox(
   { db }: Context,
@@ -52,30 +93,16 @@ export async function listInbox(
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
 ): Promise<Page<InboxItem>> {
   const [cursorTime, cursorId] = decodeCursor(timeCursorSchema, cursor) ?? ['infinity', MIN_UUID];
-  const rows = await getInboxQuery(db).execute({
-    userId,
-    cursorTime,
-    cursorId,
-    rowLimit: limit + 1,
-  });
+  const rows = await readInboxPage(db, { userId, cursorTime, cursorId, rowLimit: limit + 1 });
   return buildPage(rows, limit, {
-    toItem: toInboxItem,
-    toKeyset: ({ item }) => [item.createdAt, item.notificationId],
+    toItem: (item) => item,
+    toKeyset: ({ createdAt, id }) => [createdAt, id],
   });
 }
 
 /** Each recipient of a notification with their inbox item. */
-export async function listDeliveries(
-  { db }: Context,
-  notificationId: string,
-): Promise<{ userId: string; item: InboxItem }[]> {
-  const rows = await db
-    .select(inboxColumns)
-    .from(inboxItems)
-    .innerJoin(notifications, eq(notifications.id, inboxItems.notificationId))
-    .leftJoin(groups, eq(groups.id, notifications.groupId))
-    .where(eq(notifications.id, notificationId));
-  return rows.map((row) => ({ userId: row.item.userId, item: toInboxItem(row) }));
+export function listDeliveries({ db }: Context, notificationId: string): Promise<Delivery[]> {
+  return readDeliveries(db, { notificationId });
 }
 
 /** Without `ids`, marks every item. */

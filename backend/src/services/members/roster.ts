@@ -2,39 +2,51 @@ import type { Page } from '@ripieno/core/contracts/common';
 import type { Membership } from '@ripieno/core/contracts/members';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { definePreparedQuery } from '../../db/queries';
+import { defineColumnarQuery, getCell, toIsoText } from '../../db/columnarQuery';
 import { users } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/memberships';
 import { NotFoundError } from '../../errors';
 import { buildSinglePage } from '../shared/pagination';
 import { isActiveMemberOf } from './access';
 
-const getRosterQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: memberships.id,
-      userId: memberships.userId,
-      displayName: users.displayName,
-      avatarRef: users.avatarRef,
-      role: memberships.role,
-      part: memberships.part,
-      status: memberships.status,
-      isGuest: memberships.isGuest,
-      isGuestReviewDue: memberships.isGuestReviewDue,
-      joinedAt: memberships.joinedAt,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isActiveMemberOf(sql.placeholder('groupId')))
-    .orderBy(users.displayName)
-    .prepare('list_members'),
-);
+const readRoster = defineColumnarQuery<Membership>({
+  name: 'list_members',
+  columns: {
+    id: memberships.id,
+    groupId: memberships.groupId,
+    userId: memberships.userId,
+    displayName: users.displayName,
+    avatarRef: users.avatarRef,
+    role: memberships.role,
+    part: memberships.part,
+    status: memberships.status,
+    isGuest: memberships.isGuest,
+    isGuestReviewDue: memberships.isGuestReviewDue,
+    joinedAt: toIsoText(memberships.joinedAt),
+  },
+  buildQuery: (selection) =>
+    selection
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(isActiveMemberOf(sql.placeholder('groupId')))
+      .orderBy(users.displayName),
+  toItem: (columns, index) => ({
+    id: getCell(columns.id, index),
+    groupId: getCell(columns.groupId, index),
+    userId: getCell(columns.userId, index),
+    displayName: getCell(columns.displayName, index),
+    avatarRef: getCell(columns.avatarRef, index),
+    role: getCell(columns.role, index),
+    part: getCell(columns.part, index),
+    status: getCell(columns.status, index),
+    isGuest: getCell(columns.isGuest, index),
+    isGuestReviewDue: getCell(columns.isGuestReviewDue, index),
+    joinedAt: getCell(columns.joinedAt, index),
+  }),
+});
 
 export async function listMembers({ db }: Context, groupId: string): Promise<Page<Membership>> {
-  const rows = await getRosterQuery(db).execute({ groupId });
-  return buildSinglePage(
-    rows.map((row) => ({ ...row, groupId, joinedAt: row.joinedAt.toISOString() })),
-  );
+  return buildSinglePage(await readRoster(db, { groupId }));
 }
 
 export async function getMembership(
