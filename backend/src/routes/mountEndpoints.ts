@@ -1,7 +1,7 @@
 import { errorBodySchema } from '@ripieno/core/contracts/common';
 import { API_PREFIX, type Endpoint } from '@ripieno/core/contracts/endpoint';
 import contentDisposition from 'content-disposition';
-import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifySchema, onSendHookHandler } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Download } from '../media/transfer';
@@ -39,6 +39,11 @@ function createSerializer({ schema }: { schema: z.ZodType }): (data: unknown) =>
   };
 }
 
+/** Node would measure a string body twice and copy it once more to prepend the headers. */
+const encodePayload: onSendHookHandler = (_request, _reply, payload, done) => {
+  done(null, typeof payload === 'string' ? Buffer.from(payload) : payload);
+};
+
 function sendDownload(reply: FastifyReply, mediaType: string, download: Download): FastifyReply {
   return reply
     .headers({
@@ -69,6 +74,7 @@ export function mountEndpoints(
       method: endpoint.method,
       url: `${API_PREFIX}${endpoint.path}`,
       schema: describeEndpoint(endpoint),
+      onSend: encodePayload,
       async handler(request: ApiRequest, reply) {
         reply.header('cache-control', 'no-store');
         const caller = await authorize(request);
