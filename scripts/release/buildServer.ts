@@ -15,8 +15,12 @@ const RESOURCES = {
   'src/media/pdfTasks.js': 'server/pdfTasks.js',
 };
 
-// The core package is bundled; every other dependency is installed.
-const { '@ripieno/core': _core, ...dependencies } = backendManifest.dependencies;
+/** Tree-shaking these packages of many small modules lowers idle memory. The rest are installed. */
+const BUNDLED_PACKAGES = ['@ripieno/core', '@date-fns/tz', 'date-fns', 'drizzle-orm'];
+
+const dependencies = Object.fromEntries(
+  Object.entries(backendManifest.dependencies).filter(([name]) => !BUNDLED_PACKAGES.includes(name)),
+);
 
 /** Starts from the workspace's lockfile, so that the release has the versions that were tested. */
 async function installDependencies(directory: string): Promise<void> {
