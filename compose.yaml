@@ -21,6 +21,7 @@ services:
     environment:
       DATABASE_URL: postgres://ripieno@database/ripieno
       PGPASSWORD: ${DATABASE_PASSWORD:?}
+      TRUST_PROXY: uniquelocal
     ports:
       - 127.0.0.1:3000:3000
     volumes:
