@@ -9,6 +9,7 @@ import {
   createUser,
 } from '@ripieno/test/support/factories';
 import { buildStroke, listStrokes, saveInkEdit } from '@ripieno/test/support/ink';
+import { removeMember } from '@ripieno/test/support/members';
 import { uploadScore } from '@ripieno/test/support/scores';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import fc from 'fast-check';
