@@ -50,6 +50,32 @@ describe('posts', () => {
     expect(await listFeed(author)).toHaveLength(2);
   });
 
+  test('the feed continues after a cursor, newest first', async () => {
+    server.clock.advanceTime({ minutes: 1 });
+    await createPost(author, { groupId: group.id });
+    const query = { groupId: group.id, limit: 1 };
+    const { nextCursor } = await author.call(endpoints.listPosts, { query });
+    expect(await listFeed(author, { ...query, cursor: nextCursor })).toMatchObject([
+      { id: post.id },
+    ]);
+  });
+
+  test('comments continue after a cursor, oldest first', async () => {
+    await createComment(readers[0], post.id);
+    server.clock.advanceTime({ minutes: 1 });
+    await createComment(readers[1], post.id);
+    const listPage = (cursor?) =>
+      author.call(endpoints.listComments, {
+        params: { postId: post.id },
+        query: { limit: 1, cursor },
+      });
+    const { nextCursor } = await listPage();
+    expect(await listPage(nextCursor)).toMatchObject({
+      items: [{ authorId: readers[1].id }],
+      nextCursor: null,
+    });
+  });
+
   test('the public feed excludes a group’s post', async () => {
     const outsider = await createUser(server);
     expect((await listFeed(outsider, {})).map(({ id }) => id)).not.toContain(post.id);
