@@ -22,7 +22,7 @@ const INTERVAL = /^(interval|intermission)$/i;
 const MAX_PROBLEM_COUNT = 1000;
 const MAX_QUOTED_LENGTH = 40;
 
-export interface FileConcert extends ConcertHeading {
+interface FileConcert extends ConcertHeading {
   rowNumber: number;
   workIndexes: number[];
 }
