@@ -1,10 +1,10 @@
 import type { Multipart, MultipartFields } from '@fastify/multipart';
+import { BYTES_PER_MEGABYTE } from '@ripieno/core/rules/numbers';
 import { sanitizeText } from '@ripieno/core/rules/text';
 import type { FastifyRequest } from 'fastify';
 import { FieldError, RequestError, TooLargeError } from '../errors';
 import type { UploadedFile } from '../media/transfer';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_NAME_LENGTH = 255;
 // Allows for multipart boundaries and text fields in Content-Length.
 const ENVELOPE_BYTES = 64 * 1024;
