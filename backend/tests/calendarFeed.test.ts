@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import { createSeries, updateEvent } from '@ripieno/test/support/events';
 import { createEvent, createGroup, createMember } from '@ripieno/test/support/factories';
+import { removeMember } from '@ripieno/test/support/members';
 import Fastify from 'fastify';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
@@ -94,9 +95,7 @@ test('events that I am not called to are left out', async () => {
 
 test('a removed member’s feed loses the group’s events at once', async () => {
   await createEvent(server, group);
-  await group.manager.call(endpoints.removeMember, {
-    params: { ...group.params, userId: member.id },
-  });
+  await removeMember(group, member);
   expect(await readFeed()).toEqual([]);
 });
 
