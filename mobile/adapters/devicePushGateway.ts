@@ -67,8 +67,8 @@ export function createDevicePushGateway(): PushGateway {
   /** Replacements run in turn, so that an earlier one cannot add reminders after a sign-out. */
   function scheduleReminders(reminders: Reminder[]): Promise<void> {
     latestReminders = reminders;
-    const replace = (): Promise<void> => replaceReminders(reminders);
-    lastReplacement = lastReplacement.then(replace, replace);
+    const runReplacement = (): Promise<void> => replaceReminders(reminders);
+    lastReplacement = lastReplacement.then(runReplacement, runReplacement);
     return lastReplacement;
   }
 

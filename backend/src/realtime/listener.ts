@@ -22,7 +22,7 @@ export async function listenForBroadcasts(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  async function connect(): Promise<void> {
+  async function connectListener(): Promise<void> {
     client = new pg.Client({
       connectionString: settings.databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -32,7 +32,7 @@ export async function listenForBroadcasts(
     client.on('notification', ({ payload = '' }) => onBroadcast(JSON.parse(payload) as Broadcast));
     client.on('error', (error) => log.warn(`LISTEN connection lost: ${error.message}`));
     client.once('end', () => {
-      if (!isStopped) reconnectTimer = setTimeout(() => void connect(), RECONNECT_DELAY_MS);
+      if (!isStopped) reconnectTimer = setTimeout(() => void connectListener(), RECONNECT_DELAY_MS);
     });
     try {
       await client.connect();
@@ -44,7 +44,7 @@ export async function listenForBroadcasts(
     }
   }
 
-  await connect();
+  await connectListener();
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);

@@ -99,7 +99,7 @@ async function loadStoredWrites(queue: Queue): Promise<number> {
   return newWrites.length;
 }
 
-function settleWrite(queue: Queue, write: QueuedWrite): void {
+function completeWrite(queue: Queue, write: QueuedWrite): void {
   useQueueStore.setState(({ pendingWrites, refusedWrites }) => ({
     pendingWrites: pendingWrites.filter(({ id }) => id !== write.id),
     refusedWrites: write.refusal ? [...refusedWrites, write] : refusedWrites,
@@ -137,7 +137,7 @@ async function flushQueue(): Promise<void> {
     if (queue !== openQueue) break;
     await (write.refusal ? storeWrite(queue, write) : removeStoredWrite(queue, write.id));
     queue.failureCount = 0;
-    if (queue === openQueue) settleWrite(queue, write);
+    if (queue === openQueue) completeWrite(queue, write);
   }
   queue.isSending = false;
 }

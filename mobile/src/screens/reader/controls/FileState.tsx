@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResourceView } from '../../../components/states/ResourceView';
 import { spacing } from '../../../theme/tokens';
-import { getClipRect, type PlacedPage } from '../viewport/placedPages';
+import { getClipRect, type PositionedPage } from '../viewport/positionedPages';
 
 /** Replaces a page whose file is still loading, or could not be loaded. */
-export function FileState({ shownPages }: { shownPages: PlacedPage[] }): ReactNode {
+export function FileState({ shownPages }: { shownPages: PositionedPage[] }): ReactNode {
   return shownPages
     .filter(({ page }) => !page.part.file.data)
     .map(({ page, rect, visibility }) => {

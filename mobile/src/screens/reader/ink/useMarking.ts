@@ -6,7 +6,7 @@ import type { ReaderPage } from '../readerPages';
 import { useReaderSettings } from '../settings';
 import { transformRect } from '../viewport/framing';
 import { containsPoint, type Rect } from '../viewport/pageLayout';
-import { getClipRect } from '../viewport/placedPages';
+import { getClipRect } from '../viewport/positionedPages';
 import type { MarkGesture } from '../viewport/pointerGestures';
 import type { Paging } from '../viewport/usePaging';
 import { startErasing, startLine, startPlacement } from './markGestures';

@@ -11,7 +11,7 @@ import { defineStyles } from '../../../theme/useTheme';
 import { InkLayer } from '../ink/InkLayer';
 import type { ReaderPage } from '../readerPages';
 import type { Rect } from './pageLayout';
-import { getClipRect, isInView, type Visibility } from './placedPages';
+import { getClipRect, isInView, type Visibility } from './positionedPages';
 
 /** The largest texture that every phone's GPU, and Safari's canvas, supports. */
 const MAX_RASTER_PIXELS = 4096;

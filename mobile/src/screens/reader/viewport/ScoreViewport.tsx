@@ -28,7 +28,7 @@ export function ScoreViewport({
   }
 
   // Later pages lie underneath. The order never changes, because Android reloads a moved PDF view.
-  const stackedPages = [...paging.placedPages].reverse();
+  const stackedPages = [...paging.positionedPages].reverse();
   return (
     <GestureSurface targets={targets} onStylusDown={handleStylusDown}>
       <Animated.View style={[styles.pages, framingStyle]}>

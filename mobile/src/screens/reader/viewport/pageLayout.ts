@@ -30,7 +30,7 @@ export function containsPoint({ x, y, width, height }: Rect, point: Point): bool
 }
 
 /** Where a page lies before any zoom. `side` matters only in a spread. */
-export function placePage(pageSize: Size, side: 'left' | 'right', layout: PageLayout): Rect {
+export function getPageRect(pageSize: Size, side: 'left' | 'right', layout: PageLayout): Rect {
   const { arrangement, area, centerY } = layout;
   const isSpread = arrangement === 'spread';
   const widthScale = (isSpread ? (area.width - SPREAD_GAP) / 2 : area.width) / pageSize.width;

@@ -9,14 +9,19 @@ import {
   type PageLayout,
   type ReadingPosition,
 } from './pageLayout';
-import { getBoundingRect, isInView, listPlacedPages, type PlacedPage } from './placedPages';
+import {
+  getBoundingRect,
+  isInView,
+  listPositionedPages,
+  type PositionedPage,
+} from './positionedPages';
 import { type FramingControl, useFraming } from './useFraming';
 
 const NEIGHBOUR_DELAY_MS = 60;
 
 export interface Paging {
-  placedPages: PlacedPage[];
-  shownPages: PlacedPage[];
+  positionedPages: PositionedPage[];
+  shownPages: PositionedPage[];
   framing: FramingControl;
   canTurn: (direction: 1 | -1) => boolean;
   turnPage: (direction: 1 | -1) => void;
@@ -39,8 +44,8 @@ export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: P
 
   const position = resolvePosition(requested);
   const debouncedIndex = useDebouncedValue(position.index, NEIGHBOUR_DELAY_MS);
-  const placedPages = listPlacedPages(pages, position, debouncedIndex, layout);
-  const shownPages = placedPages.filter(({ visibility }) => isInView(visibility));
+  const positionedPages = listPositionedPages(pages, position, debouncedIndex, layout);
+  const shownPages = positionedPages.filter(({ visibility }) => isInView(visibility));
   const framing = useFraming(area, getBoundingRect(shownPages.map(({ rect }) => rect)));
 
   function requestPage({ partScoreId, page }: ScorePage, isHalfTurned: boolean): void {
@@ -59,7 +64,7 @@ export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: P
   }
 
   return {
-    placedPages,
+    positionedPages,
     shownPages,
     framing,
     turnPage,

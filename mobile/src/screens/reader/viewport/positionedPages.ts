@@ -1,5 +1,5 @@
 import type { ReaderPage } from '../readerPages';
-import { type PageLayout, placePage, type ReadingPosition, type Rect } from './pageLayout';
+import { getPageRect, type PageLayout, type ReadingPosition, type Rect } from './pageLayout';
 
 const NEXT_PAGE_COUNT = 2;
 const PREVIOUS_PAGE_COUNT = 1;
@@ -7,7 +7,7 @@ const PREVIOUS_PAGE_COUNT = 1;
 /** `ahead` and `behind` are drawn but not in view. */
 export type Visibility = 'whole' | 'topHalf' | 'bottomHalf' | 'ahead' | 'behind';
 
-export interface PlacedPage {
+export interface PositionedPage {
   page: ReaderPage;
   rect: Rect;
   visibility: Visibility;
@@ -42,12 +42,12 @@ function getVisibility(offset: number, isHalfTurned: boolean, shownCount: number
  * The pages in view and the neighbours of `debouncedIndex`, in page order. `debouncedIndex` lags
  * behind the position, so that drawing a new neighbour never delays the turn itself.
  */
-export function listPlacedPages(
+export function listPositionedPages(
   pages: ReaderPage[],
   position: ReadingPosition,
   debouncedIndex: number,
   layout: PageLayout,
-): PlacedPage[] {
+): PositionedPage[] {
   const shownCount = layout.arrangement === 'spread' ? 2 : 1;
   return pages.flatMap((page, index) => {
     const offset = index - position.index;
@@ -56,6 +56,10 @@ export function listPlacedPages(
       index >= debouncedIndex - PREVIOUS_PAGE_COUNT &&
       index < debouncedIndex + shownCount + NEXT_PAGE_COUNT;
     if (!isInView(visibility) && !isNeighbour) return [];
-    return { page, visibility, rect: placePage(page.size, offset > 0 ? 'right' : 'left', layout) };
+    return {
+      page,
+      visibility,
+      rect: getPageRect(page.size, offset > 0 ? 'right' : 'left', layout),
+    };
   });
 }
