@@ -61,7 +61,7 @@ function withoutPushEntitlement(config) {
   });
 }
 
-/** AsyncStorage holds 6 MB on Android by default, too little for a season of ink. */
+/** AsyncStorage holds 6 MB on Android by default, too little for a year of annotations. */
 function withAsyncStorageSize(config) {
   return withGradleProperties(config, (gradleConfig) => {
     gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(

@@ -28,7 +28,10 @@ function removeControlCharacters(document: string): string {
   return document.replace(/(?![\t\r\n])\p{Cc}/gu, '');
 }
 
-/** Renders an iCalendar document. Every time is in UTC, so none floats with the reader's zone. */
+/**
+ * Renders an iCalendar document. Every time is in UTC, so none depends on the subscriber's time
+ * zone.
+ */
 export async function renderCalendar({
   entries,
   generatedAt,

@@ -32,7 +32,7 @@ export async function mountWebApp(
   context: Context,
   webDirectory: string,
 ): Promise<void> {
-  // A scope of its own keeps the headers that only pages need off the API's responses.
+  // An encapsulated scope, so that API responses do not get the headers that only pages need.
   await app.register(async (scope) => {
     await scope.register(helmet, {
       contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },

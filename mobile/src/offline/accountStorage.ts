@@ -8,7 +8,10 @@ export interface AccountStorage {
   clear(): Promise<void>;
 }
 
-/** Sign-out clears `cache` and everything below it. `queue` waits for its author's return. */
+/**
+ * Sign-out clears `cache` and everything below it. `queue` persists until the same user signs in
+ * again.
+ */
 type Namespace = 'queue' | 'cache' | `cache/${string}`;
 
 /** The part of device storage that belongs to one account and one `namespace`. */

@@ -36,7 +36,7 @@ function listReminders(
     }));
 }
 
-/** Keeps the device's reminders in step with my answers, unsent ones included. */
+/** Synchronizes the device's reminders with the user's answers, unsent ones included. */
 export function useEventReminders(): void {
   const pushGateway = usePushGateway();
   const events = useEvents(null, 'upcoming').data;

@@ -21,7 +21,7 @@ function FileLoader({ score, fileRef, onChange }: LoaderProps & { score: PartSco
   return null;
 }
 
-/** Keeps one part's file open and reports it. A programme has any number of parts, hence no hook. */
+/** Keeps one part's file open and reports it. Not a hook, because the number of parts varies. */
 export function PartLoader({
   partScoreId,
   fileRef,

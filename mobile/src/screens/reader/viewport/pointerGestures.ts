@@ -4,7 +4,10 @@ const TAP_MAX_DURATION_MS = 500;
 const SWIPE_MAX_DURATION_MS = 1000;
 /** The two fingers of a pinch land within this time of each other. */
 const PINCH_ONSET_MS = 200;
-/** Distances are in points on the screen. A resting hand wavers by less than `SLOP`. */
+/**
+ * Distances are in points on the screen. A pointer that moves less than `SLOP` counts as
+ * stationary.
+ */
 const SLOP = 10;
 const MIN_CANCELLED_MARK_TRAVEL = 4;
 const MIN_SWIPE_DISTANCE = 48;
@@ -23,7 +26,9 @@ export interface MarkGesture {
 
 /** A pan or pinch in progress. Exactly one of `commit` and `discard` ends it. */
 export interface FramingGesture {
-  /** Brings what lay under `from` to `to`. Returns the horizontal distance that the page moved. */
+  /**
+   * Translates the content at `from` to `to`. Returns the horizontal distance that the page moved.
+   */
   move(from: Point, to: Point, scale: number): number;
   commit(): void;
   discard(): void;
