@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Animated, Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../hooks/useLayout';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import { Button } from './Button';
@@ -84,6 +85,7 @@ export function DataTable<Item>({
 }: DataTableProps<Item>): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [sort, setSort] = useState<TableSort | null>(null);
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -96,9 +98,11 @@ export function DataTable<Item>({
 
   const isWeb = Platform.OS === 'web';
   // Phones have no sticky positioning, so there the cell follows the scroll offset on the UI thread.
+  const stickyStyle = isWeb ? styles.sticky : { transform: [{ translateX: scrollX }] };
+  // With large text, a sticky first column would cover most of a phone's screen.
   const titleCellStyle = [
     styles.titleCell,
-    isWeb ? styles.sticky : { transform: [{ translateX: scrollX }] },
+    isLargeText ? { width: TITLE_COLUMN_WIDTH * fontScale } : stickyStyle,
   ];
   const getCellStyle = ({ width = DEFAULT_COLUMN_WIDTH }: TableColumn<Item>): ViewStyle[] => [
     styles.cell,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../hooks/useLayout';
 import { spacing } from '../theme/tokens';
 import { Button, type ButtonAction } from './Button';
 import { Row } from './Stack';
@@ -13,8 +14,9 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, note, action }: SectionHeadingProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Row justify="space-between" style={styles.heading}>
+    <Row justify="space-between" wraps={isLargeText} style={styles.heading}>
       <Text variant="heading" role="heading">
         {title}
       </Text>

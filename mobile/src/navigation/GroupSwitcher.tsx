@@ -11,7 +11,7 @@ import { GroupLogo } from '../screens/browse/GroupLogo';
 import { describeMembership } from '../screens/groups/labels';
 import { useActiveGroup, useMyGroups } from '../services/groups';
 import { setActiveGroupId } from '../stores/preferences';
-import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 
 export function GroupSwitcher(): ReactNode {
   const navigation = useNavigation();
@@ -42,7 +42,12 @@ export function GroupSwitcher(): ReactNode {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Text variant="label" color="accent" numberOfLines={1}>
+        <Text
+          variant="label"
+          color="accent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {activeGroup.name}
         </Text>
         <Icon name="chevron-down" size={14} color="accent" />

@@ -24,7 +24,9 @@ export function ScrollFrame({ onRefresh, children, ...frameProps }: ScrollFrameP
   };
   return (
     <ScreenFrame {...frameProps}>
+      {/* Focusable, so that a keyboard can scroll content that holds no control. */}
       <DragScrollView
+        tabIndex={0}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         refreshControl={

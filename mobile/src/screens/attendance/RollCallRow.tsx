@@ -2,7 +2,7 @@ import { type Mark, MARKS, type RollCallMember } from '@ripieno/core/contracts/a
 import { MARK_LABELS } from '@ripieno/core/rules/attendance';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
@@ -13,6 +13,8 @@ import type { MarkChange } from '../../services/rollCall';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
 import { defineStyles, useTheme } from '../../theme/useTheme';
 import { MARK_STYLES } from './markStyles';
+
+const MIN_NAME_WIDTH = 104;
 
 interface MarkButtonsProps {
   member: RollCallMember;
@@ -81,12 +83,13 @@ export const RollCallRow = memo(function RollCallRow({
   ...buttonProps
 }: RollCallRowProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { member, mark } = buttonProps;
   const badge = mark ? { label: MARK_LABELS[mark], ...MARK_STYLES[mark] } : { label: 'Not marked' };
   return (
     <View style={[styles.card, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
       <Row wraps style={[styles.content, !isFirst && styles.divider]}>
-        <Column gap="none" style={styles.person}>
+        <Column gap="none" style={[styles.person, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <Text variant="strong">{member.displayName}</Text>
           <Text variant="caption" color="secondary">
             {describeAnswer(member)}
@@ -117,7 +120,7 @@ const useStyles = defineStyles(({ colors }) => ({
   content: { minHeight: 60, paddingVertical: 9 },
   divider: { borderTopWidth: 1, borderColor: colors.divider },
   // The name takes the spare width; on a narrow screen the buttons wrap and fill their own line.
-  person: { flexBasis: 104, flexGrow: 100 },
+  person: { flexGrow: 100 },
   // Without a basis, Yoga gives a row with growing children all the available width.
   iconButtons: {
     flexBasis: MARKS.length * (MIN_TARGET_SIZE + spacing.xs) - spacing.xs,

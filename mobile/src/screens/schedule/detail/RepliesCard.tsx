@@ -16,6 +16,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { sendNudge, useEventReplies } from '../../../services/replies';
+import { summarizeList } from '../../concerts/labels';
 import type { EventProps } from '../EventGate';
 import { ANSWER_STYLES, COUNT_KEYS, countCalled } from '../labels';
 import { getPartLabel, PartRepliesTable } from './PartRepliesTable';
@@ -66,7 +67,10 @@ function NudgeButton({ event, replies }: { event: GroupEvent; replies: EventRepl
 }
 
 function formatPartNames(parts: PartReplies[]): string {
-  return parts.flatMap(({ part }) => part ?? []).join(', ');
+  return summarizeList(
+    parts.flatMap(({ part }) => part ?? []),
+    5,
+  );
 }
 
 function hasPlayers({ rsvpCounts }: PartReplies): boolean {

@@ -1,16 +1,21 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatTimeZone } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { Column, Row } from '../../../components/Stack';
 import { useNow } from '../../../hooks/useNow';
 import type { EventForm } from './eventForm';
 
+/** Wide enough for a browser's 12-hour input. */
+const MIN_TIME_FIELD_WIDTH = 140;
+
 export function TimeFields({ form, group }: { form: EventForm; group: Group }): ReactNode {
   const { startsAt, endsAt, endDayOffset } = form.values;
   const isAbroad = group.utcOffsetMinutes !== -useNow().getTimezoneOffset();
+  const { fontScale } = useWindowDimensions();
+  const timeStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TIME_FIELD_WIDTH * fontScale };
   return (
     <>
       <DateTimeField
@@ -20,10 +25,10 @@ export function TimeFields({ form, group }: { form: EventForm; group: Group }): 
         {...form.bindField('date')}
       />
       <Row gap="md" align="flex-start" wraps>
-        <Column style={styles.time}>
+        <Column style={timeStyle}>
           <DateTimeField mode="time" label="Starts" {...form.bindField('startsAt')} />
         </Column>
-        <Column style={styles.time}>
+        <Column style={timeStyle}>
           <DateTimeField mode="time" label="Ends" {...form.bindField('endsAt')} />
         </Column>
       </Row>
@@ -47,6 +52,3 @@ export function TimeFields({ form, group }: { form: EventForm; group: Group }): 
     </>
   );
 }
-
-// Wide enough for a browser's 12-hour input.
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 140 } });
