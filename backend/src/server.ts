@@ -18,6 +18,9 @@ import { mountOpenApi } from './routes/mountOpenApi';
 import { mountWebApp } from './routes/mountWebApp';
 import { loadStarterCatalogue } from './services/catalogue/starterCatalogue';
 
+// Long enough to receive a 100 MB score at 0.5 Mbit/s.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
 export interface Server {
   app: FastifyInstance;
   context: Context;
@@ -31,6 +34,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   const app = Fastify({
     logger: getLoggerOptions(settings.logLevel),
     frameworkErrors: handleError,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   const pool = createPool(settings.databaseUrl, app.log);

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { endpoints } from '@ripieno/core';
+import { MAX_STROKE_POINTS } from '@ripieno/core/contracts/annotations';
 import { buildUrl } from '@ripieno/core/contracts/endpoint';
 import { SOCKET_PATH } from '@ripieno/core/contracts/socket';
-import { createGroup, createUser, signInUser } from '@ripieno/test/support/factories';
+import {
+  createEditStamp,
+  createGroup,
+  createUser,
+  signInUser,
+} from '@ripieno/test/support/factories';
+import { uploadScore } from '@ripieno/test/support/scores';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
@@ -43,6 +50,29 @@ describe('input', () => {
       fields: { email: 'Use at most 254 characters.' },
     });
   });
+
+  test.each([
+    [0.5, 200],
+    [2, 422],
+  ])(
+    'twenty full strokes at the coordinate %d get the status %d',
+    async (coordinate, expectedStatus) => {
+      const group = await createGroup(server);
+      const params = { partScoreId: (await uploadScore(group)).id, page: 1 };
+      const points = Array.from({ length: MAX_STROKE_POINTS }, () => [coordinate, coordinate]);
+      const add = Array.from({ length: 20 }, () => ({
+        id: randomUUID(),
+        color: '#000',
+        width: 2,
+        points,
+      }));
+      const response = await group.manager.request(endpoints.saveInkEdit, {
+        params,
+        body: { add, ...createEditStamp(server) },
+      });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
   test('an account creates at most 20 groups an hour', async () => {
     const { manager, name, type, region, intro, timeZone, currency } = await createGroup(server);

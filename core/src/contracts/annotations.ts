@@ -20,8 +20,8 @@ const strokeIdSchema = z
   .string()
   .regex(/^[!-~]{1,100}$/, 'A stroke id must be 1 to 100 printable ASCII characters.');
 
-const COORDINATE_MESSAGE = 'A point must lie on the page, from 0 to 1.';
-const coordinateSchema = z.number().min(0, COORDINATE_MESSAGE).max(1, COORDINATE_MESSAGE);
+const COORDINATE_CHECK = { error: 'A point must lie on the page, from 0 to 1.', abort: true };
+const coordinateSchema = z.number().min(0, COORDINATE_CHECK).max(1, COORDINATE_CHECK);
 
 export const markTextSchema = createRequiredTextSchema(60, 'Enter the text.');
 

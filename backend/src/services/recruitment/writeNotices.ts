@@ -1,6 +1,6 @@
 import type { Notice, NoticeInput, NoticeUpdate } from '@ripieno/core/contracts/notices';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
 import { events } from '../../db/schema/events';
@@ -115,13 +115,15 @@ export async function moveNoticeDeadlines(
   groupId: string,
   timeZone: string,
 ): Promise<void> {
-  for (const { id, deadline } of await db
-    .select()
+  const rows = await db
+    .select({ id: notices.id, deadline: notices.deadline })
     .from(notices)
-    .where(eq(notices.groupId, groupId))) {
-    await db
-      .update(notices)
-      .set({ closesAt: getClosingTime(deadline, timeZone) })
-      .where(eq(notices.id, id));
-  }
+    .where(eq(notices.groupId, groupId));
+  const noticeIds = rows.map(({ id }) => id);
+  const closingTimes = rows.map(({ deadline }) => getClosingTime(deadline, timeZone).toISOString());
+  await db.execute(sql`
+    update ${notices} set closes_at = moved.closes_at
+    from unnest(${sql.param(noticeIds)}::uuid[], ${sql.param(closingTimes)}::timestamptz[])
+      as moved(id, closes_at)
+    where ${notices.id} = moved.id`);
 }
