@@ -1,0 +1,70 @@
+/** Texts that tend to break parsers, SQL, search syntax, object lookups and encoders. */
+export const EDGE_TEXTS = [
+  '',
+  ' \t\r\n',
+  '\0',
+  'a\0b',
+  '\ud800',
+  'a\udfffb',
+  '🎻👩‍👩‍👧',
+  'موسيقى \u202eשלום',
+  '\u0301\u200b',
+  '봄 交響曲',
+  'İßﬃ',
+  'ﷺ'.repeat(60),
+  '%',
+  '_',
+  '\\',
+  '%E0%A4%A',
+  `'"; --`,
+  'a:* & !(b | <->',
+  '{a,"b}',
+  '([{*+?$&',
+  '<script>alert(1)</script>',
+  '=1+1',
+  '__proto__',
+  'constructor',
+  'null',
+  '-1',
+  '1e999',
+  '9'.repeat(50),
+  'x'.repeat(60),
+  '語'.repeat(1000),
+  'x '.repeat(2001),
+];
+
+export const EDGE_NUMBERS = [
+  0,
+  -1,
+  0.5,
+  1e-320,
+  2 ** 15,
+  2 ** 31,
+  1e11,
+  2 ** 53 - 1,
+  1e308,
+  -1e308,
+];
+
+export const EDGE_DATES = [
+  '2027-02-31',
+  '2027-02-29',
+  '2028-02-29',
+  '2027-13-01',
+  '0000-01-01',
+  '1800-01-01',
+  '2199-12-31',
+  '9999-12-31',
+];
+
+export const EDGE_TIMES = [
+  ...EDGE_DATES.map((date) => `${date}T00:00:00Z`),
+  // London's clocks skip the first and repeat the second.
+  '2027-03-28T01:30',
+  '2027-10-31T01:30',
+  '2027-03-21T24:00',
+  '2027-03-21T23:59:60Z',
+  '1800-01-01T00:00',
+  '1800-01-01T00:00:00+23:59',
+  `2027-01-10T19:00:00.${'1'.repeat(300)}Z`,
+];
