@@ -1,5 +1,5 @@
 import { endpoints } from '@ripieno/core';
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { signOut } from '../src/services/session';
 import { launchApp, pushGateway, restartApp, standIn } from './support/app';
@@ -54,8 +54,8 @@ test('signing out clears the reminders', async () => {
   await waitForReminders([]);
 });
 
-test('closing the app keeps the reminders', () => {
-  cleanup();
+test('closing the app keeps the reminders', async () => {
+  await cleanupAsync();
   expect(pushGateway.scheduleReminders).toHaveBeenLastCalledWith([expectedReminder]);
 });
 

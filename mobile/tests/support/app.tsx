@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@ripieno/core';
 import { StandInServer } from '@ripieno/test/standInServer';
-import { cleanup, configure, render } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure, render } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { credentialStorage } from '../../src/offline/credentialStorage';
 import { closeAccount } from '../../src/services/session';
@@ -10,6 +11,14 @@ import { deviceFiles } from './blobUtil';
 import { buildPage, event, group, user } from './records';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// An unused query is garbage-collected by a ten-minute timer, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 /** By default it answers for one manager with one group and one event. */
 export const standIn = new StandInServer();
@@ -40,7 +49,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await closeAccount();
   await AsyncStorage.clear();
   jest.clearAllMocks();
@@ -58,7 +67,7 @@ export async function launchApp({ isSignedIn = true } = {}) {
 export async function restartApp() {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const storedFiles = [...deviceFiles];
-  cleanup();
+  await cleanupAsync();
   await closeAccount();
   await AsyncStorage.multiSet(storedEntries);
   for (const [path, content] of storedFiles) deviceFiles.set(path, content);
