@@ -22,7 +22,7 @@ test('a manager adds a work and its details, and a member reads them', async ({
   await pressButton(page, 'Add a work');
   await fillField(page, 'Search works', 'beethoven op 67');
   await pressButton(page, /Symphony No. 5 in C minor/);
-  await expect(findText(page, 'In none of your past concerts')).toBeVisible();
+  await expect(findText(page, 'Not yet in a concert')).toBeVisible();
   await selectTab(page, 'Considering');
   await pressButton(page, 'Edit work');
   await fillField(page, 'Length in minutes', '36');

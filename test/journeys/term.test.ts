@@ -87,6 +87,13 @@ test('a term runs from the series form to the attendance export', async ({
   });
 });
 
+test('a new group’s first step opens a form of weekly rehearsals', async ({ openDevice }) => {
+  const phone = await openDevice({ user: group.manager });
+  await pressButton(phone, /^Plan the term/);
+  await expect(phone.getByLabel('Title', { exact: true })).toHaveValue('Rehearsal');
+  await expect(phone.getByRole('radio', { name: 'Weekly' })).toBeChecked();
+});
+
 test('an end before the start is refused until it is set to the next day', async ({
   openDevice,
 }) => {

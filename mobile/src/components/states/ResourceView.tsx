@@ -20,17 +20,16 @@ export function ResourceView<Data>({
   if (data !== undefined) return children(data);
   if (!error) return <Skeleton cardCount={skeletonCardCount} />;
 
+  if (isRefusal(error))
+    return (
+      <Placeholder icon="alert-circle-outline" title="Not available" message={error.message} />
+    );
+
   const failure = {
     message: getErrorMessage(error),
     action: { label: 'Try again', onPress: refetch },
   };
   if (error instanceof UnreachableError)
     return <Placeholder icon="cloud-offline-outline" title="You’re offline" {...failure} />;
-  return (
-    <Placeholder
-      icon="alert-circle-outline"
-      title={isRefusal(error) ? 'Not available' : 'This didn’t load'}
-      {...failure}
-    />
-  );
+  return <Placeholder icon="alert-circle-outline" title="This didn’t load" {...failure} />;
 }

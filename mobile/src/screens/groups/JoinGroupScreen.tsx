@@ -1,7 +1,7 @@
 import type { Invitation } from '@ripieno/core/contracts/members';
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@ripieno/core/rules/inviteCode';
 import { joinDetails } from '@ripieno/core/rules/text';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -38,6 +38,11 @@ function CodeStep({
     defaultValues: { code: normalizeInviteCode(initialCode) },
     onSubmit: async ({ code }) => onChecked({ ...(await previewInvitation(code)), code }),
   });
+  const submitLinkedCode = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (initialCode) void submitLinkedCode();
+  }, [initialCode]);
+
   return (
     <ScrollFrame header={header}>
       <Card>
@@ -90,6 +95,6 @@ export function JoinGroupScreen({ code = '' }: { code?: string }): ReactNode {
   return invitation ? (
     <PartStep invitation={invitation} />
   ) : (
-    <CodeStep initialCode={code} onChecked={setInvitation} />
+    <CodeStep key={code} initialCode={code} onChecked={setInvitation} />
   );
 }

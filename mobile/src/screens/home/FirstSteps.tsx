@@ -24,7 +24,7 @@ export function FirstSteps({ group: { id: groupId, memberCount } }: { group: Gro
           icon: 'calendar-outline',
           title: 'Plan the term',
           subtitle: 'Every week’s rehearsal in one form',
-          onPress: () => navigation.navigate('NewEvent', { groupId }),
+          onPress: () => navigation.navigate('NewEvent', { groupId, repeat: 'weekly' }),
         },
         !summary.hasRepertoire && {
           icon: 'musical-notes-outline',
@@ -36,7 +36,7 @@ export function FirstSteps({ group: { id: groupId, memberCount } }: { group: Gro
           icon: 'ticket-outline',
           title: 'Prepare a concert',
           subtitle: 'Programme, players and stage plan',
-          onPress: () => navigation.navigate('Concerts', { groupId }),
+          onPress: () => navigation.navigate('NewConcert', { groupId }),
         },
       ]}
     />

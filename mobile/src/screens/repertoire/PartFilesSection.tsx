@@ -21,16 +21,18 @@ export function listPartsWithFiles(
 
 export function PartFilesSection({ group, workId }: { group: Group; workId: string }): ReactNode {
   const navigation = useNavigation();
+  const resource = usePartScores(group.id, workId);
+  const managerLabel = resource.data?.length === 0 ? 'Upload parts' : 'Manage files';
   return (
     <>
       <SectionHeading
         title="Parts with files"
         action={{
-          label: group.role === 'manager' ? 'Manage files' : 'Open files',
+          label: group.role === 'manager' ? managerLabel : 'Open files',
           onPress: () => navigation.navigate('WorkFiles', { groupId: group.id, workId }),
         }}
       />
-      <ResourceView resource={usePartScores(group.id, workId)} skeletonCardCount={1}>
+      <ResourceView resource={resource} skeletonCardCount={1}>
         {(scores) => {
           const filedParts = listPartsWithFiles(group, scores, workId);
           const otherNames = group.parts

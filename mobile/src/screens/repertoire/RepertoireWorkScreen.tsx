@@ -61,9 +61,7 @@ function EntryDetails({ group, entry }: { group: Group; entry: RepertoireEntry }
         <ListRow
           leading={<IconTile icon="time-outline" tone="warning" />}
           title="Last played"
-          subtitle={
-            lastPlayedAt ? formatDate(lastPlayedAt, 'd MMMM yyyy') : 'In none of your past concerts'
-          }
+          subtitle={lastPlayedAt ? formatDate(lastPlayedAt, 'd MMMM yyyy') : 'Not yet in a concert'}
         />
         {edition ? (
           <ListRow leading={<IconTile icon="book-outline" />} title="Edition" subtitle={edition} />
@@ -84,9 +82,9 @@ function EntryDetails({ group, entry }: { group: Group; entry: RepertoireEntry }
           </Card>
         </>
       ) : null}
+      <PartFilesSection group={group} workId={workId} />
       <MovementsSection movements={entry.movements} />
       <InstrumentationSection shorthand={entry.instrumentation} />
-      <PartFilesSection group={group} workId={workId} />
       {isManager && (
         <Button
           variant="danger"

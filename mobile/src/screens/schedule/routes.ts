@@ -7,7 +7,7 @@ import { CopyEventScreen, NewEventScreen } from './form/NewEventScreen';
 
 export type ScheduleRoutes = {
   Event: { eventId: string };
-  NewEvent: { groupId: string; date?: string };
+  NewEvent: { groupId: string; date?: string; repeat?: 'weekly' };
   ChangeEvent: { eventId: string };
   CopyEvent: { eventId: string };
   Away: undefined;

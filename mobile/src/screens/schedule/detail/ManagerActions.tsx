@@ -69,6 +69,11 @@ function StatusSheet({ event, change, onClose }: StatusSheetProps): ReactNode {
       submitLabel={`${verb} ${noun}`}
     >
       <Text color="secondary">{message}</Text>
+      {change === 'cancel' && event.type === 'performance' && (
+        <Text color="secondary">
+          Its guest notices close. Its rehearsals stay until you cancel them too.
+        </Text>
+      )}
       <ScopeField followingCount={followingCount} {...form.bindField('scope')} />
       {change === 'cancel' && (
         <TextField label="Reason (optional)" {...form.bindField('cancelReason')} />

@@ -10,12 +10,14 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { goBack } from '../../../navigation/rootNavigationRef';
 import { createEvent, createEventSeries } from '../../../services/events';
 import { GroupGate } from '../../groups/GroupGate';
+import type { ScheduleRoutes } from '../routes';
 import { EventFields } from './EventFields';
 import { BLANK_EVENT_FORM, eventFormSchema, type EventFormValues, toEventInput } from './eventForm';
 import { EventValuesGate } from './EventValuesGate';
 import { previewSeries } from './RepeatFields';
 
 const TITLE = 'New event';
+const WEEKLY_EVENT_FORM = { ...BLANK_EVENT_FORM, title: 'Rehearsal', everyWeeks: 1 };
 
 function NewEventForm({ group, values }: { group: Group; values: EventFormValues }): ReactNode {
   const clientId = useClientId();
@@ -45,8 +47,9 @@ function NewEventForm({ group, values }: { group: Group; values: EventFormValues
   );
 }
 
-export function NewEventScreen({ groupId, date }: { groupId: string; date?: string }): ReactNode {
-  const values = { ...BLANK_EVENT_FORM, date: dateSchema.safeParse(date).data ?? '' };
+export function NewEventScreen({ groupId, date, repeat }: ScheduleRoutes['NewEvent']): ReactNode {
+  const template = repeat === 'weekly' ? WEEKLY_EVENT_FORM : BLANK_EVENT_FORM;
+  const values = { ...template, date: dateSchema.safeParse(date).data ?? '' };
   return (
     <GroupGate groupId={groupId} title={TITLE} requiresManager>
       {(group) => <NewEventForm group={group} values={values} />}
