@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import { z } from 'zod';
 import { type MailSender, RecipientRejectedError } from '../src/ports/mailSender';
 
@@ -20,9 +20,11 @@ export function createSmtpMailSender({ url, from }: SmtpSettings): MailSender {
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     transportUrl.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }
-  const transport = createTransport(transportUrl.href);
+  let transport: Transporter | undefined;
   return {
     async send(mail) {
+      const { createTransport } = await import('nodemailer');
+      transport ??= createTransport(transportUrl.href);
       try {
         await transport.sendMail({ from, ...mail });
       } catch (error) {

@@ -65,6 +65,9 @@ export async function buildServer(directory: string): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // V8 keeps the source text in memory. Identifiers stay, so stack traces remain readable.
+    minifyWhitespace: true,
+    lineLimit: 200,
     external: Object.keys(dependencies),
   });
   for (const [source, destination] of Object.entries(RESOURCES)) {
