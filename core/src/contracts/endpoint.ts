@@ -7,7 +7,7 @@ export const API_PREFIX = '/v1';
  * Who may call an endpoint. `member` and `manager` are checked in the group that owns the record
  * named by the first path parameter.
  */
-export type Access = 'public' | 'user' | 'member' | 'manager';
+type Access = 'public' | 'user' | 'member' | 'manager';
 
 interface EndpointBase {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
