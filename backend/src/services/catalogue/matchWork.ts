@@ -19,7 +19,7 @@ function listTitleFeatures(work: MatchableWork): TitleFeatures[] {
   });
 }
 
-function differs(first: string | undefined, second: string | undefined): boolean {
+function areValuesInConflict(first: string | undefined, second: string | undefined): boolean {
   return first !== undefined && second !== undefined && first !== second;
 }
 
@@ -33,9 +33,9 @@ function hasCatalogConflict(first: string[], second: string[]): boolean {
 
 function hasConflict(first: TitleFeatures, second: TitleFeatures): boolean {
   return (
-    differs(first.number, second.number) ||
-    differs(first.tonic, second.tonic) ||
-    differs(first.mode, second.mode) ||
+    areValuesInConflict(first.number, second.number) ||
+    areValuesInConflict(first.tonic, second.tonic) ||
+    areValuesInConflict(first.mode, second.mode) ||
     hasCatalogConflict(first.catalogNumbers, second.catalogNumbers)
   );
 }

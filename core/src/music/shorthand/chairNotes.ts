@@ -1,5 +1,5 @@
 import { formatCount } from '../../rules/text';
-import type { NamedInstrument, Note, ParsedChair, Warn } from './types';
+import type { NamedInstrument, Note, ParsedChair, WarningHandler } from './types';
 import { matchInstrumentName } from './vocabulary';
 
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII'];
@@ -97,7 +97,7 @@ export function readChairs(
   token: { text: string; notes: Note[] },
   base: NamedInstrument,
   count: number,
-  warn: Warn,
+  addWarning: WarningHandler,
 ): ParsedChair[] {
   let chairs = createChairs(base, count);
   // A substitute, as in `2BstHns(sub2Cls)`, is neither a player nor a doubling.
@@ -106,16 +106,17 @@ export function readChairs(
     if (listedChairs?.length === count) {
       chairs = listedChairs;
     } else if (listedChairs) {
-      warn(
+      addWarning(
         `“${token.text}” says ${formatCount(count, 'player')} but lists ${listedChairs.length}.`,
       );
     } else if (!applyDoublings(note, chairs)) {
-      warn(`Couldn’t read the brackets in “${token.text}”. Check its players and doublings.`);
+      addWarning(`Couldn’t read the brackets in “${token.text}”. Check its players and doublings.`);
     }
   }
   const misplacedChair = chairs.find(
     ({ family }) => family !== base.family && family !== 'saxophone',
   );
-  if (misplacedChair) warn(`“${token.text}” lists ${misplacedChair.name} under ${base.name}.`);
+  if (misplacedChair)
+    addWarning(`“${token.text}” lists ${misplacedChair.name} under ${base.name}.`);
   return chairs;
 }

@@ -1,5 +1,5 @@
 import { createChairs, readChairs } from './chairNotes';
-import type { InstrumentToken, Note, ParsedChair, Token, Warn } from './types';
+import type { InstrumentToken, Note, ParsedChair, Token, WarningHandler } from './types';
 import { toNamedInstrument } from './vocabulary';
 
 const COUNT_NOTE_PATTERN =
@@ -8,46 +8,47 @@ const COUNT_NOTE_PATTERN =
 /** The count before the name (`2hp`) or in brackets after it (`hp(2)`, `perc (3 players)`). */
 function readCount(
   token: InstrumentToken,
-  warn: Warn,
+  addWarning: WarningHandler,
 ): { count: number | null; otherNotes: Note[] } {
   const countNote = token.notes.find(({ text }) => COUNT_NOTE_PATTERN.test(text));
   const [, least, most] = COUNT_NOTE_PATTERN.exec(countNote?.text ?? '') ?? [];
   const notedCount = least ? Number(most ?? least) : null;
   const count = token.count ?? notedCount;
   if (most || (notedCount !== null && notedCount !== count)) {
-    warn(`“${token.text}” gives more than one number of players. Check the count.`);
+    addWarning(`“${token.text}” gives more than one number of players. Check the count.`);
   }
   return { count, otherNotes: token.notes.filter((note) => note !== countNote) };
 }
 
-export function readNamedChairs(token: InstrumentToken, warn: Warn): ParsedChair[] {
-  const { count, otherNotes } = readCount(token, warn);
+export function readNamedChairs(token: InstrumentToken, addWarning: WarningHandler): ParsedChair[] {
+  const { count, otherNotes } = readCount(token, addWarning);
   if (token.instrument.family === 'voice' && (count ?? 1) === 1) {
-    warn(
+    addWarning(
       `“${token.text}” could be a soloist or a section. Add “solo”, or write a voicing such as SATB.`,
     );
     return [];
   }
   if (count === null && token.isPlural)
-    warn(`“${token.text}” doesn’t say how many. Set the number of players.`);
-  return readChairs({ ...token, notes: otherNotes }, token.instrument, count ?? 1, warn);
+    addWarning(`“${token.text}” doesn’t say how many. Set the number of players.`);
+  return readChairs({ ...token, notes: otherNotes }, token.instrument, count ?? 1, addWarning);
 }
 
-function readTimpani(token: InstrumentToken, warn: Warn): ParsedChair[] {
-  const count = readCount(token, warn).count ?? 1;
+function readTimpani(token: InstrumentToken, addWarning: WarningHandler): ParsedChair[] {
+  const count = readCount(token, addWarning).count ?? 1;
   // `2tmp` is Daniels for two players, whereas "3 timpani" and `timp(4)` usually count drums.
   const countsPlayers = count === 1 || /^2ti?mp\b|player|spieler|timpanist/i.test(token.text);
-  if (!countsPlayers) warn(`“${token.text}” could count drums or players. One timpanist is shown.`);
+  if (!countsPlayers)
+    addWarning(`“${token.text}” could count drums or players. One timpanist is shown.`);
   return createChairs(token.instrument, countsPlayers ? count : 1);
 }
 
 /** Named instruments add no chairs once the line has a count of percussionists. */
-function countPercussionists(tokens: InstrumentToken[], warn: Warn): number {
+function countPercussionists(tokens: InstrumentToken[], addWarning: WarningHandler): number {
   const playerTokens = tokens.filter(({ instrument }) => instrument.instrument === 'percussion');
-  const counts = playerTokens.flatMap((token) => readCount(token, warn).count ?? []);
+  const counts = playerTokens.flatMap((token) => readCount(token, addWarning).count ?? []);
   if (counts.length > 0) return counts.reduce((sum, count) => sum + count);
   if (playerTokens.length > 0 || tokens.length > 1) {
-    warn('The number of percussionists isn’t given. One is shown: set how many you need.');
+    addWarning('The number of percussionists isn’t given. One is shown: set how many you need.');
   }
   return Math.min(tokens.length, 1);
 }
@@ -57,7 +58,7 @@ interface PercussionReading {
   remainingTokens: Token[];
 }
 
-export function readPercussion(tokens: Token[], warn: Warn): PercussionReading {
+export function readPercussion(tokens: Token[], addWarning: WarningHandler): PercussionReading {
   const percussion = toNamedInstrument('percussion');
   const chairs: ParsedChair[] = [];
   const percussionTokens: InstrumentToken[] = [];
@@ -80,13 +81,13 @@ export function readPercussion(tokens: Token[], warn: Warn): PercussionReading {
         isPlural: false,
       });
     } else if (token.kind === 'instrument' && token.instrument.family === 'timpani') {
-      chairs.push(...readTimpani(token, warn));
+      chairs.push(...readTimpani(token, addWarning));
     } else if (token.kind === 'instrument' && token.instrument.family === 'percussion') {
       percussionTokens.push(token);
     } else {
       remainingTokens.push(token);
     }
   }
-  chairs.push(...createChairs(percussion, countPercussionists(percussionTokens, warn)));
+  chairs.push(...createChairs(percussion, countPercussionists(percussionTokens, addWarning)));
   return { chairs, remainingTokens };
 }

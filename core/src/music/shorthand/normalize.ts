@@ -1,4 +1,4 @@
-import type { Warn } from './types';
+import type { WarningHandler } from './types';
 import { matchInstrumentName } from './vocabulary';
 
 /**
@@ -73,7 +73,7 @@ function removePercussionList(text: string): string {
   return text.slice(0, colonIndex) + remainingText.slice(measurePercussionList(remainingText));
 }
 
-export function normalizeShorthand(text: string, warn: Warn): string {
+export function normalizeShorthand(text: string, addWarning: WarningHandler): string {
   const rewritten = REWRITES.reduce(
     (current, [pattern, replacement]) => current.replace(pattern, replacement),
     text.normalize('NFD'),
@@ -82,7 +82,7 @@ export function normalizeShorthand(text: string, warn: Warn): string {
     .replace(
       /\b(opt(?:ional)?|ad lib(?:itum)?|(?:off|back)-? ?stage)\b\.? ?/gi,
       (_match, mark: string) => {
-        warn(`Something is marked “${mark}”. Check whether you need those players.`);
+        addWarning(`Something is marked “${mark}”. Check whether you need those players.`);
         return '';
       },
     )

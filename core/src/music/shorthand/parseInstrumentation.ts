@@ -18,24 +18,24 @@ function isUnread(token: Token): boolean {
  */
 export function parseInstrumentation(text: string): ParsedInstrumentation {
   const warnings = new Set<string>();
-  const warn = (message: string): void => void warnings.add(message);
+  const addWarning = (message: string): void => void warnings.add(message);
 
-  const normalizedText = normalizeShorthand(text, warn);
-  const { choirs, soloists, remainingText } = extractVoices(normalizedText, warn);
-  const winds = readWindFigures(tokenizeShorthand(remainingText, warn), warn);
-  const percussion = readPercussion(winds.remainingTokens, warn);
+  const normalizedText = normalizeShorthand(text, addWarning);
+  const { choirs, soloists, remainingText } = extractVoices(normalizedText, addWarning);
+  const winds = readWindFigures(tokenizeShorthand(remainingText, addWarning), addWarning);
+  const percussion = readPercussion(winds.remainingTokens, addWarning);
   const strings = readStrings(
     percussion.remainingTokens,
     usesColonSeparators(normalizedText),
-    warn,
+    addWarning,
   );
   const otherChairs = strings.remainingTokens.flatMap((token) =>
-    token.kind === 'instrument' ? readNamedChairs(token, warn) : [],
+    token.kind === 'instrument' ? readNamedChairs(token, addWarning) : [],
   );
 
   const unreadTexts = strings.remainingTokens.filter(isUnread).map((token) => token.text);
   if (unreadTexts.length > 0)
-    warn(`Couldn’t read “${unreadTexts.join(' ')}”, so it makes no chairs.`);
+    addWarning(`Couldn’t read “${unreadTexts.join(' ')}”, so it makes no chairs.`);
 
   return {
     chairs: [...winds.chairs, ...percussion.chairs, ...otherChairs, ...strings.chairs],

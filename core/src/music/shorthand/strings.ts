@@ -1,7 +1,7 @@
 import type { InstrumentId } from '../instruments';
 import { createChairs } from './chairNotes';
 import { readNamedChairs } from './namedInstruments';
-import type { ParsedChair, ParsedInstrumentation, Token, Warn } from './types';
+import type { ParsedChair, ParsedInstrumentation, Token, WarningHandler } from './types';
 import { toNamedInstrument } from './vocabulary';
 
 /** The five sections, in the order of printed string figures. */
@@ -27,17 +27,19 @@ function readSectionSizes(text: string): number[] | null {
 function readSection(
   sizeText: string,
   countsCopies: boolean,
-  warn: Warn,
+  addWarning: WarningHandler,
 ): number[] | 'unspecified' {
   if (/\b(no|without|ohne|senza|sans|only)\b/i.test(sizeText)) {
-    warn(`The strings are marked “${sizeText}”. Remove the sections that don’t play.`);
+    addWarning(`The strings are marked “${sizeText}”. Remove the sections that don’t play.`);
     return 'unspecified';
   }
   if (countsCopies || /\b(set|copies|parts)\b/i.test(sizeText) || !/\d/.test(sizeText))
     return 'unspecified';
   const sizes = readSectionSizes(sizeText);
   if (!sizes)
-    warn(`“${sizeText}” isn’t five string figures, so the sections are sized from your roster.`);
+    addWarning(
+      `“${sizeText}” isn’t five string figures, so the sections are sized from your roster.`,
+    );
   return sizes ?? 'unspecified';
 }
 
@@ -64,7 +66,11 @@ interface StringReading extends Pick<ParsedInstrumentation, 'chairs' | 'strings'
   remainingTokens: Token[];
 }
 
-export function readStrings(allTokens: Token[], countsCopies: boolean, warn: Warn): StringReading {
+export function readStrings(
+  allTokens: Token[],
+  countsCopies: boolean,
+  addWarning: WarningHandler,
+): StringReading {
   const tokens = allTokens.map((token, index) => resolveBass(token, allTokens[index - 1]));
   const sectionTokens = tokens.filter(({ kind }) => kind === 'strings');
   const namedTokens = tokens
@@ -76,7 +82,9 @@ export function readStrings(allTokens: Token[], countsCopies: boolean, warn: War
   const remainingTokens = tokens.filter((token) => !usedTokens.has(token));
 
   if (sectionTokens.length === 0 && sizeTokens.length === 0) {
-    const chairs = numberViolins(namedTokens.flatMap((token) => readNamedChairs(token, warn)));
+    const chairs = numberViolins(
+      namedTokens.flatMap((token) => readNamedChairs(token, addWarning)),
+    );
     const sizes = STRING_SECTIONS.map(
       ({ id, partNumber }) =>
         chairs.filter((chair) => chair.instrument === id && chair.partNumber === partNumber).length,
@@ -85,11 +93,11 @@ export function readStrings(allTokens: Token[], countsCopies: boolean, warn: War
   }
 
   for (const { text } of namedTokens)
-    warn(`“${text}” is listed beside the strings and adds no chair.`);
+    addWarning(`“${text}” is listed beside the strings and adds no chair.`);
   const sizeText = [...sizeTokens, ...sectionTokens.flatMap(({ notes }) => notes)]
     .map(({ text }) => text)
     .join('.');
-  const strings = readSection(sizeText, countsCopies, warn);
+  const strings = readSection(sizeText, countsCopies, addWarning);
   const chairs = STRING_SECTIONS.flatMap(({ id, partNumber }, index) =>
     createChairs(toNamedInstrument(id), strings === 'unspecified' ? 0 : (strings[index] ?? 0)).map(
       (chair) => ({ ...chair, partNumber }),

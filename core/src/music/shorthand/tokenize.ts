@@ -1,6 +1,6 @@
 import type { InstrumentFamily } from '../instruments';
 import { STRINGS_PATTERN } from './normalize';
-import type { Token, Warn } from './types';
+import type { Token, WarningHandler } from './types';
 import { matchInstrumentName } from './vocabulary';
 
 /** In order of precedence: `.-` is a dash. */
@@ -102,7 +102,7 @@ function canBeDoubling(previous: Token | undefined, token: Token): boolean {
 }
 
 /** Turns `pf/cel` into `pf(cel)`. In a line that slashes divide, only the usual doublings qualify. */
-function mergeSlashDoublings(tokens: Token[], warn: Warn): Token[] {
+function mergeSlashDoublings(tokens: Token[], addWarning: WarningHandler): Token[] {
   const usesSlashSeparators = tokens.some(
     (token, index) => token.separator === '/' && !canBeDoubling(tokens[index - 1], token),
   );
@@ -117,14 +117,14 @@ function mergeSlashDoublings(tokens: Token[], warn: Warn): Token[] {
     previous.notes.push({ text: token.text, isSquare: false });
     previous.text += `/${token.text}`;
     if (usesSlashSeparators && previous.kind === 'instrument') {
-      warn(`“${previous.text}” is shown as a doubling, but could be a separate player.`);
+      addWarning(`“${previous.text}” is shown as a doubling, but could be a separate player.`);
     }
   }
   return mergedTokens;
 }
 
 /** Splits normalized shorthand into figures and names, each with the brackets that follow it. */
-export function tokenizeShorthand(text: string, warn: Warn): Token[] {
+export function tokenizeShorthand(text: string, addWarning: WarningHandler): Token[] {
   const tokens: Token[] = [];
   let remainingText = text;
   while (remainingText) {
@@ -150,5 +150,5 @@ export function tokenizeShorthand(text: string, warn: Warn): Token[] {
       remainingText = remainingText.slice(token.text.length);
     }
   }
-  return mergeSlashDoublings(tokens, warn);
+  return mergeSlashDoublings(tokens, addWarning);
 }

@@ -30,7 +30,7 @@ export interface ParsedInstrumentation {
   warnings: string[];
 }
 
-export type Warn = (message: string) => void;
+export type WarningHandler = (message: string) => void;
 
 export interface Note {
   text: string;

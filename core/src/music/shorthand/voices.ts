@@ -1,4 +1,4 @@
-import type { Voicing, Warn } from './types';
+import type { Voicing, WarningHandler } from './types';
 import { matchInstrumentName } from './vocabulary';
 
 const VOICES: Record<string, { name: string; line: keyof Voicing }> = {
@@ -72,7 +72,7 @@ interface VoiceReading {
   remainingText: string;
 }
 
-export function extractVoices(text: string, warn: Warn): VoiceReading {
+export function extractVoices(text: string, addWarning: WarningHandler): VoiceReading {
   const soloists: string[] = [];
   const printedChoirs: Voicing[] = [];
   const impliedChoirs: Voicing[] = [];
@@ -94,7 +94,7 @@ export function extractVoices(text: string, warn: Warn): VoiceReading {
     })
     .replace(CHOIR_PATTERN, (description) => {
       if (/children|boys/i.test(description))
-        warn(`“${description}” has no chairs. Add its parts yourself.`);
+        addWarning(`“${description}” has no chairs. Add its parts yourself.`);
       else impliedChoirs.push(...readVoicings(getImpliedLetters(description)));
       return ';';
     })

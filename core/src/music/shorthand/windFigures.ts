@@ -2,7 +2,7 @@ import type { InstrumentId } from '../instruments';
 import { createChairs, readChairs } from './chairNotes';
 import { readNamedChairs } from './namedInstruments';
 import { isMajorSeparator } from './tokenize';
-import type { FigureToken, InstrumentToken, ParsedChair, Token, Warn } from './types';
+import type { FigureToken, InstrumentToken, ParsedChair, Token, WarningHandler } from './types';
 import { toNamedInstrument } from './vocabulary';
 
 type WindToken = FigureToken | InstrumentToken;
@@ -124,11 +124,15 @@ function assignSlots(
   return searchSlots(0, -1, true);
 }
 
-function readFigureChairs(token: FigureToken, slot: InstrumentId, warn: Warn): ParsedChair[] {
-  const chairs = readChairs(token, toNamedInstrument(slot), Number(token.digits), warn);
+function readFigureChairs(
+  token: FigureToken,
+  slot: InstrumentId,
+  addWarning: WarningHandler,
+): ParsedChair[] {
+  const chairs = readChairs(token, toNamedInstrument(slot), Number(token.digits), addWarning);
   const auxiliary = toNamedInstrument(AUXILIARIES[slot] ?? slot);
   if (token.doublingCount > chairs.length) {
-    warn(`“${token.text}” has more doublings than players.`);
+    addWarning(`“${token.text}” has more doublings than players.`);
   } else if (slot in AUXILIARIES) {
     for (const chair of chairs.slice(chairs.length - token.doublingCount))
       chair.doublings.push(auxiliary.name);
@@ -140,15 +144,15 @@ function readBlock(
   packedBlock: WindToken[],
   slots: InstrumentId[],
   mayEndEarly: boolean,
-  warn: Warn,
+  addWarning: WarningHandler,
 ): ParsedChair[] | null {
   const block = unpackFigures(packedBlock);
   const figureSlots = assignSlots(block, slots, mayEndEarly);
   if (!figureSlots) return null;
   return block.flatMap((token) => {
-    if (token.kind === 'instrument') return readNamedChairs(token, warn);
+    if (token.kind === 'instrument') return readNamedChairs(token, addWarning);
     const slot = figureSlots.shift();
-    return slot ? readFigureChairs(token, slot, warn) : [];
+    return slot ? readFigureChairs(token, slot, addWarning) : [];
   });
 }
 
@@ -162,7 +166,7 @@ interface WindReading {
 }
 
 /** Reads the woodwind and brass figures. A block that does not fit makes a warning and no chairs. */
-export function readWindFigures(tokens: Token[], warn: Warn): WindReading {
+export function readWindFigures(tokens: Token[], addWarning: WarningHandler): WindReading {
   const [firstBlock, nextBlock = []] = splitBlocks(findWindRun(tokens)).filter(
     (block) => countFigures(block) > 0,
   );
@@ -173,20 +177,21 @@ export function readWindFigures(tokens: Token[], warn: Warn): WindReading {
 
   const namesBrass = (token: Token): boolean =>
     token.kind === 'instrument' && BRASS_SLOTS.some((slot) => slot === token.instrument.family);
-  const woodwind = readBlock(firstBlock, WOODWIND_SLOTS, false, warn);
+  const woodwind = readBlock(firstBlock, WOODWIND_SLOTS, false, addWarning);
   const brassOnlyChairs =
-    !woodwind && isOnlyBlock && readBlock(firstBlock, BRASS_SLOTS, false, warn);
+    !woodwind && isOnlyBlock && readBlock(firstBlock, BRASS_SLOTS, false, addWarning);
   if (brassOnlyChairs) return { chairs: brassOnlyChairs, remainingTokens };
 
   if (!woodwind) {
-    warn(`${quoteBlock(firstBlock)} doesn’t fit the order flute, oboe, clarinet, bassoon.`);
+    addWarning(`${quoteBlock(firstBlock)} doesn’t fit the order flute, oboe, clarinet, bassoon.`);
   } else if (isOnlyBlock && !tokens.some(namesBrass) && !/[a-z]/i.test(quoteBlock(firstBlock))) {
-    warn(
+    addWarning(
       `${quoteBlock(firstBlock)} is shown as woodwind, but one group of figures could also be brass.`,
     );
   }
-  const brass = readBlock(nextBlock, BRASS_SLOTS, true, warn);
-  if (!brass) warn(`${quoteBlock(nextBlock)} doesn’t fit the order horn, trumpet, trombone, tuba.`);
+  const brass = readBlock(nextBlock, BRASS_SLOTS, true, addWarning);
+  if (!brass)
+    addWarning(`${quoteBlock(nextBlock)} doesn’t fit the order horn, trumpet, trombone, tuba.`);
 
   for (const token of remainingTokens) {
     if (
@@ -194,7 +199,7 @@ export function readWindFigures(tokens: Token[], warn: Warn): WindReading {
       token.kind === 'instrument' &&
       WIND_FAMILIES.includes(token.instrument.family)
     ) {
-      warn(
+      addWarning(
         `“${token.text}” is counted as ${token.instrument.name}, on top of the figures. Check that it is extra.`,
       );
     }

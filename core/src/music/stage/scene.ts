@@ -168,13 +168,13 @@ export function buildScene(
   ];
   const sectionLabels = positionSectionLabels(seats, obstacles, { fontSize: labelSize, bounds });
 
-  const project = <Item extends Point>(item: Item): Item => ({
+  const projectStagePoint = <Item extends Point>(item: Item): Item => ({
     ...item,
     ...projectPoint(item, view),
   });
   // Text keeps its rotation, so that it reads upright in both views.
   const projectFixture = (fixture: Marker): Marker => ({
-    ...project(fixture),
+    ...projectStagePoint(fixture),
     rotation: fixture.rotation + (view === 'players' && fixture.kind !== 'text' ? 180 : 0),
   });
   return {
@@ -182,11 +182,19 @@ export function buildScene(
     bounds: projectBox(bounds, view),
     floor: projectBox(getFloorBox(plan), view),
     fixtures: fixtures.map(projectFixture),
-    seats: colorSeats(seats).map(project),
-    stands: stands.map((stand) => ({ ...stand, from: project(stand.from), to: project(stand.to) })),
-    scaleBar: { from: project(scaleBar.from), to: project(scaleBar.to) },
-    labels: [...captions, ...sectionLabels].map(project),
-    audienceLabel: project({ x: 0, y: bounds.minY + getAudienceDepth(plan) / 2, text: 'AUDIENCE' }),
+    seats: colorSeats(seats).map(projectStagePoint),
+    stands: stands.map((stand) => ({
+      ...stand,
+      from: projectStagePoint(stand.from),
+      to: projectStagePoint(stand.to),
+    })),
+    scaleBar: { from: projectStagePoint(scaleBar.from), to: projectStagePoint(scaleBar.to) },
+    labels: [...captions, ...sectionLabels].map(projectStagePoint),
+    audienceLabel: projectStagePoint({
+      x: 0,
+      y: bounds.minY + getAudienceDepth(plan) / 2,
+      text: 'AUDIENCE',
+    }),
     labelSize,
   };
 }
