@@ -76,3 +76,10 @@ export function findInstrumentByName(partName: string): Instrument | undefined {
     INSTRUMENTS.find((entry) => entry.aliases.includes(name) || entry.abbreviations.includes(name))
   );
 }
+
+/** Lowercases the first letter, except in a key ("E♭ bass") or a proper noun ("French horn"). */
+export function formatInstrumentInSentence(name: string): string {
+  return name.replace(/^(?!English|French|Wagner)[A-Z](?=[a-z]{2})/, (letter) =>
+    letter.toLowerCase(),
+  );
+}

@@ -6,6 +6,7 @@ import {
   type Weekday,
   WEEKDAY_LABELS,
 } from '@ripieno/core/contracts/groupPages';
+import { formatInstrumentInSentence } from '@ripieno/core/music/instruments';
 import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
 
 export const LEVEL_LABELS: Record<GroupLevel, string> = {
@@ -29,15 +30,10 @@ export function describeRehearsalDays(days: Weekday[]): string {
   return days.map((day) => WEEKDAY_LABELS[day]).join(days.length === 2 ? ' and ' : ', ');
 }
 
-/** For the middle of a sentence: "Violin II" gives "violin II", and "E♭ bass" stays as it is. */
-export function uncapitalize(name: string): string {
-  return name.replace(/^(?!English|French)[A-Z](?=[a-z]{2})/, (letter) => letter.toLowerCase());
-}
-
 /** For example "Wants oboe" or "Guest oboe, 6 Feb". */
 export function describeVacantPart({ part, isGuest, date }: VacantPart): string {
-  if (!isGuest) return `Wants ${uncapitalize(part)}`;
-  return `Guest ${uncapitalize(part)}${date ? `, ${formatDate(date, 'd MMM')}` : ''}`;
+  if (!isGuest) return `Wants ${formatInstrumentInSentence(part)}`;
+  return `Guest ${formatInstrumentInSentence(part)}${date ? `, ${formatDate(date, 'd MMM')}` : ''}`;
 }
 
 /** Null for a concert that was entered without a time. */

@@ -1,6 +1,7 @@
 import type { Player, SectionPlan } from '@ripieno/core/contracts/chairs';
 import type { ConcertItem } from '@ripieno/core/contracts/concerts';
 import type { Part } from '@ripieno/core/contracts/groups';
+import { formatInstrumentInSentence } from '@ripieno/core/music/instruments';
 import type { LineupSection } from '@ripieno/core/music/lineup';
 import { getPartCategory, getPartNumber } from '@ripieno/core/music/parts';
 import { sumBy } from '@ripieno/core/rules/numbers';
@@ -10,11 +11,6 @@ const ANSWER_LABELS = { yes: 'Said yes', maybe: 'Said maybe', no: 'Said no' };
 
 export function describeAnswer({ answer }: Player): string {
   return answer ? ANSWER_LABELS[answer] : 'No reply';
-}
-
-/** Lowers the first letter of an instrument's name, unless it is a key as in "E♭ clarinet". */
-function formatInstrumentInSentence(name: string): string {
-  return name.replace(/^[A-Z](?=[a-z])(?!agner)/, (letter) => letter.toLowerCase());
 }
 
 function formatOrdinal(rank: number): string {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupMatch, GroupResult } from '@ripieno/core/contracts/search';
+import { formatInstrumentInSentence } from '@ripieno/core/music/instruments';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { memo, type ReactNode } from 'react';
@@ -14,7 +15,6 @@ import {
   describeRehearsalDays,
   describeVacantPart,
   getMemberNoun,
-  uncapitalize,
 } from '../labels';
 import { MatchedText } from '../MatchedText';
 
@@ -28,7 +28,7 @@ interface GroupResultCardProps {
 function MatchReason({ match, query }: { match: GroupMatch; query: string }): ReactNode {
   const text = (
     <MatchedText
-      text={match.kind === 'vacancy' ? uncapitalize(match.text) : match.text}
+      text={match.kind === 'vacancy' ? formatInstrumentInSentence(match.text) : match.text}
       query={query}
     />
   );

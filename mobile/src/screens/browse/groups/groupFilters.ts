@@ -1,9 +1,9 @@
 import { WEEKDAY_LABELS } from '@ripieno/core/contracts/groupPages';
 import type { GroupFacet, GroupFilterName, GroupQuery } from '@ripieno/core/contracts/search';
-import { getInstrument } from '@ripieno/core/music/instruments';
+import { formatInstrumentInSentence, getInstrument } from '@ripieno/core/music/instruments';
 import { useBrowseStore } from '../../../stores/browse';
 import { GROUP_TYPE_LABELS } from '../../groups/labels';
-import { AUDITION_LABELS, LEVEL_LABELS, uncapitalize } from '../labels';
+import { AUDITION_LABELS, LEVEL_LABELS } from '../labels';
 import { useBrowseSearch } from '../useBrowseSearch';
 
 export const FILTER_LABELS: Record<GroupFilterName, string> = {
@@ -44,7 +44,7 @@ export function describeFilter(name: GroupFilterName, query: GroupQuery): string
   const value = query[name];
   if (value === undefined) return undefined;
   const label = getValueLabel(name, value);
-  return name === 'part' ? `Needs ${uncapitalize(label)}` : label;
+  return name === 'part' ? `Needs ${formatInstrumentInSentence(label)}` : label;
 }
 
 export function listFacetOptions({ name, options, unfilteredCount }: GroupFacet): FacetOption[] {
