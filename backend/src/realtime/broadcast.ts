@@ -27,7 +27,7 @@ const getNotifyQuery = definePreparedQuery((db) =>
 );
 
 /** Inside a transaction, PostgreSQL delivers the broadcasts on commit and never on rollback. */
-export async function broadcast({ db }: Context, ...broadcasts: Broadcast[]): Promise<void> {
+export async function sendBroadcasts({ db }: Context, ...broadcasts: Broadcast[]): Promise<void> {
   const payloads = broadcasts.map((entry) => JSON.stringify(entry));
   await getNotifyQuery(db).execute({ payloads });
 }
@@ -39,7 +39,7 @@ export function broadcastInvalidation(
   topics: Topic[],
 ): Promise<void> {
   const message: ServerMessage = { type: 'invalidate', topics };
-  return broadcast(
+  return sendBroadcasts(
     context,
     'groupId' in audience
       ? { kind: 'group', groupId: audience.groupId, message }

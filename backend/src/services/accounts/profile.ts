@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { getOnlyRow } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/memberships';
-import { type Broadcast, broadcast } from '../../realtime/broadcast';
+import { type Broadcast, sendBroadcasts } from '../../realtime/broadcast';
 
 const PROFILE_CHANGE_MESSAGE: ServerMessage = {
   type: 'invalidate',
@@ -29,7 +29,7 @@ export async function broadcastProfileChange(context: Context, userId: string): 
     .from(memberships)
     .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')));
   const message = PROFILE_CHANGE_MESSAGE;
-  await broadcast(
+  await sendBroadcasts(
     context,
     { kind: 'user', userId, message },
     ...rows.map(({ groupId }): Broadcast => ({ kind: 'group', groupId, message })),

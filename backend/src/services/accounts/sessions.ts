@@ -5,7 +5,7 @@ import { type Context, runTransaction, type UserCaller } from '../../context';
 import { definePreparedQuery } from '../../db/queries';
 import { sessions } from '../../db/schema/accounts';
 import { UnauthorizedError } from '../../errors';
-import { broadcast } from '../../realtime/broadcast';
+import { sendBroadcasts } from '../../realtime/broadcast';
 
 export const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 
@@ -61,7 +61,7 @@ function revokeSessions(context: Context, condition: SQL): Promise<void> {
       .delete(sessions)
       .where(condition)
       .returning({ userId: sessions.userId, tokenHash: sessions.tokenHash });
-    await broadcast(
+    await sendBroadcasts(
       transaction,
       ...revoked.map((session) => ({ kind: 'sessionRevoked' as const, ...session })),
     );

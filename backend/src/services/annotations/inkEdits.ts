@@ -11,7 +11,7 @@ import { type Context, type Member, runTransaction } from '../../context';
 import { getOnlyRow, isLaterEdit } from '../../db/queries';
 import { annotations, strokes } from '../../db/schema/annotations';
 import { RuleError } from '../../errors';
-import { broadcast } from '../../realtime/broadcast';
+import { sendBroadcasts } from '../../realtime/broadcast';
 import { capEditTime, claimClientId } from '../shared/operations';
 import { assertCanAnnotate } from './access';
 
@@ -98,7 +98,7 @@ export function saveInkEdit(
     if (add.length > 0) await assertWithinPageLimits(transaction, id);
 
     const message = { type: 'ink', ...scorePage, revision, clientId } as const;
-    await broadcast(transaction, { kind: 'user', userId, message });
+    await sendBroadcasts(transaction, { kind: 'user', userId, message });
     return { revision: isFullyApplied ? revision : null };
   });
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { announcements } from '../../db/schema/announcements';
 import { memberships } from '../../db/schema/memberships';
-import { type Broadcast, broadcast } from '../../realtime/broadcast';
+import { type Broadcast, sendBroadcasts } from '../../realtime/broadcast';
 import { isActiveMemberOf } from '../members/access';
 
 /** Tells managers to refetch who has read the announcements among `notificationIds`. */
@@ -21,7 +21,7 @@ export async function broadcastReadReceipts(
     )
     .where(equalsAny(announcements.id, notificationIds));
   const message: ServerMessage = { type: 'invalidate', topics: ['announcements'] };
-  await broadcast(
+  await sendBroadcasts(
     transaction,
     ...managers.map(({ userId }): Broadcast => ({ kind: 'user', userId, message })),
   );

@@ -11,7 +11,7 @@ import { attendance } from '../../db/schema/attendance';
 import { parts } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { RuleError } from '../../errors';
-import { type Broadcast, broadcast } from '../../realtime/broadcast';
+import { type Broadcast, sendBroadcasts } from '../../realtime/broadcast';
 import { listCalledUserIds } from '../events/audience';
 import { lockEvent } from '../events/readEvents';
 import { listActiveMembers } from '../members/access';
@@ -119,7 +119,7 @@ async function broadcastMarks(
     if (!markedUserIds.has(userId)) return [];
     return [{ kind: 'user', userId, message: { type: 'invalidate', topics: ['attendance'] } }];
   });
-  await broadcast(transaction, ...broadcasts);
+  await sendBroadcasts(transaction, ...broadcasts);
 }
 
 /** A mark for someone who is not called is reported in `refusal`, and the others are still saved. */

@@ -9,7 +9,7 @@ import { absences } from '../../db/schema/events';
 import { groups } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { FieldError, NotFoundError, RuleError } from '../../errors';
-import { type Broadcast, broadcast } from '../../realtime/broadcast';
+import { type Broadcast, sendBroadcasts } from '../../realtime/broadcast';
 import { isActiveMemberOf } from '../members/access';
 import { buildSinglePage } from '../shared/pagination';
 import { refreshUpcomingRsvpCounts } from './rsvpCounts';
@@ -39,7 +39,7 @@ async function lockUserGroups(transaction: Context, userId: string): Promise<str
 async function propagateAbsenceChange(transaction: Context, groupIds: string[]): Promise<void> {
   await refreshUpcomingRsvpCounts(transaction, ...groupIds);
   const message: ServerMessage = { type: 'invalidate', topics: ['events', 'rsvps'] };
-  await broadcast(
+  await sendBroadcasts(
     transaction,
     ...groupIds.map((groupId): Broadcast => ({ kind: 'group', groupId, message })),
   );

@@ -6,7 +6,7 @@ import { definePreparedQuery, isLaterEdit } from '../../db/queries';
 import { type EventRow, events, rsvps } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { NotFoundError, RuleError } from '../../errors';
-import { broadcast } from '../../realtime/broadcast';
+import { sendBroadcasts } from '../../realtime/broadcast';
 import { capEditTime, claimClientId } from '../shared/operations';
 import { canSeeEvent, isCalledToEvent } from './audience';
 import { getEvent } from './readEvents';
@@ -106,7 +106,7 @@ export function saveRsvp(
     if (!saved) return getEvent(transaction, caller, eventId);
 
     const rsvpCounts = toRsvpCounts(saved.counts);
-    await broadcast(
+    await sendBroadcasts(
       transaction,
       {
         kind: 'group',

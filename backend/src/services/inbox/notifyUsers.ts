@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
 import { inboxItems, notifications } from '../../db/schema/inbox';
-import { broadcast } from '../../realtime/broadcast';
+import { sendBroadcasts } from '../../realtime/broadcast';
 import { scheduleUnreadMail } from './unreadMail';
 
 /**
@@ -26,5 +26,5 @@ export async function notifyUsers(
       ${content.kind} = any(${users.mutedKinds})
     from ${users} where ${equalsAny(users.id, userIds)}`);
   await scheduleUnreadMail(transaction, id, content.kind);
-  await broadcast(transaction, { kind: 'notification', notificationId: id });
+  await sendBroadcasts(transaction, { kind: 'notification', notificationId: id });
 }

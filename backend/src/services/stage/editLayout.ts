@@ -13,7 +13,7 @@ import { ConflictError, FieldError, RuleError } from '../../errors';
 import { listPlayers } from '../concerts/readConcerts';
 import { lockGroup } from '../groups/lockGroup';
 import { listParts, resolvePartName } from '../groups/parts';
-import { broadcast } from '../../realtime/broadcast';
+import { sendBroadcasts } from '../../realtime/broadcast';
 import { claimClientId } from '../shared/operations';
 import { getStageLayout } from './readLayouts';
 
@@ -93,7 +93,7 @@ export function editStageLayout(
       .insert(stageLayouts)
       .values({ performanceId, ...row })
       .onConflictDoUpdate({ target: stageLayouts.performanceId, set: row });
-    await broadcast(transaction, {
+    await sendBroadcasts(transaction, {
       kind: 'group',
       groupId,
       performanceId,
