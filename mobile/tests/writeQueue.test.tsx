@@ -159,7 +159,7 @@ describe.each([
     const firstEditTimeMs = await sendAnswer('Yes');
     standIn.setFault({ kind: 'drop' });
     misadjustClock();
-    // Fresh modules know only what the device has stored.
+    // Reloaded modules have no in-memory state, so they read device storage.
     await jest.isolateModulesAsync(async () => {
       await jest.requireActual('../src/api/serverClock').restoreServerTime();
       const { editedAt } = jest.requireActual('../src/offline/editStamps').createEditStamp();

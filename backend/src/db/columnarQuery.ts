@@ -28,8 +28,8 @@ export function toIsoText(column: SQLWrapper): SQL {
 }
 
 /**
- * Prepares a hot list query. Each column arrives as one JSON array, because decoding a list cell
- * by cell costs several times as much as the query.
+ * Prepares a frequent list query. Each column arrives as one JSON array, because decoding a list
+ * cell by cell costs several times as much as the query.
  */
 export function defineColumnarQuery<Row extends { id: string }, Item = Row>({
   name,

@@ -151,7 +151,7 @@ async function adoptOtherTabsWrites(queue: Queue): Promise<void> {
 export async function resumeQueue(): Promise<void> {
   if (!openQueue) return;
   openQueue.failureCount = 0;
-  // A tab that crashed has announced nothing.
+  // A tab that crashed has sent no notification.
   await Promise.all([adoptOtherTabsWrites(openQueue), flushQueue()]);
 }
 

@@ -27,7 +27,7 @@ const CODE_THROTTLE: Throttle = {
   message: 'Too many codes have been sent to this address. Try again in an hour.',
 };
 
-// A whole orchestra can sign in at once on the Wi-Fi of one hall.
+// Allows for all members of a large group signing in from one shared IP address.
 const CLIENT_IP_THROTTLE: Throttle = {
   name: 'sign-in-client-ip',
   maxHits: 400,

@@ -39,7 +39,7 @@ const getLockQuery = definePreparedQuery((db) =>
 
 /**
  * Stores an answer unless a later one exists, and moves it between the event's counts. Recounting
- * would read the whole roster for every tap. It returns no row when nothing changed.
+ * would read the whole roster for every request. It returns no row when nothing changed.
  */
 const getAnswerQuery = definePreparedQuery((db) => {
   const edit = {

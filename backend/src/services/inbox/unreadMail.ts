@@ -75,7 +75,8 @@ export const mailUnreadItemsJob: Job<{ notificationId: string }> = {
     let failureCount = 0;
     for (const { userId, item } of await listDeliveries(context, notificationId)) {
       if (item.isRead || item.isMuted) continue;
-      // One failure must not hold up the others. Its error names the address, so it is not logged.
+      // A failure for one address must not block the others. Its error names the address, so it is
+      // not logged.
       await runTransaction(context, (transaction) => mailItemOnce(transaction, userId, item)).catch(
         () => failureCount++,
       );

@@ -82,7 +82,7 @@ export function formatTsquery(query: TextQuery, scope: MatchScope): string {
     .join('');
 }
 
-/** A condition on a `defineSearchVectorColumn`; undefined for a null `query`. */
+/** A condition on a `tsvector` column; undefined for a null `query`. */
 export function matchesText(
   vector: SQLWrapper,
   query: TextQuery | null,
