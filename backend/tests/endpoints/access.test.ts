@@ -4,7 +4,7 @@ import type { Endpoint, UntypedInput } from '@ripieno/core/contracts/endpoint';
 import { serverMessageSchema } from '@ripieno/core/contracts/socket';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
-import { broadcast } from '../../src/realtime/broadcast';
+import { sendBroadcasts } from '../../src/realtime/broadcast';
 import { FILE_KINDS } from '../../src/services/files/fileKinds';
 import { server } from '../server';
 import { ENDPOINT_CASES } from './cases/index';
@@ -278,7 +278,7 @@ describe('socket messages', () => {
       await callers[allowedCallers[0]].call(endpoint, buildInput(fixture));
       // Messages arrive in commit order, so this one marks the end of the call's messages.
       for (const { id: userId } of Object.values(users)) {
-        await broadcast(server.context, { kind: 'user', userId, message: { type: 'pong' } });
+        await sendBroadcasts(server.context, { kind: 'user', userId, message: { type: 'pong' } });
       }
       await expect.poll(() => listRecipients('pong')).toEqual(Object.keys(users));
       expect(listRecipients(type)).toEqual(expectedRecipients);
