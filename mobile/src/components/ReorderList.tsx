@@ -1,3 +1,4 @@
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { getErrorMessage } from '../api/errors';
@@ -34,10 +35,6 @@ function findDropIndex(heights: number[], fromIndex: number, translationY: numbe
   return index;
 }
 
-function sumHeights(heights: number[]): number {
-  return heights.reduce((total, height) => total + height, 0);
-}
-
 /** How far the row at `index` shifts to make room for the dragged row. */
 function getShiftY(heights: number[], index: number, { fromIndex, toIndex }: Drag): number {
   const draggedHeight = heights[fromIndex] ?? 0;
@@ -58,7 +55,8 @@ export function ReorderList<Item>({
   const [drag, setDrag] = useState<Drag | null>(null);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const items = pendingItems ?? savedItems;
-  const heights = items.map((item) => heightsByKey[getKey(item)] ?? 0);
+  const getHeight = (item: Item): number => heightsByKey[getKey(item)] ?? 0;
+  const heights = items.map(getHeight);
 
   async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
     setDrag(null);
@@ -92,8 +90,8 @@ export function ReorderList<Item>({
             rowCount={items.length}
             isDragged={drag?.fromIndex === index}
             shiftY={drag ? getShiftY(heights, index, drag) : 0}
-            heightAbove={sumHeights(heights.slice(0, index))}
-            heightBelow={sumHeights(heights.slice(index + 1))}
+            heightAbove={sumBy(items.slice(0, index), getHeight)}
+            heightBelow={sumBy(items.slice(index + 1), getHeight)}
             isExpanded={expandedKey === key}
             onToggle={() => setExpandedKey(expandedKey === key ? null : key)}
             onMeasure={(height) => setHeightsByKey((current) => ({ ...current, [key]: height }))}

@@ -1,3 +1,4 @@
+import { clamp } from '@ripieno/core/rules/numbers';
 import type { ScrollView } from 'react-native';
 
 const EDGE_HEIGHT = 64;
@@ -25,8 +26,7 @@ export interface DragScroller {
 
 /** Negative near the top of the viewport and positive near its bottom; larger nearer the edge. */
 function getScrollStep(pointerY: number, viewportHeight: number): number {
-  const getEdgeDepth = (distance: number): number =>
-    Math.min(1, Math.max(0, 1 - distance / EDGE_HEIGHT));
+  const getEdgeDepth = (distance: number): number => clamp(1 - distance / EDGE_HEIGHT, 0, 1);
   return Math.round(MAX_STEP * (getEdgeDepth(viewportHeight - pointerY) - getEdgeDepth(pointerY)));
 }
 
