@@ -59,10 +59,7 @@ test('reopening needs a deadline that has not passed', async () => {
 });
 
 test('the search excludes an unlisted group’s notice', async () => {
-  await createNotice(
-    server,
-    await createGroup(server, { region: group.region, isPublic: false }),
-  );
+  await createNotice(server, await createGroup(server, { region: group.region, isPublic: false }));
   expect(await listFoundParts({})).toEqual([]);
 });
 
@@ -104,4 +101,15 @@ test.each([
   const notice = await createNotice(server, group, { kind, eventId: concert.id });
   await updateEvent(group, concert.id, { isCancelled: true });
   expect(await getNotice(notice)).toMatchObject({ status });
+});
+
+test('a notice leaves out the sectionals of other parts', async () => {
+  const concert = await createEvent(server, group, { type: 'performance', hoursFromNow: 72 });
+  const sectional = { performanceId: concert.performanceId, audience: 'parts' };
+  for (const part of ['Oboe', 'Viola']) {
+    await createEvent(server, group, { ...sectional, audienceParts: [part] });
+  }
+  const notice = await createNotice(server, group, { kind: 'guest', eventId: concert.id });
+  const { dates } = await getNotice(notice);
+  expect(dates.map(({ type }) => type)).toEqual(['rehearsal', 'performance']);
 });

@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@ripieno/core/contracts/common';
 import type { Notice, NoticeDetail } from '@ripieno/core/contracts/notices';
-import { and, desc, eq, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { events } from '../../db/schema/events';
+import { eventParts, events } from '../../db/schema/events';
 import { groups, parts } from '../../db/schema/groups';
 import { noticeParts, notices } from '../../db/schema/recruitment';
 import { NotFoundError } from '../../errors';
@@ -60,22 +60,30 @@ export async function getNoticeRow({ db }: Context, noticeId: string): Promise<N
   return row;
 }
 
-/** The notice's event, and the other events of the same performance. */
+/** The notice's event, and the other events of its performance that call the notice's parts. */
 async function listNoticeDates(
   { db, clock }: Context,
   eventId: string,
-  timeZone: string,
+  { group: { timeZone }, parts: partNames }: NoticeRow,
 ): Promise<NoticeDetail['dates']> {
   const performanceId = db
     .select({ id: events.performanceId })
     .from(events)
     .where(eq(events.id, eventId));
+  const sectionalIds = db
+    .select({ id: eventParts.eventId })
+    .from(eventParts)
+    .where(and(eq(eventParts.eventId, events.id), inArray(eventParts.part, partNames)));
+  const callsNoticeParts = or(eq(events.audience, 'everyone'), exists(sectionalIds));
   const rows = await db
     .select()
     .from(events)
     .where(
       and(
-        or(eq(events.id, eventId), inArray(events.performanceId, performanceId)),
+        or(
+          eq(events.id, eventId),
+          and(inArray(events.performanceId, performanceId), callsNoticeParts),
+        ),
         not(events.isCancelled),
         gt(events.endsAt, clock.now()),
       ),
@@ -102,7 +110,7 @@ export async function getNotice(
   if (!isVisible) throw new NotFoundError('notice');
   return {
     ...toNotice(row),
-    dates: eventId ? await listNoticeDates(context, eventId, row.group.timeZone) : [],
+    dates: eventId ? await listNoticeDates(context, eventId, row) : [],
   };
 }
 
