@@ -202,6 +202,17 @@ describe('guests', () => {
     await expect(guest.call(endpoints.updateMember, input)).rejects.toMatchObject({ status: 403 });
   });
 
+  test('a guest cannot be accepted for a second concert before the first has ended', async () => {
+    const guest = await createGuest(server, group, concert.eventId);
+    const { eventId } = await createConcert(server, group, { title: 'Second', hoursFromNow: 400 });
+    const notice = await createNotice(server, group, { kind: 'guest', eventId });
+    const application = await applyToGroup(guest, group, { noticeId: notice.id });
+    await expect(decideApplication(group, application.id)).rejects.toMatchObject({
+      code: 'guest_engaged',
+    });
+    expect(await listEventTitles(guest)).toEqual(['Dress', 'Concert']);
+  });
+
   test('a kept guest sees every event', async () => {
     const guest = await createGuest(server, group, concert.eventId);
     await group.manager.call(endpoints.updateMember, {

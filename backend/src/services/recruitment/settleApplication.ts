@@ -4,7 +4,7 @@ import { type Context, runTransaction } from '../../context';
 import { events } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { applications, notices } from '../../db/schema/recruitment';
-import { ConflictError, NotFoundError } from '../../errors';
+import { ConflictError, NotFoundError, RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { assignGuestToChair } from '../concerts/membershipChairs';
 import { callToPerformance } from '../events/audience';
@@ -61,9 +61,17 @@ async function admitGuest(
     .select()
     .from(memberships)
     .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
-  // A guest of two concerts at once is tied to neither, so that they keep both.
-  const hasOtherEngagement =
-    current && !current.isGuestReviewDue && current.guestPerformanceId !== performanceId;
+  const hasOtherConcert =
+    current?.guestPerformanceId &&
+    !current.isGuestReviewDue &&
+    current.guestPerformanceId !== performanceId;
+  if (performanceId && hasOtherConcert) {
+    throw new RuleError(
+      'guest_engaged',
+      'They are a guest for another of your concerts. Keep them as a member first, or accept after it.',
+    );
+  }
+  const hasWholeSchedule = current?.guestPerformanceId === null;
 
   if (performanceId) await callToPerformance(transaction, performanceId, userId);
   await activateMembership(transaction, {
@@ -72,7 +80,7 @@ async function admitGuest(
     part,
     role: 'member',
     isGuest: true,
-    guestPerformanceId: hasOtherEngagement ? null : performanceId,
+    guestPerformanceId: hasWholeSchedule ? null : performanceId,
   });
   if (!performanceId || !part) return;
   const placement = { groupId, performanceId, userId, part };
@@ -110,7 +118,7 @@ export function decideApplication(
       groupId,
       title: `Welcome to ${groupName}`,
       body: reply || 'Your application was accepted. Your dates and music are ready.',
-      link: '/schedule',
+      link: `/schedule?groupId=${groupId}`,
     });
     return { ...application, status, reply };
   });
