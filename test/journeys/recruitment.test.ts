@@ -2,7 +2,7 @@ import { endpoints } from '@ripieno/core';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
 import { createEvent, createGroup, createUser } from '../support/factories';
 import { expect, fillField, findText, pressButton, selectTab, test } from '../support/journey';
-import { applyToGroup, createNotice } from '../support/recruitment';
+import { applyToGroup, createNotice, decideApplication } from '../support/recruitment';
 import { uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
@@ -108,4 +108,18 @@ test('an empty oboe chair leads to a seated guest who opens the part', async ({
   await selectTab(phone, 'Scores');
   await pressButton(phone, /^Pastorale/);
   await expect(findText(phone, /Oboe · page 1 of 3/)).toBeVisible();
+});
+
+test('the link in an acceptance mail opens the new group’s schedule', async ({
+  server,
+  openDevice,
+}) => {
+  const { manager: user } = await createGroup(server);
+  const choir = await createGroup(server, { name: 'Clifton Voices', type: 'choir' });
+  await decideApplication(choir, (await applyToGroup(user, choir)).id);
+  server.clock.advanceTime({ minutes: 10 });
+  await server.runDueJobs();
+  const [path] = /\/schedule\S*/.exec(server.outbox.listMessages(user.email)[0].text);
+  const phone = await openDevice({ user, path });
+  await expect(phone.getByRole('button', { name: 'Clifton Voices, switch group' })).toBeVisible();
 });

@@ -20,7 +20,8 @@ import type { ScreenTable } from './screenTable';
 
 export type TabRoutes = {
   Home: undefined;
-  Schedule: undefined;
+  /** A link's `groupId` makes that group the active one. */
+  Schedule: { groupId?: string } | undefined;
   Scores: undefined;
   Browse: undefined;
   Community: undefined;

@@ -1,12 +1,15 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { toOptions } from '../../components/fields/option';
 import { ScreenFrame } from '../../components/frames/ScreenFrame';
 import { RoundButton } from '../../components/RoundButton';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import type { TabRoutes } from '../../navigation/routes';
 import { TabHeader } from '../../navigation/TabHeader';
 import { useMyGroups } from '../../services/groups';
+import { setActiveGroupId } from '../../stores/preferences';
 import { ActiveGroupGate } from '../groups/ActiveGroupGate';
 import { CalendarView } from './CalendarView';
 import { PastView, UpcomingView } from './PeriodViews';
@@ -50,7 +53,17 @@ function Schedule({ group }: { group: Group }): ReactNode {
   );
 }
 
-export function ScheduleScreen(): ReactNode {
+export function ScheduleScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Schedule'>): ReactNode {
+  const linkedGroupId = route.params?.groupId;
+  useEffect(() => {
+    if (!linkedGroupId) return;
+    setActiveGroupId(linkedGroupId);
+    navigation.setParams({ groupId: undefined });
+  }, [linkedGroupId, navigation]);
+
   return (
     <ActiveGroupGate title="Schedule">{(group) => <Schedule group={group} />}</ActiveGroupGate>
   );
