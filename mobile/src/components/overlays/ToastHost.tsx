@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useGutter } from '../../hooks/useLayout';
@@ -18,11 +18,20 @@ export function ToastHost(): ReactNode {
       </View>
     );
   return (
-    <Toast
-      type="banner"
-      config={{ banner: renderBanner }}
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <View style={[styles.area, { bottom: bottom + BOTTOM_OFFSET }]}>
+      <Toast type="banner" config={{ banner: renderBanner }} position="bottom" bottomOffset={0} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Clips the sliding toast, which would otherwise cross the bar below and take a tap meant for it.
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});
