@@ -34,13 +34,18 @@ export async function runAdminQuery(
   }
 }
 
-export async function ensureDatabase(databaseName: string): Promise<void> {
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<void> {
   const existing = await runAdminQuery('select from pg_database where datname = $1', [
     databaseName,
   ]);
   if (existing.rowCount === 0) {
     const identifier = pg.escapeIdentifier(databaseName);
-    await runAdminQuery(`create database ${identifier} encoding 'UTF8' template template0`);
+    await runAdminQuery(
+      `create database ${identifier} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
+    );
   }
 }
 

@@ -22,6 +22,9 @@ export interface TestServer {
   anonymous: ApiClient;
   /** Runs the queued jobs that are due by the test clock. No job runs otherwise. */
   runDueJobs(): Promise<void>;
+  /** Closes the server and keeps its data. */
+  close(): Promise<void>;
+  /** Closes the server and deletes its data. */
   stop(): Promise<void>;
 }
 
@@ -43,7 +46,7 @@ async function runDueJobs(context: Context): Promise<void> {
 /** Starts the real server on a free loopback port, with a database and media directory of its own. */
 export async function startTestServer(environment: NodeJS.ProcessEnv = {}): Promise<TestServer> {
   const databaseName = `ripieno_test_${randomUUID().slice(0, 8)}`;
-  await ensureDatabase(databaseName);
+  await ensureDatabase(databaseName, process.env.TEMPLATE_DATABASE);
   const settings = readSettings({
     DATABASE_URL: getDatabaseUrl(databaseName),
     PUBLIC_URL: 'http://127.0.0.1',
@@ -66,6 +69,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}): Prom
     outbox,
     anonymous: createApiClient(url),
     runDueJobs: () => runDueJobs(context),
+    close: () => app.close(),
     async stop() {
       app.server.closeAllConnections();
       await app.close();
