@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useBottomClearance, useGutter } from '../../hooks/useLayout';
 import type { Resource } from '../../offline/queries';
@@ -13,7 +12,6 @@ import { type FrameProps, ScreenFrame } from './ScreenFrame';
 
 interface ResourceListProps<Item> {
   resource: Resource<Item[]>;
-  /** Rows are recycled, so they must not keep an item's state in `useState`. */
   renderItem: (item: Item, index: number) => ReactNode;
   getKey: (item: Item) => string;
   empty: PlaceholderProps;
@@ -22,7 +20,10 @@ interface ResourceListProps<Item> {
   isWide?: boolean;
 }
 
-/** A virtualized list with paging, pull to refresh, and the loading, error and empty states. */
+/**
+ * A virtualized list with paging, pull to refresh, and the loading, error and empty states.
+ * It does not recycle rows, which would put them out of order for screen readers and the Tab key.
+ */
 export function ResourceList<Item>({
   resource,
   renderItem,
@@ -35,7 +36,7 @@ export function ResourceList<Item>({
   const cellStyle = [styles.cell, { paddingHorizontal: useGutter(isWide) }];
   const contentStyle = { paddingTop: spacing.xs, paddingBottom: useBottomClearance() };
   return (
-    <FlashList
+    <FlatList
       data={resource.data ?? []}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <Column style={cellStyle}>{renderItem(item, index)}</Column>}
@@ -54,8 +55,7 @@ export function ResourceList<Item>({
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Otherwise an item that is added at the top would appear above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
     />
   );
 }
