@@ -54,8 +54,8 @@ export function buildConcert(countsByPart) {
 }
 
 /** Without `size`, the stage is unmeasured. */
-export function seatConcert(concert, arrangement, size?) {
+export function seatConcert(concert, arrangement, size?, markers = []) {
   const stage = { ...DEFAULT_STAGE, ...size, isMeasured: Boolean(size) };
   const sections = listStageSections(concert);
-  return seatEveryone({ stage, markers: [] }, { sections, arrangement, createId: randomUUID });
+  return seatEveryone({ stage, markers }, { sections, arrangement, createId: randomUUID });
 }

@@ -4,8 +4,13 @@ import { ARRANGEMENTS, markerSchema } from '../src/contracts/stage';
 import { INSTRUMENTS } from '../src/music/instruments';
 import { suggestArrangement } from '../src/music/seating/arrangements';
 import { describeFit } from '../src/music/stage/fit';
-import { getCentroid, getDistance } from '../src/music/stage/geometry';
-import { isSeat } from '../src/music/stage/markers';
+import {
+  getCentroid,
+  getDistance,
+  getMarkerBox,
+  listOverlappingSeats,
+} from '../src/music/stage/geometry';
+import { createMarker, isSeat } from '../src/music/stage/markers';
 import { listSeats } from '../src/music/stage/seats';
 import { listStageSections } from '../src/music/stage/sections';
 import { buildConcert, ENSEMBLES, seatConcert } from './ensembles';
@@ -84,6 +89,27 @@ describe.each(ARRANGEMENTS)('%s, for 2 to 250 players on any stage', (arrangemen
       );
       expect(overlapping).toEqual([]);
     }));
+
+  test('keeps clear of a piano in any position', () => {
+    const pianoArbitrary = fc.record({
+      x: fc.integer({ min: -8, max: 8 }),
+      y: fc.integer({ min: 1, max: 12 }),
+      rotation: fc.constantFrom(0, 45, 90),
+    });
+    fc.assert(
+      fc.property(
+        concertArbitrary,
+        stageSizeArbitrary,
+        pianoArbitrary,
+        (countsByPart, size, placement) => {
+          const piano = { ...createMarker('piano', 'piano', placement), ...placement };
+          const plan = seatConcert(buildConcert(countsByPart), arrangement, size, [piano]);
+          expect(listOverlappingSeats(plan.markers)).toEqual([]);
+        },
+      ),
+      { numRuns: 30 },
+    );
+  });
 
   test('keeps each section together', () =>
     assertProperty(({ concert, seats }) => {
@@ -177,6 +203,29 @@ test.each(['american', 'german'])('%s puts the odd chair nearer to the audience'
 test('an orchestra of 70 closes up to fit 16 × 9 m', () => {
   const { plan } = seatEnsemble(ENSEMBLES.orchestra, 'american', { width: 16, depth: 9 });
   expect(describeFit(plan)).toEqual({ summary: 'Fits 16 × 9 m', warning: null });
+});
+
+test('the conductor stands behind a piano at the front of the stage', () => {
+  const piano = createMarker('piano', 'piano', { x: 0, y: 1.25 });
+  const { markers } = seatConcert(buildConcert(ENSEMBLES.orchestra), 'american', undefined, [
+    piano,
+  ]);
+  const podium = markers.find(({ kind }) => kind === 'podium');
+  expect(getMarkerBox(podium).minY).toBeGreaterThan(getMarkerBox(piano).maxY);
+});
+
+test('an accompanist sits at the keyboard of a placed piano', () => {
+  const piano = { ...createMarker('piano', 'piano', { x: -3, y: 1.5 }), rotation: 90 };
+  const { markers } = seatConcert(buildConcert(ENSEMBLES.choir), 'choir', undefined, [piano]);
+  expect(markers.filter(({ part }) => part === 'Accompanist')).toMatchObject([
+    { x: -4.45, y: 1.5 },
+  ]);
+});
+
+test('an unmeasured stage stays large enough for its fixtures', () => {
+  const harp = createMarker('harp', 'harp', { x: 5, y: 7 });
+  const plan = seatConcert(buildConcert(ENSEMBLES.quartet), 'chamber', undefined, [harp]);
+  expect(describeFit(plan).warning).toBeNull();
 });
 
 test('a choir takes more rows on a narrow stage', () => {

@@ -151,6 +151,15 @@ describe('late changes', () => {
     expect(copy.markers.map(({ userId }) => userId)).toEqual(expectedUserIds);
   });
 
+  test('a plan that is copied before any chair is filled keeps its names', () => {
+    const unfilledConcert = buildConcert(ENSEMBLES.orchestra);
+    for (const { chairs } of unfilledConcert.programme[0].sections) chairs.fill({ userId: null });
+    const copy = copyPlan(plan, DEFAULT_STAGE, unfilledConcert, randomUUID);
+    expect(copy.markers.map(({ userId }) => userId)).toEqual(
+      plan.markers.map(({ userId }) => userId),
+    );
+  });
+
   test('a copied plan keeps the size of a measured stage', () => {
     const stage = { ...DEFAULT_STAGE, width: 20, isMeasured: true };
     expect(copyPlan(plan, stage, concert, randomUUID).stage.width).toBe(20);

@@ -10,6 +10,8 @@ const DESK_PARTNER_SPACING = 0.78;
 const SECTION_GAP = 0.15;
 /** A larger row starts further back, where the arcs are longer. */
 const MAX_ROW_ARC_COUNT = 8;
+/** The metres of arc between the points at which a span is tested for obstacles. */
+const OBSTACLE_TEST_STEP = 0.2;
 
 interface Span {
   arcIndex: number;
@@ -17,8 +19,12 @@ interface Span {
   endAngle: number;
 }
 
+/** True when a seat at `point` would be too close to an obstacle, such as a piano. */
+export type ObstacleTest = (point: Point) => boolean;
+
 export interface ArcLayout {
   firstRadius: number;
+  isObstructed: ObstacleTest;
   reservedSpans: Span[];
   /** The seat positions of each section so far, in rank order. */
   pointsBySection: Map<SeatingSection, Point[]>;
@@ -46,12 +52,16 @@ function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
-export function createArcLayout(firstRadius: number): ArcLayout {
-  return { firstRadius, reservedSpans: [], pointsBySection: new Map() };
+export function createArcLayout(firstRadius: number, isObstructed: ObstacleTest): ArcLayout {
+  return { firstRadius, isObstructed, reservedSpans: [], pointsBySection: new Map() };
 }
 
 export function getArcRadius({ firstRadius }: ArcLayout, arcIndex: number): number {
   return firstRadius + arcIndex * ARC_SPACING;
+}
+
+function getArcPoint(radius: number, angle: number): Point {
+  return { x: -radius * Math.cos(angle), y: radius * Math.sin(angle) };
 }
 
 /** A desk is one player or, in a section that shares stands, a pair. */
@@ -60,12 +70,16 @@ export function countRemainingDesks(layout: ArcLayout, section: SeatingSection):
   return Math.ceil((section.players.length - seatedCount) / section.playersPerDesk);
 }
 
-/** Seats the next `deskCount` desks of `section` evenly across `span`, and reserves it. */
+/**
+ * Seats the next `deskCount` desks of `section` evenly across `span`, and reserves it. A position
+ * that `isObstructed` rejects is skipped, which leaves a desk for a later arc.
+ */
 export function positionDesks(
   layout: ArcLayout,
   { section, isReversed }: RowSection,
   deskCount: number,
   span: Span,
+  isObstructed: ObstacleTest = () => false,
 ): void {
   const radius = getArcRadius(layout, span.arcIndex);
   const deskAngle = (span.endAngle - span.startAngle) / deskCount;
@@ -77,9 +91,8 @@ export function positionDesks(
     const inwardAngle = ((angle <= Math.PI / 2 ? 1 : -1) * DESK_PARTNER_SPACING) / 2 / radius;
     const angles =
       section.playersPerDesk === 2 ? [angle - inwardAngle, angle + inwardAngle] : [angle];
-    points.push(
-      ...angles.map((value) => ({ x: -radius * Math.cos(value), y: radius * Math.sin(value) })),
-    );
+    const deskPoints = angles.map((value) => getArcPoint(radius, value));
+    if (!deskPoints.some(isObstructed)) points.push(...deskPoints);
   }
   layout.pointsBySection.set(section, points.slice(0, section.players.length));
   layout.reservedSpans.push(span);
@@ -125,6 +138,16 @@ function isSpanFree({ reservedSpans }: ArcLayout, span: Span, arcCount: number):
   });
 }
 
+function isSpanObstructed(layout: ArcLayout, span: Span, arcCount: number): boolean {
+  for (let arcIndex = span.arcIndex; arcIndex < span.arcIndex + arcCount; arcIndex++) {
+    const radius = getArcRadius(layout, arcIndex);
+    for (let angle = span.startAngle; angle < span.endAngle; angle += OBSTACLE_TEST_STEP / radius) {
+      if (layout.isObstructed(getArcPoint(radius, angle))) return true;
+    }
+  }
+  return false;
+}
+
 function findRowSpan(
   layout: ArcLayout,
   row: RowSection[],
@@ -142,7 +165,9 @@ function findRowSpan(
     const rowAngle = clamp(toRadians(maxAngle), minAngle, minAngle * maxStretch);
     const startAngle = toRadians(angle) - rowAngle * { start: 0, centre: 0.5, end: 1 }[anchor];
     const span = { arcIndex, startAngle, endAngle: startAngle + rowAngle };
-    if (isSpanFree(layout, span, arcCount)) return { ...span, arcCount };
+    if (isSpanFree(layout, span, arcCount) && !isSpanObstructed(layout, span, arcCount)) {
+      return { ...span, arcCount };
+    }
   }
 }
 

@@ -1,4 +1,5 @@
 import { clamp, sumBy } from '../../rules/numbers';
+import { GRID_STEP } from '../stage/geometry';
 import type { ArcLayout } from './arcs';
 import type { SeatingSection } from './roles';
 
@@ -44,6 +45,8 @@ export function positionChoirRows(
     const x = (column + 0.5 + stagger) * SINGER_SPACING - halfWidth;
     return { row, x, y: frontY + row * ROW_SPACING - getCurveOffset(x) };
   });
+  while (slots.some(layout.isObstructed)) for (const slot of slots) slot.y += GRID_STEP;
+
   for (const section of sections) {
     const sectionSlots = slots.splice(0, section.players.length);
     sectionSlots.sort((first, second) => first.row - second.row || first.x - second.x);

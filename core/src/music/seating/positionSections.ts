@@ -1,5 +1,12 @@
 import type { Point } from '../stage/geometry';
-import { type ArcLayout, createArcLayout, measureRow, positionRow, type RowSection } from './arcs';
+import {
+  type ArcLayout,
+  createArcLayout,
+  measureRow,
+  type ObstacleTest,
+  positionRow,
+  type RowSection,
+} from './arcs';
 import type { ArrangementRule, RowRule } from './arrangements';
 import { positionChoirRows } from './choirRows';
 import type { SeatingSection } from './roles';
@@ -61,8 +68,9 @@ export function positionSections(
   sections: SeatingSection[],
   rule: ArrangementRule,
   choirRowCount: number,
+  isObstructed: ObstacleTest,
 ): Map<SeatingSection, Point[]> {
-  const layout = createArcLayout(getFirstRadius(sections, rule));
+  const layout = createArcLayout(getFirstRadius(sections, rule), isObstructed);
   const listRemainingSections = (): SeatingSection[] =>
     sections.filter((section) => !layout.pointsBySection.has(section));
 

@@ -1,16 +1,6 @@
-import { type Arrangement, type Marker, MAX_STAGE_LENGTH, type Stage } from '../../contracts/stage';
-import { clamp, sumBy } from '../../rules/numbers';
-import { roundUpToHalfMetre } from '../stage/fit';
-import {
-  type Box,
-  getBoxSize,
-  getMarkerBox,
-  listOffStageMarkers,
-  mergeBoxes,
-  type Point,
-  roundPoint,
-  type Size,
-} from '../stage/geometry';
+import type { Arrangement, Marker } from '../../contracts/stage';
+import { sumBy } from '../../rules/numbers';
+import { getRotationVector, listOffStageMarkers, ORIGIN, type Point } from '../stage/geometry';
 import { createMarker, isSeat, SINGER_SIZE } from '../stage/markers';
 import type { StagePlan } from '../stage/plan';
 import type { StageSection } from '../stage/sections';
@@ -18,11 +8,12 @@ import { ARRANGEMENT_RULES } from './arrangements';
 import { listRowCounts } from './choirRows';
 import { positionSections } from './positionSections';
 import { createSeatingSection, type SeatingSection } from './roles';
+import { addLayout } from './stagePlacement';
 
 /** The usual spacing, then the closest at which markers still cannot overlap. */
 const SPACING_FACTORS = [1, 0.92];
-const EDGE_MARGIN = 0.6;
-const MIN_UNMEASURED_SIZE: Size = { width: 6, depth: 4 };
+/** From a piano's keyboard to the centre of its player's seat. */
+const PIANIST_DISTANCE = 0.45;
 
 interface SeatingRequest {
   sections: StageSection[];
@@ -30,11 +21,15 @@ interface SeatingRequest {
   createId: () => string;
 }
 
+function scalePoint({ x, y }: Point, factor: number): Point {
+  return { x: x * factor, y: y * factor };
+}
+
 /** The seats have no ids yet, because most candidate layouts are discarded. */
 function createSeats(pointsBySection: Map<SeatingSection, Point[]>, spacing: number): Marker[] {
   return Array.from(pointsBySection).flatMap(([{ part, role, players }, points]) =>
-    points.map(({ x, y }, index) => ({
-      ...createMarker('', 'seat', { x: x * spacing, y: y * spacing }),
+    points.map((point, index) => ({
+      ...createMarker('', 'seat', scalePoint(point, spacing)),
       ...(role === 'voice' && SINGER_SIZE),
       part,
       rank: index + 1,
@@ -43,38 +38,22 @@ function createSeats(pointsBySection: Map<SeatingSection, Point[]>, spacing: num
   );
 }
 
-function sizeStageAround(box: Box): Size {
-  const getLength = (metres: number, min: number): number =>
-    clamp(roundUpToHalfMetre(metres + 2 * EDGE_MARGIN), min, MAX_STAGE_LENGTH);
-  return {
-    width: getLength(2 * Math.max(-box.minX, box.maxX), MIN_UNMEASURED_SIZE.width),
-    depth: getLength(box.maxY - box.minY, MIN_UNMEASURED_SIZE.depth),
-  };
-}
-
-/** Moves `markers` near the front edge, with the conductor as close to the centre line as fits. */
-function fitToStage(markers: Marker[], currentStage: Stage): StagePlan {
-  const box = mergeBoxes(markers.map(getMarkerBox));
-  const stage = { ...currentStage, ...(!currentStage.isMeasured && sizeStageAround(box)) };
-  const { width, depth } = getBoxSize(box);
-  const centringX = -(box.minX + box.maxX) / 2;
-  const maxOffsetX = Math.max(0, (stage.width - width) / 2 - EDGE_MARGIN);
-  const offset = {
-    x: clamp(0, centringX - maxOffsetX, centringX + maxOffsetX),
-    y: clamp((stage.depth - depth) / 2, 0, EDGE_MARGIN) - box.minY,
-  };
-  return {
-    stage,
-    markers: markers.map((marker) => ({
-      ...marker,
-      ...roundPoint({ x: marker.x + offset.x, y: marker.y + offset.y }),
-    })),
-  };
+/** Puts a sole pianist or accompanist at the keyboard of the first piano among `fixtures`. */
+function positionPianist(
+  sections: SeatingSection[],
+  fixtures: Marker[],
+): Map<SeatingSection, Point[]> {
+  const piano = fixtures.find(({ kind }) => kind === 'piano');
+  const section = sections.find(({ instrument }) => instrument?.id === 'piano');
+  if (!piano || section?.players.length !== 1) return new Map();
+  const { cos, sin } = getRotationVector(piano);
+  const distance = piano.depth / 2 + PIANIST_DISTANCE;
+  return new Map([[section, [{ x: piano.x - sin * distance, y: piano.y - cos * distance }]]]);
 }
 
 /**
- * Replaces the seats of `plan` and positions its podium; other fixtures stay. On a measured stage
- * it tries shallower rows and closer spacing, and keeps the layout that fits best.
+ * Replaces the seats of `plan` and positions its podium, clear of its pianos and harps. On a
+ * measured stage it tries shallower rows and closer spacing, and keeps the layout that fits best.
  */
 export function seatEveryone(
   plan: StagePlan,
@@ -86,28 +65,39 @@ export function seatEveryone(
   const singerCount = sumBy(sections, ({ role, players }) =>
     role === 'voice' ? players.length : 0,
   );
-  const origin = { x: 0, y: 0 };
   const podium =
     plan.markers.find(({ kind }) => kind === 'podium') ??
-    createMarker(createId(), 'podium', origin);
-  const podiums = rule.hasPodium ? [{ ...podium, ...origin }] : [];
+    createMarker(createId(), 'podium', ORIGIN);
+  const podiums = rule.hasPodium ? [{ ...podium, ...ORIGIN }] : [];
+  const fixtures = plan.markers.filter((marker) => !isSeat(marker) && marker !== podium);
+  const pianistPoints = positionPianist(sections, fixtures);
+  const otherSections = sections.filter((section) => !pianistPoints.has(section));
+  const basePlan = {
+    stage: { ...plan.stage, arrangement },
+    markers: [...fixtures, ...createSeats(pianistPoints, 1)],
+  };
 
   const rules = rule.shallowRows ? [rule, { ...rule, rows: rule.shallowRows }] : [rule];
-  const placements = listRowCounts(singerCount).flatMap((rowCount) =>
-    rules.map((variant) => positionSections(sections, variant, rowCount)),
-  );
   const { stage, markers } = SPACING_FACTORS.flatMap((spacing) =>
-    placements.map((placement) => {
-      const layout = fitToStage([...podiums, ...createSeats(placement, spacing)], plan.stage);
-      return { ...layout, offStageCount: listOffStageMarkers(layout.markers, layout.stage).length };
-    }),
-  ).reduce((best, layout) => (layout.offStageCount < best.offStageCount ? layout : best));
+    listRowCounts(singerCount).flatMap((rowCount) =>
+      rules.map((variant) =>
+        addLayout(basePlan, (isObstructed) => {
+          const pointsBySection = positionSections(otherSections, variant, rowCount, (point) =>
+            isObstructed(scalePoint(point, spacing)),
+          );
+          return [...podiums, ...createSeats(pointsBySection, spacing)];
+        }),
+      ),
+    ),
+  )
+    .map((layout) => ({
+      ...layout,
+      offStageCount: listOffStageMarkers(layout.markers, layout.stage).length,
+    }))
+    .reduce((best, layout) => (layout.offStageCount < best.offStageCount ? layout : best));
 
   return {
-    stage: { ...stage, arrangement },
-    markers: [
-      ...plan.markers.filter((marker) => !isSeat(marker) && marker !== podium),
-      ...markers.map((marker) => (isSeat(marker) ? { ...marker, id: createId() } : marker)),
-    ],
+    stage,
+    markers: markers.map((marker) => (isSeat(marker) ? { ...marker, id: createId() } : marker)),
   };
 }

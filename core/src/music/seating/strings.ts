@@ -48,7 +48,8 @@ export function positionStringQuadrant(
       const to = from + deskCount * deskAngle;
       const [startAngle, endAngle] = side === 'left' ? [from, to] : [Math.PI - to, Math.PI - from];
       const span = { arcIndex, startAngle, endAngle };
-      positionDesks(layout, { section, isReversed: side === 'right' }, deskCount, span);
+      const rowSection = { section, isReversed: side === 'right' };
+      positionDesks(layout, rowSection, deskCount, span, layout.isObstructed);
     };
     if (outer && outerCount > 0) positionSection(outer, outerCount, 0);
     if (inner && innerCount > 0) {

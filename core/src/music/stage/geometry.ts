@@ -20,6 +20,8 @@ export interface Box {
   maxY: number;
 }
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
@@ -75,7 +77,7 @@ export function getCentroid(points: Point[]): Point {
   };
 }
 
-function getRotationVector({ rotation }: Marker): { cos: number; sin: number } {
+export function getRotationVector({ rotation }: Marker): { cos: number; sin: number } {
   const radians = (rotation * Math.PI) / 180;
   return { cos: Math.cos(radians), sin: Math.sin(radians) };
 }
@@ -100,7 +102,7 @@ export function getDistanceToMarker(point: Point, marker: Marker): number {
 }
 
 /** Seats may lie on a riser or within the percussion, and text takes no floor space. */
-function isSolid({ kind }: Marker): boolean {
+export function isSolid({ kind }: Marker): boolean {
   return kind !== 'riser' && kind !== 'percussion' && kind !== 'text';
 }
 

@@ -7,6 +7,7 @@ import {
   getDistance,
   getMarkerBox,
   mergeBoxes,
+  ORIGIN,
   type Point,
   projectPoint,
 } from './geometry';
@@ -151,10 +152,7 @@ export function buildScene(
   const fixtures = plan.markers
     .filter((marker) => !isSeat(marker))
     .sort((first, second) => getMarkerLayer(first) - getMarkerLayer(second));
-  const stands = positionStands(
-    seats,
-    fixtures.find(({ kind }) => kind === 'podium') ?? { x: 0, y: 0 },
-  );
+  const stands = positionStands(seats, fixtures.find(({ kind }) => kind === 'podium') ?? ORIGIN);
   const scaleBar = positionScaleBar(plan, labelSize);
   const captions = [...positionCaptions(fixtures, labelSize), scaleBar.caption];
   const obstacles = [

@@ -1,5 +1,6 @@
 import type { Player } from '../../contracts/chairs';
 import type { Arrangement } from '../../contracts/stage';
+import { fillSections, listHolderIds } from '../chairAssignment';
 import type { Instrument } from '../instruments';
 import { buildLineup, listPlayedParts, type Staffing } from '../lineup';
 import { getPartInstrument } from '../parts';
@@ -36,6 +37,19 @@ function listAssignedSections(staffing: Staffing): Omit<StageSection, 'instrumen
   });
 }
 
+/** While nobody holds a chair, previews "Fill from roster", so that a plan gets its names. */
+function fillUnassignedProgramme(staffing: Staffing): Staffing {
+  const { programme } = staffing;
+  if (programme.some(({ sections }) => listHolderIds(sections).length > 0)) return staffing;
+  return {
+    ...staffing,
+    programme: programme.map(({ id, sections }) => ({
+      id,
+      sections: fillSections(sections, staffing),
+    })),
+  };
+}
+
 function listRosterSections({ parts, players }: Staffing): Omit<StageSection, 'instrument'>[] {
   const available = players.filter(({ isCalled, answer }) => isCalled && answer !== 'no');
   return parts.map(({ name }) => ({
@@ -46,7 +60,7 @@ function listRosterSections({ parts, players }: Staffing): Omit<StageSection, 'i
 
 /** The chairs of the programme or, while it has none, the members who have not said no. */
 export function listStageSections(staffing: Staffing): StageSection[] {
-  const assignedSections = listAssignedSections(staffing);
+  const assignedSections = listAssignedSections(fillUnassignedProgramme(staffing));
   return (assignedSections.length > 0 ? assignedSections : listRosterSections(staffing))
     .map((section) => ({ ...section, instrument: getPartInstrument(staffing.parts, section.part) }))
     .filter(({ instrument, players }) => instrument?.id !== 'conductor' && players.length > 0);

@@ -1,4 +1,4 @@
-import { type Point, projectPoint, snapToGrid } from '@ripieno/core/music/stage/geometry';
+import { ORIGIN, type Point, projectPoint, snapToGrid } from '@ripieno/core/music/stage/geometry';
 import { findMarkerAt } from '@ripieno/core/music/stage/markers';
 import { useRef, useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
@@ -10,7 +10,6 @@ import type { StageCanvasState } from './useStageCanvas';
 const TAP_TOLERANCE = 16;
 const DRAG_TOLERANCE = 8;
 const DRAG_THRESHOLD = 6;
-const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Points and offsets are in stage coordinates. */
 export interface MarkerDrop {
