@@ -13,7 +13,9 @@ export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const renderBanner = ({ props, isVisible }: ToastConfigParams<BannerProps>): ReactNode =>
     isVisible && (
-      <View style={{ width: '100%', paddingHorizontal }}>
+      <View
+        style={[styles.toast, !props.action && styles.transparentToTouch, { paddingHorizontal }]}
+      >
         <Banner {...props} tone="onSolid" />
       </View>
     );
@@ -34,4 +36,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
+  toast: { width: '100%' },
+  // A toast without an action must not block the row or sheet underneath.
+  transparentToTouch: { pointerEvents: 'none' },
 });
