@@ -57,8 +57,6 @@ async function openReader() {
   await findPage(/^Page 1,/);
   fireEvent.press(screen.getByRole('button', { name: 'Mark' }));
   await screen.findByRole('radio', { name: 'Pen' });
-  // Gesture Handler takes over new callbacks in an immediate.
-  await new Promise(setImmediate);
 }
 
 beforeEach(async () => {
@@ -136,6 +134,21 @@ test('a stroke is sent alone, in fractions of the page, and the page is not read
   const [{ body }] = standIn.listRequests(endpoints.saveInkEdit);
   expect(body.add.map(({ points }) => points.flat())).toEqual([[0.25, 0.5, 0.5, 0.5]]);
   expect(standIn.listRequests(endpoints.listAnnotations)).toEqual([]);
+});
+
+test('a mark made immediately after a tool change uses the new tool', async () => {
+  fireEvent.press(screen.getByRole('radio', { name: 'Up-bow' }));
+  drawLine();
+  await waitFor(() => expect(standIn.listRequests(endpoints.saveInkEdit)).toHaveLength(1));
+
+  const [{ body }] = standIn.listRequests(endpoints.saveInkEdit);
+  expect(body.add).toMatchObject([{ stamp: 'upBow' }]);
+});
+
+test('a mark made immediately after a turn lands on the new page', async () => {
+  act(() => pressKey({ key: 'PageDown' }));
+  drawLine();
+  expect(await findPage('Page 2, 1 mark')).toBeOnTheScreen();
 });
 
 test('a line in progress is saved when the app leaves the foreground', async () => {

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import { useDragScroller } from './DragScrollView';
@@ -54,7 +55,8 @@ function MoveButtons({ label, index, rowCount, onMove }: ReorderRowProps): React
 
 /** One row of a `ReorderList`. */
 export function ReorderRow(props: ReorderRowProps): ReactNode {
-  const { label, index, rowCount, isDragged, shiftY, isExpanded, onDrag, onDrop } = props;
+  const { label, index, rowCount, isDragged, shiftY, isExpanded, onDrag } = props;
+  const onDrop = useLatestCallback(props.onDrop);
   const styles = useStyles();
   const translationY = useSharedValue(0);
   // A browser follows the release of a dragged handle with a click, which must not count as a tap.

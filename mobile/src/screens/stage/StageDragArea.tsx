@@ -3,6 +3,7 @@ import { createContext, type ReactNode, type RefObject, useContext, useRef, useS
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { Icon, type IconName } from '../../components/Icon';
 import { radii } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
@@ -91,6 +92,7 @@ export function DragSource({
   const dragArea = useContext(DragAreaContext);
   // A browser follows the release of a drag with a click, which must not count as a tap.
   const [isDragging, setDragging] = useState(false);
+  const handleDrop = useLatestCallback(onPlace);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .onStart(({ absoluteX, absoluteY }) => {
@@ -100,7 +102,7 @@ export function DragSource({
     })
     .onUpdate(({ absoluteX, absoluteY }) => dragArea?.moveDrag({ x: absoluteX, y: absoluteY }))
     .onEnd(({ absoluteX, absoluteY }, isCompleted) => {
-      dragArea?.endDrag(isCompleted ? { x: absoluteX, y: absoluteY } : null, onPlace);
+      dragArea?.endDrag(isCompleted ? { x: absoluteX, y: absoluteY } : null, handleDrop);
       setTimeout(() => setDragging(false));
     });
 

@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type TouchData } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type GestureTouchEvent,
+  type TouchData,
+} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { createGestureTracker, type GestureTargets, type Pointer } from './pointerGestures';
 import { useBrowserEvents, useStylusTest } from './pointerInput';
 
@@ -39,20 +45,24 @@ export function GestureSurface({
     };
   }, [tracker]);
 
+  // Gesture Handler replaces its callbacks some time after a render. Until then, a plain closure
+  // would mark with the previous tool, or on the previous page.
+  const handleTouchesDown = useLatestCallback((event: GestureTouchEvent) => {
+    const isFirstContact = event.allTouches.length === event.changedTouches.length;
+    if (isFirstContact) tracker.cancelPointers();
+    const isStylus = isStylusEvent(event);
+    if (isStylus) onStylusDown();
+    for (const touch of event.changedTouches) {
+      tracker.addPointer(toPointer(touch), isStylus, targets);
+    }
+  });
+
   // Only the raw touches are used: they have no touch slop, so a dot or a fingering is kept whole.
   const gesture = Gesture.Pan()
     .withTestId('score')
     .minDistance(0)
     .runOnJS(true)
-    .onTouchesDown((event) => {
-      const isFirstContact = event.allTouches.length === event.changedTouches.length;
-      if (isFirstContact) tracker.cancelPointers();
-      const isStylus = isStylusEvent(event);
-      if (isStylus) onStylusDown();
-      for (const touch of event.changedTouches) {
-        tracker.addPointer(toPointer(touch), isStylus, targets);
-      }
-    })
+    .onTouchesDown(handleTouchesDown)
     .onTouchesMove((event) => tracker.movePointers(event.changedTouches.map(toPointer)))
     .onTouchesUp((event) => {
       for (const touch of event.changedTouches) tracker.removePointer(toPointer(touch));

@@ -3,6 +3,7 @@ import { findMarkerAt } from '@ripieno/core/music/stage/markers';
 import { useRef, useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { listSceneMarkers } from './StageDrawing';
 import type { StageCanvasState } from './useStageCanvas';
 
@@ -65,13 +66,35 @@ export function useCanvasGesture(
     return { x: position.x - anchor.x, y: position.y - anchor.y };
   }
 
+  // Gesture Handler replaces its callbacks some time after a render. Until then, a plain closure
+  // would act on the previous scene and selection.
+  const handleTap = useLatestCallback((canvasPoint: Point) => {
+    const marker = findMarker(viewport.toScenePoint(canvasPoint), TAP_TOLERANCE);
+    onTap(marker?.id, toStagePoint(canvasPoint));
+  });
+
+  const handlePanStart = useLatestCallback(() => {
+    const startPoint = viewport.toScenePoint(touchDownRef.current);
+    const anchor = onDrop && findMarker(startPoint, DRAG_TOLERANCE);
+    if (!anchor) return;
+    dragOffset.set(ORIGIN);
+    const markerIds = selectedIds.includes(anchor.id) ? selectedIds : [anchor.id];
+    setDrag({ markerIds, anchor, startPoint });
+  });
+
+  const handlePanEnd = useLatestCallback((canvasPoint: Point, isCompleted: boolean) => {
+    const drag = dragRef.current;
+    setDrag(null);
+    if (!drag || !isCompleted) return;
+    const offset = projectPoint(getDragOffset(drag, canvasPoint), scene.view);
+    onDrop?.({ markerIds: drag.markerIds, offset });
+  });
+
   const tap = Gesture.Tap()
     .withTestId('stage-tap')
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart((event) =>
-      onTap(findMarker(viewport.toScenePoint(event), TAP_TOLERANCE)?.id, toStagePoint(event)),
-    );
+    .onStart(handleTap);
 
   /* eslint-disable react-hooks/refs -- A gesture builder stores its callbacks and never calls them during render. */
   const pan = Gesture.Pan()
@@ -80,25 +103,12 @@ export function useCanvasGesture(
     .minDistance(DRAG_THRESHOLD)
     .maxPointers(1)
     .onBegin(({ x, y }) => (touchDownRef.current = { x, y }))
-    .onStart(() => {
-      const startPoint = viewport.toScenePoint(touchDownRef.current);
-      const anchor = onDrop && findMarker(startPoint, DRAG_TOLERANCE);
-      if (!anchor) return;
-      dragOffset.set(ORIGIN);
-      const markerIds = selectedIds.includes(anchor.id) ? selectedIds : [anchor.id];
-      setDrag({ markerIds, anchor, startPoint });
-    })
+    .onStart(handlePanStart)
     .onChange((event) => {
       if (dragRef.current) dragOffset.set(getDragOffset(dragRef.current, event));
       else viewport.panBy({ x: event.changeX, y: event.changeY });
     })
-    .onEnd((event, isCompleted) => {
-      const drag = dragRef.current;
-      setDrag(null);
-      if (!drag || !isCompleted) return;
-      const offset = projectPoint(getDragOffset(drag, event), scene.view);
-      onDrop?.({ markerIds: drag.markerIds, offset });
-    });
+    .onEnd(handlePanEnd);
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
