@@ -10,6 +10,20 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // Each of these would start a renderer for the address bar of every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Playwright disables these too.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 function findChromium(): string {
@@ -22,10 +36,11 @@ function findChromium(): string {
 
 export const launchOptions: LaunchOptions = {
   executablePath: findChromium(),
-  // Only loopback resolves, so neither the browser nor the app can reach another host.
   args: [
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-gpu',
     '--disable-quic',
+    // Only loopback resolves, so neither the browser nor the app can reach another host.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
 };
