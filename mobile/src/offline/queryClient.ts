@@ -6,6 +6,7 @@ import {
 import type { Topic } from '@ripieno/core/contracts/topics';
 import {
   type InfiniteData,
+  matchQuery,
   QueryClient,
   type QueryFilters,
   type QueryKey,
@@ -46,8 +47,12 @@ function getEndpointFilters(endpoint: JsonEndpoint, params: PathParams = {}): Qu
 }
 
 async function invalidateQueries(filters: QueryFilters): Promise<void> {
-  // Invalidation alone would reuse a first fetch that started before the change.
-  await queryClient.cancelQueries(filters);
+  // Invalidation restarts the fetch of an active query that has data, and whoever awaits that fetch
+  // then awaits the new one. Any other fetch would keep running and deliver an outdated response.
+  await queryClient.cancelQueries({
+    predicate: (query) =>
+      matchQuery(filters, query) && (!query.isActive() || query.state.data === undefined),
+  });
   await queryClient.invalidateQueries(filters);
 }
 
