@@ -11,6 +11,7 @@ import { activateMembership } from '../members/membership';
 import { consumeThrottle, type Throttle } from '../shared/throttle';
 import { generateInviteCode } from './inviteCodes';
 import { assertCurrency, assertTimeZone } from './locale';
+import { getMyGroup } from './myGroups';
 
 const GROUP_THROTTLE: Throttle = {
   name: 'new-group',
@@ -18,7 +19,6 @@ const GROUP_THROTTLE: Throttle = {
   windowMinutes: 60,
   message: 'You have created a lot of groups. Try again in an hour.',
 };
-import { getMyGroup } from './myGroups';
 
 export async function createGroup(
   context: Context,

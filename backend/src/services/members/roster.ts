@@ -1,6 +1,6 @@
 import type { Page } from '@ripieno/core/contracts/common';
 import type { Membership } from '@ripieno/core/contracts/members';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { defineColumnarQuery, getCell, toIsoText } from '../../db/columnarQuery';
 import { users } from '../../db/schema/accounts';
@@ -9,21 +9,23 @@ import { NotFoundError } from '../../errors';
 import { buildSinglePage } from '../shared/pagination';
 import { isActiveMemberOf } from './access';
 
+const membershipColumns = {
+  id: memberships.id,
+  groupId: memberships.groupId,
+  userId: memberships.userId,
+  displayName: users.displayName,
+  avatarRef: users.avatarRef,
+  role: memberships.role,
+  part: memberships.part,
+  status: memberships.status,
+  isGuest: memberships.isGuest,
+  isGuestReviewDue: memberships.isGuestReviewDue,
+  joinedAt: toIsoText(memberships.joinedAt).mapWith(String),
+};
+
 const readRoster = defineColumnarQuery<Membership>({
   name: 'list_members',
-  columns: {
-    id: memberships.id,
-    groupId: memberships.groupId,
-    userId: memberships.userId,
-    displayName: users.displayName,
-    avatarRef: users.avatarRef,
-    role: memberships.role,
-    part: memberships.part,
-    status: memberships.status,
-    isGuest: memberships.isGuest,
-    isGuestReviewDue: memberships.isGuestReviewDue,
-    joinedAt: toIsoText(memberships.joinedAt),
-  },
+  columns: membershipColumns,
   buildQuery: (selection) =>
     selection
       .from(memberships)
@@ -49,13 +51,25 @@ export async function listMembers({ db }: Context, groupId: string): Promise<Pag
   return buildSinglePage(await readRoster(db, { groupId }));
 }
 
+export async function findMembership(
+  { db }: Context,
+  groupId: string,
+  userId: string,
+): Promise<Membership | undefined> {
+  const [membership] = await db
+    .select(membershipColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(isActiveMemberOf(groupId), eq(memberships.userId, userId)));
+  return membership;
+}
+
 export async function getMembership(
   context: Context,
   groupId: string,
   userId: string,
 ): Promise<Membership> {
-  const { items } = await listMembers(context, groupId);
-  const membership = items.find((item) => item.userId === userId);
+  const membership = await findMembership(context, groupId, userId);
   if (!membership) throw new NotFoundError('member');
   return membership;
 }

@@ -14,7 +14,7 @@ import { resolvePartName } from '../groups/parts';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { listManagerIds } from '../members/access';
 import { buildInvitation } from '../members/joinGroup';
-import { listMembers } from '../members/roster';
+import { findMembership } from '../members/roster';
 import { consumeThrottle, type Throttle } from '../shared/throttle';
 import { getApplication } from './readApplications';
 import { getNoticeRow } from './readNotices';
@@ -63,8 +63,8 @@ export async function createApplication(
 
   return runTransaction(context, async (transaction) => {
     await lockGroup(transaction, groupId);
-    const { items: members } = await listMembers(transaction, groupId);
-    if (members.some((member) => member.userId === userId && !member.isGuest)) {
+    const membership = await findMembership(transaction, groupId, userId);
+    if (membership && !membership.isGuest) {
       throw new RuleError('already_member', 'You are already a member of this group.');
     }
     if (noticeId) await assertNoticeOpen(transaction, groupId, noticeId);
