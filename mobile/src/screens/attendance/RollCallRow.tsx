@@ -111,8 +111,6 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   cardTop: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   cardBottom: {
-    // FlashList ignores a one-pixel difference in row height, which would show as a gap.
-    marginBottom: -1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
