@@ -6,7 +6,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MARK_ACCENT_COLOR } from '../theme/mark';
 import { MIN_TARGET_SIZE, radii, spacing, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -17,6 +17,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_DOT_COUNT = 3;
+/** Below this window width, seven full touch targets fit only if the card extends into the gutters. */
+const NARROW_WINDOW_WIDTH = 360;
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.4;
 
@@ -115,11 +117,12 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
 /** A card with one month's days. */
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { month, onMonthChange, maxDate } = props;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const weeks = listWeeks(month);
   const shiftMonth = (count: number): string =>
     format(addMonths(parseISO(month), count), 'yyyy-MM');
   return (
-    <Card style={styles.card}>
+    <Card style={isNarrow ? styles.narrowCard : styles.card}>
       <Row justify="space-between" style={styles.header}>
         <RoundButton
           icon="chevron-back"
@@ -171,7 +174,8 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm },
-  header: { paddingHorizontal: spacing.xs },
+  narrowCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
+  header: { paddingHorizontal: spacing.sm },
   cell: { flex: 1, padding: 2 },
   day: {
     minHeight: MIN_TARGET_SIZE,
