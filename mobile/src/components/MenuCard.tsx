@@ -17,6 +17,16 @@ export interface MenuItem {
   onPress: () => unknown;
 }
 
+export function MenuRow({ icon, tone, count, ...rowProps }: MenuItem): ReactNode {
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={count ? <Badge tone="warning" label={`${count} waiting`} /> : undefined}
+      {...rowProps}
+    />
+  );
+}
+
 interface MenuCardProps {
   heading?: string;
   tone?: Tone;
@@ -24,20 +34,15 @@ interface MenuCardProps {
   items: (MenuItem | false)[];
 }
 
-export function MenuCard({ heading, tone: defaultTone, items }: MenuCardProps): ReactNode {
+export function MenuCard({ heading, tone, items }: MenuCardProps): ReactNode {
   const visibleItems = items.filter((item) => item !== false);
   if (visibleItems.length === 0) return null;
   return (
     <>
       {heading ? <SectionHeading title={heading} /> : null}
       <ListCard>
-        {visibleItems.map(({ icon, tone = defaultTone, count, ...row }) => (
-          <ListRow
-            key={row.title}
-            leading={<IconTile icon={icon} tone={tone} />}
-            trailing={count ? <Badge tone="warning" label={`${count} waiting`} /> : undefined}
-            {...row}
-          />
+        {visibleItems.map((item) => (
+          <MenuRow key={item.title} tone={tone} {...item} />
         ))}
       </ListCard>
     </>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Resource } from '../../offline/queries';
 import { ResourceView } from '../states/ResourceView';
-import type { FrameProps } from './ScreenFrame';
-import { ScrollFrame } from './ScrollFrame';
+import { ScrollFrame, type ScrollFrameProps } from './ScrollFrame';
 
-interface DetailFrameProps<Data> extends FrameProps {
+interface DetailFrameProps<Data> extends Omit<ScrollFrameProps, 'onRefresh' | 'children'> {
   resource: Resource<Data>;
   children: (data: Data) => ReactNode;
 }

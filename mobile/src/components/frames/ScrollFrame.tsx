@@ -6,14 +6,21 @@ import { spacing } from '../../theme/tokens';
 import { DragScrollView } from '../DragScrollView';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 
-interface ScrollFrameProps extends FrameProps {
+export interface ScrollFrameProps extends FrameProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** A new value scrolls back to the top. A screen with tabs passes the selected tab. */
+  contentKey?: string;
   children: ReactNode;
 }
 
 /** A scrolling, centred column with a gap between its children. */
-export function ScrollFrame({ onRefresh, children, ...frameProps }: ScrollFrameProps): ReactNode {
+export function ScrollFrame({
+  onRefresh,
+  contentKey,
+  children,
+  ...frameProps
+}: ScrollFrameProps): ReactNode {
   const refresh = useAction(onRefresh);
   const contentStyle = {
     flexGrow: 1,
@@ -26,6 +33,7 @@ export function ScrollFrame({ onRefresh, children, ...frameProps }: ScrollFrameP
     <ScreenFrame {...frameProps}>
       {/* Focusable, so that a keyboard can scroll content that holds no control. */}
       <DragScrollView
+        key={contentKey}
         tabIndex={0}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"

@@ -109,7 +109,7 @@ function GroupAttendance({ group }: { group: Group }): ReactNode {
     </>
   );
   return (
-    <ScrollFrame header={header} onRefresh={refetchAttendance} isWide>
+    <ScrollFrame header={header} onRefresh={refetchAttendance} contentKey={tab} isWide>
       <PeriodPicker today={today} value={period} onChange={setPeriod} />
       {tab === 'own' ? (
         <OwnPane groupId={group.id} period={period} />

@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DuesExportTable, DuesItem, DuesReport } from '@ripieno/core/contracts/dues';
+import type { DuesItem, DuesReport } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { toOptions } from '../../components/fields/option';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
-import { RoundButton } from '../../components/RoundButton';
+import { MenuButton } from '../../components/MenuButton';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { Column } from '../../components/Stack';
 import { Placeholder } from '../../components/states/Placeholder';
 import { exportDues, useDuesReport } from '../../services/dues';
 import { GroupGate } from '../groups/GroupGate';
@@ -23,35 +19,25 @@ import { InstructionsEditor } from './InstructionsEditor';
 const TAB_LABELS = { bills: 'Bills', analysis: 'Analysis', debtors: 'Who owes' };
 
 function ExportButton({ group }: { group: Group }): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-
-  async function exportTable(table: DuesExportTable): Promise<void> {
-    await exportDues(group, table);
-    setOpen(false);
-  }
-
   return (
-    <>
-      <RoundButton icon="download-outline" label="Export CSV" onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Sheet title="Export CSV" onClose={() => setOpen(false)}>
-          <Column gap="none">
-            <ListRow
-              leading={<IconTile icon="people-outline" />}
-              title="Every charge"
-              subtitle="Who, how much, status and payment"
-              onPress={() => exportTable('charges')}
-            />
-            <ListRow
-              leading={<IconTile icon="receipt-outline" />}
-              title="Totals by item"
-              subtitle="Billed, paid, waived and outstanding"
-              onPress={() => exportTable('items')}
-            />
-          </Column>
-        </Sheet>
-      )}
-    </>
+    <MenuButton
+      icon="download-outline"
+      label="Export CSV"
+      items={[
+        {
+          icon: 'people-outline',
+          title: 'Every charge',
+          subtitle: 'Who, how much, status and payment',
+          onPress: () => exportDues(group, 'charges'),
+        },
+        {
+          icon: 'receipt-outline',
+          title: 'Totals by item',
+          subtitle: 'Billed, paid, waived and outstanding',
+          onPress: () => exportDues(group, 'items'),
+        },
+      ]}
+    />
   );
 }
 
@@ -98,7 +84,7 @@ function GroupDues({ group }: { group: Group }): ReactNode {
     />
   );
   return (
-    <DetailFrame header={header} footer={footer} resource={resource}>
+    <DetailFrame header={header} footer={footer} resource={resource} contentKey={tab}>
       {renderReport}
     </DetailFrame>
   );

@@ -1,11 +1,7 @@
 import type { Charge, DuesItem } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { type ReactNode, useState } from 'react';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
-import { RoundButton } from '../../components/RoundButton';
-import { Column } from '../../components/Stack';
+import { MenuButton } from '../../components/MenuButton';
 import { goBack } from '../../navigation/rootNavigationRef';
 import { confirmWithdrawal } from './confirmedActions';
 import { CorrectItemSheet, ExtendBillSheet } from './ItemSheets';
@@ -19,12 +15,11 @@ interface ItemMenuProps {
 /** A title bar button for the changes that concern a whole item. */
 export function ItemMenu(props: ItemMenuProps): ReactNode {
   const { group, item, charges } = props;
-  const [openSheet, setOpenSheet] = useState<'menu' | 'correct' | 'extend' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'correct' | 'extend' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const unpaidCharges = charges.filter(({ status }) => status === 'open');
 
   async function withdrawUnpaidCharges(): Promise<void> {
-    closeSheet();
     const isWithdrawn = await confirmWithdrawal(
       { groupId: group.id, itemId: item.id },
       unpaidCharges,
@@ -34,37 +29,30 @@ export function ItemMenu(props: ItemMenuProps): ReactNode {
 
   return (
     <>
-      <RoundButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label="Change this bill"
-        onPress={() => setOpenSheet('menu')}
+        items={[
+          {
+            icon: 'pencil-outline',
+            title: 'Correct this bill',
+            subtitle: 'Its name, amount or due date',
+            onPress: () => setOpenSheet('correct'),
+          },
+          {
+            icon: 'person-add-outline',
+            title: 'Bill someone else',
+            subtitle: 'For a late joiner',
+            onPress: () => setOpenSheet('extend'),
+          },
+          unpaidCharges.length > 0 && {
+            icon: 'trash-outline',
+            tone: 'negative',
+            title: 'Withdraw unpaid charges',
+            subtitle: 'For a bill sent by mistake',
+            onPress: withdrawUnpaidCharges,
+          },
+        ]}
       />
-      {openSheet === 'menu' && (
-        <Sheet title={item.name} onClose={closeSheet}>
-          <Column gap="none">
-            <ListRow
-              leading={<IconTile icon="pencil-outline" />}
-              title="Correct this bill"
-              subtitle="Its name, amount or due date"
-              onPress={() => setOpenSheet('correct')}
-            />
-            <ListRow
-              leading={<IconTile icon="person-add-outline" />}
-              title="Bill someone else"
-              subtitle="For a late joiner"
-              onPress={() => setOpenSheet('extend')}
-            />
-            {unpaidCharges.length > 0 && (
-              <ListRow
-                leading={<IconTile icon="trash-outline" tone="negative" />}
-                title="Withdraw unpaid charges"
-                subtitle="For a bill sent by mistake"
-                onPress={withdrawUnpaidCharges}
-              />
-            )}
-          </Column>
-        </Sheet>
-      )}
       {openSheet === 'correct' && <CorrectItemSheet {...props} onClose={closeSheet} />}
       {openSheet === 'extend' && <ExtendBillSheet {...props} onClose={closeSheet} />}
     </>

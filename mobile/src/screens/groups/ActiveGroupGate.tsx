@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { Fragment, type ReactNode } from 'react';
-import { ListCard } from '../../components/Card';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { HeroCard } from '../../components/HeroCard';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { MenuCard } from '../../components/MenuCard';
 import { Text } from '../../components/Text';
 import { openTab } from '../../navigation/rootNavigationRef';
 import { TabHeader } from '../../navigation/TabHeader';
@@ -23,26 +21,30 @@ function VisitorActions(): ReactNode {
           Once you’re in a group, its rehearsals, your parts and its concerts are all here.
         </Text>
       </HeroCard>
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="key-outline" />}
-          title="Enter code"
-          subtitle="Join with an invitation"
-          onPress={() => navigation.navigate('JoinGroup')}
-        />
-        <ListRow
-          leading={<IconTile icon="add" tone="woodwind" />}
-          title="Create group"
-          subtitle="An orchestra, choir or ensemble"
-          onPress={() => navigation.navigate('CreateGroup')}
-        />
-        <ListRow
-          leading={<IconTile icon="compass-outline" tone="warning" />}
-          title="Browse"
-          subtitle="Groups and concerts near you"
-          onPress={() => openTab('Browse')}
-        />
-      </ListCard>
+      <MenuCard
+        items={[
+          {
+            icon: 'key-outline',
+            title: 'Enter code',
+            subtitle: 'Join with an invitation',
+            onPress: () => navigation.navigate('JoinGroup'),
+          },
+          {
+            icon: 'add',
+            tone: 'woodwind',
+            title: 'Create group',
+            subtitle: 'An orchestra, choir or ensemble',
+            onPress: () => navigation.navigate('CreateGroup'),
+          },
+          {
+            icon: 'compass-outline',
+            tone: 'warning',
+            title: 'Browse',
+            subtitle: 'Groups and concerts near you',
+            onPress: () => openTab('Browse'),
+          },
+        ]}
+      />
     </>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { IconText } from '../../components/IconText';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { MenuCard } from '../../components/MenuCard';
 import { confirmAction } from '../../components/overlays/confirm';
 import { copyText } from '../../components/overlays/copyText';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -46,22 +45,23 @@ function FeedOptions({ url }: { url: string }): ReactNode {
   const webcalUrl = url.replace(/^https?/, 'webcal');
   return (
     <>
-      <ListCard>
-        {Platform.OS !== 'android' && (
-          <ListRow
-            leading={<IconTile icon="calendar-outline" />}
-            title="Open in my calendar app"
-            subtitle="Apple Calendar, or Outlook on a computer"
-            onPress={() => Linking.openURL(webcalUrl)}
-          />
-        )}
-        <ListRow
-          leading={<IconTile icon="copy-outline" tone="woodwind" />}
-          title="Copy the link"
-          subtitle="For Google Calendar or Outlook.com"
-          onPress={() => copyText(url, 'Link copied')}
-        />
-      </ListCard>
+      <MenuCard
+        items={[
+          Platform.OS !== 'android' && {
+            icon: 'calendar-outline',
+            title: 'Open in my calendar app',
+            subtitle: 'Apple Calendar, or Outlook on a computer',
+            onPress: () => Linking.openURL(webcalUrl),
+          },
+          {
+            icon: 'copy-outline',
+            tone: 'woodwind',
+            title: 'Copy the link',
+            subtitle: 'For Google Calendar or Outlook.com',
+            onPress: () => copyText(url, 'Link copied'),
+          },
+        ]}
+      />
       <Card>
         <IconText
           icon="link-outline"
