@@ -5,6 +5,8 @@ import { ROOT_DIRECTORY, runExpo } from './expoCli';
 
 const OUTPUT_PATH = '.cache/bundles';
 const TOOLING_SOURCE_PATTERN = /^\/(dev|test|bench|mobile\/tests)\//;
+// Paper's Babel plugin removes this module unless an import has a name that it cannot resolve.
+const PAPER_INDEX_SOURCE = '/node_modules/react-native-paper/lib/module/index.js';
 
 // Bytecode adds nothing to this check, and Hermes ships no compiler for Linux on Arm.
 runExpo('mobile', ['export', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_PATH]);
@@ -24,5 +26,7 @@ for (const platform of ['ios', 'android', 'web']) {
   const toolingSources = sources.filter((source) => TOOLING_SOURCE_PATTERN.test(source));
   if (toolingSources.length > 0)
     throw new Error(`The ${platform} bundle contains ${toolingSources.join(', ')}`);
+  if (sources.includes(PAPER_INDEX_SOURCE))
+    throw new Error(`The ${platform} bundle contains all of react-native-paper`);
   console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
 }

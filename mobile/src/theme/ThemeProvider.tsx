@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 import { usePreferencesStore } from '../stores/preferences';
 import { fontFamilies } from './fonts';
 import { useForcedDarkStore } from './forcedDarkTheme';
@@ -17,15 +17,16 @@ const paperSettings: PaperProps['settings'] = {
   ),
 };
 
+/** Paper's Babel plugin cannot resolve `MD3DarkTheme`, so importing it would bundle all of Paper. */
 function createPaperTheme({ isDark, colors, tones }: Theme): PaperProps['theme'] {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: tones.accent.text,
       error: tones.negative.text,
       background: colors.backdrop,
