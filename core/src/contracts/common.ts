@@ -3,6 +3,9 @@ import { countCharacters, sanitizeText } from '../rules/text';
 
 export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 
+/** An id in a long, frequently read list, where checking the format of every one is measurable. */
+export const outputIdSchema = z.string().meta({ format: 'uuid' });
+
 export const groupParams = z.object({ groupId: idSchema });
 export const eventParams = z.object({ eventId: idSchema });
 

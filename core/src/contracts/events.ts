@@ -11,6 +11,7 @@ import {
   groupTimeSchema,
   idSchema,
   okSchema,
+  outputIdSchema,
   pageQuerySchema,
   timestampSchema,
 } from './common';
@@ -50,10 +51,10 @@ const planItemSchema = z.object({
 export type PlanItem = z.infer<typeof planItemSchema>;
 
 const eventSchema = z.object({
-  id: idSchema,
-  groupId: idSchema,
+  id: outputIdSchema,
+  groupId: outputIdSchema,
   /** Shared by the events that were created as one series. */
-  seriesId: idSchema.nullable(),
+  seriesId: outputIdSchema.nullable(),
   type: z.enum(EVENT_TYPES),
   title: z.string(),
   startsAt: timestampSchema,
@@ -69,7 +70,7 @@ const eventSchema = z.object({
   audience: z.enum(EVENT_AUDIENCES),
   audienceParts: z.array(z.string()),
   /** The performance that this event is or, for a rehearsal, prepares. */
-  performanceId: idSchema.nullable(),
+  performanceId: outputIdSchema.nullable(),
   isCancelled: z.boolean(),
   cancelReason: z.string(),
   rsvpCounts: rsvpCountsSchema,
