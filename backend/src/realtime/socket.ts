@@ -90,7 +90,14 @@ export async function mountSocket(app: FastifyInstance, context: Context): Promi
   });
   app.addHook('preClose', stopListening);
 
-  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES },
+    // The default handler would log a client's oversized or malformed frame as a server error.
+    errorHandler(error, socket, request) {
+      request.log.info(`Socket terminated: ${error.message}`);
+      socket.terminate();
+    },
+  });
   app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
     handleConnection(context, connections, socket),
   );
