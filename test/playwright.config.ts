@@ -6,6 +6,7 @@ export default defineConfig({
   globalSetup: ['./support/buildWebApp.ts', './support/templateDatabase.ts'],
   outputDir: '../.cache/playwright',
   reporter: 'list',
+  fullyParallel: true,
   workers: Math.min(3, availableParallelism()),
   timeout: 150_000,
   expect: { timeout: 20_000 },
