@@ -1,11 +1,5 @@
 // Packages that are published as ES modules or Flow, which Jest must compile.
-const COMPILED_PACKAGE_PREFIXES = [
-  '@?react-native',
-  '@?expo',
-  '@react-navigation',
-  '@shopify',
-  'country-',
-];
+const COMPILED_PACKAGE_PREFIXES = ['@?react-native', '@?expo', '@react-navigation', 'country-'];
 
 module.exports = {
   preset: 'jest-expo',
