@@ -55,8 +55,19 @@ test.each([
   'Saturday 23rd March 2019',
   '2019년 3월 23일',
   '2019-03-23 00:00:00',
+  '43547',
 ])('the date "%s" is read', async (text) => {
   expect((await readDates([text])).concerts).toMatchObject([{ date: '2019-03-23', time: '' }]);
+});
+
+test('the fraction of a serial date is its time', async () => {
+  expect((await readDates(['45123.8333333'])).concerts).toMatchObject([
+    { date: '2023-07-16', time: '20:00' },
+  ]);
+});
+
+test('a year is not read as a serial date', async () => {
+  expect((await readDates(['2019'])).problems).toHaveLength(1);
 });
 
 test.each([
@@ -65,6 +76,7 @@ test.each([
   ['12pm', '12:00'],
   ['19h30', '19:30'],
   ['19:30:00', '19:30'],
+  ['0,8125', '19:30'],
 ])('the time "%s" is read as %s', async (text, time) => {
   expect((await readRows([`2019-03-23;${text};Holst;Mars`])).concerts).toMatchObject([{ time }]);
 });

@@ -16,6 +16,7 @@ import {
   splitDateCell,
 } from './readDates';
 import { readTable, type TableRow } from './readTable';
+import { expandSerialDate, expandSerialTime } from './serialDates';
 
 const DEFAULT_TITLE = 'Concert';
 const INTERVAL = /^(interval|intermission)$/i;
@@ -67,10 +68,10 @@ function fillDownConcertCells(rows: TableRow[]): Promise<TableRow[]> {
 function readDateCells(rows: TableRow[], today: string): Promise<DatedRow[]> {
   const readingsByText = new Map<string, DateReadings>();
   return mapInBatches(rows, (row) => {
-    const { dateText: text, timeText } = splitDateCell(row.cells.date);
+    const { dateText: text, timeText } = splitDateCell(expandSerialDate(row.cells.date));
     const readings = readingsByText.get(text) ?? listDateReadings(text, Number(today.slice(0, 4)));
     readingsByText.set(text, readings);
-    return { ...row, text, timeText: row.cells.time || timeText, readings };
+    return { ...row, text, timeText: expandSerialTime(row.cells.time) || timeText, readings };
   });
 }
 
