@@ -44,6 +44,18 @@ test('the user’s instrument comes first, across pages', async () => {
   ]);
 });
 
+test('a notice for trombone needs the instrument of a bass trombonist', async () => {
+  await createNotice(server, group, { parts: ['Trombone'] });
+  const player = await createUser(server, { instrument: 'Bass trombone' });
+  expect((await searchNotices({}, player)).items).toMatchObject([{ needsMyInstrument: true }]);
+});
+
+test('the board gives the day of a notice’s event in the group’s time zone', async () => {
+  const event = await createEvent(server, group, { startsAt: '2027-06-20T00:30', endsAt: '2027-06-20T02:00' });
+  await createNotice(server, group, { kind: 'guest', eventId: event.id });
+  expect((await searchNotices({})).items).toMatchObject([{ eventDate: '2027-06-20' }]);
+});
+
 test('a closed notice leaves the board and returns when reopened', async () => {
   const notice = await createNotice(server, group);
   await updateNotice(notice, { status: 'closed' });

@@ -18,6 +18,8 @@ test.each([
   ['Violin', '', 'Violin I'],
   ['Bratsche', '', 'Viola'],
   ['French horn', '3rd', 'Horn'],
+  ['Bass trombone', '', 'Trombone'],
+  ['Cor anglais', '', 'Oboe'],
   ['Ukulele', '', null],
 ])('instrument "%s" with part "%s" suggests %s', (instrument, part, expected) => {
   expect(suggestPart(orchestraParts, { instrument, part })).toBe(expected);

@@ -25,6 +25,8 @@ const noticeSchema = z.object({
   kind: z.enum(NOTICE_KINDS),
   parts: z.array(z.string()),
   eventId: idSchema.nullable(),
+  /** The event's day in the group's time zone. */
+  eventDate: z.string().nullable(),
   deadline: z.string(),
   /** The end of the deadline's day in the group's time zone. */
   closesAt: timestampSchema,

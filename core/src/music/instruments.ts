@@ -42,6 +42,20 @@ const CATEGORY_BY_FAMILY: Record<InstrumentFamily, InstrumentCategory> = {
   other: 'other',
 };
 
+/** The parts that cover a family's other instruments, best first: a flute part covers the piccolo. */
+export const COVERING_INSTRUMENTS: Partial<Record<InstrumentFamily, InstrumentId[]>> = {
+  flute: ['flute'],
+  oboe: ['oboe'],
+  clarinet: ['clarinet'],
+  bassoon: ['bassoon'],
+  saxophone: ['saxophone'],
+  horn: ['horn', 'tenor horn'],
+  trumpet: ['trumpet', 'cornet'],
+  trombone: ['trombone'],
+  tuba: ['tuba'],
+  keyboard: ['keyboard', 'piano'],
+};
+
 function splitList(list: string): string[] {
   return list ? list.split(', ') : [];
 }

@@ -1,11 +1,18 @@
 import type { Part } from '../contracts/groups';
 import { foldText } from '../rules/text';
 import {
+  COVERING_INSTRUMENTS,
   findInstrumentByName,
   getInstrument,
   type Instrument,
   type InstrumentCategory,
+  type InstrumentId,
 } from './instruments';
+
+interface PlayerProfile {
+  instrument: string;
+  part: string;
+}
 
 const NUMBER_SPELLINGS = [
   ['1', 'i', '1st', 'first'],
@@ -24,23 +31,25 @@ export function getPartNumber(partName: string): number | null {
 }
 
 /** The part is tried first, because a singer's instrument is only "Voice". */
-export function findProfileInstrument(profile: {
-  instrument: string;
-  part: string;
-}): Instrument | undefined {
+export function findProfileInstrument(profile: PlayerProfile): Instrument | undefined {
   return findInstrumentByName(profile.part) ?? findInstrumentByName(profile.instrument);
 }
 
+/** The instruments of the parts that a user can play, best first: their own, then those covering it. */
+export function listPlayableInstruments(profile: PlayerProfile): InstrumentId[] {
+  const instrument = findProfileInstrument(profile);
+  return instrument ? [instrument.id, ...(COVERING_INSTRUMENTS[instrument.family] ?? [])] : [];
+}
+
 /** Chooses the part of a group that fits a user's profile; null when none does. */
-export function suggestPart(
-  parts: Part[],
-  profile: { instrument: string; part: string },
-): string | null {
+export function suggestPart(parts: Part[], profile: PlayerProfile): string | null {
   const exactMatch = parts.find((part) => foldText(part.name) === foldText(profile.part));
   if (exactMatch) return exactMatch.name;
 
-  const instrument = findProfileInstrument(profile);
-  const candidates = parts.filter((part) => part.instrument === instrument?.id);
+  const instrumentId = listPlayableInstruments(profile).find((id) =>
+    parts.some((part) => part.instrument === id),
+  );
+  const candidates = parts.filter((part) => part.instrument === instrumentId);
   const partNumber = getPartNumber(profile.part);
   const match = candidates.find((part) => getPartNumber(part.name) === partNumber) ?? candidates[0];
   return match?.name ?? null;

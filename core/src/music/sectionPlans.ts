@@ -2,24 +2,10 @@ import { MAX_DIVISION_COUNT, type SectionPlan } from '../contracts/chairs';
 import type { Part } from '../contracts/groups';
 import { sumBy } from '../rules/numbers';
 import { foldText } from '../rules/text';
-import type { InstrumentFamily, InstrumentId } from './instruments';
+import { COVERING_INSTRUMENTS, type InstrumentId } from './instruments';
 import { STRING_SECTIONS } from './shorthand/strings';
 import type { ParsedChair, ParsedInstrumentation, Voicing } from './shorthand/types';
 import { toNamedInstrument } from './shorthand/vocabulary';
-
-/** The parts that cover a family's other instruments, best first: a flute part covers the piccolo. */
-const COVERING_INSTRUMENTS: Partial<Record<InstrumentFamily, InstrumentId[]>> = {
-  flute: ['flute'],
-  oboe: ['oboe'],
-  clarinet: ['clarinet'],
-  bassoon: ['bassoon'],
-  saxophone: ['saxophone'],
-  horn: ['horn', 'tenor horn'],
-  trumpet: ['trumpet', 'cornet'],
-  trombone: ['trombone'],
-  tuba: ['tuba'],
-  keyboard: ['keyboard', 'piano'],
-};
 
 const VOICE_INSTRUMENTS: [keyof Voicing, InstrumentId][] = [
   ['S', 'soprano'],

@@ -5,6 +5,7 @@ import { events } from '../../db/schema/events';
 import { groupVacancies } from '../../db/schema/groupProfiles';
 import { groups, parts } from '../../db/schema/groups';
 import { noticeParts, notices } from '../../db/schema/recruitment';
+import { isNoticeOpen } from '../recruitment/readNotices';
 
 type VacantPartRow = {
   groupId: string;
@@ -27,7 +28,7 @@ export function selectVacantParts(now: string): SQL {
       union all
       select ${notices.groupId}, ${noticeParts.part}, ${notices.kind} = 'guest', ${notices.eventId}
       from ${notices} join ${noticeParts} on ${noticeParts.noticeId} = ${notices.id}
-      where ${notices.status} = 'open' and ${notices.closesAt} > ${now}
+      where ${isNoticeOpen(now)}
     ) as source
     join ${parts} on ${parts.groupId} = source.group_id and ${parts.name} = source.part
   ) as vacant`;

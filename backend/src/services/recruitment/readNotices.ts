@@ -19,6 +19,7 @@ export interface NoticeRow {
   notice: typeof notices.$inferSelect;
   group: Notice['group'];
   isListed: boolean;
+  eventDate: string | null;
   parts: string[];
 }
 
@@ -38,16 +39,19 @@ export const noticeColumns = {
     logoRef: groupLogoRef,
   },
   isListed: isListedGroup,
+  eventDate: sql<string | null>`(
+    select to_char(${events.startsAt} at time zone ${groups.timeZone}, 'YYYY-MM-DD')
+    from ${events} where ${events.id} = ${notices.eventId})`,
   parts: sql<string[]>`array(select ${parts.name} ${fromNoticeParts} order by ${parts.position})`,
 };
 
 /** A condition on `notices`. */
-export function isNoticeOpen(now: Date): SQL {
-  return sql`(${notices.status} = 'open' and ${gt(notices.closesAt, now)})`;
+export function isNoticeOpen(now: string): SQL {
+  return sql`(${notices.status} = 'open' and ${notices.closesAt} > ${now})`;
 }
 
-export function toNotice({ notice, group, parts }: NoticeRow): Notice {
-  return { ...notice, group, parts, closesAt: notice.closesAt.toISOString() };
+export function toNotice({ notice, group, parts, eventDate }: NoticeRow): Notice {
+  return { ...notice, group, parts, eventDate, closesAt: notice.closesAt.toISOString() };
 }
 
 export async function getNoticeRow({ db }: Context, noticeId: string): Promise<NoticeRow> {

@@ -1,11 +1,12 @@
 import type { Page } from '@ripieno/core/contracts/common';
 import type { BoardNotice, NoticeQuery } from '@ripieno/core/contracts/notices';
 import { findInstrumentByName } from '@ripieno/core/music/instruments';
-import { findProfileInstrument } from '@ripieno/core/music/parts';
+import { listPlayableInstruments } from '@ripieno/core/music/parts';
 import { getRegionKey } from '@ripieno/core/rules/regions';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { equalsAny } from '../../db/queries';
 import { groups, parts } from '../../db/schema/groups';
 import { notices } from '../../db/schema/recruitment';
 import { groupSearch } from '../../db/schema/search';
@@ -22,14 +23,14 @@ import {
 
 const cursorSchema = z.object({ needsMyInstrument: z.boolean(), keyset: timeCursorSchema });
 
-function needsInstrument(instrumentId: string | undefined): SQL<boolean> {
-  return sql`exists (select ${fromNoticeParts} and ${parts.instrument} = ${instrumentId ?? null})`;
+function needsAnyInstrument(instrumentIds: string[]): SQL<boolean> {
+  return sql`exists (select ${fromNoticeParts} and ${equalsAny(parts.instrument, instrumentIds)})`;
 }
 
 function needsPart(name: string): SQL {
   const instrument = findInstrumentByName(name);
   return instrument
-    ? needsInstrument(instrument.id)
+    ? needsAnyInstrument([instrument.id])
     : sql`exists (select ${fromNoticeParts} and lower(${parts.name}) = lower(${name}))`;
 }
 
@@ -39,8 +40,8 @@ export async function searchNotices(
   userId: string | undefined,
   { q, region, kind, part, groupId, cursor, limit = NOTICE_PAGE_SIZE }: NoticeQuery,
 ): Promise<Page<BoardNotice>> {
-  const myInstrument = userId ? findProfileInstrument(await getUser(context, userId)) : undefined;
-  const needsMyInstrument = needsInstrument(myInstrument?.id);
+  const myInstrumentIds = userId ? listPlayableInstruments(await getUser(context, userId)) : [];
+  const needsMyInstrument = needsAnyInstrument(myInstrumentIds);
   const after = decodeCursor(cursorSchema, cursor) ?? {
     needsMyInstrument: true,
     keyset: ['-infinity', MIN_UUID],
@@ -55,7 +56,7 @@ export async function searchNotices(
     .innerJoin(groupSearch, eq(groupSearch.groupId, groups.id))
     .where(
       and(
-        isNoticeOpen(context.clock.now()),
+        isNoticeOpen(context.clock.now().toISOString()),
         matchesText(
           sql`(${notices.tokens} || ${groupSearch.nameTokens})`,
           await parseTextQuery(context, q),

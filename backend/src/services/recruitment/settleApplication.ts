@@ -117,7 +117,7 @@ export function decideApplication(
       kind: 'decision',
       groupId,
       title: `Welcome to ${groupName}`,
-      body: reply || 'Your application was accepted. Your dates and music are ready.',
+      body: reply || 'Your application was accepted. Your dates are in the schedule.',
       link: `/schedule?groupId=${groupId}`,
     });
     return { ...application, status, reply };

@@ -18,7 +18,10 @@ export function NoticeBadges({
     <Row gap="xs" wraps>
       {notice.needsMyInstrument && <Badge tone="positive" label="Your instrument" />}
       {notice.kind === 'guest' ? (
-        <Badge tone="warning" label="Guest" />
+        <Badge
+          tone="warning"
+          label={notice.eventDate ? `Guest, ${formatDate(notice.eventDate, 'd MMM')}` : 'Guest'}
+        />
       ) : (
         <Badge tone="accent" label="Member" />
       )}
