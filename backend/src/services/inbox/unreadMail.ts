@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import { buildUrl } from '@ripieno/core/contracts/endpoint';
 import type { InboxItem, NotificationKind } from '@ripieno/core/contracts/inbox';
+import { getGroupLabel } from '@ripieno/core/rules/inbox';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, isNull, like } from 'drizzle-orm';
@@ -21,7 +22,7 @@ function buildMail(context: Context, userId: string, item: InboxItem): Omit<Mail
   const { publicUrl } = context.settings;
   const token = createUnsubscribeToken(context, userId);
   return {
-    subject: joinDetails(item.title, item.groupName).replace(/\s+/g, ' '),
+    subject: joinDetails(item.title, getGroupLabel(item)).replace(/\s+/g, ' '),
     ...renderMail({
       heading: item.title,
       paragraphs: [item.body],

@@ -1,4 +1,5 @@
 import type { InboxItem } from '@ripieno/core/contracts/inbox';
+import { getGroupLabel } from '@ripieno/core/rules/inbox';
 import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { useOpenNotification } from '../../navigation/useOpenNotification';
@@ -13,7 +14,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
       icon={icon}
       tone={tone}
       title={item.title}
-      body={joinDetails(item.groupName, item.body)}
+      body={joinDetails(getGroupLabel(item), item.body)}
       time={item.createdAt}
       isUnread={!item.isRead}
       onPress={() => openNotification(item)}
