@@ -10,6 +10,7 @@ import { performances, programItems } from '../../db/schema/performances';
 import { sentWorkAlerts, workAlerts } from '../../db/schema/workAlerts';
 import { works } from '../../db/schema/works';
 import type { WorkRow } from '../catalogue/workRows';
+import { isPerformanceEvent } from '../concerts/readConcerts';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { formatGroupTime } from '../shared/groupTime';
 import { promoteWorks } from './groupWorks';
@@ -77,10 +78,7 @@ export async function handleProgrammePublished(
       .select({ performance: performances, group: groups, event: events })
       .from(performances)
       .innerJoin(groups, eq(groups.id, performances.groupId))
-      .leftJoin(
-        events,
-        and(eq(events.performanceId, performances.id), eq(events.type, 'performance')),
-      )
+      .leftJoin(events, isPerformanceEvent)
       .where(eq(performances.id, performanceId)),
   );
   if (!performance.isPublic || !group.isPublic) return;

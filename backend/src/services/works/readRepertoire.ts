@@ -6,6 +6,7 @@ import { events } from '../../db/schema/events';
 import { performances, programItems } from '../../db/schema/performances';
 import { repertoire, works } from '../../db/schema/works';
 import { NotFoundError } from '../../errors';
+import { isPerformanceEvent } from '../concerts/readConcerts';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildSinglePage } from '../shared/pagination';
 import { workColumns } from './workColumns';
@@ -18,13 +19,7 @@ async function queryRepertoire(
   const cancellation = db
     .select({ id: events.id })
     .from(events)
-    .where(
-      and(
-        eq(events.performanceId, performances.id),
-        eq(events.type, 'performance'),
-        eq(events.isCancelled, true),
-      ),
-    );
+    .where(and(isPerformanceEvent, events.isCancelled));
   const lastPlayed = db
     .select({ workId: programItems.workId, date: max(performances.date).as('last_played_at') })
     .from(performances)

@@ -4,7 +4,7 @@ import type {
   WorkPerformance,
   WorkPerformanceQuery,
 } from '@ripieno/core/contracts/works';
-import { and, asc, desc, eq, gte, inArray, lt, or, sql } from 'drizzle-orm';
+import { and, asc, type Column, desc, eq, gte, inArray, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { groups } from '../../db/schema/groups';
 import { performances, programItems } from '../../db/schema/performances';
@@ -12,7 +12,7 @@ import { performanceSearch } from '../../db/schema/search';
 import { works } from '../../db/schema/works';
 import { NotFoundError } from '../../errors';
 import { formatGroupTime } from '../shared/groupTime';
-import { buildPage, decodeCursor, timeCursorSchema } from '../shared/pagination';
+import { buildPage, isAfterTimeCursor } from '../shared/pagination';
 import { isPublicIn, isPubliclyProgrammed } from './publicProgrammes';
 import { workColumns } from './workColumns';
 
@@ -45,8 +45,7 @@ export async function listWorkPerformances(
     .innerJoin(works, eq(works.id, programItems.workId))
     .where(eq(works.identityKey, identityKey));
   const isUpcoming = period === 'upcoming';
-  const order = [performanceSearch.date, performanceSearch.performanceId];
-  const keyset = decodeCursor(timeCursorSchema, cursor);
+  const order: [Column, Column] = [performanceSearch.date, performanceSearch.performanceId];
   const rows = await db
     .select({ performance: performances, groupName: groups.name, timeZone: groups.timeZone })
     .from(performanceSearch)
@@ -57,7 +56,7 @@ export async function listWorkPerformances(
         inArray(performanceSearch.performanceId, programmeIds),
         isPublicIn(region),
         (isUpcoming ? gte : lt)(performanceSearch.date, clock.now()),
-        keyset && (isUpcoming ? sql`${order} > ${keyset}` : sql`${order} < ${keyset}`),
+        isAfterTimeCursor(cursor, order, isUpcoming ? 'asc' : 'desc'),
       ),
     )
     .orderBy(...order.map(isUpcoming ? asc : desc))
