@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsNarrowWindow } from '../hooks/useLayout';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import type { Option } from './fields/option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Below this window width, four tabs fit only with smaller text and padding. */
-const COMPACT_BREAKPOINT = 375;
 
 interface SegmentedTabsProps<Value> {
   options: Option<Value>[];
@@ -22,7 +20,8 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < COMPACT_BREAKPOINT && options.length > 3;
+  // In a narrow window, four tabs fit only with smaller text and padding.
+  const isCompact = useIsNarrowWindow() && options.length > 3;
   return (
     <View style={styles.track}>
       <ScrollView

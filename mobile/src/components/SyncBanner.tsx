@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '../services/sync';
@@ -8,6 +8,7 @@ import { Banner } from './Banner';
 /** Shows nothing while the app is online and every write has been accepted. */
 export function SyncBanner({ offlineMessage }: { offlineMessage?: string }): ReactNode {
   const navigation = useNavigation();
+  const route = useRoute();
   const isOnline = useIsOnline();
   const { pendingCount, refusedCount, isStorageFull } = useSyncStatus();
 
@@ -25,7 +26,7 @@ export function SyncBanner({ offlineMessage }: { offlineMessage?: string }): Rea
       offlineMessage ?? (pendingCount > 0 ? `Offline, ${pendingCount} waiting` : 'Offline');
     return <Banner tone="onSolid" icon="cloud-offline-outline" message={message} />;
   }
-  if (refusedCount === 0) return null;
+  if (refusedCount === 0 || route.name === 'NotSaved') return null;
   return (
     <Banner
       tone="warning"

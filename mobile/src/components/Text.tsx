@@ -7,6 +7,8 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ContentColor;
   isCentered?: boolean;
+  /** For `role="heading"`: 1 for the screen's title, and by default 2. */
+  'aria-level'?: 1 | 2;
 }
 
 export function Text({
@@ -20,6 +22,7 @@ export function Text({
   const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 2 : undefined}
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : undefined}
       style={[
         styles.base,

@@ -5,9 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, spacing, WIDE_BREAKPOINT, WIDE_COLUMN_WIDTH } from '../theme/tokens';
 
 const LARGE_FONT_SCALE = 1.3;
+const NARROW_BREAKPOINT = 375;
 
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_BREAKPOINT;
 }
 
 export function useIsWideWindow(): boolean {

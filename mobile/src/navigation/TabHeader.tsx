@@ -31,7 +31,7 @@ export function TabHeader({ title, action }: { title: string; action?: ReactNode
     <Row>
       <Column gap="none" align="flex-start" fills>
         <GroupSwitcher />
-        <Text variant="title" role="heading" numberOfLines={2}>
+        <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
           {title}
         </Text>
       </Column>

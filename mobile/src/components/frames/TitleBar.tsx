@@ -29,7 +29,7 @@ export function TitleBar({
     <Row>
       <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
       <Column gap="none" fills>
-        <Text variant={isName ? 'name' : 'subtitle'} role="heading" {...textLimits}>
+        <Text variant={isName ? 'name' : 'subtitle'} role="heading" aria-level={1} {...textLimits}>
           {title}
         </Text>
         {subtitle ? (
