@@ -28,7 +28,7 @@ test('a new user signs in by mail, enters a profile and lands on Home', async ({
   await pressButton(phone, 'Violin II');
   await pressButton(phone, 'Continue');
 
-  await expect(phone.getByRole('heading', { name: /Good \w+, Zoë/ })).toBeVisible();
+  await expect(phone.getByRole('heading', { level: 1 })).toHaveText(/Good \w+, Zoë/);
   for (const name of ['Enter code', 'Create group', 'Browse']) {
     await expect(phone.getByRole('button', { name })).toBeVisible();
   }
@@ -127,5 +127,6 @@ test('a user downloads their data and deletes their account', async ({ server, o
   await pressButton(phone, 'Delete my account');
   await pressButton(phone, 'Delete for good');
   await expect(phone.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Back' })).toBeHidden();
   await expect(user.call(endpoints.getUser, {})).rejects.toMatchObject({ status: 401 });
 });

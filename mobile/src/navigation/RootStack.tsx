@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { SignInScreen } from '../screens/account/SignInScreen';
 import { MainTabs } from './MainTabs';
 import { stackScreens } from './routes';
 import type { ScreenDefinition } from './screenTable';
@@ -10,8 +11,8 @@ const Stack = createNativeStackNavigator();
 const screenEntries = Object.entries(stackScreens) as [string, ScreenDefinition<object>][];
 
 export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
-  const availableScreens = screenEntries.filter(([, { access }]) =>
-    isSignedIn ? access !== 'signedOut' : access !== undefined,
+  const availableScreens = screenEntries.filter(([, { access, signInHeading }]) =>
+    isSignedIn ? access !== 'signedOut' : access !== undefined || signInHeading !== undefined,
   );
   return (
     <Stack.Navigator
@@ -21,9 +22,15 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
       {isSignedIn && <Stack.Screen name="Tabs" component={MainTabs} />}
-      {availableScreens.map(([name, { title, component: Screen }]) => (
+      {availableScreens.map(([name, { title, signInHeading, component: Screen }]) => (
         <Stack.Screen key={name} name={name} options={{ title }}>
-          {({ route }) => <Screen {...route.params} />}
+          {({ route }) =>
+            signInHeading && !isSignedIn ? (
+              <SignInScreen heading={signInHeading} />
+            ) : (
+              <Screen {...route.params} />
+            )
+          }
         </Stack.Screen>
       ))}
     </Stack.Navigator>

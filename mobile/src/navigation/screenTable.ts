@@ -8,6 +8,8 @@ export interface ScreenDefinition<Params> {
   title: string;
   /** By default a screen needs a signed-in user. */
   access?: 'public' | 'signedOut';
+  /** Makes the screen reachable while signed out: it shows sign-in, under this heading, first. */
+  signInHeading?: string;
   component: ComponentType<[Params] extends [undefined] ? object : NonNullable<Params>>;
 }
 

@@ -13,13 +13,14 @@ const METHODS = {
 } as const;
 
 interface AddressStepProps {
+  heading: string;
   onCodeSent: (address: SignInAddress) => void;
 }
 
 function AddressForm({
   method,
   onCodeSent,
-}: AddressStepProps & { method: keyof typeof METHODS }): ReactNode {
+}: Pick<AddressStepProps, 'onCodeSent'> & { method: keyof typeof METHODS }): ReactNode {
   const { label, inputMode, intro } = METHODS[method];
   const form = useSchemaForm({
     schema: signInAddressSchema,
@@ -48,20 +49,20 @@ function AddressForm({
   );
 }
 
-export function AddressStep({ onCodeSent }: AddressStepProps): ReactNode {
+export function AddressStep({ heading, onCodeSent }: AddressStepProps): ReactNode {
   const [usesPhone, setUsesPhone] = useState(false);
   const isPhoneOffered = useIsPhoneSignInOffered();
   const method = usesPhone ? 'phone' : 'email';
   return (
     <>
       <Text variant="subtitle" role="heading">
-        Sign in
+        {heading}
       </Text>
       <AddressForm key={method} method={method} onCodeSent={onCodeSent} />
       {isPhoneOffered && (
         <Button
           variant="link"
-          label={usesPhone ? 'Use my address instead' : 'Use my mobile instead'}
+          label={usesPhone ? 'Use my email instead' : 'Use my mobile instead'}
           onPress={() => setUsesPhone(!usesPhone)}
         />
       )}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { Session, SignInAddress } from '@ripieno/core/contracts/accounts';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,29 +17,24 @@ import { AddressStep } from './AddressStep';
 import { FirstProfileStep } from './FirstProfileStep';
 import { VerificationStep } from './VerificationStep';
 
-function SignInSteps(): ReactNode {
+export function SignInScreen({ heading = 'Sign in' }: { heading?: string }): ReactNode {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  // Unlike `canGoBack`, this follows the stack when signing out removes the screens below.
+  const hasScreenBelow = useNavigationState(({ routes }) => routes[0]?.key !== key);
+  const isExpired = useSessionStore((state) => state.isExpired);
   const [address, setAddress] = useState<SignInAddress | null>(null);
   const [newSession, setNewSession] = useState<Session | null>(null);
-  if (newSession) return <FirstProfileStep session={newSession} />;
-  if (!address) return <AddressStep onCodeSent={setAddress} />;
-  return (
-    <VerificationStep address={address} onNewUser={setNewSession} onBack={() => setAddress(null)} />
-  );
-}
 
-export function SignInScreen(): ReactNode {
-  const navigation = useNavigation();
-  const isExpired = useSessionStore((state) => state.isExpired);
+  if (newSession) return <FirstProfileStep session={newSession} />;
   return (
     <ScrollFrame
-      header={
-        navigation.canGoBack() && <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
-      }
+      header={hasScreenBelow && <RoundButton icon="chevron-back" label="Back" onPress={goBack} />}
     >
       <Column gap="lg" justify="center" style={styles.column}>
         <Column gap="xs" align="center" style={styles.brand}>
           <BrandMark width={132} />
-          <Text variant="display" role="heading" style={styles.name}>
+          <Text variant="display" role="heading" aria-level={1} style={styles.name}>
             Ripieno
           </Text>
           <Text variant="field" color="secondary" isCentered>
@@ -53,7 +48,15 @@ export function SignInScreen(): ReactNode {
           />
         )}
         <Card style={styles.card}>
-          <SignInSteps />
+          {address ? (
+            <VerificationStep
+              address={address}
+              onNewUser={setNewSession}
+              onBack={() => setAddress(null)}
+            />
+          ) : (
+            <AddressStep heading={heading} onCodeSent={setAddress} />
+          )}
         </Card>
         <Button
           variant="link"

@@ -1,9 +1,9 @@
 import type { ScreenTable } from '../../navigation/screenTable';
-import { AccountScreen } from './AccountScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { NotSavedScreen } from './NotSavedScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 import { ProfileFormScreen } from './ProfileFormScreen';
+import { ProfileScreen } from './ProfileScreen';
 import { SignInScreen } from './SignInScreen';
 
 export type AccountRoutes = {
@@ -17,7 +17,7 @@ export type AccountRoutes = {
 
 export const accountScreens: ScreenTable<AccountRoutes> = {
   SignIn: { path: 'sign-in', title: 'Sign in', access: 'signedOut', component: SignInScreen },
-  Profile: { path: 'profile', title: 'Profile', component: AccountScreen },
+  Profile: { path: 'profile', title: 'Profile', component: ProfileScreen },
   ProfileForm: { path: 'profile/edit', title: 'Edit profile', component: ProfileFormScreen },
   NotSaved: { path: 'not-saved', title: 'Not saved', component: NotSavedScreen },
   Privacy: { path: 'profile/privacy', title: 'Privacy and account', component: PrivacyScreen },

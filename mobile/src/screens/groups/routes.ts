@@ -19,7 +19,12 @@ export type GroupRoutes = {
 
 export const groupScreens: ScreenTable<GroupRoutes> = {
   CreateGroup: { path: 'groups/new', title: 'Create group', component: CreateGroupScreen },
-  JoinGroup: { path: 'join/:code?', title: 'Join a group', component: JoinGroupScreen },
+  JoinGroup: {
+    path: 'join/:code?',
+    title: 'Join a group',
+    signInHeading: 'Sign in to join your group',
+    component: JoinGroupScreen,
+  },
   Manage: { path: 'groups/:groupId/manage', title: 'Manage', component: HubScreen },
   Invite: { path: 'groups/:groupId/invite', title: 'Invite', component: InviteScreen },
   Members: { path: 'groups/:groupId/members', title: 'Members', component: RosterScreen },

@@ -34,7 +34,12 @@ export const recruitmentScreens: ScreenTable<RecruitmentRoutes> = {
     title: 'Edit notice',
     component: ChangeNoticeScreen,
   },
-  Apply: { path: 'groups/:groupId/apply', title: 'Apply', component: ApplyScreen },
+  Apply: {
+    path: 'groups/:groupId/apply',
+    title: 'Apply',
+    signInHeading: 'Sign in to apply',
+    component: ApplyScreen,
+  },
   Applications: {
     path: 'groups/:groupId/applications',
     title: 'Applications',

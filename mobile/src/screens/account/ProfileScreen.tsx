@@ -128,7 +128,7 @@ function Settings(): ReactNode {
   );
 }
 
-export function AccountScreen(): ReactNode {
+export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <ScrollFrame
