@@ -95,11 +95,11 @@ test('a shared link opens without an account, and applying comes back after sign
   });
   await expect(findText(phone, 'Autumn Colours')).toBeVisible();
   await pressButton(phone, 'Apply to join');
+  await expect(findText(phone, 'Sign in to apply')).toBeVisible();
   await signInByCode(phone, server, 'omar@example.org');
   await fillField(phone, 'Your name', 'Omar Haddad');
   await fillField(phone, 'Instrument', 'Oboe');
   await pressButton(phone, 'Continue');
-  await pressButton(phone, 'Apply to join');
   await pressButton(phone, 'Send application');
   await expect(findText(phone, 'Application sent')).toBeVisible();
 });

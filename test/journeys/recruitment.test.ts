@@ -19,11 +19,13 @@ test('acceptance 12: a second application is refused, and acceptance makes an ac
   await pressButton(phone, /Harbour Sinfonia.*Your instrument/);
   await pressButton(phone, 'Apply');
   await fillField(phone, 'Message', 'I have played for ten years.');
+  const formUrl = phone.url();
   await pressButton(phone, 'Send application');
   await expect(findText(phone, 'Pending')).toBeVisible();
 
   await pressButton(phone, 'Back');
-  await pressButton(phone, 'Apply');
+  await expect(findText(phone, 'You’ve already applied')).toBeVisible();
+  await phone.goto(formUrl);
   await pressButton(phone, 'Send application');
   await expect(findText(phone, 'You have already applied')).toBeVisible();
 
@@ -44,7 +46,8 @@ test('acceptance 12: a second application is refused, and acceptance makes an ac
 test('an applicant withdraws', async ({ server, openDevice }) => {
   const user = await createUser(server);
   await applyToGroup(user, await createGroup(server));
-  const phone = await openDevice({ user, path: '/applications' });
+  const phone = await openDevice({ user });
+  await pressButton(phone, /^1 application pending/);
   await pressButton(phone, 'Withdraw');
   await pressButton(phone, 'Withdraw application');
   await expect(findText(phone, 'Withdrawn')).toBeVisible();

@@ -14,6 +14,16 @@ export function useMyApplications(): Resource<Application[]> {
   return useApiPages(endpoints.listMyApplications, useUserId() ? {} : null);
 }
 
+/** The status of the user's latest application to a notice or, for a null `noticeId`, to the group. */
+export function useApplicationStatus(
+  groupId: string,
+  noticeId: string | null,
+): Application['status'] | undefined {
+  return useMyApplications().data?.find(
+    (application) => application.groupId === groupId && application.noticeId === noticeId,
+  )?.status;
+}
+
 export function usePendingApplications(groupId: string): Resource<Application[]> {
   return useApiPages(endpoints.listPendingApplications, { params: { groupId } });
 }

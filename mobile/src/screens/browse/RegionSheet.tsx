@@ -6,6 +6,7 @@ import type { Option } from '../../components/fields/option';
 import { OptionRow } from '../../components/fields/OptionRow';
 import { SearchField } from '../../components/fields/SearchField';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useUser } from '../../services/profile';
 import { useRegionNames } from '../../services/regions';
 import { useBrowseStore } from '../../stores/browse';
 
@@ -17,10 +18,14 @@ interface RegionSheetProps {
   onClose: () => void;
 }
 
+/** The user's own region comes first. */
 export function RegionSheet({ countedOptions = [], onClose }: RegionSheetProps): ReactNode {
   const region = useBrowseStore((state) => state.region);
   const [text, setText] = useState('');
   const typedName = text.trim();
+  const ownRegionKey = getRegionKey(useUser().data?.region ?? '');
+  const rankOption = ({ value }: Option<string>): number =>
+    getRegionKey(value) === ownRegionKey ? 0 : 1;
   const optionsByKey = new Map<string, Option<string>>();
   for (const option of [
     ...countedOptions,
@@ -45,6 +50,7 @@ export function RegionSheet({ countedOptions = [], onClose }: RegionSheetProps):
     >
       <View role="radiogroup" aria-label="Region">
         {[...optionsByKey.values()]
+          .sort((first, second) => rankOption(first) - rankOption(second))
           .slice(0, MAX_VISIBLE_REGIONS)
           .map(({ value, label, detail }) => (
             <OptionRow

@@ -2,6 +2,7 @@ import { commentInputSchema } from '@ripieno/core/contracts/posts';
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/overlays/FormSheet';
+import { showToast } from '../../components/overlays/toast';
 import { useClientId } from '../../hooks/useClientId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createComment } from '../../services/posts';
@@ -17,7 +18,11 @@ export function CommentSheet({
   const form = useSchemaForm({
     schema: commentInputSchema,
     defaultValues: { body: '', clientId },
-    onSubmit: (input) => createComment(postId, input).then(onClose),
+    async onSubmit(input) {
+      await createComment(postId, input);
+      showToast('Comment added');
+      onClose();
+    },
   });
   return (
     <FormSheet title="Add a comment" form={form} submitLabel="Send" onClose={onClose}>

@@ -27,6 +27,7 @@ export function NewPostScreen({ groupId }: { groupId?: string }): ReactNode {
       replaceScreen('Post', { postId: (await createPost(input, photo)).id }),
   });
   const length = countCharacters(sanitizeText(form.values.body).trim());
+  const audienceName = groups.find(({ id }) => id === form.values.groupId)?.name ?? 'everyone';
   const audiences = [
     { value: null, label: 'Everyone' },
     ...groups.map(({ id, name }) => ({ value: id, label: name })),
@@ -34,7 +35,7 @@ export function NewPostScreen({ groupId }: { groupId?: string }): ReactNode {
 
   return (
     <FormFrame
-      header={<TitleBar title="New post" />}
+      header={<TitleBar title="New post" subtitle={`For ${audienceName}`} />}
       form={{ ...form, isDirty: form.isDirty || photo !== null }}
       submitLabel="Post"
     >

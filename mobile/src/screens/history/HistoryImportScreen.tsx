@@ -17,8 +17,9 @@ import {
   previewHistoryImport,
 } from '../../services/history';
 import { GroupGate } from '../groups/GroupGate';
+import { DateQuestion } from './DateQuestion';
 import { ImportInstructions } from './ImportInstructions';
-import { DateQuestion, ImportPreview } from './ImportPreview';
+import { ImportPreview } from './ImportPreview';
 
 type ImportStep =
   | { name: 'instructions'; errorMessage?: string }

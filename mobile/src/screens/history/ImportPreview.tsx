@@ -1,46 +1,16 @@
-import type { DateOrder, HistoryPreview } from '@ripieno/core/contracts/history';
+import type { HistoryPreview } from '@ripieno/core/contracts/history';
 import { toggleValues } from '@ripieno/core/rules/collections';
 import { formatCount } from '@ripieno/core/rules/text';
-import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import { StatTile } from '../../components/StatTile';
-import { Text } from '../../components/Text';
 import { PreviewConcertCard } from './PreviewConcertCard';
-
-interface DateQuestionProps {
-  question: NonNullable<HistoryPreview['dateQuestion']>;
-  onAnswer: (dateOrder: DateOrder) => unknown;
-}
-
-export function DateQuestion({ question, onAnswer }: DateQuestionProps): ReactNode {
-  return (
-    <Card>
-      <IconTile icon="calendar-outline" tone="warning" size={48} />
-      <Text variant="subtitle" role="heading">
-        Which day is {question.text}?
-      </Text>
-      <Text color="secondary">
-        The date in row {question.rowNumber} can be read in more than one way. We’ll read the whole
-        file the way you choose.
-      </Text>
-      {question.readings.map(({ dateOrder, date }) => (
-        <Button
-          key={dateOrder}
-          variant="secondary"
-          label={formatDate(date, 'EEEE d MMMM yyyy')}
-          onPress={() => onAnswer(dateOrder)}
-        />
-      ))}
-    </Card>
-  );
-}
 
 function PreviewSummary({
   preview,

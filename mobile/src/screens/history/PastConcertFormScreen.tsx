@@ -1,6 +1,5 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import { pastConcertInputSchema } from '@ripieno/core/contracts/history';
-import { getDateAtOffset } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,7 +13,7 @@ import { showToast } from '../../components/overlays/toast';
 import { ReorderList } from '../../components/ReorderList';
 import { RoundButton } from '../../components/RoundButton';
 import { SectionHeading } from '../../components/SectionHeading';
-import { useNow } from '../../hooks/useNow';
+import { useGroupToday } from '../../hooks/useGroupToday';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../navigation/rootNavigationRef';
 import { useVenues } from '../../services/events';
@@ -81,7 +80,7 @@ function ProgrammeField({
 }
 
 function PastConcertForm({ group }: { group: Group }): ReactNode {
-  const today = getDateAtOffset(useNow(), group.utcOffsetMinutes);
+  const today = useGroupToday(group);
   const venues = useVenues(group.id);
   const form = useSchemaForm({
     schema: pastConcertInputSchema,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { MenuCard } from '../../components/MenuCard';
 import { Row } from '../../components/Stack';
+import { useIsNarrowWindow } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { TabHeader } from '../../navigation/TabHeader';
 import { useUser } from '../../services/profile';
@@ -17,12 +18,16 @@ import { PermissionBanner } from '../inbox/PermissionBanner';
 import { PracticeTile } from '../practice/PracticeTile';
 import { NextEventCard } from '../schedule/NextEventCard';
 import { FirstSteps } from './FirstSteps';
+import { GuestBanner } from './GuestBanner';
+import { HomeApplications } from './HomeApplications';
 import { HomeAnnouncements, HomeUpdates } from './HomeInbox';
 
 function useGreeting(): string {
   const hour = useNow().getHours();
   const givenName = useUser().data?.displayName.split(' ')[0];
-  const greeting = `Good ${hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening'}`;
+  const period = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
+  // The longer greeting would take a second line of the fixed header.
+  const greeting = useIsNarrowWindow() ? 'Hello' : `Good ${period}`;
   return givenName ? `${greeting}, ${givenName}` : greeting;
 }
 
@@ -58,6 +63,7 @@ function GroupHome({ group, title }: { group: Group; title: string }): ReactNode
         <DuesTile group={group} />
       </Row>
       {group.role === 'manager' && <ManagerSection group={group} />}
+      {group.isGuest && <GuestBanner group={group} />}
       <PermissionBanner />
       <HomeAnnouncements groupId={groupId} />
       <NextConcertCard group={group} />
@@ -89,7 +95,15 @@ function GroupHome({ group, title }: { group: Group; title: string }): ReactNode
 export function HomeScreen(): ReactNode {
   const title = useGreeting();
   return (
-    <ActiveGroupGate title={title} visitorContent={<HomeUpdates />}>
+    <ActiveGroupGate
+      title={title}
+      visitorContent={
+        <>
+          <HomeUpdates />
+          <HomeApplications />
+        </>
+      }
+    >
       {(group) => <GroupHome group={group} title={title} />}
     </ActiveGroupGate>
   );

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { openTab } from '../../navigation/rootNavigationRef';
+import { useApplicationStatus } from '../../services/applications';
 import { useMyGroups } from '../../services/groups';
 import { setActiveGroupId } from '../../stores/preferences';
-import { useUserId } from '../../stores/session';
 
-/** A signed-out reader signs in first, and then returns to the screen that holds this button. */
 export function ApplyButton({
   groupId,
   noticeId,
@@ -15,31 +14,37 @@ export function ApplyButton({
   noticeId?: string;
 }): ReactNode {
   const navigation = useNavigation();
-  const isSignedIn = useUserId() !== null;
-  const isMember = useMyGroups().data?.some(({ id, isGuest }) => id === groupId && !isGuest);
+  const myGroup = useMyGroups().data?.find(({ id }) => id === groupId);
+  const status = useApplicationStatus(groupId, noticeId ?? null);
 
   function openGroup(): void {
     setActiveGroupId(groupId);
     openTab('Home');
   }
 
-  if (isMember)
+  // A guest can still apply for membership, or to another notice.
+  if (myGroup && (!myGroup.isGuest || (noticeId && status === 'accepted')))
     return (
       <Button
         variant="secondary"
         icon="checkmark-circle-outline"
-        label="You’re a member"
+        label={myGroup.isGuest ? 'You’re a guest' : 'You’re a member'}
         onPress={openGroup}
+      />
+    );
+  if (status === 'pending')
+    return (
+      <Button
+        variant="secondary"
+        icon="hourglass-outline"
+        label="You’ve already applied"
+        onPress={() => navigation.navigate('MyApplications', undefined, { pop: true })}
       />
     );
   return (
     <Button
       label={noticeId ? 'Apply' : 'Apply to join'}
-      onPress={() =>
-        isSignedIn
-          ? navigation.navigate('Apply', { groupId, noticeId })
-          : navigation.navigate('SignIn')
-      }
+      onPress={() => navigation.navigate('Apply', { groupId, noticeId })}
     />
   );
 }

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { applicationInputSchema } from '@ripieno/core/contracts/applications';
 import type { Invitation } from '@ripieno/core/contracts/members';
+import type { Notice } from '@ripieno/core/contracts/notices';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { PartField } from '../../components/fields/PartField';
+import { ChoiceField } from '../../components/fields/ChoiceField';
+import { listPartOptions } from '../../components/fields/PartField';
+import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
 import { ResourceGate } from '../../components/frames/DetailFrame';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -15,31 +18,31 @@ import { replaceScreen } from '../../navigation/rootNavigationRef';
 import {
   createApplication,
   useApplicationOptions,
-  useMyApplications,
+  useApplicationStatus,
 } from '../../services/applications';
 import { useNotice } from '../../services/notices';
 import { usePushPermission } from '../../services/pushPermission';
 
 interface ApplicationFormProps {
   groupId: string;
-  noticeId: string | null;
   options: Invitation;
+  /** Limits the parts to those that it asks for. */
+  notice?: Notice;
 }
 
 const loadingHeader = <TitleBar title="Apply" />;
 
-function ApplicationForm({ groupId, noticeId, options }: ApplicationFormProps): ReactNode {
+function ApplicationForm({ groupId, options, notice }: ApplicationFormProps): ReactNode {
   const navigation = useNavigation();
   const { requestPermission } = usePushPermission();
-  const isPending = useMyApplications().data?.some(
-    (application) =>
-      application.status === 'pending' &&
-      application.groupId === groupId &&
-      application.noticeId === noticeId,
-  );
+  const noticeId = notice?.id ?? null;
+  const isPending = useApplicationStatus(groupId, noticeId) === 'pending';
+  const defaultPart = notice
+    ? (notice.parts.find((name) => name === options.suggestedPart) ?? notice.parts[0])
+    : options.suggestedPart;
   const form = useSchemaForm({
     schema: applicationInputSchema,
-    defaultValues: { noticeId, part: options.suggestedPart, message: '' },
+    defaultValues: { noticeId, part: defaultPart, message: '' },
     async onSubmit(input) {
       await createApplication(groupId, input);
       showToast('Application sent');
@@ -61,7 +64,19 @@ function ApplicationForm({ groupId, noticeId, options }: ApplicationFormProps): 
         />
       )}
       <Card>
-        <PartField label="Your part" parts={options.parts} {...form.bindField('part')} />
+        {notice ? (
+          <ChoiceField
+            label="Your part"
+            options={notice.parts.map((name) => ({ value: name, label: name }))}
+            {...form.bindField('part')}
+          />
+        ) : (
+          <SelectField
+            label="Your part"
+            options={listPartOptions(options.parts)}
+            {...form.bindField('part')}
+          />
+        )}
         <TextField
           label="Message"
           multiline
@@ -73,28 +88,13 @@ function ApplicationForm({ groupId, noticeId, options }: ApplicationFormProps): 
   );
 }
 
-/** Offers only the parts that the notice asks for. */
 function NoticeApplicationForm({
-  groupId,
   noticeId,
-  options,
+  ...formProps
 }: ApplicationFormProps & { noticeId: string }): ReactNode {
   return (
     <ResourceGate header={loadingHeader} resource={useNotice(noticeId)}>
-      {(notice) => (
-        <ApplicationForm
-          groupId={groupId}
-          noticeId={noticeId}
-          options={{
-            ...options,
-            parts: options.parts.filter(({ name }) => notice.parts.includes(name)),
-            suggestedPart:
-              notice.parts.find((name) => name === options.suggestedPart) ??
-              notice.parts[0] ??
-              null,
-          }}
-        />
-      )}
+      {(notice) => <ApplicationForm {...formProps} notice={notice} />}
     </ResourceGate>
   );
 }
@@ -112,7 +112,7 @@ export function ApplyScreen({
         noticeId ? (
           <NoticeApplicationForm groupId={groupId} noticeId={noticeId} options={options} />
         ) : (
-          <ApplicationForm groupId={groupId} noticeId={null} options={options} />
+          <ApplicationForm groupId={groupId} options={options} />
         )
       }
     </ResourceGate>

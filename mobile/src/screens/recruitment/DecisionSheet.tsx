@@ -5,10 +5,10 @@ import {
 } from '@ripieno/core/contracts/applications';
 import type { Part } from '@ripieno/core/contracts/groups';
 import type { ReactNode } from 'react';
-import { PartField } from '../../components/fields/PartField';
-import { SubmitButton } from '../../components/fields/SubmitButton';
+import { listPartOptions } from '../../components/fields/PartField';
+import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/overlays/Sheet';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { showToast } from '../../components/overlays/toast';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { decideApplication } from '../../services/applications';
@@ -37,15 +37,20 @@ export function DecisionSheet({
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={`${verb} ${application.displayName}?`}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={`${verb} application`} />}
+      form={form}
+      submitLabel={`${verb} application`}
     >
       {status === 'accepted' && (
-        <PartField label="Their part" parts={parts} {...form.bindField('part')} />
+        <SelectField
+          label="Their part"
+          options={listPartOptions(parts)}
+          {...form.bindField('part')}
+        />
       )}
       <TextField label="Reply (optional)" multiline {...form.bindField('reply')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Application } from '@ripieno/core/contracts/applications';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
@@ -6,12 +7,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
+import { ListRow } from '../../components/ListRow';
 import { confirmAction } from '../../components/overlays/confirm';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { openTab } from '../../navigation/rootNavigationRef';
 import { useMyApplications, withdrawApplication } from '../../services/applications';
-import { useBrowseStore } from '../../stores/browse';
+import { openBrowseSegment } from '../browse/openBrowseSegment';
 import { describeApplication } from './labels';
 
 const STATUS_BADGES = {
@@ -30,9 +31,39 @@ async function confirmWithdrawal({ id, groupName }: Application): Promise<void> 
   if (isConfirmed) await withdrawApplication(id);
 }
 
-function openBoard(): void {
-  useBrowseStore.setState({ segment: 'recruitment' });
-  openTab('Browse');
+function MyApplicationCard({ application }: { application: Application }): ReactNode {
+  const navigation = useNavigation();
+  const { groupId, groupName, noticeId, status, message, reply } = application;
+
+  function openSubject(): void {
+    if (noticeId) navigation.navigate('Notice', { noticeId });
+    else navigation.navigate('GroupPage', { groupId });
+  }
+
+  return (
+    <Card>
+      <Column gap="none">
+        <Row>
+          <Badge {...STATUS_BADGES[status]} />
+        </Row>
+        <ListRow
+          title={groupName}
+          titleVariant="name"
+          subtitle={describeApplication(application)}
+          onPress={openSubject}
+        />
+        {message ? <Text variant="detail">{message}</Text> : null}
+      </Column>
+      {reply ? <Banner icon="chatbubble-outline" message={reply} /> : null}
+      {status === 'pending' && (
+        <Button
+          variant="secondary"
+          label="Withdraw"
+          onPress={() => confirmWithdrawal(application)}
+        />
+      )}
+    </Card>
+  );
 }
 
 export function MyApplicationsScreen(): ReactNode {
@@ -45,32 +76,9 @@ export function MyApplicationsScreen(): ReactNode {
         icon: 'paper-plane-outline',
         title: 'No applications yet',
         message: 'Groups post here when they need a member, or a guest for one concert.',
-        action: { label: 'See who is looking', onPress: openBoard },
+        action: { label: 'See who is looking', onPress: () => openBrowseSegment('recruitment') },
       }}
-      renderItem={(application) => (
-        <Card>
-          <Row align="flex-start">
-            <Column gap="none" fills>
-              <Text variant="name">{application.groupName}</Text>
-              <Text variant="detail" color="secondary">
-                {describeApplication(application)}
-              </Text>
-            </Column>
-            <Badge {...STATUS_BADGES[application.status]} />
-          </Row>
-          {application.message ? <Text variant="detail">{application.message}</Text> : null}
-          {application.reply ? (
-            <Banner icon="chatbubble-outline" message={application.reply} />
-          ) : null}
-          {application.status === 'pending' && (
-            <Button
-              variant="secondary"
-              label="Withdraw"
-              onPress={() => confirmWithdrawal(application)}
-            />
-          )}
-        </Card>
-      )}
+      renderItem={(application) => <MyApplicationCard application={application} />}
     />
   );
 }

@@ -3,16 +3,15 @@ import { INSTRUMENTS } from '@ripieno/core/music/instruments';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { toOptions } from '../../components/fields/option';
-import { SelectSheet } from '../../components/fields/SelectField';
 import { ResourceList } from '../../components/frames/ListFrame';
 import { useNoticeSearch } from '../../services/notices';
 import { useBrowseStore } from '../../stores/browse';
 import { FilterBar } from '../browse/FilterBar';
-import { FilterChip } from '../browse/FilterChip';
+import { SelectFilterChip } from '../browse/SelectFilterChip';
 import { useBrowseSearch } from '../browse/useBrowseSearch';
 import { NoticeCard } from './NoticeCard';
 
-const KIND_LABELS: Record<NoticeKind, string> = { member: 'Membership', guest: 'Guest places' };
+const KIND_OPTIONS = toOptions<NoticeKind>({ member: 'Membership', guest: 'Guest places' });
 const PART_OPTIONS = INSTRUMENTS.map(({ name }) => ({ value: name, label: name }));
 
 const useFilterStore = create<Pick<NoticeQuery, 'kind' | 'part'>>(() => ({}));
@@ -29,33 +28,17 @@ export function RecruitmentSegment(): ReactNode {
   return (
     <>
       <FilterBar>
-        <FilterChip
+        <SelectFilterChip
           label="Part"
-          valueLabel={part}
-          onClear={() => useFilterStore.setState({ part: undefined })}
-          renderSheet={(onClose) => (
-            <SelectSheet
-              label="Part"
-              options={PART_OPTIONS}
-              value={part}
-              onChange={(value) => useFilterStore.setState({ part: value })}
-              onClose={onClose}
-            />
-          )}
+          options={PART_OPTIONS}
+          value={part}
+          onChange={(value) => useFilterStore.setState({ part: value })}
         />
-        <FilterChip
-          label="Kind"
-          valueLabel={kind && KIND_LABELS[kind]}
-          onClear={() => useFilterStore.setState({ kind: undefined })}
-          renderSheet={(onClose) => (
-            <SelectSheet
-              label="Kind"
-              options={toOptions(KIND_LABELS)}
-              value={kind}
-              onChange={(value) => useFilterStore.setState({ kind: value })}
-              onClose={onClose}
-            />
-          )}
+        <SelectFilterChip
+          label="Member or guest"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={(value) => useFilterStore.setState({ kind: value })}
         />
       </FilterBar>
       <ResourceList

@@ -8,13 +8,11 @@ import { TitleBar } from '../../components/frames/TitleBar';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/overlays/toast';
 import { RoundButton } from '../../components/RoundButton';
-import { openTab } from '../../navigation/rootNavigationRef';
 import { setWorkAlert, useWorkAlerts } from '../../services/works';
-import { useBrowseStore } from '../../stores/browse';
+import { openBrowseSegment } from '../browse/openBrowseSegment';
 
 function browseWorks(): void {
-  useBrowseStore.setState({ segment: 'works' });
-  openTab('Browse');
+  openBrowseSegment('works');
 }
 
 async function turnAlertOff(workId: string): Promise<void> {

@@ -5,13 +5,12 @@ import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import type { ButtonAction } from '../../components/Button';
 import { toOptions } from '../../components/fields/option';
-import { SelectSheet } from '../../components/fields/SelectField';
 import { ResourceList } from '../../components/frames/ListFrame';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useComposers, useWorkSearch } from '../../services/works';
 import { useBrowseStore } from '../../stores/browse';
 import { FilterBar } from '../browse/FilterBar';
-import { FilterChip } from '../browse/FilterChip';
+import { SelectFilterChip } from '../browse/SelectFilterChip';
 import { useBrowseSearch } from '../browse/useBrowseSearch';
 import { ComposerCard } from './ComposerCard';
 import { GENRE_LABELS, PERIOD_LABELS } from './labels';
@@ -98,26 +97,6 @@ function WorkResults({ q, region }: { q: string; region?: string }): ReactNode {
   );
 }
 
-interface ChoiceChipProps<Value extends string> {
-  label: string;
-  labels: Record<Value, string>;
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function ChoiceChip<Value extends string>({ labels, ...props }: ChoiceChipProps<Value>): ReactNode {
-  return (
-    <FilterChip
-      label={props.label}
-      valueLabel={props.value && labels[props.value]}
-      onClear={() => props.onChange(undefined)}
-      renderSheet={(onClose) => (
-        <SelectSheet {...props} options={toOptions(labels)} onClose={onClose} />
-      )}
-    />
-  );
-}
-
 /** Browse's Works segment: the index of composers, or the works that match a search. */
 export function WorksSegment(): ReactNode {
   const { q, region } = useBrowseSearch();
@@ -126,16 +105,16 @@ export function WorksSegment(): ReactNode {
   return (
     <>
       <FilterBar>
-        <ChoiceChip
+        <SelectFilterChip
           label="Kind of work"
-          labels={GENRE_LABELS}
+          options={toOptions(GENRE_LABELS)}
           value={filters.genre}
           onChange={(genre) => useWorkFilters.setState({ genre })}
         />
         {showsIndex && (
-          <ChoiceChip
+          <SelectFilterChip
             label="Period"
-            labels={PERIOD_LABELS}
+            options={toOptions(PERIOD_LABELS)}
             value={filters.period}
             onChange={(period) => useWorkFilters.setState({ period })}
           />

@@ -1,4 +1,4 @@
-import { findInstrumentByName } from '@ripieno/core/music/instruments';
+import { findProfileInstrument } from '@ripieno/core/music/parts';
 import type { ReactNode } from 'react';
 import { ResourceList } from '../../../components/frames/ListFrame';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -19,8 +19,7 @@ export function GroupsSegment(): ReactNode {
 
   const user = useUser().data;
   const myGroups = useMyGroups().data ?? [];
-  const instrument =
-    user && (findInstrumentByName(user.part) ?? findInstrumentByName(user.instrument));
+  const instrument = user && findProfileInstrument(user);
   const isSearching = Object.values(query).some(Boolean);
   const suggestionQuery =
     !isSearching && instrument ? { region: user.region, part: instrument.id } : null;

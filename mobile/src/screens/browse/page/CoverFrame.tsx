@@ -61,7 +61,10 @@ export function CoverFrame({
         {actions}
       </Row>
       <ScrollView
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > spacing.xl)}
+        onScroll={({ nativeEvent }) => {
+          // A browser reports an offset of 0 for a screen that is hidden while it scrolls.
+          if (isFocused) setScrolled(nativeEvent.contentOffset.y > spacing.xl);
+        }}
         scrollEventThrottle={32}
         refreshControl={
           <RefreshControl

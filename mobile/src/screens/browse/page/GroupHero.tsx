@@ -42,7 +42,7 @@ export function GroupHero({ page, logo, cover, style }: GroupHeroProps): ReactNo
       <Row gap="md" style={cover !== null && styles.belowPhoto}>
         {logo !== null && <GroupLogo name={page.name} source={logo} size={56} />}
         <Column gap="none" fills>
-          <Text variant="display" color="onSolid" role="heading">
+          <Text variant="display" color="onSolid" role="heading" aria-level={1}>
             {page.name}
           </Text>
           <Text variant="detail" color="onSolid">

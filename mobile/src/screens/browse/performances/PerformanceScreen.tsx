@@ -10,32 +10,28 @@ import { Card, ListCard } from '../../../components/Card';
 import { DetailFrame } from '../../../components/frames/DetailFrame';
 import { TitleBar } from '../../../components/frames/TitleBar';
 import { HeroCard } from '../../../components/HeroCard';
-import { Icon } from '../../../components/Icon';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RoundButton } from '../../../components/RoundButton';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { openMap } from '../../../navigation/openMap';
 import { shareLink } from '../../../navigation/shareLink';
 import { shareCalendarEntry, usePerformance } from '../../../services/browse';
-import { ProgrammeLine } from '../../concerts/ProgrammeLine';
+import { useMyGroups } from '../../../services/groups';
 import { GROUP_TYPE_LABELS } from '../../groups/labels';
 import { GroupLogo } from '../GroupLogo';
 import { getKnownTime } from '../labels';
 import { PerformerList } from './PerformerList';
+import { PublicProgramme } from './PublicProgramme';
 
 const VISIBILITY_MESSAGES = {
   draft: 'This is a preview. Only managers see it until the concert is published.',
   unlisted: 'Only members see this page, because the group isn’t listed.',
 };
 
-type PerformanceProps = { performance: PublicPerformance };
-
-function PerformanceOverview({ performance }: PerformanceProps): ReactNode {
+function PerformanceOverview({ performance }: { performance: PublicPerformance }): ReactNode {
   const navigation = useNavigation();
   const { title, date, venue, region, conductor, group, isUpcoming, isCancelled } = performance;
   const location = [venue, region].filter(Boolean).join(', ');
@@ -90,41 +86,22 @@ function PerformanceOverview({ performance }: PerformanceProps): ReactNode {
   );
 }
 
-function PublicProgramme({ performance: { programme } }: PerformanceProps): ReactNode {
-  const navigation = useNavigation();
-  if (programme.length === 0) return null;
-  return (
-    <>
-      <SectionHeading title="Programme" />
-      <ListCard>
-        {programme.map((item) => {
-          const { work } = item;
-          const line = (
-            <ProgrammeLine key={item.id} item={item} startsAt={null} showsTime={false} />
-          );
-          if (!work) return line;
-          return (
-            <Touchable
-              key={item.id}
-              onPress={() => navigation.navigate('Work', { workId: work.id })}
-            >
-              <Row>
-                <Column fills>{line}</Column>
-                <Icon name="chevron-forward" size={18} color="secondary" />
-              </Row>
-            </Touchable>
-          );
-        })}
-      </ListCard>
-    </>
-  );
-}
-
 export function PerformanceScreen({ performanceId }: { performanceId: string }): ReactNode {
+  const navigation = useNavigation();
   const resource = usePerformance(performanceId);
   const { data } = resource;
+  const isManager = useMyGroups().data?.some(
+    ({ id, role }) => id === data?.group.id && role === 'manager',
+  );
   const header = (
     <TitleBar title="Performance">
+      {isManager && (
+        <RoundButton
+          icon="create-outline"
+          label="Edit concert"
+          onPress={() => navigation.navigate('ConcertPrep', { performanceId }, { pop: true })}
+        />
+      )}
       {data?.visibility === 'public' && (
         <RoundButton
           icon="share-outline"
@@ -165,7 +142,7 @@ export function PerformanceScreen({ performanceId }: { performanceId: string }):
               <Text selectable>{performance.description}</Text>
             </Card>
           )}
-          <PublicProgramme performance={performance} />
+          <PublicProgramme programme={performance.programme} />
           <PerformerList sections={performance.performers} />
         </>
       )}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group } from '@ripieno/core/contracts/groups';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+
+export function GuestBanner({ group }: { group: Group }): ReactNode {
+  const navigation = useNavigation();
+  const joinAction = {
+    label: 'Ask to join',
+    onPress: () => navigation.navigate('Apply', { groupId: group.id }),
+  };
+  return (
+    <Banner
+      icon="ticket-outline"
+      message="You’re a guest. A concert’s guests see only its dates and music."
+      action={group.isPublic ? joinAction : undefined}
+    />
+  );
+}
