@@ -235,4 +235,14 @@ describe('guests', () => {
     }
     expect(requestCounts).toEqual([0, 1, 1]);
   });
+
+  test('a released guest is told that their time as a guest has ended', async () => {
+    const guest = await createGuest(server, group, concert.eventId);
+    await group.manager.call(endpoints.removeMember, {
+      params: { ...group.params, userId: guest.id },
+    });
+    expect((await listInbox(guest)).map(({ title }) => title)).toContain(
+      'Your time as a guest of Harbour Sinfonia has ended',
+    );
+  });
 });

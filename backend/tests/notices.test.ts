@@ -51,7 +51,10 @@ test('a notice for trombone needs the instrument of a bass trombonist', async ()
 });
 
 test('the board gives the day of a notice’s event in the group’s time zone', async () => {
-  const event = await createEvent(server, group, { startsAt: '2027-06-20T00:30', endsAt: '2027-06-20T02:00' });
+  const event = await createEvent(server, group, {
+    startsAt: '2027-06-20T00:30',
+    endsAt: '2027-06-20T02:00',
+  });
   await createNotice(server, group, { kind: 'guest', eventId: event.id });
   expect((await searchNotices({})).items).toMatchObject([{ eventDate: '2027-06-20' }]);
 });

@@ -33,10 +33,17 @@ export function removeMember(context: Context, caller: Member, userId: string): 
     if (userId === actor.userId) return endMembership(transaction, actor);
 
     assertManager(actor);
+    const isGuest =
+      (await transaction.db.$count(
+        memberships,
+        and(isActiveMemberOf(group.id), eq(memberships.userId, userId), memberships.isGuest),
+      )) > 0;
     await endMembership(transaction, { groupId: group.id, userId }, group.inviteCode);
     await notifyUsers(transaction, [userId], {
       kind: 'membership',
-      title: `You are no longer in ${group.name}`,
+      title: isGuest
+        ? `Your time as a guest of ${group.name} has ended`
+        : `You are no longer in ${group.name}`,
       body: 'Your markings, dues record and performance history stay yours.',
       link: '/profile',
     });
