@@ -44,6 +44,9 @@ test('a post is written, commented on, reported, hidden and restored', async ({
   await fillField(readerPhone, 'Your comment', 'How much?');
   await pressButton(readerPhone, 'Send');
   await expect(findText(authorPhone, 'How much?')).toBeVisible();
+  await expect
+    .poll(() => author.call(endpoints.listInbox, { query: {} }))
+    .toMatchObject({ items: [{ kind: 'comment', isRead: true }] });
 
   await pressButton(readerPhone, /^Options for .* post$/);
   await pressButton(readerPhone, 'Report post');

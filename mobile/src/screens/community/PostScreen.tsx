@@ -8,6 +8,7 @@ import { TitleBar } from '../../components/frames/TitleBar';
 import { SectionHeading } from '../../components/SectionHeading';
 import { goBack } from '../../navigation/rootNavigationRef';
 import { useComments, usePost } from '../../services/posts';
+import { useMarkLinkRead } from '../inbox/useMarkLinkRead';
 import { CommentSheet } from './CommentSheet';
 import { ContentMenu } from './ContentMenu';
 import { ContentView } from './ContentView';
@@ -17,6 +18,7 @@ const header = <TitleBar title="Post" />;
 function Thread({ post }: { post: Post }): ReactNode {
   const postId = post.id;
   const [isCommenting, setCommenting] = useState(false);
+  useMarkLinkRead(`/posts/${postId}`);
   return (
     <>
       <ListFrame
