@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
@@ -37,7 +38,11 @@ async function confirmDeletion(): Promise<void> {
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const soleGroups = useMyGroups().data?.filter(({ memberCount }) => memberCount === 1) ?? [];
+  const groups = useMyGroups().data ?? [];
+  const soleGroups = groups.filter(({ memberCount }) => memberCount === 1);
+  const managesOthers = groups.some(
+    ({ role, memberCount }) => role === 'manager' && memberCount > 1,
+  );
   const deletedItems = [
     ...DELETED_ITEMS,
     ...soleGroups.map(({ name }) => `${name}, where you are the only member`),
@@ -47,6 +52,13 @@ export function DeleteAccountScreen(): ReactNode {
       header={<TitleBar title="Delete account" />}
       footer={<Button variant="danger" label="Delete my account" onPress={confirmDeletion} />}
     >
+      {managesOthers && (
+        <Banner
+          tone="warning"
+          icon="people-outline"
+          message="If you are a group’s only manager, hand it over first: choose the group in your profile."
+        />
+      )}
       <Card>
         <Text variant="heading" role="heading">
           What goes
@@ -63,9 +75,7 @@ export function DeleteAccountScreen(): ReactNode {
           <IconText key={item} icon="checkmark-circle-outline" color="primary" text={item} />
         ))}
       </Card>
-      <Text variant="detail" color="secondary" isCentered>
-        If you are a group’s only manager, hand it over first.
-      </Text>
+
       <Button
         variant="secondary"
         icon="download-outline"

@@ -47,6 +47,7 @@ export function ProfileFields({ form }: { form: SchemaForm<Profile> }): ReactNod
         autoCapitalize="words"
         {...form.bindField('displayName')}
       />
+      <NameVisibilityField {...form.bindField('isNamePublic')} />
       <SuggestField
         label="Instrument"
         suggestions={INSTRUMENT_NAMES}
@@ -58,7 +59,6 @@ export function ProfileFields({ form }: { form: SchemaForm<Profile> }): ReactNod
         {...form.bindField('part')}
       />
       <RegionField hint="For finding groups and concerts near you." {...form.bindField('region')} />
-      <NameVisibilityField {...form.bindField('isNamePublic')} />
     </>
   );
 }

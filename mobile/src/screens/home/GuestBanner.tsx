@@ -12,7 +12,7 @@ export function GuestBanner({ group }: { group: Group }): ReactNode {
   return (
     <Banner
       icon="ticket-outline"
-      message="You’re a guest. A concert’s guests see only its dates and music."
+      message="You’re a guest in this group."
       action={group.isPublic ? joinAction : undefined}
     />
   );

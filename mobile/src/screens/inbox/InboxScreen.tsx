@@ -25,7 +25,7 @@ export function InboxScreen(): ReactNode {
               />
             )}
             <RoundButton
-              icon="options-outline"
+              icon="settings-outline"
               label="Notification settings"
               onPress={() => navigation.navigate('NotificationSettings')}
             />

@@ -14,6 +14,7 @@ import {
   saveNotificationSettings,
   useNotificationSettings,
 } from '../../services/notificationSettings';
+import { useUser } from '../../services/profile';
 import { KIND_STYLES } from './kinds';
 import { PermissionBanner } from './PermissionBanner';
 
@@ -21,6 +22,7 @@ function SettingSwitches({ savedSettings }: { savedSettings: NotificationSetting
   // Switches move at once, and several can be changed before the first save has finished.
   const [editedSettings, setEditedSettings] = useState<NotificationSettings | null>(null);
   const settings = editedSettings ?? savedSettings;
+  const hasEmail = useUser().data?.authSubject.includes('@');
 
   async function changeSettings(change: Partial<NotificationSettings>): Promise<void> {
     const nextSettings = { ...settings, ...change };
@@ -41,14 +43,17 @@ function SettingSwitches({ savedSettings }: { savedSettings: NotificationSetting
   return (
     <>
       <PermissionBanner />
-      <ListCard>
-        <SwitchField
-          label="Email me what I miss"
-          hint="Announcements, event changes, alerts and decisions that are still unread after ten minutes."
-          value={settings.isMailEnabled}
-          onChange={(isMailEnabled) => changeSettings({ isMailEnabled })}
-        />
-      </ListCard>
+      {hasEmail && (
+        <ListCard>
+          {' '}
+          <SwitchField
+            label="Email me what I miss"
+            hint="Announcements, event changes, alerts and decisions that are still unread after ten minutes."
+            value={settings.isMailEnabled}
+            onChange={(isMailEnabled) => changeSettings({ isMailEnabled })}
+          />
+        </ListCard>
+      )}
       <SectionHeading title="Tell me about" />
       <ListCard>
         {NOTIFICATION_KINDS.map((kind) => (

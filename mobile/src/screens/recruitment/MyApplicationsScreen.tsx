@@ -75,7 +75,8 @@ export function MyApplicationsScreen(): ReactNode {
       empty={{
         icon: 'paper-plane-outline',
         title: 'No applications yet',
-        message: 'Groups post here when they need a member, or a guest for one concert.',
+        message:
+          'Apply to join a group, or to play one concert as a guest, and its answer arrives here.',
         action: { label: 'See who is looking', onPress: () => openBrowseSegment('recruitment') },
       }}
       renderItem={(application) => <MyApplicationCard application={application} />}

@@ -7,6 +7,14 @@ import { Text } from '../../components/Text';
 import { formatLength, GENRE_LABELS } from './labels';
 
 const SPACE_BEFORE_NICKNAME = / (?=“[^”]*”$)/;
+const KEY_NAME = /\bin [A-G]\S* (major|minor)/;
+
+/** Puts the nickname on a line of its own, and keeps the key on one line. */
+function breakTitle(title: string): string {
+  return title
+    .replace(SPACE_BEFORE_NICKNAME, '\n')
+    .replace(KEY_NAME, (key) => key.replaceAll(' ', '\u00a0'));
+}
 
 export function WorkHero({ work }: { work: Work }): ReactNode {
   const details = [
@@ -21,7 +29,7 @@ export function WorkHero({ work }: { work: Work }): ReactNode {
           {work.composer}
         </Text>
         <Text variant="display" color="onSolid" role="heading">
-          {work.title.replace(SPACE_BEFORE_NICKNAME, '\n')}
+          {breakTitle(work.title)}
         </Text>
         {work.subtitle ? <Text color="onSolid">{work.subtitle}</Text> : null}
       </Column>

@@ -41,21 +41,18 @@ function Introduction({ text }: { text: string }): ReactNode {
 }
 
 export function AboutCard({ page }: { page: GroupPage }): ReactNode {
-  const { level, audition, conductor, website, vacantParts } = page;
+  const { level, audition, fees, conductor, website, vacantParts } = page;
   const rehearsalTime = `${describeRehearsalDays(page.rehearsalDays)} ${page.rehearsalTime}`.trim();
   const rehearsals = joinDetails(rehearsalTime, page.rehearsalVenue);
-  const terms = joinDetails(
-    level && LEVEL_LABELS[level],
-    audition && AUDITION_LABELS[audition],
-    page.fees,
-  );
+  const terms = joinDetails(level && LEVEL_LABELS[level], audition && AUDITION_LABELS[audition]);
   return (
     <Card>
       <Introduction text={page.intro} />
-      {[rehearsals, terms, conductor, website].some(Boolean) && (
+      {[rehearsals, terms, fees, conductor, website].some(Boolean) && (
         <Column gap="sm">
           <IconText icon="calendar-outline" text={rehearsals} />
           <IconText icon="ribbon-outline" text={terms} />
+          <IconText icon="wallet-outline" text={fees} />
           <IconText icon="person-outline" text={conductor && `Conducted by ${conductor}`} />
           {website !== '' && (
             <Touchable role="link" onPress={() => Linking.openURL(website)} style={styles.link}>

@@ -49,7 +49,7 @@ function PerformanceOverview({ performance }: { performance: PublicPerformance }
           <IconText
             icon="calendar-outline"
             color="onSolid"
-            text={joinDetails(formatDate(date, 'EEEE d MMMM yyyy'), getKnownTime(date))}
+            text={joinDetails(formatDate(date, 'EEE d MMMM yyyy'), getKnownTime(date))}
           />
           <IconText icon="location-outline" color="onSolid" text={location} />
           <IconText
