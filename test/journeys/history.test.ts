@@ -40,7 +40,9 @@ test('a spreadsheet is imported after a question about its dates', async () => {
   await expect(findText(page, '1 concert added to your history')).toBeVisible();
 
   await page.goto(`/groups/${group.id}`);
-  await expect(findText(page, 'Easter Music')).toBeVisible();
+  await pressButton(page, /Easter Music/);
+  await pressButton(page, 'Edit concert');
+  await expect(page.getByRole('tab', { name: 'Programme' })).toBeVisible();
 });
 
 test('a bad row is named and blocks the import', async () => {

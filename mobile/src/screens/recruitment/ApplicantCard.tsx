@@ -4,6 +4,7 @@ import { getPartCategory } from '@ripieno/core/music/parts';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -67,11 +68,16 @@ export function ApplicantCard({ application, parts, onDecide }: ApplicantCardPro
         <ApplicantRecord applicationId={application.id} />
       </Column>
       <Row align="stretch">
-        <Button variant="secondary" label="Decline" onPress={() => onDecide('declined')} />
-        <Column fills>
-          <Button label="Accept" onPress={() => onDecide('accepted')} />
-        </Column>
+        <Button
+          variant="secondary"
+          label="Decline"
+          onPress={() => onDecide('declined')}
+          style={styles.button}
+        />
+        <Button label="Accept" onPress={() => onDecide('accepted')} style={styles.button} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
