@@ -25,10 +25,6 @@
       #root {
         display: flex;
       }
-      /* Multiline fields grow with their text, as they do on phones. */
-      textarea {
-        field-sizing: content;
-      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f1226;

@@ -77,6 +77,15 @@ test('a file that is not a picture is refused and the text is kept', async ({
   await expect(phone.getByLabel('Your post')).toHaveValue('Look at this');
 });
 
+test('the field of a long post grows with its text', async ({ server, openDevice }) => {
+  const phone = await openDevice({ user: await createUser(server), path: '/posts/new' });
+  await fillField(phone, 'Your post', 'A line\n'.repeat(12));
+  const hiddenHeight = await phone
+    .getByLabel('Your post')
+    .evaluate((field) => field.scrollHeight - field.clientHeight);
+  expect(hiddenHeight).toBe(0);
+});
+
 test('leaving a post that has only a photo asks first', async ({ server, openDevice }) => {
   const phone = await openDevice({ user: await createUser(server), path: '/posts/new' });
   await choosePhoto(phone, await readPhoto());

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { FieldNotes, type FieldProps } from './FieldNotes';
 import { useFieldStyles } from './fieldStyles';
@@ -58,4 +58,8 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({ underline: { display: 'none' }, multiline: { minHeight: 120 } });
+const styles = StyleSheet.create({
+  underline: { display: 'none' },
+  // Phones grow the field with its text. A browser would scroll the text under the label.
+  multiline: { minHeight: 120, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+});
