@@ -57,6 +57,17 @@ test('pinning replaces the pinned announcement, which is listed first', async ()
   expect(await listTitles(violist)).toEqual(['Second', 'Third', 'First']);
 });
 
+test('a deleted announcement is neither listed, in an inbox nor mailed', async () => {
+  const { id } = await sendAnnouncement(group);
+  await group.manager.call(endpoints.deleteAnnouncement, { params: { announcementId: id } });
+  await runJobsAfter(11);
+  expect([await listTitles(violist), await listInbox(violist), listMail(violist)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
 test('search finds a word of the body without its accents', async () => {
   await sendAnnouncement(group, { title: 'Parts', body: 'The Dvořák has arrived.' });
   await sendAnnouncement(group);

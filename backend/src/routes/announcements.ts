@@ -4,7 +4,11 @@ import {
   listAnnouncements,
   listRecipients,
 } from '../services/announcements/readAnnouncements';
-import { pinAnnouncement, sendAnnouncement } from '../services/announcements/writeAnnouncements';
+import {
+  deleteAnnouncement,
+  pinAnnouncement,
+  sendAnnouncement,
+} from '../services/announcements/writeAnnouncements';
 import { bindEndpoint, type Route } from './route';
 
 export const announcementRoutes: Route[] = [
@@ -19,6 +23,9 @@ export const announcementRoutes: Route[] = [
   ),
   bindEndpoint(endpoints.pinAnnouncement, ({ context, caller, params, body }) =>
     pinAnnouncement(context, caller, params.announcementId, body.isPinned),
+  ),
+  bindEndpoint(endpoints.deleteAnnouncement, ({ context, caller, params }) =>
+    deleteAnnouncement(context, caller.groupId, params.announcementId),
   ),
   bindEndpoint(endpoints.listRecipients, ({ context, caller, params }) =>
     listRecipients(context, caller.groupId, params.announcementId),

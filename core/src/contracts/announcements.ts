@@ -6,6 +6,7 @@ import {
   createTextSchema,
   groupParams,
   idSchema,
+  okSchema,
   pageQuerySchema,
   timestampSchema,
 } from './common';
@@ -89,6 +90,16 @@ export const announcementEndpoints = {
     body: z.object({ isPinned: z.boolean() }),
     response: announcementSchema,
     invalidates: ['announcements'],
+  }),
+  deleteAnnouncement: defineEndpoint({
+    method: 'DELETE',
+    path: '/announcements/:announcementId',
+    summary: 'Delete an announcement and its inbox items',
+    access: 'manager',
+    topic: 'announcements',
+    params: announcementParams,
+    response: okSchema,
+    invalidates: ['announcements', 'inbox'],
   }),
   listRecipients: defineEndpoint({
     method: 'GET',

@@ -29,3 +29,7 @@ export function sendAnnouncement(groupId: string, body: AnnouncementInput): Prom
 export function pinAnnouncement(announcementId: string, isPinned: boolean): Promise<Announcement> {
   return sendWrite(endpoints.pinAnnouncement, { params: { announcementId }, body: { isPinned } });
 }
+
+export async function deleteAnnouncement(announcementId: string): Promise<void> {
+  await sendWrite(endpoints.deleteAnnouncement, { params: { announcementId } });
+}

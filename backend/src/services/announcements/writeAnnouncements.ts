@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { getOnlyRow } from '../../db/queries';
 import { announcementParts, announcements } from '../../db/schema/announcements';
+import { notifications } from '../../db/schema/inbox';
 import { FieldError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { lockGroup } from '../groups/lockGroup';
@@ -106,5 +107,17 @@ export function pinAnnouncement(
     await db.update(announcements).set({ isPinned }).where(eq(announcements.id, announcementId));
     await broadcastInvalidation(transaction, { groupId }, ['announcements']);
     return getAnnouncement(transaction, caller, announcementId);
+  });
+}
+
+export function deleteAnnouncement(
+  context: Context,
+  groupId: string,
+  announcementId: string,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await transaction.db.delete(announcements).where(eq(announcements.id, announcementId));
+    await transaction.db.delete(notifications).where(eq(notifications.id, announcementId));
+    await broadcastInvalidation(transaction, { groupId }, ['announcements', 'inbox']);
   });
 }

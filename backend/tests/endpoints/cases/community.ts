@@ -54,5 +54,6 @@ export const COMMUNITY_CASES: EndpointCases = {
     MANAGERS,
     ({ announcementId }) => ({ params: { announcementId }, body: { isPinned: true } }),
   ],
+  deleteAnnouncement: [MANAGERS, ({ announcementId }) => ({ params: { announcementId } })],
   listRecipients: [MANAGERS, ({ announcementId }) => ({ params: { announcementId } })],
 };

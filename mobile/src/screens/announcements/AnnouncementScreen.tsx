@@ -9,14 +9,27 @@ import { Card } from '../../components/Card';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { ListRow } from '../../components/ListRow';
+import { confirmAction } from '../../components/overlays/confirm';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { goBack } from '../../navigation/rootNavigationRef';
 import { shareText } from '../../navigation/shareLink';
-import { pinAnnouncement, useAnnouncement } from '../../services/announcements';
+import { deleteAnnouncement, pinAnnouncement, useAnnouncement } from '../../services/announcements';
 import { useGroup } from '../../services/groups';
 import { markItemRead, useUnreadItems } from '../../services/inbox';
 import { ReadReceipts } from './ReadReceipts';
+
+async function confirmDeletion({ id, title }: Announcement): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: `Delete “${title}”?`,
+    message: 'It leaves Home and everyone’s inbox. An email that has already gone out stays.',
+    confirmLabel: 'Delete',
+  });
+  if (!isConfirmed) return;
+  await deleteAnnouncement(id);
+  goBack();
+}
 
 function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactNode {
   const { id, title, body, parts, sentAt, isPinned } = announcement;
@@ -80,6 +93,11 @@ export function AnnouncementScreen({ announcementId }: { announcementId: string 
                 onPress={() => pinAnnouncement(announcementId, !announcement.isPinned)}
               />
               <ReadReceipts announcementId={announcementId} />
+              <Button
+                variant="danger"
+                label="Delete announcement"
+                onPress={() => confirmDeletion(announcement)}
+              />
             </>
           )}
         </>

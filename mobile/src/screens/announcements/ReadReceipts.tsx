@@ -36,7 +36,13 @@ export function ReadReceipts({ announcementId }: { announcementId: string }): Re
               value={filter}
               onChange={setFilter}
             />
-            {listedRecipients.length > 0 && (
+            {listedRecipients.length === 0 ? (
+              <Card>
+                <Text color="secondary">
+                  {filter === 'read' ? 'Nobody has read it yet.' : 'Everyone has read it.'}
+                </Text>
+              </Card>
+            ) : (
               <ExpandableListCard initialRowCount={8}>
                 {listedRecipients.map(({ userId, displayName, part }) => (
                   <ListRow
