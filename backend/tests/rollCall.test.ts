@@ -44,7 +44,24 @@ test('the roll call shows each member’s answer and reason', async () => {
     answer: 'no',
     reason: 'Night shift',
     isCalled: true,
+    hasJoinedLater: false,
   });
+});
+
+test('someone who joins after the event is flagged in its open roll call', async () => {
+  server.clock.advanceTime({ days: 3 });
+  const newcomer = await createMember(server, group);
+  const { members } = await getRollCall();
+  expect(members.filter((member) => member.hasJoinedLater)).toMatchObject([
+    { userId: newcomer.id },
+  ]);
+});
+
+test('someone who joins after the event is left out of its locked roll call', async () => {
+  server.clock.advanceTime({ days: 20 });
+  const newcomer = await createMember(server, group);
+  const { members } = await getRollCall();
+  expect(members.map(({ userId }) => userId)).not.toContain(newcomer.id);
 });
 
 test('a member can neither read nor write the roll call', async () => {

@@ -14,6 +14,7 @@ const [tom, hana] = ['Tom Ellis', 'Hana Novák'].map((displayName) => ({
   answer: null,
   reason: null,
   isCalled: true,
+  hasJoinedLater: false,
 }));
 
 const formatHoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();

@@ -35,6 +35,8 @@ const rollCallMemberSchema = personSchema.extend({
   reason: z.string().nullable(),
   /** False for someone who was marked and has since left the group or the event's audience. */
   isCalled: z.boolean(),
+  /** True for someone who joined the group after the event ended. */
+  hasJoinedLater: z.boolean(),
 });
 export type RollCallMember = z.infer<typeof rollCallMemberSchema>;
 

@@ -1,4 +1,5 @@
 import type { MarkEdit, RollCall } from '@ripieno/core/contracts/attendance';
+import { isAttendanceLocked } from '@ripieno/core/rules/locks';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { equalsAny } from '../../db/queries';
@@ -31,16 +32,27 @@ export async function getRollCall(
   const { endsAt } = await getEvent(context, caller, eventId);
   const calledUserIds = new Set(await listCalledUserIds(context, eventId));
   const marks = await listMarkEdits(context, eventId, isNotNull(attendance.mark));
+  const markedUserIds = new Set(marks.map((mark) => mark.userId));
   const people = await context.db
-    .select({ ...personColumns, answer: rsvps.answer, reason: rsvps.reason })
+    .select({
+      ...personColumns,
+      answer: rsvps.answer,
+      reason: rsvps.reason,
+      joinedAt: memberships.joinedAt,
+    })
     .from(users)
     .leftJoin(memberships, isMembershipIn(caller.groupId))
     .leftJoin(rsvps, and(eq(rsvps.eventId, eventId), eq(rsvps.userId, users.id)))
-    .where(equalsAny(users.id, [...calledUserIds, ...marks.map((mark) => mark.userId)]))
+    .where(equalsAny(users.id, [...calledUserIds, ...markedUserIds]))
     .orderBy(users.displayName, users.id);
-  const members = people.map((person) => ({
-    ...person,
-    isCalled: calledUserIds.has(person.userId),
-  }));
+  // Someone may attend before they join, so they are listed for as long as they can be marked.
+  const isOpen = !isAttendanceLocked(endsAt, context.clock.now());
+  const members = people
+    .map(({ joinedAt, ...person }) => ({
+      ...person,
+      isCalled: calledUserIds.has(person.userId),
+      hasJoinedLater: joinedAt !== null && joinedAt > new Date(endsAt),
+    }))
+    .filter(({ userId, hasJoinedLater }) => isOpen || !hasJoinedLater || markedUserIds.has(userId));
   return { endsAt, members, marks };
 }

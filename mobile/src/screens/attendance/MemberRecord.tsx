@@ -74,6 +74,15 @@ function TrendChart({ attendance, isOwn }: MemberRecordProps): ReactNode {
 }
 
 function MarkList({ attendance: { marks }, isOwn }: MemberRecordProps): ReactNode {
+  if (marks.length === 0) {
+    return (
+      <Placeholder
+        icon="stats-chart-outline"
+        title="No marks in this period"
+        message="Marks appear here once a manager has taken attendance."
+      />
+    );
+  }
   return (
     <>
       <SectionHeading title={isOwn ? 'My marks' : 'Marks'} />
@@ -98,15 +107,6 @@ function MarkList({ attendance: { marks }, isOwn }: MemberRecordProps): ReactNod
 
 /** One member's rate, trend and marks, beside the group's averages. */
 export function MemberRecord(props: MemberRecordProps): ReactNode {
-  if (props.attendance.marks.length === 0) {
-    return (
-      <Placeholder
-        icon="stats-chart-outline"
-        title="No marks in this period"
-        message="Marks appear here once a manager has taken attendance."
-      />
-    );
-  }
   return (
     <TwoPanes>
       <>

@@ -55,7 +55,7 @@ function SectionChart({ sections }: Pick<AttendanceReport, 'sections'>): ReactNo
       <SectionHeading title="By section" />
       <Card>
         {sections.map(({ part, tally }) => {
-          const name = part ?? 'No part';
+          const name = part ?? 'No part yet';
           const rate = getAttendanceRate(tally);
           return (
             <Column key={part ?? ''} gap="xs">

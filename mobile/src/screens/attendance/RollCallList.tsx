@@ -49,7 +49,7 @@ export function RollCallList({
     );
     return groupByPart(parts, matches).map(({ part, items }) => ({
       key: `part:${part ?? ''}`,
-      title: part ?? 'No part',
+      title: part ?? 'No part yet',
       data: items,
     }));
   }, [members, parts, query]);

@@ -64,9 +64,10 @@ function MarkButtons({ member, mark, onChange }: MarkButtonsProps): ReactNode {
   );
 }
 
-function describeAnswer({ answer, reason, isCalled }: RollCallMember): string {
+function describeAnswer({ answer, reason, isCalled, hasJoinedLater }: RollCallMember): string {
   if (!isCalled) return 'No longer called';
-  return answer ? joinDetails(`Said ${answer}`, reason) : 'No reply';
+  if (answer) return joinDetails(`Said ${answer}`, reason);
+  return hasJoinedLater ? 'Joined later' : 'No reply';
 }
 
 interface RollCallRowProps extends MarkButtonsProps {
