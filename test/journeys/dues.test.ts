@@ -107,6 +107,17 @@ test('guests start unticked in a new bill', async ({ server, openDevice }) => {
   await expect(findText(phone, '1 selected')).toBeVisible();
 });
 
+test('one confirmation settles everything that a member owes', async ({ server, openDevice }) => {
+  await createBill(server, group, [member]);
+  await createBill(server, group, [member], { item: 'Music hire', amountMinor: 750 });
+  const phone = await openDevice({ user: group.manager, path: `/groups/${group.id}/bills` });
+  await selectTab(phone, 'Who owes');
+  await pressButton(phone, /Mina Kim/);
+  await pressButton(phone, 'Confirm 2 payments · £37.50');
+  await pressButton(phone, 'Confirm');
+  await expect(findText(phone, 'Nothing is owed')).toBeVisible();
+});
+
 test('a manager confirms several payments and undoes them', async ({ server, openDevice }) => {
   const [charge] = await createBill(server, group, [member, group.manager]);
   const phone = await openDevice({ user: group.manager, path: getItemPath(charge) });

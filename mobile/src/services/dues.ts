@@ -13,11 +13,11 @@ import type {
   ItemCorrection,
 } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { shareDownload } from '../api/shareDownload';
 import { sendWrite } from '../offline/directWrites';
 import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
 
-/** Identifies a dues item. A `Charge` is assignable to it. */
 export type ItemRef = { groupId: string; itemId: string };
 
 export function useMyDues(): Resource<DuesAccount[]> {
@@ -47,16 +47,15 @@ export function extendBill(
   return sendWrite(endpoints.extendBill, { params: { groupId, itemId }, body });
 }
 
-export async function changeCharges(
-  { groupId, itemId }: ItemRef,
-  charges: Charge[],
-  change: ChargeChange,
-): Promise<void> {
-  const chargeIds = charges.map((charge) => charge.id);
-  await sendWrite(endpoints.changeCharges, {
-    params: { groupId, itemId },
-    body: { chargeIds, change },
-  });
+/** Sends one request for each item among `charges`. Each request is all or nothing. */
+export async function changeCharges(charges: Charge[], change: ChargeChange): Promise<void> {
+  for (const itemCharges of groupBy(charges, ({ itemId }) => itemId).values()) {
+    const [{ groupId, itemId }] = itemCharges;
+    await sendWrite(endpoints.changeCharges, {
+      params: { groupId, itemId },
+      body: { chargeIds: itemCharges.map(({ id }) => id), change },
+    });
+  }
 }
 
 export async function correctDuesItem(

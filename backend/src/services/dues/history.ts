@@ -1,5 +1,6 @@
 import type { Page } from '@ripieno/core/contracts/common';
 import type { DuesAction } from '@ripieno/core/contracts/dues';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { and, arrayContains, desc, eq, or } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { users } from '../../db/schema/accounts';
@@ -23,11 +24,11 @@ export async function recordAction(
   affectedCharges: { id: string; itemId: string }[],
   action: NewAction,
 ): Promise<void> {
-  const itemIds = new Set(affectedCharges.map((charge) => charge.itemId));
-  const rows = Array.from(itemIds, (itemId) => ({
+  const chargesByItemId = groupBy(affectedCharges, (charge) => charge.itemId);
+  const rows = Array.from(chargesByItemId, ([itemId, itemCharges]) => ({
     ...action,
     itemId,
-    chargeIds: affectedCharges.filter((charge) => charge.itemId === itemId).map(({ id }) => id),
+    chargeIds: itemCharges.map(({ id }) => id),
     actorId: caller.userId,
     createdAt: clock.now(),
   }));

@@ -17,7 +17,7 @@ export function sendDuesReminders(
   const { groupId, timeZone } = caller;
   const now = context.clock.now();
   const dayStart = getGroupDayStart(getGroupDate(now, timeZone), timeZone);
-  return runDuesWrite(context, caller, async (transaction, group) => {
+  return runDuesWrite(context, caller, async (transaction) => {
     const item = itemId ? await getItem(transaction, groupId, itemId) : null;
     const candidates = await selectCharges(
       transaction,
@@ -46,7 +46,7 @@ export function sendDuesReminders(
     await recordAction(transaction, caller, overdueCharges, { kind: 'remind' });
     await notifyChargeOwners(transaction, caller, overdueCharges, {
       title: item ? `Overdue: ${item.name}` : 'Your dues are overdue',
-      body: `${group.name} hasn’t recorded your payment yet. Open your dues to see how to pay.`,
+      body: 'Your payment hasn’t been recorded yet. Open your dues to see how to pay.',
     });
     return { remindedCount: new Set(overdueCharges.map((charge) => charge.userId)).size };
   });

@@ -2,26 +2,22 @@ import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { groupBy } from '@ripieno/core/rules/collections';
 import { getChargeState, sortByUrgency } from '@ripieno/core/rules/dues';
-import { formatCount, joinDetails, matchesQuery } from '@ripieno/core/rules/text';
+import { formatCount, matchesQuery } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ExpandableListCard } from '../../components/ExpandableListCard';
 import { SearchField } from '../../components/fields/SearchField';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
 import { Column } from '../../components/Stack';
 import { Placeholder } from '../../components/states/Placeholder';
 import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useCharges } from '../../services/dues';
-import { ChargeRow } from './ChargeRow';
+import { type Debt, DebtSheet } from './DebtSheet';
 import { describeOwner, formatChargeTotal, STATE_TONES } from './labels';
 import { ManageChargeSheet } from './ManageChargeSheet';
-
-/** One person's unpaid charges, oldest first. */
-type Debt = [Charge, ...Charge[]];
 
 /** Sorted by each debtor's earliest due date. */
 function groupByDebtor(unpaidCharges: Charge[]): Debt[] {
@@ -39,12 +35,13 @@ function DebtorRow({
   onPress: () => void;
 }): ReactNode {
   const [oldestCharge] = debt;
+  const summary = debt.length === 1 ? oldestCharge.item : formatCount(debt.length, 'charge');
   const overdueCount = debt.filter((charge) => getChargeState(charge, now) === 'overdue').length;
   return (
     <ListRow
       leading={<Avatar name={oldestCharge.displayName} />}
       title={oldestCharge.displayName}
-      subtitle={joinDetails(describeOwner(oldestCharge), formatCount(debt.length, 'charge'))}
+      subtitle={`${describeOwner(oldestCharge)}\n${summary}`.trim()}
       trailing={
         <Column gap="xs" align="flex-end">
           <Text variant="strong">{formatChargeTotal(debt)}</Text>
@@ -113,18 +110,12 @@ export function DebtorsView({ group }: { group: Group }): ReactNode {
         }
       </ResourceView>
       {openDebt && (
-        <Sheet title={openDebt[0].displayName} onClose={() => setOpenUserId(null)}>
-          <Column gap="none">
-            {openDebt.map((charge) => (
-              <ChargeRow
-                key={charge.id}
-                charge={charge}
-                now={now}
-                onPress={() => showCharge(charge)}
-              />
-            ))}
-          </Column>
-        </Sheet>
+        <DebtSheet
+          group={group}
+          debt={openDebt}
+          onOpenCharge={showCharge}
+          onClose={() => setOpenUserId(null)}
+        />
       )}
       {openCharge && (
         <ManageChargeSheet

@@ -1,6 +1,5 @@
 import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
-import { formatCount } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { DetailFrame } from '../../components/frames/DetailFrame';
@@ -13,7 +12,7 @@ import { GroupGate } from '../groups/GroupGate';
 import { confirmReminders } from './confirmedActions';
 import { ItemChargeList } from './ItemChargeList';
 import { ItemMenu } from './ItemMenu';
-import { describeItemTerms, formatChargeTotal } from './labels';
+import { describeConfirmation, describeItemTerms } from './labels';
 import { ManageChargeSheet } from './ManageChargeSheet';
 import { PaymentSheet } from './PaymentSheet';
 import { TotalsCard } from './TotalsCard';
@@ -47,7 +46,7 @@ function GroupDuesItem({ group, itemId }: { group: Group; itemId: string }): Rea
   );
   const footer = selectedCharges.length > 0 && (
     <Button
-      label={`Confirm ${formatCount(selectedCharges.length, 'payment')} · ${formatChargeTotal(selectedCharges)}`}
+      label={describeConfirmation(selectedCharges)}
       onPress={() => setPayingCharges(selectedCharges)}
     />
   );
@@ -94,7 +93,6 @@ function GroupDuesItem({ group, itemId }: { group: Group; itemId: string }): Rea
       {payingCharges && (
         <PaymentSheet
           group={group}
-          itemId={itemId}
           charges={payingCharges}
           onClose={() => setPayingCharges(null)}
           onConfirmed={finishPayment}

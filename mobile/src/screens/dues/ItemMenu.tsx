@@ -14,16 +14,13 @@ interface ItemMenuProps {
 
 /** A title bar button for the changes that concern a whole item. */
 export function ItemMenu(props: ItemMenuProps): ReactNode {
-  const { group, item, charges } = props;
+  const { charges } = props;
   const [openSheet, setOpenSheet] = useState<'correct' | 'extend' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const unpaidCharges = charges.filter(({ status }) => status === 'open');
 
   async function withdrawUnpaidCharges(): Promise<void> {
-    const isWithdrawn = await confirmWithdrawal(
-      { groupId: group.id, itemId: item.id },
-      unpaidCharges,
-    );
+    const isWithdrawn = await confirmWithdrawal(unpaidCharges);
     if (isWithdrawn && unpaidCharges.length === charges.length) goBack();
   }
 

@@ -28,7 +28,7 @@ function AmountSheet({ charge, onClose }: Omit<ManageChargeSheetProps, 'group'>)
     defaultValues: { amountMinor: charge.amountMinor },
     async onSubmit({ amountMinor }) {
       if (amountMinor !== charge.amountMinor) {
-        await changeCharges(charge, [charge], { kind: 'changeAmount', amountMinor });
+        await changeCharges([charge], { kind: 'changeAmount', amountMinor });
       }
       onClose();
     },
@@ -49,8 +49,7 @@ export function ManageChargeSheet({ group, charge, onClose }: ManageChargeSheetP
   const now = useNow();
   const [step, setStep] = useState<'details' | 'payment' | 'amount'>('details');
   const showDetails = (): void => setStep('details');
-  const applyChange = (change: ChargeChange): Promise<void> =>
-    changeCharges(charge, [charge], change);
+  const applyChange = (change: ChargeChange): Promise<void> => changeCharges([charge], change);
 
   async function waiveCharge(): Promise<void> {
     await applyChange({ kind: 'waive' });
@@ -64,13 +63,7 @@ export function ManageChargeSheet({ group, charge, onClose }: ManageChargeSheetP
   if (step === 'amount') return <AmountSheet charge={charge} onClose={showDetails} />;
   if (step === 'payment') {
     return (
-      <PaymentSheet
-        group={group}
-        itemId={charge.itemId}
-        charges={[charge]}
-        onClose={showDetails}
-        onConfirmed={onClose}
-      />
+      <PaymentSheet group={group} charges={[charge]} onClose={showDetails} onConfirmed={onClose} />
     );
   }
   return (
@@ -111,7 +104,7 @@ export function ManageChargeSheet({ group, charge, onClose }: ManageChargeSheetP
         <Button
           variant="danger"
           label="Withdraw this charge"
-          onPress={() => confirmWithdrawal(charge, [charge])}
+          onPress={() => confirmWithdrawal([charge])}
         />
       )}
     </Sheet>

@@ -16,9 +16,15 @@ const METHODS = ['Bank transfer', 'Cash', 'Card', 'Cheque', 'Other'] as const;
 const METHOD_OPTIONS = METHODS.map((method: string) => ({ value: method, label: method }));
 const MAX_NAMED_PAYERS = 5;
 
+function describePayers(charges: Charge[]): string {
+  const namesByUserId = new Map(charges.map(({ userId, displayName }) => [userId, displayName]));
+  return namesByUserId.size > MAX_NAMED_PAYERS
+    ? formatCount(namesByUserId.size, 'member')
+    : [...namesByUserId.values()].join(', ');
+}
+
 interface PaymentSheetProps {
   group: Group;
-  itemId: string;
   charges: Charge[];
   onClose: () => void;
   onConfirmed: () => void;
@@ -26,32 +32,26 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({
   group,
-  itemId,
   charges,
   onClose,
   onConfirmed,
 }: PaymentSheetProps): ReactNode {
   const today = useGroupToday(group);
-  const itemRef = { groupId: group.id, itemId };
   const form = useSchemaForm({
     schema: paymentSchema,
     defaultValues: { paidAt: today, method: METHODS[0] },
     async onSubmit(payment) {
-      await changeCharges(itemRef, charges, { kind: 'pay', ...payment });
+      await changeCharges(charges, { kind: 'pay', ...payment });
       onConfirmed();
       showToast(`${formatCount(charges.length, 'payment')} confirmed`, {
         label: 'Undo',
-        onPress: () => changeCharges(itemRef, charges, { kind: 'undoPayment' }),
+        onPress: () => changeCharges(charges, { kind: 'undoPayment' }),
       });
     },
   });
-  const payers =
-    charges.length > MAX_NAMED_PAYERS
-      ? formatCount(charges.length, 'member')
-      : charges.map(({ displayName }) => displayName).join(', ');
   return (
     <FormSheet title="Confirm payment" form={form} submitLabel="Confirm" onClose={onClose}>
-      <Text color="secondary">{`${formatChargeTotal(charges)} from ${payers}`}</Text>
+      <Text color="secondary">{`${formatChargeTotal(charges)} from ${describePayers(charges)}`}</Text>
       <DateTimeField mode="date" label="Paid on" maxDate={today} {...form.bindField('paidAt')} />
       <ChoiceField label="Method" options={METHOD_OPTIONS} {...form.bindField('method')} />
     </FormSheet>

@@ -2,19 +2,19 @@ import type { Charge } from '@ripieno/core/contracts/dues';
 import { formatCount } from '@ripieno/core/rules/text';
 import { confirmAction } from '../../components/overlays/confirm';
 import { showToast } from '../../components/overlays/toast';
-import { changeCharges, type ItemRef, sendDuesReminders } from '../../services/dues';
+import { changeCharges, sendDuesReminders } from '../../services/dues';
 import { formatChargeTotal } from './labels';
 
 /** Asks, then withdraws `charges`. Resolves to false when the manager declines. */
-export async function confirmWithdrawal(itemRef: ItemRef, charges: Charge[]): Promise<boolean> {
+export async function confirmWithdrawal(charges: Charge[]): Promise<boolean> {
   const description = formatCount(charges.length, 'unpaid charge');
   const isConfirmed = await confirmAction({
     title: `Withdraw ${description}?`,
-    message: `${formatChargeTotal(charges)} is deleted as if it had never been billed, and those who owed it are told. Paid and waived charges stay.`,
+    message: `${formatChargeTotal(charges)} is deleted as if it had never been billed, and whoever owed it is told.`,
     confirmLabel: 'Withdraw',
   });
   if (!isConfirmed) return false;
-  await changeCharges(itemRef, charges, { kind: 'withdraw' });
+  await changeCharges(charges, { kind: 'withdraw' });
   showToast(`${description} withdrawn`);
   return true;
 }

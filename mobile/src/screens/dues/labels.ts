@@ -7,7 +7,7 @@ import {
   sumAmounts,
 } from '@ripieno/core/rules/dues';
 import { formatMoney } from '@ripieno/core/rules/money';
-import { joinDetails } from '@ripieno/core/rules/text';
+import { formatCount, joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { Tone } from '../../theme/tokens';
 
@@ -40,6 +40,11 @@ export function formatChargeTotal(charges: Charge[]): string {
   return groupByCurrency(charges)
     .map(({ currency, items }) => formatMoney(sumAmounts(items), currency))
     .join(' + ');
+}
+
+/** For example "Confirm 2 payments · £60.00". */
+export function describeConfirmation(charges: Charge[]): string {
+  return `Confirm ${formatCount(charges.length, 'payment')} · ${formatChargeTotal(charges)}`;
 }
 
 export function describeItemTerms({ amountMinor, currency, dueDate }: DuesItem): string {
