@@ -7,7 +7,7 @@ import {
   listUpcomingEvents,
   updateEvent,
 } from '@ripieno/test/support/events';
-import { createGroup, createMember, saveRsvp } from '@ripieno/test/support/factories';
+import { createEvent, createGroup, createMember, saveRsvp } from '@ripieno/test/support/factories';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
 
@@ -20,6 +20,12 @@ beforeEach(async () => {
 const listValues = async (field) =>
   (await listUpcomingEvents(member, group)).map((event) => event[field]);
 const listDates = (events) => events.map(({ startsAt }) => startsAt.slice(0, 10));
+const createConcertOn = (date) =>
+  createEvent(server, group, {
+    type: 'performance',
+    startsAt: `${date}T19:30`,
+    endsAt: `${date}T21:30`,
+  });
 
 describe('creating a series', () => {
   test.each([
@@ -123,10 +129,21 @@ describe('creating a series', () => {
     expect(await listValues('id')).toEqual([]);
   });
 
+  test('dates after the chosen concert are not rehearsals for it', async () => {
+    const { performanceId } = await createConcertOn('2027-01-23');
+    const events = await createSeries(group, { performanceId });
+    expect(events.map((event) => event.performanceId)).toEqual([
+      performanceId,
+      performanceId,
+      null,
+      null,
+    ]);
+  });
+
   test('an announced series notifies a member once', async () => {
     await createSeries(group, { isAnnounced: true });
     expect(await listEventNotifications(member)).toMatchObject([
-      { title: 'New in the schedule: Tutti rehearsal' },
+      { title: 'New in the schedule: Tutti rehearsal (4 dates)' },
     ]);
   });
 });
@@ -194,11 +211,23 @@ describe('changing a series', () => {
     expect(await listValues('isCancelled')).toEqual([false, false, true, true]);
   });
 
+  test('choosing a concert for those following stops at its date', async () => {
+    const { performanceId } = await createConcertOn('2027-01-30');
+    await updateFollowing(events[1], { performanceId });
+    const rehearsals = await Promise.all(events.map(({ id }) => getEvent(member, id)));
+    expect(rehearsals.map((event) => event.performanceId)).toEqual([
+      null,
+      performanceId,
+      performanceId,
+      null,
+    ]);
+  });
+
   test('a change to several events notifies a member once', async () => {
     await updateFollowing(events[1], MOVE_TO_WEDNESDAY);
     expect(await listEventNotifications(member)).toMatchObject([
       {
-        title: 'New time: Tutti rehearsal',
+        title: 'New time: Tutti rehearsal (3 dates)',
         body: 'Wed 20 Jan · 19:00–21:00 · St Anne’s Hall · and 2 more dates until Wed 3 Feb',
       },
     ]);

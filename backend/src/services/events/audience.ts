@@ -5,7 +5,7 @@ import { equalsAny } from '../../db/queries';
 import { eventParts, eventPeople, events, rsvps } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { FieldError } from '../../errors';
-import { listParts, resolvePartName } from '../groups/parts';
+import { resolvePartNames } from '../groups/parts';
 import { isActiveMemberOf, listActiveMembers } from '../members/access';
 
 /** The join condition between `events` and the `memberships` that may read them. */
@@ -46,11 +46,10 @@ async function insertCalledParts(
   names: string[],
 ): Promise<void> {
   if (names.length === 0) throw new FieldError('audienceParts', 'Choose at least one part.');
-  const groupParts = await listParts(transaction, groupId);
-  const parts = names.map((name) => resolvePartName(groupParts, name, 'audienceParts'));
+  const parts = await resolvePartNames(transaction, groupId, names, 'audienceParts');
   await transaction.db.execute(sql`
     insert into ${eventParts} (event_id, group_id, part)
-    select distinct event_id, ${groupId}::uuid, part
+    select event_id, ${groupId}::uuid, part
     from unnest(${sql.param(eventIds)}::uuid[]) as event_id, unnest(${sql.param(parts)}::text[]) as part`);
 }
 

@@ -37,6 +37,8 @@ async function notifyAboutEvents(
   const [firstEvent, ...otherEvents] = subjects;
   if (!firstEvent) return;
   const lastEvent = otherEvents.at(-1);
+  // A banner or an inbox row truncates the body, so the title holds the count.
+  const countSuffix = lastEvent ? ` (${subjects.length} dates)` : '';
   const formatInstant = (instant: Date): string => formatGroupTime(instant, editor.timeZone);
   await notifyUsers(
     transaction,
@@ -44,7 +46,7 @@ async function notifyAboutEvents(
     {
       kind: 'event',
       groupId: firstEvent.groupId,
-      title: `${headline}: ${firstEvent.title}`,
+      title: `${headline}: ${firstEvent.title}${countSuffix}`,
       body: joinDetails(
         `${formatDateTime(formatInstant(firstEvent.startsAt))}–${getWallTime(formatInstant(firstEvent.endsAt))}`,
         firstEvent.callAt && `call ${getWallTime(formatInstant(firstEvent.callAt))}`,

@@ -44,13 +44,16 @@ export async function updateLinkedPerformances(
     .where(and(equalsAny(events.id, eventIds), eq(events.performanceId, performances.id)));
 }
 
-export async function assertGroupPerformance(
+/** Refuses a performance of another group. */
+export async function getPerformanceDate(
   { db }: Context,
   groupId: string,
   performanceId: string,
-): Promise<void> {
-  const isOwn = and(eq(performances.id, performanceId), eq(performances.groupId, groupId));
-  if ((await db.$count(performances, isOwn)) === 0) {
-    throw new FieldError('performanceId', 'Choose one of this group’s concerts.');
-  }
+): Promise<Date> {
+  const [performance] = await db
+    .select({ date: performances.date })
+    .from(performances)
+    .where(and(eq(performances.id, performanceId), eq(performances.groupId, groupId)));
+  if (!performance) throw new FieldError('performanceId', 'Choose one of this group’s concerts.');
+  return performance.date;
 }

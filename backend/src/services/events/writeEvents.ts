@@ -27,8 +27,8 @@ import { applyAbsences } from './awayAnswers';
 import { announceEvents, type EventEdit, notifyEventEdits } from './changeNotifications';
 import { countGroupDays, parseEventTimes, shiftEventInput, updateEventTimes } from './eventTimes';
 import {
-  assertGroupPerformance,
   createLinkedPerformances,
+  getPerformanceDate,
   updateLinkedPerformances,
 } from './linkedPerformance';
 import { assertPlanWorks } from './plan';
@@ -97,7 +97,11 @@ function insertEvents(
     if (input.type === 'performance') {
       rows = await createLinkedPerformances(transaction, group, rows);
     } else if (input.performanceId) {
-      await assertGroupPerformance(transaction, groupId, input.performanceId);
+      const concertDate = await getPerformanceDate(transaction, groupId, input.performanceId);
+      // A series can run past the concert that its earlier dates rehearse.
+      rows = rows.map((row) =>
+        seriesId && row.startsAt > concertDate ? { ...row, performanceId: null } : row,
+      );
     }
     const newEvents = await transaction.db.insert(events).values(rows).returning();
     const eventIds = newEvents.map(({ id }) => id);
@@ -167,15 +171,21 @@ export function updateEvent(
     await lockGroup(transaction, groupId);
     const event = await lockEvent(transaction, eventId);
     await assertPlanWorks(transaction, groupId, update.plan, event.plan);
-    if (event.type === 'rehearsal' && update.performanceId) {
-      await assertGroupPerformance(transaction, groupId, update.performanceId);
-    }
+    const concertDate =
+      event.type === 'rehearsal' && update.performanceId
+        ? await getPerformanceDate(transaction, groupId, update.performanceId)
+        : null;
 
     const laterEvents = scope === 'following' ? await lockFollowingEvents(transaction, event) : [];
     const edits = [event, ...laterEvents].map((before): EventEdit => {
       const dayOffset = countGroupDays(event.startsAt, before.startsAt, timeZone);
       const shiftedUpdate = shiftEventInput(update, dayOffset, timeZone);
-      return { before, after: applyUpdate(context, before, shiftedUpdate, timeZone) };
+      const after = applyUpdate(context, before, shiftedUpdate, timeZone);
+      // A later date of the series that follows the chosen concert keeps its own link.
+      if (before !== event && concertDate && after.startsAt > concertDate) {
+        after.performanceId = before.performanceId;
+      }
+      return { before, after };
     });
     const rows = edits.map(({ after }) => after);
     const eventIds = rows.map(({ id }) => id);
