@@ -43,6 +43,7 @@ test('a cancellation reaches a member as a notification that opens the event', a
   await expect(findText(phone, 'Tutti rehearsal')).toBeVisible();
 
   const managerPhone = await openDevice({ user: group.manager, path: `/events/${event.id}` });
+  await pressButton(managerPhone, 'Manage this event');
   await pressButton(managerPhone, 'Cancel event');
   await pressButton(managerPhone.getByRole('dialog'), 'Cancel event');
 

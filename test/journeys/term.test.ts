@@ -63,8 +63,8 @@ test('a term runs from the series form to the attendance export', async ({
     await expect(findText(memberPhone, '19:30 · Mill Lane School')).toHaveCount(3);
     const titles = (await listEventNotifications(member)).map(({ title }) => title);
     expect(titles.sort()).toEqual([
-      'New in the schedule: Tutti rehearsal',
-      'New venue: Tutti rehearsal',
+      'New in the schedule: Tutti rehearsal (4 dates)',
+      'New venue: Tutti rehearsal (3 dates)',
     ]);
   });
 
@@ -180,6 +180,7 @@ test('a copy keeps the chosen people', async ({ openDevice }) => {
   await pressButton(phone, 'Save event');
 
   await pressButton(phone, /^Tue 12/i);
+  await pressButton(phone, 'Manage this event');
   await pressButton(phone, 'Copy to another date');
   await fillField(phone, 'Date', '2027-01-15');
   await pressButton(phone, 'Save event');

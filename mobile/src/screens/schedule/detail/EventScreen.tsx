@@ -13,8 +13,8 @@ import { ProgrammeCard } from '../../concerts/ProgrammeCard';
 import { MyPartsList } from '../../scores/MyPartsList';
 import { ClashBanner } from '../ClashBanner';
 import { EventGate, type EventProps } from '../EventGate';
+import { EventMenu } from './EventMenu';
 import { EventDetails, EventHeadline } from './EventSummary';
-import { ManagerActions } from './ManagerActions';
 import { RehearsalPlan } from './RehearsalPlan';
 import { RepliesCard } from './RepliesCard';
 
@@ -35,38 +35,45 @@ function EventOverview({ event, group }: EventProps): ReactNode {
           onPress={() => navigation.navigate('ChangeEvent', params)}
         />
       )}
+      {isManager && <EventMenu event={event} />}
     </TitleBar>
   );
-  const footer = isManager && !event.isCancelled && (
+  const footer = isManager && (
     <Button
       label={canTakeAttendance(event, group, now) ? 'Take attendance' : 'See attendance'}
       onPress={() => navigation.navigate('RollCall', params)}
     />
   );
+  const details = (
+    <>
+      <EventHeadline event={event} group={group} />
+      {clashes && <ClashBanner clashes={clashes} />}
+      <EventDetails event={event} group={group} />
+      {event.plan.length > 0 && <RehearsalPlan event={event} group={group} />}
+      {performanceId && <ProgrammeCard performanceId={performanceId} />}
+      {!event.plan.some(({ workId }) => workId) && (
+        <MyPartsList group={group} performanceId={performanceId} eventId={event.id} />
+      )}
+    </>
+  );
+
+  if (event.isCancelled) {
+    return (
+      <ScrollFrame header={header}>
+        <Banner
+          tone="negative"
+          icon="close-circle-outline"
+          message={`This event is cancelled. ${event.cancelReason}`}
+        />
+        {details}
+      </ScrollFrame>
+    );
+  }
   return (
     <ScrollFrame header={header} footer={footer} isWide>
       <TwoPanes>
-        <>
-          {event.isCancelled && (
-            <Banner
-              tone="negative"
-              icon="close-circle-outline"
-              message={`This event is cancelled. ${event.cancelReason}`}
-            />
-          )}
-          <EventHeadline event={event} group={group} />
-          {clashes && <ClashBanner clashes={clashes} />}
-          <EventDetails event={event} group={group} />
-          {event.plan.length > 0 && <RehearsalPlan event={event} group={group} />}
-          {performanceId && <ProgrammeCard performanceId={performanceId} />}
-          {!event.plan.some(({ workId }) => workId) && (
-            <MyPartsList group={group} performanceId={performanceId} eventId={event.id} />
-          )}
-        </>
-        <>
-          {!event.isCancelled && <RepliesCard event={event} group={group} />}
-          {isManager && <ManagerActions event={event} />}
-        </>
+        {details}
+        <RepliesCard event={event} group={group} />
       </TwoPanes>
     </ScrollFrame>
   );

@@ -81,7 +81,7 @@ export function AudienceFields({ form, group }: AudienceProps): ReactNode {
         maxDate={date}
         hint={
           everyWeeks > 0
-            ? 'For the first date. The others get the same notice.'
+            ? 'For the first date. Replies to each later one are due as many days ahead.'
             : 'Those who haven’t replied are reminded the day before.'
         }
         {...form.bindField('replyBy')}

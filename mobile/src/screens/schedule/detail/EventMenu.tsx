@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { eventUpdateSchema, type GroupEvent } from '@ripieno/core/contracts/events';
+import { formatDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
-import { ListCard } from '../../../components/Card';
 import { TextField } from '../../../components/fields/TextField';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
+import { MenuButton } from '../../../components/MenuButton';
+import type { MenuItem } from '../../../components/MenuCard';
 import { FormSheet } from '../../../components/overlays/FormSheet';
-import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { goBack } from '../../../navigation/rootNavigationRef';
@@ -63,7 +62,7 @@ function StatusSheet({ event, change, onClose }: StatusSheetProps): ReactNode {
   const noun = form.values.scope === 'following' ? `${followingCount + 1} events` : 'event';
   return (
     <FormSheet
-      title={`${verb} ${event.title}?`}
+      title={`${verb} ${event.title} on ${formatDate(event.startsAt)}?`}
       onClose={onClose}
       form={form}
       submitLabel={`${verb} ${noun}`}
@@ -82,38 +81,34 @@ function StatusSheet({ event, change, onClose }: StatusSheetProps): ReactNode {
   );
 }
 
-export function ManagerActions({ event }: { event: GroupEvent }): ReactNode {
+/** A title bar button for a manager's actions on an event, other than editing it. */
+export function EventMenu({ event }: { event: GroupEvent }): ReactNode {
   const navigation = useNavigation();
   const { performanceId } = event;
   const [openChange, setOpenChange] = useState<StatusChange | null>(null);
+  const statusItems = listStatusChanges(event).map((change): MenuItem => {
+    const { verb, icon, tone } = STATUS_CHANGES[change];
+    return { icon, tone, title: `${verb} event`, onPress: () => setOpenChange(change) };
+  });
   return (
     <>
-      <SectionHeading title="Manage" />
-      <ListCard>
-        {performanceId && (
-          <ListRow
-            leading={<IconTile icon="musical-notes-outline" tone="warning" />}
-            title="Prepare the concert"
-            onPress={() => navigation.navigate('ConcertPrep', { performanceId })}
-          />
-        )}
-        <ListRow
-          leading={<IconTile icon="copy-outline" />}
-          title="Copy to another date"
-          onPress={() => navigation.navigate('CopyEvent', { eventId: event.id })}
-        />
-        {listStatusChanges(event).map((change) => {
-          const { verb, icon, tone } = STATUS_CHANGES[change];
-          return (
-            <ListRow
-              key={change}
-              leading={<IconTile icon={icon} tone={tone} />}
-              title={`${verb} event`}
-              onPress={() => setOpenChange(change)}
-            />
-          );
-        })}
-      </ListCard>
+      <MenuButton
+        label="Manage this event"
+        items={[
+          performanceId !== null && {
+            icon: 'musical-notes-outline',
+            tone: 'warning',
+            title: 'Prepare the concert',
+            onPress: () => navigation.navigate('ConcertPrep', { performanceId }),
+          },
+          {
+            icon: 'copy-outline',
+            title: 'Copy to another date',
+            onPress: () => navigation.navigate('CopyEvent', { eventId: event.id }),
+          },
+          ...statusItems,
+        ]}
+      />
       {openChange && (
         <StatusSheet event={event} change={openChange} onClose={() => setOpenChange(null)} />
       )}
