@@ -28,6 +28,8 @@ export function ProgressBar({ label, total, segments }: ProgressBarProps): React
           key={tone}
           style={{
             width: `${(100 * value) / total}%`,
+            // Otherwise the gaps push the last segment out of a full bar.
+            flexShrink: 1,
             backgroundColor: tones[tone][isDark ? 'text' : 'solid'],
           }}
         />
