@@ -19,6 +19,7 @@ import { TitleBar } from '../../components/frames/TitleBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { replaceScreen } from '../../navigation/rootNavigationRef';
 import { createGroup } from '../../services/groups';
+import { useUser } from '../../services/profile';
 import { GROUP_TYPE_LABELS } from './labels';
 import { LocaleFields } from './LocaleFields';
 
@@ -42,12 +43,13 @@ function getDeviceDefaults(): Pick<GroupInput, 'timeZone' | 'currency'> {
 }
 
 export function CreateGroupScreen(): ReactNode {
+  const user = useUser().data;
   const form = useSchemaForm({
     schema: groupInputSchema,
     defaultValues: {
       name: '',
       type: 'orchestra',
-      region: '',
+      region: user?.region ?? '',
       intro: '',
       isPublic: true,
       ...getDeviceDefaults(),

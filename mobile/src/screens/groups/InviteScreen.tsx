@@ -62,7 +62,7 @@ function Invitation({ group }: { group: Group }): ReactNode {
           {inviteCode}
         </Text>
         <Text variant="detail" color="onSolid" isCentered>
-          Anyone with this code can join until {formatDate(codeExpiresAt, 'd MMMM')}.
+          Anyone with this code can join until {formatDate(codeExpiresAt, 'd\u00A0MMMM')}.
         </Text>
       </HeroCard>
       <Button

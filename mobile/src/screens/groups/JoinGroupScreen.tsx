@@ -48,7 +48,8 @@ function CodeStep({
       <Card>
         <Text variant="heading">Enter your invite code</Text>
         <Text variant="detail" color="secondary">
-          It has eight letters and digits. One of the group’s managers can give it to you.
+          It has eight letters and digits, and lasts 30 days. The group’s managers have the current
+          one.
         </Text>
         <CodeField
           label="Invite code"

@@ -19,7 +19,7 @@ import {
   confirmDissolution,
   confirmHandover,
   confirmLeaving,
-  confirmRoleChange,
+  confirmSteppingDown,
 } from './membershipActions';
 
 const TITLE = 'My membership';
@@ -87,7 +87,7 @@ function ExitActions({
         <Button
           variant="secondary"
           label="Step down as manager"
-          onPress={() => confirmRoleChange(self)}
+          onPress={() => confirmSteppingDown(self)}
         />
       )}
       <Button

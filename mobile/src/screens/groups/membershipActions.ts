@@ -25,6 +25,17 @@ export async function confirmRoleChange({
     await updateMember(groupId, userId, { role: isPromotion ? 'manager' : 'member' });
 }
 
+export async function confirmSteppingDown({ groupId, userId }: Membership): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Step down as manager?',
+    message: 'You stay in the group as an ordinary member. Only another manager can undo this.',
+    confirmLabel: 'Step down',
+  });
+  if (!isConfirmed) return;
+  await updateMember(groupId, userId, { role: 'member' });
+  openTab('Home');
+}
+
 export async function confirmHandover({ groupId, userId, displayName }: Membership): Promise<void> {
   const isConfirmed = await confirmAction({
     title: `Hand over to ${displayName}?`,

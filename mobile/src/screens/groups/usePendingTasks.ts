@@ -18,7 +18,7 @@ export function usePendingTasks(groupId: string): MenuItem[] {
     overdueChargeCount,
   } = summary;
   const [eventId] = unmarkedEventIds;
-  const jobs: (MenuItem | false)[] = [
+  const tasks: (MenuItem | false)[] = [
     pendingApplicationCount > 0 && {
       icon: 'person-add-outline',
       title: `${formatCount(pendingApplicationCount, 'application')} to answer`,
@@ -45,5 +45,5 @@ export function usePendingTasks(groupId: string): MenuItem[] {
       onPress: () => navigation.navigate('DuesAdmin', { groupId }),
     },
   ];
-  return jobs.filter((job) => job !== false);
+  return tasks.filter((task) => task !== false);
 }
