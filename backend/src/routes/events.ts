@@ -6,13 +6,14 @@ import {
   downloadCalendarFeed,
   getCalendarFeed,
 } from '../services/events/calendarFeed';
+import { createEvent, createEventSeries } from '../services/events/createEvents';
 import { deleteEvent } from '../services/events/deleteEvent';
 import { getEvent, listEvents } from '../services/events/readEvents';
 import { sendNudge } from '../services/events/reminders';
 import { getEventReplies } from '../services/events/replies';
 import { saveRsvp } from '../services/events/rsvps';
+import { updateEvent } from '../services/events/updateEvent';
 import { listVenues } from '../services/events/venues';
-import { createEvent, createEventSeries, updateEvent } from '../services/events/writeEvents';
 import { bindEndpoint, type Route } from './route';
 
 export const eventRoutes: Route[] = [

@@ -4,7 +4,7 @@ import { performances, programItems } from '@ripieno/backend/db/schema/performan
 import { works } from '@ripieno/backend/db/schema/works';
 import { updateGroupPage } from '@ripieno/backend/services/browse/writeGroupPage';
 import type { WorkRow } from '@ripieno/backend/services/catalogue/workRows';
-import { createEvent } from '@ripieno/backend/services/events/writeEvents';
+import { createEvent } from '@ripieno/backend/services/events/createEvents';
 import { lockGroup } from '@ripieno/backend/services/groups/lockGroup';
 import { insertPastConcerts } from '@ripieno/backend/services/history/historyStorage';
 import { addToRepertoire } from '@ripieno/backend/services/works/repertoire';

@@ -1,12 +1,9 @@
 import type { Context } from '@ripieno/backend/context';
 import { rsvps } from '@ripieno/backend/db/schema/events';
 import { createAbsence } from '@ripieno/backend/services/events/absences';
+import { createEvent, createEventSeries } from '@ripieno/backend/services/events/createEvents';
 import { refreshRsvpCounts } from '@ripieno/backend/services/events/rsvpCounts';
-import {
-  createEvent,
-  createEventSeries,
-  updateEvent,
-} from '@ripieno/backend/services/events/writeEvents';
+import { updateEvent } from '@ripieno/backend/services/events/updateEvent';
 import type {
   EventInput,
   EventSeriesInput,
