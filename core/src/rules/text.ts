@@ -63,3 +63,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinDetails(...details: (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(' · ');
 }
+
+export function matchesNameOrPart(
+  person: { displayName: string; part: string | null },
+  query: string,
+): boolean {
+  return matchesQuery(`${person.displayName} ${person.part ?? ''}`, query);
+}

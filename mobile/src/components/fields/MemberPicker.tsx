@@ -2,7 +2,7 @@ import type { Part } from '@ripieno/core/contracts/groups';
 import type { Membership } from '@ripieno/core/contracts/members';
 import { getPartCategory, groupByPart } from '@ripieno/core/music/parts';
 import { toggleValues } from '@ripieno/core/rules/collections';
-import { formatCount, matchesQuery } from '@ripieno/core/rules/text';
+import { formatCount, matchesNameOrPart } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../Avatar';
 import { Button, type ButtonAction } from '../Button';
@@ -46,9 +46,7 @@ function MemberSheet({
 }: MemberPickerProps & { onClose: () => void }): ReactNode {
   const [query, setQuery] = useState('');
   const selectedIds = new Set(value);
-  const matches = members.filter(({ displayName, part }) =>
-    matchesQuery(`${displayName} ${part ?? ''}`, query),
-  );
+  const matches = members.filter((member) => matchesNameOrPart(member, query));
   const areSelected = (people: PickableMember[]): boolean =>
     people.every(({ userId }) => selectedIds.has(userId));
 

@@ -1,6 +1,6 @@
 import type { Part } from '@ripieno/core/contracts/groups';
 import { groupByPart } from '@ripieno/core/music/parts';
-import { matchesQuery } from '@ripieno/core/rules/text';
+import { matchesNameOrPart } from '@ripieno/core/rules/text';
 import { type ReactNode, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -44,9 +44,7 @@ export function RollCallList({
 }: RollCallListProps): ReactNode {
   const contentStyle = { paddingHorizontal: useGutter(), paddingBottom: useBottomClearance() };
   const sections = useMemo(() => {
-    const matches = members.filter(({ displayName, part }) =>
-      matchesQuery(`${displayName} ${part ?? ''}`, query),
-    );
+    const matches = members.filter((member) => matchesNameOrPart(member, query));
     return groupByPart(parts, matches).map(({ part, items }) => ({
       key: `part:${part ?? ''}`,
       title: part ?? 'No part yet',

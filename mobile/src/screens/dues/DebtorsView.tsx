@@ -2,7 +2,7 @@ import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { groupBy } from '@ripieno/core/rules/collections';
 import { getChargeState, sortByUrgency } from '@ripieno/core/rules/dues';
-import { formatCount, matchesQuery } from '@ripieno/core/rules/text';
+import { formatCount, matchesNameOrPart } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
@@ -64,9 +64,7 @@ export function DebtorsView({ group }: { group: Group }): ReactNode {
   const [openChargeId, setOpenChargeId] = useState<string | null>(null);
 
   const debts = groupByDebtor(resource.data ?? []);
-  const matches = debts.filter(([{ displayName, part }]) =>
-    matchesQuery(`${displayName} ${part ?? ''}`, query),
-  );
+  const matches = debts.filter(([charge]) => matchesNameOrPart(charge, query));
   const openDebt = debts.find(([{ userId }]) => userId === openUserId);
   const openCharge = resource.data?.find(({ id }) => id === openChargeId);
 

@@ -1,6 +1,6 @@
 import { type Charge, CHARGE_STATUSES, type ChargeStatus } from '@ripieno/core/contracts/dues';
 import { toggleValues } from '@ripieno/core/rules/collections';
-import { matchesQuery } from '@ripieno/core/rules/text';
+import { matchesNameOrPart } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -48,8 +48,7 @@ export function ItemChargeList({
     label: `${STATUS_LABELS[value].tab} ${charges.filter((charge) => charge.status === value).length}`,
   }));
   const matches = charges.filter(
-    (charge) =>
-      charge.status === status && matchesQuery(`${charge.displayName} ${charge.part ?? ''}`, query),
+    (charge) => charge.status === status && matchesNameOrPart(charge, query),
   );
   const matchIds = matches.map(({ id }) => id);
   const isSelectable = status === 'open' && matches.length > 0;
