@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
-import type { BillInput, BillReceipt, Charge, ChargeChange } from '@ripieno/core/contracts/dues';
+import type { BillInput, BillReceipt, ChargeChange } from '@ripieno/core/contracts/billing';
+import type { Charge } from '@ripieno/core/contracts/dues';
 import { getDateAtOffset, shiftDate } from '@ripieno/core/rules/wallClock';
 import type { TestGroup, TestUser } from './factories';
 import type { TestServer } from './testServer';

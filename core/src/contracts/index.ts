@@ -3,6 +3,7 @@ import { annotationEndpoints } from './annotations';
 import { announcementEndpoints } from './announcements';
 import { applicationEndpoints } from './applications';
 import { attendanceEndpoints } from './attendance';
+import { billingEndpoints } from './billing';
 import { calendarFeedEndpoints } from './calendarFeed';
 import { concertEndpoints } from './concerts';
 import { duesEndpoints } from './dues';
@@ -33,6 +34,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...annotationEndpoints,
   ...attendanceEndpoints,
+  ...billingEndpoints,
   ...calendarFeedEndpoints,
   ...concertEndpoints,
   ...duesEndpoints,

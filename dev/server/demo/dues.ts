@@ -5,7 +5,7 @@ import { changeCharges } from '@ripieno/backend/services/dues/changeCharges';
 import { savePaymentInstructions } from '@ripieno/backend/services/dues/paymentInstructions';
 import { listCharges } from '@ripieno/backend/services/dues/readCharges';
 import { getGroupDate } from '@ripieno/backend/services/shared/groupTime';
-import type { ChargeChange } from '@ripieno/core/contracts/dues';
+import type { ChargeChange } from '@ripieno/core/contracts/billing';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';

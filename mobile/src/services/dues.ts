@@ -2,15 +2,17 @@ import { endpoints } from '@ripieno/core';
 import type {
   BillInput,
   BillReceipt,
-  Charge,
   ChargeChange,
+  ExtraBillInput,
+  ItemCorrection,
+} from '@ripieno/core/contracts/billing';
+import type {
+  Charge,
   ChargeQuery,
   DuesAccount,
   DuesAction,
   DuesExportTable,
   DuesReport,
-  ExtraBillInput,
-  ItemCorrection,
 } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { groupBy } from '@ripieno/core/rules/collections';

@@ -1,4 +1,4 @@
-import type { BillInput, BillReceipt, ExtraBillInput } from '@ripieno/core/contracts/dues';
+import type { BillInput, BillReceipt, ExtraBillInput } from '@ripieno/core/contracts/billing';
 import { formatMoney } from '@ripieno/core/rules/money';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { and, eq, sql } from 'drizzle-orm';

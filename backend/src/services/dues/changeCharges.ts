@@ -1,4 +1,5 @@
-import type { ChargeChange, ChargeStatus } from '@ripieno/core/contracts/dues';
+import type { ChargeChange } from '@ripieno/core/contracts/billing';
+import type { ChargeStatus } from '@ripieno/core/contracts/dues';
 import { formatMoney } from '@ripieno/core/rules/money';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { and, eq } from 'drizzle-orm';

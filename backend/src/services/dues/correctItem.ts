@@ -1,4 +1,4 @@
-import type { ItemCorrection } from '@ripieno/core/contracts/dues';
+import type { ItemCorrection } from '@ripieno/core/contracts/billing';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import { and, eq } from 'drizzle-orm';
 import type { Context, Member } from '../../context';

@@ -1,4 +1,4 @@
-import { paymentInstructionsSchema } from '@ripieno/core/contracts/dues';
+import { paymentInstructionsSchema } from '@ripieno/core/contracts/billing';
 import { type ReactNode, useState } from 'react';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/fields/TextField';

@@ -1,9 +1,5 @@
-import {
-  type Charge,
-  type DuesItem,
-  extraBillSchema,
-  itemTermsSchema,
-} from '@ripieno/core/contracts/dues';
+import { extraBillSchema, itemTermsSchema } from '@ripieno/core/contracts/billing';
+import type { Charge, DuesItem } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatCount } from '@ripieno/core/rules/text';
 import { shiftDate } from '@ripieno/core/rules/wallClock';

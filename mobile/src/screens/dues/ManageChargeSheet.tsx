@@ -1,4 +1,5 @@
-import { amountChangeSchema, type Charge, type ChargeChange } from '@ripieno/core/contracts/dues';
+import { amountChangeSchema, type ChargeChange } from '@ripieno/core/contracts/billing';
+import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { billSchema } from '@ripieno/core/contracts/dues';
+import { billSchema } from '@ripieno/core/contracts/billing';
 import type { Group } from '@ripieno/core/contracts/groups';
 import type { Membership } from '@ripieno/core/contracts/members';
 import { formatCount } from '@ripieno/core/rules/text';

@@ -1,4 +1,5 @@
-import { type Charge, paymentSchema } from '@ripieno/core/contracts/dues';
+import { paymentSchema } from '@ripieno/core/contracts/billing';
+import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
