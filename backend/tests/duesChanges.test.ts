@@ -99,6 +99,16 @@ describe('corrections', () => {
     ]);
   });
 
+  test('a new due date does not bring a late joiner’s own date forward', async () => {
+    const newcomer = await createMember(server, group);
+    await group.manager.call(endpoints.extendBill, {
+      params: { ...group.params, itemId: adaCharge.itemId },
+      body: { userIds: [newcomer.id], amountMinor: 3000, dueDate: '2027-03-01', clientId: 'late' },
+    });
+    await correctItem({ dueDate: '2027-02-01' });
+    expect(await listCharges(group, newcomer)).toMatchObject([{ dueDate: '2027-03-01' }]);
+  });
+
   test('an overdue item can be renamed, which tells nobody', async () => {
     server.clock.advanceTime({ days: 30 });
     await correctItem({ item: 'Lent term', dueDate: adaCharge.dueDate });

@@ -1,6 +1,6 @@
 import type { ItemCorrection } from '@ripieno/core/contracts/billing';
 import { formatDate } from '@ripieno/core/rules/wallClock';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lt, or } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { charges, duesItems } from '../../db/schema/dues';
 import { describeChange } from './changeCharges';
@@ -49,10 +49,12 @@ export function correctItem(
     }
     if (dueDate !== before.dueDate) {
       assertDueDate(transaction, dueDate, caller.timeZone);
+      // A late joiner's own due date can be extended, but never brought forward.
+      const takesNewDate = or(eq(charges.dueDate, before.dueDate), lt(charges.dueDate, dueDate));
       const rows = await db
         .update(charges)
         .set({ dueDate })
-        .where(isUnpaid)
+        .where(and(isUnpaid, takesNewDate))
         .returning(affectedChargeColumns);
       await recordAction(transaction, caller, rows, { kind: 'changeDueDate', dueDate });
       await notifyChargeOwners(transaction, caller, rows, {

@@ -38,8 +38,8 @@ export function CorrectItemSheet({ group, item, onClose }: ItemSheetProps): Reac
   return (
     <FormSheet title="Correct this bill" form={form} submitLabel="Save changes" onClose={onClose}>
       <Text variant="detail" color="secondary">
-        A new amount or date applies to the unpaid charges. An amount that you set for one person
-        stays.
+        A new amount or date applies to the unpaid charges. An amount or a later date that you set
+        for one person stays.
       </Text>
       <TextField label="Item" {...form.bindField('item')} />
       <AmountField currency={item.currency} {...form.bindField('amountMinor')} />
