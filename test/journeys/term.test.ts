@@ -59,6 +59,7 @@ test('a term runs from the series form to the attendance export', async ({
     await selectOption(phone, 'This and the 2 after it');
     await fillField(phone, 'Venue', 'Mill Lane School');
     await pressButton(phone, 'Save 3 events');
+    await expect(phone).not.toHaveURL(/edit$/);
     await selectTab(memberPhone, 'Schedule');
     await expect(findText(memberPhone, '19:30 · Mill Lane School')).toHaveCount(3);
     const titles = (await listEventNotifications(member)).map(({ title }) => title);
@@ -193,6 +194,7 @@ test('the rest of a term is cancelled and then removed', async ({ openDevice }) 
   const phone = await openDevice({ user: group.manager, path: '/schedule' });
   await pressButton(phone, /^Tue 19/i);
   for (const verb of ['Cancel', 'Remove']) {
+    await pressButton(phone, 'Manage this event');
     await pressButton(phone, `${verb} event`);
     await selectOption(phone, 'This and the 2 after it');
     await pressButton(phone, `${verb} 3 events`);
