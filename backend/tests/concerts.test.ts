@@ -6,6 +6,7 @@ import { createGroup, createUser } from '@ripieno/test/support/factories';
 import { listInbox } from '@ripieno/test/support/inbox';
 import { createWork } from '@ripieno/test/support/works';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { recordPerformersJob } from '../src/services/concerts/recordPerformers';
 import { activateMembership } from '../src/services/members/membership';
 import { server } from './server';
 
@@ -251,6 +252,44 @@ describe('the programme', () => {
     await expect(callAsManager(endpoints.addProgrammeItem, { workId: null })).rejects.toMatchObject(
       { code: 'programme_full' },
     );
+  });
+});
+
+describe('a repertoire entry', () => {
+  const getEntry = async () =>
+    (await group.manager.call(endpoints.listRepertoire, { params: group.params })).items[0];
+
+  async function finalizeConcert() {
+    server.clock.advanceTime({ days: 22 });
+    await recordPerformersJob.run(server.context);
+  }
+
+  test('changes to rehearsing when its work is programmed', async () => {
+    await addWork({ status: 'considering' });
+    expect((await getEntry()).status).toBe('rehearsing');
+  });
+
+  test('changes to performed when the concert’s record is final', async () => {
+    await addWork();
+    await finalizeConcert();
+    expect((await getEntry()).status).toBe('performed');
+  });
+
+  test('stays in rehearsal for a later concert', async () => {
+    const { work } = await addWork();
+    const laterConcert = await createConcert(server, group, { hoursFromNow: 60 * 24 });
+    await insertProgrammeItem(server, laterConcert, work.id);
+    await finalizeConcert();
+    expect((await getEntry()).status).toBe('rehearsing');
+  });
+
+  test.each([
+    [null, 6],
+    [21, 21],
+  ])('of length %s has length %s after a programme sets 6', async (durationMinutes, expected) => {
+    const item = await addWork({ durationMinutes });
+    await callAsManager(endpoints.updateProgrammeItem, { durationMinutes: 6 }, { itemId: item.id });
+    expect((await getEntry()).durationMinutes).toBe(expected);
   });
 });
 

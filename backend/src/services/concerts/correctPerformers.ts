@@ -56,7 +56,7 @@ function correctRecord(
       );
     }
     await storePerformers(transaction, [performanceId]);
-    await finalizeRecords(transaction, [performanceId]);
+    await finalizeRecords(transaction, caller.groupId, [performanceId]);
     await correct(transaction);
     await broadcastInvalidation(transaction, { groupId: caller.groupId }, [
       'attendance',

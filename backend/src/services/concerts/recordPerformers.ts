@@ -9,6 +9,7 @@ import type { Job } from '../../jobs/job';
 import { lockGroup } from '../groups/lockGroup';
 import { selectPerformers } from './performers';
 import { isPerformanceEvent } from './readConcerts';
+import { markWorksPerformed } from './repertoireUpdates';
 
 /** Makes the stored rows equal to the current performers. It leaves a final record as it is. */
 export async function storePerformers(
@@ -26,14 +27,19 @@ export async function storePerformers(
     on conflict (performance_id, user_id) do update set part = excluded.part, position = excluded.position`);
 }
 
+/** A record becomes final once, which is when its works change to "performed". */
 export async function finalizeRecords(
   transaction: Context,
+  groupId: string,
   performanceIds: string[],
 ): Promise<void> {
-  await transaction.db
+  const rows = await transaction.db
     .update(performances)
     .set({ performersFinalizedAt: transaction.clock.now() })
-    .where(equalsAny(performances.id, performanceIds));
+    .where(and(equalsAny(performances.id, performanceIds), not(performances.arePerformersFinal)))
+    .returning({ id: performances.id });
+  const finalizedIds = rows.map(({ id }) => id);
+  if (finalizedIds.length > 0) await markWorksPerformed(transaction, groupId, finalizedIds);
 }
 
 /** The performances that have started and whose record is not final. */
@@ -71,6 +77,7 @@ export async function recordPerformers(transaction: Context, groupId: string): P
   );
   await finalizeRecords(
     transaction,
+    groupId,
     lockedRecords.map(({ id }) => id),
   );
 }

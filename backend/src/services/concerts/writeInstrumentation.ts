@@ -1,18 +1,16 @@
 import type { InstrumentationInput } from '@ripieno/core/contracts/chairs';
 import type { ConcertItem } from '@ripieno/core/contracts/concerts';
 import { applySectionPlans } from '@ripieno/core/music/chairAssignment';
-import { and, eq } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { programItems } from '../../db/schema/performances';
-import { repertoire } from '../../db/schema/works';
 import { FieldError, RuleError } from '../../errors';
 import { resolvePartName } from '../groups/parts';
 import { saveSections } from './chairStorage';
 import { getConcertItem, runWithLockedConcert } from './changeConcert';
 import { addMissingParts } from './missingParts';
+import { saveMissingInstrumentation } from './repertoireUpdates';
 
-/** A repertoire entry without shorthand takes the text too, for the next time that it is played. */
 async function saveShorthand(
   transaction: Context,
   groupId: string,
@@ -25,16 +23,7 @@ async function saveShorthand(
     .update(programItems)
     .set({ instrumentation })
     .where(equalsAny(programItems.id, itemIds));
-  await transaction.db
-    .update(repertoire)
-    .set({ instrumentation })
-    .where(
-      and(
-        eq(repertoire.groupId, groupId),
-        equalsAny(repertoire.workId, workIds),
-        eq(repertoire.instrumentation, ''),
-      ),
-    );
+  await saveMissingInstrumentation(transaction, groupId, workIds, instrumentation);
 }
 
 export function saveInstrumentation(

@@ -7,6 +7,7 @@ import {
 } from '@ripieno/core/contracts/programmes';
 import { applySectionPlans } from '@ripieno/core/music/chairAssignment';
 import { planSections } from '@ripieno/core/music/sectionPlans';
+import { hasEnded } from '@ripieno/core/rules/locks';
 import { eq, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
@@ -17,6 +18,7 @@ import { getRepertoireEntry } from '../works/readRepertoire';
 import { addToRepertoire } from '../works/repertoire';
 import { replaceSections } from './chairStorage';
 import { changeConcert, getConcertItem } from './changeConcert';
+import { markWorkRehearsing, saveMissingDuration } from './repertoireUpdates';
 
 const DEFAULT_INTERVAL_MINUTES = 20;
 
@@ -77,6 +79,9 @@ export function addProgrammeItem(
       concert.programme.map((item) => item.id).toSpliced(position, 0, id),
     );
 
+    if (workId && !hasEnded(concert, context.clock.now())) {
+      await markWorkRehearsing(transaction, caller.groupId, workId);
+    }
     if (workId && concert.eventId) {
       const { instrumentation } = await getRepertoireEntry(transaction, caller, workId);
       await addKnownChairs(transaction, concert, id, instrumentation);
@@ -108,6 +113,10 @@ export function updateProgrammeItem(
       .update(programItems)
       .set({ isEncore: item.isEncore, ...update })
       .where(eq(programItems.id, itemId));
+    const isWholeWork = (update.movements ?? item.movements).length === 0;
+    if (item.work && isWholeWork && update.durationMinutes) {
+      await saveMissingDuration(transaction, caller.groupId, item.work.id, update.durationMinutes);
+    }
   });
 }
 
