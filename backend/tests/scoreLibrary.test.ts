@@ -153,6 +153,17 @@ describe('assignments', () => {
       { isProgrammed: false, partsWithFiles: [] },
     ]);
   });
+
+  test('a work without chairs needs the parts of its instrumentation', async () => {
+    const group = await createGroup(server);
+    await createMember(server, group, { part: 'Flute' });
+    await createWork(group, { instrumentation: 'string quartet' });
+
+    const { items } = await group.manager.call(endpoints.listLibraryWorks, {
+      params: group.params,
+    });
+    expect(items[0].neededParts).toEqual(['Violin I', 'Violin II', 'Viola', 'Cello']);
+  });
 });
 
 describe('chairs', async () => {

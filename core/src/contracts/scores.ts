@@ -87,6 +87,8 @@ const libraryWorkSchema = workSummarySchema.extend({
   partsWithFiles: z.array(z.string()),
   /** The parts that the work is scored for, as far as that is known. */
   neededParts: z.array(z.string()),
+  /** `neededParts` comes from a concert's chairs, and no longer follows the repertoire entry. */
+  hasChairs: z.boolean(),
   isProgrammed: z.boolean(),
 });
 export type LibraryWork = z.infer<typeof libraryWorkSchema>;

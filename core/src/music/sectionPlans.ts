@@ -3,6 +3,7 @@ import type { Part } from '../contracts/groups';
 import { sumBy } from '../rules/numbers';
 import { foldText } from '../rules/text';
 import { COVERING_INSTRUMENTS, type InstrumentId } from './instruments';
+import { parseInstrumentation } from './shorthand/parseInstrumentation';
 import { STRING_SECTIONS } from './shorthand/strings';
 import type { ParsedChair, ParsedInstrumentation, Voicing } from './shorthand/types';
 import { toNamedInstrument } from './shorthand/vocabulary';
@@ -73,4 +74,11 @@ export function planSections(parsed: ParsedInstrumentation, parts: Part[]): Sect
       addRosterSections(listSectionParts(parts, id, partNumber), 1);
   }
   return Array.from(plans.values());
+}
+
+/** The names of the parts that `shorthand` calls for; null when it names none or raises a warning. */
+export function listScoredParts(shorthand: string, parts: Part[]): string[] | null {
+  const parsed = parseInstrumentation(shorthand);
+  const names = planSections(parsed, parts).map(({ part }) => part);
+  return names.length > 0 && parsed.warnings.length === 0 ? names : null;
 }

@@ -19,6 +19,8 @@ export interface TableColumn<Item> {
   /** Defaults to `title`, which must then be unique. */
   key?: string;
   width?: number;
+  /** For icons. Figures align to the right. */
+  isCentered?: boolean;
   renderCell: (item: Item) => ReactNode;
   /** Makes the column sortable. */
   getSortValue?: (item: Item) => SortValue;
@@ -104,9 +106,12 @@ export function DataTable<Item>({
     styles.titleCell,
     isLargeText ? { width: TITLE_COLUMN_WIDTH * fontScale } : stickyStyle,
   ];
-  const getCellStyle = ({ width = DEFAULT_COLUMN_WIDTH }: TableColumn<Item>): ViewStyle[] => [
+  const getCellStyle = ({
+    width = DEFAULT_COLUMN_WIDTH,
+    isCentered,
+  }: TableColumn<Item>): ViewStyle[] => [
     styles.cell,
-    { width: width * fontScale },
+    { width: width * fontScale, alignItems: isCentered ? 'center' : 'flex-end' },
   ];
 
   function renderTitle(item: Item): ReactNode {
@@ -215,7 +220,7 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   sticky: { position: 'sticky', left: 0 },
   titleButton: { alignSelf: 'stretch', minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-  cell: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center' },
+  cell: { flexGrow: 1, justifyContent: 'center' },
   figure: { fontVariant: ['tabular-nums'], textAlign: 'right' },
   // The padding widens the target of a short title without moving its text.
   sortButton: {

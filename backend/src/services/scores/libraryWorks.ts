@@ -1,16 +1,19 @@
 import type { Page } from '@ripieno/core/contracts/common';
 import type { LibraryWork } from '@ripieno/core/contracts/scores';
+import { listScoredParts } from '@ripieno/core/music/sectionPlans';
 import { eq, gte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { chairs, performances, programItems } from '../../db/schema/performances';
 import { repertoire, works } from '../../db/schema/works';
+import { listParts } from '../groups/parts';
 import { listActiveMembers } from '../members/access';
+import { buildSinglePage } from '../shared/pagination';
 import { workSummaryColumns } from '../works/workColumns';
 import { listPartsWithFiles } from './readScores';
 
 /**
- * The works of upcoming programmes come first. A work needs the parts that it has had chairs for
- * or, without any, every part that someone in the group plays.
+ * The works of upcoming programmes come first. A work needs the parts that it has had chairs for,
+ * else those of its instrumentation, else every part that someone in the group plays.
  */
 export async function listLibraryWorks(
   context: Context,
@@ -35,6 +38,7 @@ export async function listLibraryWorks(
   const rows = await db
     .select({
       ...workSummaryColumns,
+      instrumentation: repertoire.instrumentation,
       chairParts: programmedWorks.chairParts,
       nextDate: programmedWorks.nextDate,
     })
@@ -44,14 +48,18 @@ export async function listLibraryWorks(
     .where(eq(repertoire.groupId, groupId))
     .orderBy(programmedWorks.nextDate, works.composerSurname, works.title);
   const partsWithFiles = await listPartsWithFiles(context, groupId);
+  const parts = await listParts(context, groupId);
   const members = await listActiveMembers(context, groupId);
   const playedParts = [...new Set(members.flatMap(({ part }) => part ?? []))];
 
-  const items = rows.map(({ chairParts, nextDate, ...work }) => ({
+  const items = rows.map(({ instrumentation, chairParts, nextDate, ...work }) => ({
     ...work,
+    hasChairs: Boolean(chairParts?.length),
     isProgrammed: nextDate !== null,
     partsWithFiles: partsWithFiles.get(work.id) ?? [],
-    neededParts: chairParts?.length ? chairParts : playedParts,
+    neededParts: chairParts?.length
+      ? chairParts
+      : (listScoredParts(instrumentation, parts) ?? playedParts),
   }));
-  return { items, nextCursor: null };
+  return buildSinglePage(items);
 }

@@ -11,6 +11,7 @@ import { works } from '../../db/schema/works';
 import { NotFoundError } from '../../errors';
 import { assertManager } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
+import { buildSinglePage } from '../shared/pagination';
 import { isScoreVisibleTo } from './scoreAccess';
 
 const fileColumns = {
@@ -97,7 +98,7 @@ export async function listPartScores(
     isScoreVisibleTo(caller, { includesRemoved }),
     workId ? eq(partScores.workId, workId) : undefined,
   );
-  return { items: await selectScores(context, caller.timeZone, condition), nextCursor: null };
+  return buildSinglePage(await selectScores(context, caller.timeZone, condition));
 }
 
 export async function getPartScore(

@@ -77,6 +77,7 @@ export function MovementsEditor({
             <ListRow
               title={movement.title}
               subtitle={formatLength(movement)}
+              trailing={false}
               onPress={() => setEditedIndex(index)}
             />
           )}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group, Part } from '@ripieno/core/contracts/groups';
+import type { RepertoireEntry } from '@ripieno/core/contracts/repertoire';
 import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
+import { listScoredParts } from '@ripieno/core/music/sectionPlans';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -19,8 +21,16 @@ export function listPartsWithFiles(
   return group.parts.filter(({ name }) => partNames.includes(name));
 }
 
-export function PartFilesSection({ group, workId }: { group: Group; workId: string }): ReactNode {
+export function PartFilesSection({
+  group,
+  entry,
+}: {
+  group: Group;
+  entry: RepertoireEntry;
+}): ReactNode {
   const navigation = useNavigation();
+  const { id: workId, instrumentation } = entry;
+  const scoredNames = listScoredParts(instrumentation, group.parts) ?? [];
   const resource = usePartScores(group.id, workId);
   const managerLabel = resource.data?.length === 0 ? 'Upload parts' : 'Manage files';
   return (
@@ -35,9 +45,9 @@ export function PartFilesSection({ group, workId }: { group: Group; workId: stri
       <ResourceView resource={resource} skeletonCardCount={1}>
         {(scores) => {
           const filedParts = listPartsWithFiles(group, scores, workId);
-          const otherNames = group.parts
-            .filter((part) => !filedParts.includes(part))
-            .map(({ name }) => name);
+          const missingNames = scoredNames.filter(
+            (name) => !filedParts.some((part) => part.name === name),
+          );
           if (filedParts.length === 0)
             return (
               <Card>
@@ -51,9 +61,9 @@ export function PartFilesSection({ group, workId }: { group: Group; workId: stri
                   <Badge key={id} tone="positive" icon="checkmark" label={name} />
                 ))}
               </Row>
-              {otherNames.length > 0 && (
+              {missingNames.length > 0 && (
                 <Text variant="detail" color="secondary">
-                  No file: {otherNames.join(', ')}
+                  Missing: {missingNames.join(', ')}
                 </Text>
               )}
             </Card>

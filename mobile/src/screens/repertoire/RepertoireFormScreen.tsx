@@ -70,6 +70,7 @@ function RepertoireForm({
           hint="Paste the publisher’s shorthand, or a voicing such as SATB."
           autoCapitalize="none"
           autoCorrect={false}
+          multiline
           {...form.bindField('instrumentation')}
         />
         <InstrumentBadges shorthand={instrumentation} />

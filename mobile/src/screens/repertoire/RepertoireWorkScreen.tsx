@@ -82,7 +82,7 @@ function EntryDetails({ group, entry }: { group: Group; entry: RepertoireEntry }
           </Card>
         </>
       ) : null}
-      <PartFilesSection group={group} workId={workId} />
+      <PartFilesSection group={group} entry={entry} />
       <MovementsSection movements={entry.movements} />
       <InstrumentationSection shorthand={entry.instrumentation} />
       {isManager && (

@@ -4,11 +4,10 @@ import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../components/Card';
 import { ResourceList } from '../../components/frames/ListFrame';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useMyScores } from '../../services/scores';
+import { CoverRow } from './CoverRow';
 import { matchesWork, NO_MATCHES } from './labels';
-import { ScoreCover } from './ScoreCover';
 
 const NO_FILES = {
   icon: 'library-outline',
@@ -37,10 +36,11 @@ export function AllWorksList({ group, query }: { group: Group; query: string }):
       }
       renderItem={(work) => (
         <ListCard>
-          <ListRow
-            leading={<ScoreCover workId={work.id} tone="accent" />}
+          <CoverRow
+            workId={work.id}
+            tone="accent"
             title={work.title}
-            titleVariant="name"
+
             subtitle={joinDetails(work.composer, work.catalogNo)}
             onPress={() => navigation.navigate('WorkFiles', { groupId: group.id, workId: work.id })}
           />

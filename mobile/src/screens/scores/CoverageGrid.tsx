@@ -33,6 +33,7 @@ function buildPartColumn({ id, name }: Part): TableColumn<LibraryWork> {
     key: id,
     title: name,
     width: Math.max(MIN_COLUMN_WIDTH, name.length * HEADER_CHARACTER_WIDTH + spacing.md),
+    isCentered: true,
     renderCell(work) {
       const { label, icon, tone } = COVERAGE_STYLES[getCoverage(work, name)];
       return (

@@ -83,7 +83,11 @@ function Library({ group }: { group: Group }): ReactNode {
         header={
           <>
             <TitleBar title="Library" subtitle={group.name}>
-              <RoundButton icon="add" label="Add work" onPress={() => setPickerOpen(true)} />
+              <RoundButton
+                icon="add"
+                label="Add to the library"
+                onPress={() => setPickerOpen(true)}
+              />
             </TitleBar>
             {Boolean(library.data?.length) && (
               <SearchField label="Search the library" value={query} onChange={setQuery} />

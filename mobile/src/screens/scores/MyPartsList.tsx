@@ -3,10 +3,9 @@ import type { Group } from '@ripieno/core/contracts/groups';
 import type { MyWork } from '@ripieno/core/contracts/scores';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { type MusicSelection, selectMyWorks, useMyScores } from '../../services/scores';
-import { ScoreCover } from './ScoreCover';
+import { CoverRow } from './CoverRow';
 import { ScoreRow } from './ScoreRow';
 
 interface MyPartsListProps extends MusicSelection {
@@ -34,14 +33,18 @@ export function MyPartsList({ group, eventId, ...selection }: MyPartsListProps):
         <ScoreRow key={score.id} group={group} score={score} eventId={eventId} />
       ));
     }
+    // The work's page offers a manager its uploads, and a member only the other parts' files.
+    const canOpen = group.role === 'manager' || myScores?.works.some(({ id }) => id === work.id);
+    const openFiles = (): void =>
+      navigation.navigate('WorkFiles', { groupId: group.id, workId: work.id });
     return (
-      <ListRow
+      <CoverRow
         key={work.id}
-        leading={<ScoreCover workId={work.id} tone="neutral" />}
+        workId={work.id}
+        tone="neutral"
         title={work.title}
-        titleVariant="name"
         subtitle={describeMissingScore(work)}
-        onPress={() => navigation.navigate('WorkFiles', { groupId: group.id, workId: work.id })}
+        onPress={canOpen ? openFiles : undefined}
       />
     );
   }

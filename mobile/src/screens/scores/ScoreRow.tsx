@@ -7,13 +7,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon, type IconName } from '../../components/Icon';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { type ScoreStatus, useScoreStatus } from '../../services/offlineScores';
-import { spacing } from '../../theme/tokens';
+import { CoverRow } from './CoverRow';
 import { PinButton } from './PinButton';
-import { ScoreCover } from './ScoreCover';
 
 interface ScoreRowProps {
   group: Group;
@@ -44,43 +42,33 @@ export function ScoreRow({ group, score, eventId, omitsWork, onPress }: ScoreRow
   }
 
   return (
-    <Row>
-      <Touchable onPress={onPress ?? openReader} style={styles.target}>
-        <ScoreCover workId={score.workId} tone={getPartCategory(group.parts, score.part)} />
-        <Column gap="none" fills>
-          <Text variant={omitsWork ? 'heading' : 'name'} style={styles.title}>
-            {omitsWork ? score.name : score.workTitle}
+    <CoverRow
+      workId={score.workId}
+      tone={getPartCategory(group.parts, score.part)}
+      title={omitsWork ? score.name : score.workTitle}
+      titleVariant={omitsWork ? 'heading' : 'name'}
+      subtitle={
+        omitsWork
+          ? formatCount(score.pageCount, 'page')
+          : joinDetails(score.composerSurname, score.name)
+      }
+      onPress={onPress ?? openReader}
+      accessory={<PinButton score={score} isPinned={status.isPinned} />}
+    >
+      <Row wraps style={styles.status}>
+        {status.isNew && <Badge tone="warning" label="New" />}
+        <Row gap="xs" style={styles.availability}>
+          <Icon name={availability.icon} size={15} color={statusColor} />
+          <Text variant="caption" color={statusColor}>
+            {joinDetails(availability.label, status.isPinned && 'Pinned')}
           </Text>
-          <Text variant="detail" color="secondary">
-            {omitsWork
-              ? formatCount(score.pageCount, 'page')
-              : joinDetails(score.composerSurname, score.name)}
-          </Text>
-          <Row wraps style={styles.status}>
-            {status.isNew && <Badge tone="warning" label="New" />}
-            <Row gap="xs" style={styles.availability}>
-              <Icon name={availability.icon} size={15} color={statusColor} />
-              <Text variant="caption" color={statusColor}>
-                {joinDetails(availability.label, status.isPinned && 'Pinned')}
-              </Text>
-            </Row>
-          </Row>
-        </Column>
-      </Touchable>
-      <PinButton score={score} isPinned={status.isPinned} />
-    </Row>
+        </Row>
+      </Row>
+    </CoverRow>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 10,
-  },
-  title: { fontSize: 16, lineHeight: 21 },
   status: { marginTop: 2 },
   availability: { flexShrink: 1 },
 });

@@ -105,6 +105,7 @@ export function ScoreSheet({
             <ListRow
               leading={<IconTile icon="trash-outline" tone="negative" size={32} />}
               title="Remove"
+              trailing={false}
               onPress={removeScore}
             />
             <EarlierFiles score={detailedScore} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@ripieno/core/contracts/groups';
 import type {
   LibraryWork,
@@ -48,11 +49,16 @@ interface MissingPartsProps {
 }
 
 function MissingParts({ group, work, onChooseFile }: MissingPartsProps): ReactNode {
+  const navigation = useNavigation();
   const partNames = listMissingParts(work, group.parts);
   if (partNames.length === 0) return null;
+  const editAction = {
+    label: 'Edit instrumentation',
+    onPress: () => navigation.navigate('RepertoireForm', { groupId: group.id, workId: work.id }),
+  };
   return (
     <>
-      <SectionHeading title="Missing" note={formatCount(partNames.length, 'part')} />
+      <SectionHeading title="Missing" action={work.hasChairs ? undefined : editAction} />
       <ChipRow>
         {partNames.map((name) => (
           <Chip
