@@ -64,7 +64,8 @@ test('chosen movements change the running time, and a linked rehearsal shows the
   openDevice,
 }) => {
   const { group, prepPath } = await createViolaConcert(server);
-  const rehearsal = await createEvent(server, group);
+  await createEvent(server, group, { title: 'Play-through' });
+  const rehearsal = await createEvent(server, group, { hoursFromNow: 48 });
   const page = await openDevice({ user: group.manager, path: prepPath });
   await pressButton(page, /Ben Wren/);
   await page.getByRole('checkbox', { name: '2. Estuary' }).click();
@@ -74,7 +75,7 @@ test('chosen movements change the running time, and a linked rehearsal shows the
   await expect(findText(page, /^28 min$/)).toBeVisible();
 
   await pressButton(page, /^Rehearsals/);
-  await page.getByRole('checkbox', { name: 'Tutti rehearsal' }).click();
+  await pressButton(page, 'Tick all 2');
   await expect(page.getByRole('checkbox', { name: 'Tutti rehearsal' })).toBeChecked();
   await page.goto(`/events/${rehearsal.id}`);
   await expect(findText(page, '2. Estuary')).toBeVisible();

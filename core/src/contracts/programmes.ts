@@ -7,11 +7,11 @@ import {
   okSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
+import { durationSchema } from './repertoire';
 import { workSummarySchema } from './works';
 
 export const MAX_PROGRAMME_ITEMS = 50;
 export const MAX_SOLOISTS = 12;
-const MAX_ITEM_MINUTES = 600;
 
 export const PROGRAMME_CHANGE_TOPICS = [
   'performances',
@@ -52,15 +52,9 @@ const newItemSchema = z.object({
 });
 export type NewProgrammeItem = z.infer<typeof newItemSchema>;
 
-const MINUTES_MESSAGE = `Enter whole minutes, from 1 to ${MAX_ITEM_MINUTES}.`;
-
 export const programmeItemFieldsSchema = z.object({
   /** Null follows the repertoire entry. */
-  durationMinutes: z
-    .int(MINUTES_MESSAGE)
-    .min(1, MINUTES_MESSAGE)
-    .max(MAX_ITEM_MINUTES, MINUTES_MESSAGE)
-    .nullable(),
+  durationMinutes: durationSchema,
   movements: z
     .array(createRequiredTextSchema(200, 'Name the movement.'))
     .max(100, 'Choose at most 100 movements.'),

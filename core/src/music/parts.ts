@@ -81,3 +81,7 @@ export function groupByPart<Item extends { part: string | null }>(
     (section) => section.items.length > 0,
   );
 }
+
+export function isConductorPart(parts: Part[], partName: string | null): boolean {
+  return getPartInstrument(parts, partName)?.id === 'conductor';
+}

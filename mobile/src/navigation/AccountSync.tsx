@@ -19,6 +19,7 @@ import {
 import { registerInstallation } from '../services/profile';
 import { useMissedNotifications } from '../services/pushDelivery';
 import { startRealtime } from '../services/realtime';
+import { useRepertoire } from '../services/repertoire';
 import { closeAccount } from '../services/session';
 import { useSessionStore } from '../stores/session';
 import { useOpenNotification } from './useOpenNotification';
@@ -27,6 +28,7 @@ import { useOpenNotification } from './useOpenNotification';
 function GroupOfflineData({ group }: { group: Group }): ReactNode {
   useEvents(group.id, 'upcoming');
   useMembers(group.id);
+  useRepertoire(group.id);
   useScorePrefetch(group.id);
   return (
     <>

@@ -83,6 +83,13 @@ export async function orderProgramme(performanceId: string, itemIds: string[]): 
   await sendWrite(endpoints.orderProgramme, { params: { performanceId }, body: { itemIds } });
 }
 
+/** Links one at a time, so that each is ticked as it is saved and a failure stops the rest. */
+export async function linkRehearsals(performanceId: string, eventIds: string[]): Promise<void> {
+  for (const eventId of eventIds) {
+    await sendWrite(endpoints.updateEvent, { params: { eventId }, body: { performanceId } });
+  }
+}
+
 export function shareProgramme({ id: performanceId, title }: Concert): Promise<void> {
   return shareDownload(
     endpoints.downloadProgramme,

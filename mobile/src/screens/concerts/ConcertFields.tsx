@@ -1,5 +1,6 @@
 import { concertInputSchema } from '@ripieno/core/contracts/concerts';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { isConductorPart } from '@ripieno/core/music/parts';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { Card } from '../../components/Card';
@@ -25,9 +26,8 @@ interface ConcertFieldsProps {
 }
 
 export function ConcertFields({ form, group, isHistory }: ConcertFieldsProps): ReactNode {
-  const conductorPart = group.parts.find(({ instrument }) => instrument === 'conductor');
-  const conductors = (useMembers(group.id).data ?? []).filter(
-    ({ part }) => part === conductorPart?.name,
+  const conductors = (useMembers(group.id).data ?? []).filter(({ part }) =>
+    isConductorPart(group.parts, part),
   );
   return (
     <>

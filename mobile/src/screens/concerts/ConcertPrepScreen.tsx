@@ -64,7 +64,7 @@ function ConcertPrep({
       isWide
     >
       {tab === 'programme' && <ProgrammeTab concert={concert} group={group} />}
-      {tab === 'players' && <PlayersTab concert={concert} />}
+      {tab === 'players' && <PlayersTab concert={concert} onOpenTab={openTab} />}
       {tab === 'publish' && <PublishTab concert={concert} group={group} onOpenTab={openTab} />}
     </ScrollFrame>
   );

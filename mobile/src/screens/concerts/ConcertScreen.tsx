@@ -3,84 +3,30 @@ import type { Concert } from '@ripieno/core/contracts/concerts';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatLocation } from '@ripieno/core/rules/venues';
-import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
-import { HeroCard } from '../../components/HeroCard';
 import { IconText } from '../../components/IconText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { TwoPanes } from '../../components/TwoPanes';
 import { useNow } from '../../hooks/useNow';
 import { openMap } from '../../navigation/openMap';
 import { shareLink } from '../../navigation/shareLink';
 import { shareProgramme } from '../../services/concerts';
 import { useEvent } from '../../services/events';
-import { describeCountdown, getZoneSuffix } from '../schedule/labels';
 import { RsvpButtons } from '../schedule/RsvpButtons';
 import { MyPartsList } from '../scores/MyPartsList';
 import { MySeatCard } from '../stage/MySeatCard';
 import { ConcertGate, type ConcertProps } from './ConcertGate';
+import { ConcertHero } from './ConcertHero';
 import { MyProgramme } from './ProgrammeCard';
-
-function ConcertHero({
-  concert,
-  group,
-  isUpcoming,
-}: ConcertProps & { isUpcoming: boolean }): ReactNode {
-  const now = useNow();
-  const times = [
-    { label: 'Call', time: concert.callAt },
-    { label: 'Starts', time: concert.startsAt },
-    { label: 'Ends', time: concert.endsAt },
-  ];
-  return (
-    <HeroCard>
-      <Row justify="space-between" wraps>
-        <Text variant="heading" color="onSolid">
-          {formatDate(concert.startsAt, 'EEE d MMMM yyyy') +
-            (concert.eventId ? getZoneSuffix(concert.startsAt, group.timeZone) : '')}
-        </Text>
-        {isUpcoming && <Badge tone="onSolid" label={describeCountdown(concert.startsAt, now)} />}
-      </Row>
-      {concert.eventId !== null && (
-        <Row gap="lg" wraps>
-          {times.map(
-            ({ label, time }) =>
-              time !== null && (
-                <Column key={label} gap="none" accessible>
-                  <Text variant="caption" color="onSolid">
-                    {label}
-                  </Text>
-                  <Text variant="title" color="onSolid">
-                    {getWallTime(time)}
-                  </Text>
-                </Column>
-              ),
-          )}
-        </Row>
-      )}
-      <Column gap="xs">
-        <IconText icon="location-outline" color="onSolid" text={concert.venue} />
-        <IconText icon="shirt-outline" color="onSolid" text={concert.dress} />
-        <IconText
-          icon="person-outline"
-          color="onSolid"
-          text={concert.conductor && `${concert.conductor}, conductor`}
-        />
-      </Column>
-    </HeroCard>
-  );
-}
 
 function AnswerCard({ eventId }: { eventId: string }): ReactNode {
   const event = useEvent(eventId).data;
@@ -108,14 +54,18 @@ function ConcertLinks({
   concert: Concert;
   hasPublicPage: boolean;
 }): ReactNode {
+  const hasProgramme = concert.programme.length > 0;
+  if (!hasProgramme && concert.ticketUrl === '') return null;
   return (
     <ListCard>
-      <ListRow
-        leading={<IconTile icon="document-text-outline" />}
-        title="Printed programme"
-        subtitle="A PDF with the works and performers"
-        onPress={() => shareProgramme(concert)}
-      />
+      {hasProgramme && (
+        <ListRow
+          leading={<IconTile icon="document-text-outline" />}
+          title="Printed programme"
+          subtitle="A PDF with the works and performers"
+          onPress={() => shareProgramme(concert)}
+        />
+      )}
       {hasPublicPage && (
         <ListRow
           leading={<IconTile icon="share-outline" />}

@@ -17,16 +17,18 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useConcerts } from '../../services/concerts';
 import { GroupGate } from '../groups/GroupGate';
-import { getStatusBadge, summarizeList } from './labels';
+import { getStatusBadge, type PrepTab, summarizeList } from './labels';
 
 const PERIOD_LABELS = { upcoming: 'Upcoming', past: 'Past' };
 
 function ConcertCard({
   concert,
   isManager,
+  prepTab,
 }: {
   concert: ConcertSummary;
   isManager: boolean;
+  prepTab: PrepTab;
 }): ReactNode {
   const navigation = useNavigation();
   const params = { performanceId: concert.id };
@@ -34,7 +36,7 @@ function ConcertCard({
     <Card
       onPress={() =>
         isManager
-          ? navigation.navigate('ConcertPrep', params)
+          ? navigation.navigate('ConcertPrep', { ...params, tab: prepTab })
           : navigation.navigate('Concert', params)
       }
     >
@@ -90,7 +92,13 @@ function ConcertList({ group }: { group: Group }): ReactNode {
       }
       resource={useConcerts(group.id, period)}
       getKey={({ id }) => id}
-      renderItem={(concert) => <ConcertCard concert={concert} isManager={isManager} />}
+      renderItem={(concert) => (
+        <ConcertCard
+          concert={concert}
+          isManager={isManager}
+          prepTab={period === 'past' ? 'publish' : 'programme'}
+        />
+      )}
       empty={{ icon: 'musical-notes-outline', ...empty }}
       footer={isManager && <Button icon="add" {...action} />}
     />

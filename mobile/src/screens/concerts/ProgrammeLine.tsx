@@ -24,8 +24,9 @@ export function ProgrammeLine({
   children,
 }: ProgrammeLineProps): ReactNode {
   const { work, durationMinutes, movements, soloists, isEncore } = item;
-  const length = durationMinutes !== null && formatDuration(durationMinutes);
-  // A no-break space keeps "Op. 95" on one line.
+  // No-break spaces keep "8 min" and "Op. 95" each on one line.
+  const length =
+    durationMinutes !== null && formatDuration(durationMinutes).replace(/ /g, '\u00a0');
   const catalogNo = work?.catalogNo?.replace(/\. /g, '.\u00a0');
   return (
     <Row align="flex-start" style={styles.line}>

@@ -67,6 +67,7 @@ function LoadedEditor({ concert, plan }: { concert: Concert; plan: StagePlan }):
       <CanvasPane
         style={[
           styles.canvasPane,
+          isTall && styles.tallPane,
           isLarge && styles.largePane,
           isLandscape && { marginBottom: paddingBottom },
         ]}
@@ -132,6 +133,8 @@ const styles = StyleSheet.create({
   editor: { flex: 1, rowGap: spacing.sm, columnGap: spacing.lg },
   landscape: { flexDirection: 'row' },
   canvasPane: { flex: 1.15, gap: spacing.xs },
+  // Keeps the plan legible on a small phone.
+  tallPane: { minHeight: 320 },
   largePane: { flex: 2 },
   sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '45%' },
   bottomPanel: { flex: 1 },

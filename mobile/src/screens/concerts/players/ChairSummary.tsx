@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { fillSections, listHolderIds } from '@ripieno/core/music/chairAssignment';
 import type { LineupSection } from '@ripieno/core/music/lineup';
+import { isConductorPart } from '@ripieno/core/music/parts';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
@@ -20,11 +21,13 @@ import { listScopeItems, type Scope } from './scope';
 /** The names of those who could play, but have no chair anywhere in the programme. */
 function listUnassignedNames({ concert }: Scope): string[] {
   const holderIds = new Set(concert.programme.flatMap(({ sections }) => listHolderIds(sections)));
-  const conductorPart = concert.parts.find(({ instrument }) => instrument === 'conductor');
   return concert.players
     .filter(
       ({ userId, isCalled, answer, part }) =>
-        isCalled && answer !== 'no' && part !== conductorPart?.name && !holderIds.has(userId),
+        isCalled &&
+        answer !== 'no' &&
+        !isConductorPart(concert.parts, part) &&
+        !holderIds.has(userId),
     )
     .map(({ displayName }) => displayName);
 }

@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
 import { Placeholder } from '../../../components/states/Placeholder';
 import { useGutter } from '../../../hooks/useLayout';
-import { getItemLabel } from '../labels';
+import { getItemLabel, type PrepTab } from '../labels';
 import { ChairSummary } from './ChairSummary';
 import { InstrumentationSheet } from './InstrumentationSheet';
 import { SectionList } from './SectionList';
@@ -57,7 +57,13 @@ function WorkChips({ items, selectedId, onSelect }: WorkChipsProps): ReactNode {
   );
 }
 
-export function PlayersTab({ concert }: { concert: Concert }): ReactNode {
+export function PlayersTab({
+  concert,
+  onOpenTab,
+}: {
+  concert: Concert;
+  onOpenTab: (tab: PrepTab) => void;
+}): ReactNode {
   const [selectedId, setSelectedId] = useState<string>();
   const [editedId, setEditedId] = useState<string>();
   const [openPart, setOpenPart] = useState<string>();
@@ -75,7 +81,8 @@ export function PlayersTab({ concert }: { concert: Concert }): ReactNode {
       <Placeholder
         icon="people-outline"
         title="No works yet"
-        message="Add works under Programme. Then you can see here who each one needs."
+        message="Once the programme has works, you can see here who each one needs."
+        action={{ label: 'Make the programme', onPress: () => onOpenTab('programme') }}
       />
     );
   }

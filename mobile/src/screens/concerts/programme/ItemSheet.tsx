@@ -3,7 +3,7 @@ import type { Concert, ConcertItem } from '@ripieno/core/contracts/concerts';
 import { MAX_SOLOISTS, programmeItemFieldsSchema } from '@ripieno/core/contracts/programmes';
 import { formatDuration } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { OptionRow } from '../../../components/fields/OptionRow';
 import { SwitchField } from '../../../components/fields/SwitchField';
@@ -14,14 +14,10 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Column, Row } from '../../../components/Stack';
 import { type FieldBinding, type SchemaForm, useSchemaForm } from '../../../hooks/useSchemaForm';
 import { removeProgrammeItem, updateProgrammeItem } from '../../../services/concerts';
+import { minutesTextSchema } from '../../repertoire/minutesText';
 import { getItemLabel } from '../labels';
 
-const itemFormSchema = programmeItemFieldsSchema.extend({
-  durationMinutes: z
-    .string()
-    .transform((text) => (text.trim() === '' ? null : Number(text)))
-    .pipe(programmeItemFieldsSchema.shape.durationMinutes),
-});
+const itemFormSchema = programmeItemFieldsSchema.extend({ durationMinutes: minutesTextSchema });
 
 function MovementsField({
   item,
@@ -140,11 +136,12 @@ export function ItemSheet({ concert, item, onClose }: ItemSheetProps): ReactNode
     if (isConfirmed) await removeProgrammeItem(concert.id, item.id);
   }
 
-  function openRepertoireEntry(workId: string): void {
+  function editRepertoireEntry(workId: string): void {
     onClose();
-    navigation.navigate('RepertoireWork', { groupId: concert.groupId, workId });
+    navigation.navigate('RepertoireForm', { groupId: concert.groupId, workId });
   }
 
+  const isUntimed = item.durationMinutes === null;
   const hasMovements = item.availableMovements.length > 0 || movements.length > 0;
   return (
     <FormSheet title={getItemLabel(item)} form={form} submitLabel="Save" onClose={onClose}>
@@ -152,7 +149,10 @@ export function ItemSheet({ concert, item, onClose }: ItemSheetProps): ReactNode
       <TextField
         label="Length in minutes"
         inputMode="numeric"
-        hint={work ? 'Leave it empty to use the length in your repertoire.' : undefined}
+        autoFocus={isUntimed && !hasMovements}
+        hint={
+          work && !isUntimed ? 'Leave it empty to use the length in your repertoire.' : undefined
+        }
         {...form.bindField('durationMinutes')}
       />
       {work && (
@@ -168,7 +168,7 @@ export function ItemSheet({ concert, item, onClose }: ItemSheetProps): ReactNode
               variant="secondary"
               icon="list-outline"
               label="List its movements"
-              onPress={() => openRepertoireEntry(work.id)}
+              onPress={() => editRepertoireEntry(work.id)}
             />
           )}
         </>
