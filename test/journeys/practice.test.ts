@@ -1,7 +1,8 @@
 import { endpoints } from '@ripieno/core';
 import { getWallDate, shiftDate } from '@ripieno/core/rules/wallClock';
-import { createEditStamp, createGroup, createUser } from '../support/factories';
+import { createEditStamp, createEvent, createGroup, createUser } from '../support/factories';
 import { expect, fillField, findText, pressButton, test } from '../support/journey';
+import { waitForScorePage } from '../support/reader';
 import { uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
@@ -54,18 +55,32 @@ test('an entry is corrected and then deleted', async ({ server, openDevice }) =>
   await expect.poll(() => listEntries(user)).toEqual([]);
 });
 
-test('the reader offers to log the time spent with a part', async ({ server, openDevice }) => {
-  const group = await createGroup(server);
+/** Spends five minutes in the reader as the group's manager, and closes it. */
+async function readScore(openDevice, group) {
   const work = await createWork(group, { composer: 'Ada Obi', title: 'Elegy' });
   const score = await uploadScore(group, { workId: work.id });
   const phone = await openDevice({ user: group.manager });
   await phone.clock.install();
   await phone.goto(`/scores/${score.id}`);
-  await expect(findText(phone, 'Elegy').first()).toBeVisible();
+  await waitForScorePage(phone, 1);
   for (let minute = 0; minute < 5; minute++) await phone.clock.fastForward('01:00');
   await pressButton(phone, 'Back');
-  await pressButton(phone, 'Log as practice');
+  return phone;
+}
+
+test('the reader offers to log the time spent with a part', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  await pressButton(await readScore(openDevice, group), 'Log as practice');
   await expect
     .poll(() => listEntries(group.manager))
     .toMatchObject([{ minutes: 5, pieces: 'Obi, Elegy' }]);
+});
+
+test('the reader does not offer a rehearsal as practice', async ({ server, openDevice }) => {
+  const group = await createGroup(server);
+  await createEvent(server, group, { hoursFromNow: 1 });
+  server.clock.advanceTime({ minutes: 70 });
+  const phone = await readScore(openDevice, group);
+  await expect(findText(phone, 'Practice streak')).toBeVisible();
+  expect(await findText(phone, 'Log as practice').count()).toBe(0);
 });

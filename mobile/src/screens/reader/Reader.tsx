@@ -7,6 +7,7 @@ import { Backdrop } from '../../components/Backdrop';
 import { useAndroidBack, useDisabledSwipeBack } from '../../hooks/useSystemBack';
 import { useForcedDarkTheme } from '../../theme/forcedDarkTheme';
 import { PAGE_COLORS } from '../../theme/inkColors';
+import { PracticeOffer } from '../practice/PracticeOffer';
 import { FileState } from './controls/FileState';
 import { MarkingBar } from './controls/MarkingBar';
 import { MarkOptionsSheet } from './controls/MarkOptionsSheet';
@@ -100,6 +101,7 @@ export function Reader({ parts, initialPage, onSelectFile }: ReaderProps): React
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar hidden />}
+      <PracticeOffer score={currentPage.part.score} />
       {!isDimmed && <Backdrop />}
       <ScoreViewport paging={paging} targets={targets} />
       <FileState shownPages={paging.shownPages} />

@@ -1,5 +1,4 @@
 import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
-import { formatShortWorkTitle } from '@ripieno/core/music/workTitles';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { ResourceGate } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
@@ -7,7 +6,6 @@ import { useEvent } from '../../services/events';
 import { syncInk } from '../../services/inkSync';
 import { useLastPage } from '../../services/lastPages';
 import { useEventScores, usePartScore } from '../../services/scores';
-import { usePracticeOffer } from '../practice/usePracticeOffer';
 import { PartLoader } from './PartLoader';
 import { Reader } from './Reader';
 import type { PartFiles } from './readerPages';
@@ -28,7 +26,6 @@ interface OpenPartsProps {
 function OpenParts({ score, programme, initialPage }: OpenPartsProps): ReactNode {
   const [filesById, setFilesById] = useState<Record<string, PartFiles>>({});
   const [earlierFileRefs, setEarlierFileRefs] = useState<Record<string, string | undefined>>({});
-  usePracticeOffer(formatShortWorkTitle({ ...score, title: score.workTitle }));
 
   const handleFilesChange = useCallback((partScoreId: string, files: PartFiles) => {
     setFilesById((previous) => ({ ...previous, [partScoreId]: files }));
