@@ -110,9 +110,10 @@ test('at page width the pedal shows the rest of a page before it turns', async (
   await expect.poll(() => waitForScorePage(tablet, 2)).toMatchObject({ y: 0, width: 1180 });
 });
 
-test('a phone held sideways fits the page to its width', async ({ openDevice }) => {
-  const phone = await openReader(openDevice, { viewport: { width: 844, height: 390 } });
-  expect((await waitForScorePage(phone, 1)).width).toBe(844);
+test('a phone turned sideways fits the page to its width', async ({ openDevice }) => {
+  const phone = await openReader(openDevice);
+  await phone.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(() => waitForScorePage(phone, 1)).toMatchObject({ width: 844 });
 });
 
 test('a half turn shows the top of the next page over the bottom of this one', async ({
@@ -154,12 +155,12 @@ test('a named bookmark leads to its page on another device', async ({ openDevice
   await expect(findScorePage(tablet, 2)).toBeVisible();
 });
 
-test('from an event, the pedal plays through the programme in order', async ({
+test('from an event, the pedal plays through the programme, which then reopens at its start', async ({
   server,
   openDevice,
 }) => {
   const overture = await createWork(group, { title: 'Harbour Overture' });
-  const overtureScore = await uploadScore(group, { workId: overture.id, pageCount: 1 });
+  const overtureScore = await uploadScore(group, { workId: overture.id, pageCount: 2 });
   const concert = await createConcert(server, group);
   await insertProgrammeItem(server, concert, overture.id);
   await insertProgrammeItem(server, concert, score.workId);
@@ -168,9 +169,14 @@ test('from an event, the pedal plays through the programme in order', async ({
   const phone = await openReader(openDevice, { path });
   await expect(findPrerenderedPage(phone, 1)).toBeAttached();
   await phone.keyboard.press('PageDown');
+  await phone.keyboard.press('PageDown');
   await pressButton(phone, 'Show controls');
   await expect(phone.getByRole('heading', { name: score.workTitle })).toBeVisible();
   await expect(findText(phone, 'page 1 of 24')).toBeVisible();
+
+  await pressButton(phone, 'Back');
+  await pressButton(phone, /ready offline/);
+  await expect(findText(phone, /page 1 of 2$/)).toBeVisible();
 });
 
 test('after the renderer has failed to load, reopening the part draws it', async ({

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '../../../components/Backdrop';
 import { TitleBar } from '../../../components/frames/TitleBar';
 import { useGutter } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme/tokens';
 import { isShowingEarlierFile, type OpenPart, type ReaderPage } from '../readerPages';
+import { useScreenSize } from '../useScreenSize';
 import { SaveStatus } from './SaveStatus';
 
 /** A longer part name goes last, so that the page number is never truncated. */
@@ -35,7 +36,7 @@ export function ReaderHeader({
   onHeightChange,
   children,
 }: ReaderHeaderProps): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useScreenSize();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   return (
     <View style={styles.overlay}>

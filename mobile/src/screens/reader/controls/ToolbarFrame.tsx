@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../../theme/tokens';
 import { defineStyles } from '../../../theme/useTheme';
+import { useScreenSize } from '../useScreenSize';
 
 /** Below this window width, seven targets fit side by side only without margins. */
 const NARROW_WIDTH = 360;
@@ -24,7 +25,7 @@ export function ToolbarFrame({
 }: ToolbarFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const isNarrow = useScreenSize().width < NARROW_WIDTH;
   const padding = {
     paddingHorizontal: Math.max(insets.left, insets.right, isNarrow ? spacing.xs : spacing.md),
     paddingBottom: Math.max(insets.bottom, spacing.md),

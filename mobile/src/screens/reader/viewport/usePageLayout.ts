@@ -1,7 +1,8 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReaderSettings } from '../../../stores/readerSettings';
 import { WIDE_BREAKPOINT } from '../../../theme/tokens';
 import { useReaderSettings } from '../settings';
+import { useScreenSize } from '../useScreenSize';
 import type { Arrangement, PageLayout } from './pageLayout';
 
 /** Below this height, as on a phone held sideways, a whole page is too small to read. */
@@ -10,7 +11,7 @@ const MIN_WHOLE_PAGE_HEIGHT = 480;
 type ScreenShape = 'short' | 'wide' | 'regular';
 
 export function useScreenShape(): ScreenShape {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useScreenSize();
   if (width <= height) return 'regular';
   if (height < MIN_WHOLE_PAGE_HEIGHT) return 'short';
   return width >= WIDE_BREAKPOINT ? 'wide' : 'regular';
@@ -31,7 +32,7 @@ export function usePageLayout(
   pageCount: number,
   barHeights: { top: number; bottom: number } | null,
 ): PageLayout {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useScreenSize();
   const insets = useSafeAreaInsets();
   const top = Math.max(insets.top, barHeights?.top ?? 0);
   const bottom = Math.max(insets.bottom, barHeights?.bottom ?? 0);

@@ -59,6 +59,9 @@ export function usePaging(pages: ReaderPage[], initialPage: ScorePage, layout: P
     const nextPosition = getTurnedPosition(latestPosition, direction, arrangement, pages.length);
     const page = nextPosition && pages[nextPosition.index];
     if (!page) return;
+    const { partScoreId } = requestedRef.current;
+    // A part that has been played to its end reopens at its start.
+    if (page.partScoreId !== partScoreId) saveLastPage({ partScoreId, page: 1 });
     if (arrangement === 'fitWidth') framing.scrollToEdge(direction === 1 ? 'top' : 'bottom');
     requestPage(page, nextPosition.isHalfTurned);
   }
