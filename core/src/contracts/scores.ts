@@ -24,6 +24,9 @@ export const pageSizeSchema = z.object({
 });
 export type PageSize = z.infer<typeof pageSizeSchema>;
 
+/** Stands in for a page that has not been measured yet. */
+export const A4_SIZE: PageSize = { width: 595, height: 842 };
+
 const scoreFileSchema = z.object({
   fileRef: idSchema,
   fileName: z.string(),

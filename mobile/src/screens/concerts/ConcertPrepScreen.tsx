@@ -59,6 +59,7 @@ function ConcertPrep({
   return (
     <ScrollFrame
       header={header}
+      contentKey={tab}
       onRefresh={refetch}
       offlineMessage="You’re offline. Changes to a concert need a connection."
       isWide

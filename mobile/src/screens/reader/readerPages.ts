@@ -1,8 +1,11 @@
 import type { ScorePage } from '@ripieno/core/contracts/annotations';
-import type { PageSize, PartScoreSummary, ScoreFile } from '@ripieno/core/contracts/scores';
+import {
+  A4_SIZE,
+  type PageSize,
+  type PartScoreSummary,
+  type ScoreFile,
+} from '@ripieno/core/contracts/scores';
 import type { useScoreFile } from '../../services/scoreFiles';
-
-const A4_SIZE = { width: 595, height: 842 };
 
 export interface PartFiles {
   /** The file that is open. */

@@ -1,11 +1,10 @@
-import type { PageSize } from '@ripieno/core/contracts/scores';
+import { A4_SIZE, type PageSize } from '@ripieno/core/contracts/scores';
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { PdfPage } from '../../components/pdf/PdfPage';
 import { lightTheme, radii } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
 
-const A4_SIZE = { width: 595, height: 842 };
 const PREVIEW_ASPECT_RATIO = 2;
 
 interface PdfPreviewProps {

@@ -61,14 +61,14 @@ export function EditorToolbar({
           label="Undo"
           surface={surface}
           isDisabled={!editor.canUndo}
-          onPress={editor.undoEdit}
+          onPress={editor.undoChange}
         />
         <RoundButton
           icon="arrow-redo-outline"
           label="Redo"
           surface={surface}
           isDisabled={!editor.canRedo}
-          onPress={editor.redoEdit}
+          onPress={editor.redoChange}
         />
         <RoundButton
           icon="print-outline"

@@ -45,10 +45,10 @@ function ToolRow({ marking: { tool, selectTool, history } }: { marking: Marking 
           <Icon name={option.icon} size={22} color={option.tool === tool ? 'onSolid' : 'primary'} />
         </ToolButton>
       ))}
-      <ToolButton label="Undo" isDisabled={!history.canUndo} onPress={history.undo}>
+      <ToolButton label="Undo" isDisabled={!history.canUndo} onPress={history.undoChange}>
         <Icon name="arrow-undo-outline" size={22} />
       </ToolButton>
-      <ToolButton label="Redo" isDisabled={!history.canRedo} onPress={history.redo}>
+      <ToolButton label="Redo" isDisabled={!history.canRedo} onPress={history.redoChange}>
         <Icon name="arrow-redo-outline" size={22} />
       </ToolButton>
     </Row>
