@@ -76,11 +76,12 @@ export function PracticeSheet({
     schema: formSchema.superRefine((entry, context) => {
       if (entry.date > today)
         context.addIssue({ code: 'custom', path: ['date'], message: FUTURE_PRACTICE_MESSAGE });
-      const merged = practiceEntrySchema.safeParse(
-        mergePracticeEntries(findMergeTarget(entry.date), entry),
-      );
+      const existing = findMergeTarget(entry.date);
+      if (!existing) return;
+      const merged = practiceEntrySchema.safeParse(mergePracticeEntries(existing, entry));
+      const reason = `This adds to the ${formatDuration(existing.minutes)} already logged.`;
       for (const { path, message } of merged.error?.issues ?? [])
-        context.addIssue({ code: 'custom', path, message });
+        context.addIssue({ code: 'custom', path, message: `${reason} ${message}` });
     }),
     defaultValues: { ...initialEntry, minutes: String(initialEntry.minutes) },
     onSubmit(entry) {
