@@ -10,7 +10,7 @@ import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Column } from '../../components/Stack';
-import { useIsWideWindow } from '../../hooks/useLayout';
+import { useIsNarrowWindow, useIsWideWindow } from '../../hooks/useLayout';
 import { useLiveConcert } from '../../services/concerts';
 import { StageEditor } from '../stage/StageEditor';
 import { ConcertGate, type ConcertProps } from './ConcertGate';
@@ -27,11 +27,14 @@ function ConcertPrep({
   tab,
 }: ConcertProps & { tab: PrepTab }): ReactNode {
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const isWideWindow = useIsWideWindow();
   const { data: concert = storedConcert, refetch } = useLiveConcert(storedConcert.id);
   const openTab = (nextTab: PrepTab): void =>
     navigation.dispatch(CommonActions.setParams({ tab: nextTab }));
 
+  // On a narrow phone the badge would wrap the title, so it shows only what needs attention.
+  const showsStatus = !isNarrowWindow || !concert.isPublic || concert.isCancelled;
   const header = (
     <Column style={isWideWindow && styles.wideHeader}>
       <Column fills={isWideWindow}>
@@ -40,7 +43,7 @@ function ConcertPrep({
           subtitle={joinDetails(formatDate(concert.startsAt), describeRunningTime(concert))}
           isName
         >
-          <Badge {...getStatusBadge(concert)} />
+          {showsStatus && <Badge {...getStatusBadge(concert)} />}
         </TitleBar>
       </Column>
       <View style={isWideWindow && styles.wideTabs}>
