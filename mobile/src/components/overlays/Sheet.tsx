@@ -54,7 +54,7 @@ function SheetPanel({ title, onClose, toolbar, footer, children }: SheetProps): 
         {toolbar ? <Column style={styles.section}>{toolbar}</Column> : null}
         {/* Focusable, so that a keyboard can scroll content that holds no control. */}
         <DragScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-          <Column style={styles.section}>{children}</Column>
+          <Column style={[styles.section, styles.content]}>{children}</Column>
         </DragScrollView>
         {footer ? (
           <Column gap="sm" style={styles.section}>
@@ -100,4 +100,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.bar,
   },
   section: { paddingHorizontal: spacing.lg + spacing.xs },
+  // The scroll view would clip the focus ring of the first and last field.
+  content: { paddingVertical: 2 },
 }));
