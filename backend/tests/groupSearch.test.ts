@@ -31,6 +31,7 @@ describe('text', () => {
     ['landsown', { kind: 'name', text: 'Lansdown Strings' }],
     ['frome', { kind: 'location', text: 'Frome, Somerset' }],
     ['viola', { kind: 'vacancy', text: 'Viola' }],
+    ['violists', { kind: 'vacancy', text: 'Viola' }],
     ['cafe', { kind: 'intro', text: 'We meet above the café.' }],
   ])('"%s" finds a group by its page and says why', async (q, match) => {
     await createGroupWithPage(
@@ -52,6 +53,23 @@ describe('text', () => {
         text: 'Dvořák, Symphony No. 8',
         date: '2027-01-09T12:00:00+00:00',
       });
+    },
+  );
+
+  test('a whole question finds the group that answers it', async () => {
+    const page = { rehearsalDays: ['tuesday'], vacancies: ['Oboe'] };
+    const group = await createGroupWithPage(server, { name: 'Avon Players' }, page);
+    await publishProgramme(server, group, ['dvorak 8']);
+    await createGroupWithPage(server, { name: 'Frome Winds' }, page);
+    const q = 'Who near me rehearses on Tuesdays, plays Dvořák and needs an oboe?';
+    expect(await findNames({ q })).toEqual(['Avon Players']);
+  });
+
+  test.each(['Twelve Cellists', 'Play for Fun', 'Sing With Me'])(
+    'the name "%s" is found although it reads like a question',
+    async (name) => {
+      await createGroup(server, { name });
+      expect(await findMatch(name)).toEqual({ kind: 'name', text: name });
     },
   );
 

@@ -10,7 +10,8 @@ import type { Context } from '../../context';
 import { groupProfiles } from '../../db/schema/groupProfiles';
 import { groups } from '../../db/schema/groups';
 import { groupSearch } from '../../db/schema/search';
-import { matchesText, parseTextQuery } from '../search/textQuery';
+import { parseGroupQuery } from '../search/groupQuery';
+import { matchesText } from '../search/textQuery';
 import { buildSinglePage } from '../shared/pagination';
 import { buildGroupFilters, searchableGroups } from './groupFilters';
 import { getActivityCutoff, isActiveGroup } from './groupSummaries';
@@ -49,7 +50,7 @@ export async function listGroupFacets(
   context: Context,
   query: GroupQuery,
 ): Promise<Page<GroupFacet>> {
-  const textQuery = await parseTextQuery(context, query.q, { isVocabularyComplete: true });
+  const textQuery = await parseGroupQuery(context, query.q, { isVocabularyComplete: true });
   const filters = buildGroupFilters(context, query);
   const failedFilters = GROUP_FILTER_NAMES.map(
     (name) => sql`case when ${filters[name] ?? true} then '' else ${name} end`,

@@ -13,7 +13,7 @@ import { listProgrammedWorks, type ProgrammedWork } from './programmedWorks';
 type PerformanceMatch = { groupId: string; performanceId: string; epochMs: number };
 
 function listWords(query: TextQuery): string[] {
-  return query.map(({ word }) => word);
+  return query.flatMap(({ word, synonym }) => (synonym ? [word, synonym] : [word]));
 }
 
 /** The first of the `candidates` with the highest score; undefined when none matches. */
@@ -43,7 +43,7 @@ function listRemainingTerms(group: GroupSummaryRow, query: TextQuery): TextQuery
     .map((fact) => fact.text)
     .join(' ');
   const matchedWords = listExactMatches(text, listWords(query));
-  return query.filter(({ word }) => !matchedWords.includes(word));
+  return query.filter((term) => !listWords([term]).some((word) => matchedWords.includes(word)));
 }
 
 /** For each group, its latest performance with all of its terms in one work, or else with any. */

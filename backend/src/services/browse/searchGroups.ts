@@ -11,7 +11,8 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { groupSearch } from '../../db/schema/search';
 import { works } from '../../db/schema/works';
-import { matchesText, parseTextQuery, type TextQuery } from '../search/textQuery';
+import { parseGroupQuery } from '../search/groupQuery';
+import { matchesText, type TextQuery } from '../search/textQuery';
 import { buildPage, decodeCursor } from '../shared/pagination';
 import { buildGroupFilters, searchableGroups } from './groupFilters';
 import { explainMatches } from './groupMatches';
@@ -80,7 +81,7 @@ export async function searchGroups(
   query: GroupQuery,
 ): Promise<Page<GroupResult>> {
   const { limit = SEARCH_PAGE_SIZE } = query;
-  const textQuery = await parseTextQuery(context, query.q, { isVocabularyComplete: true });
+  const textQuery = await parseGroupQuery(context, query.q, { isVocabularyComplete: true });
   const { items: groupIds, nextCursor } = buildPage(
     await listRankedGroups(context, query, textQuery, limit + 1),
     limit,

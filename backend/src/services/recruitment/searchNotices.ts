@@ -11,7 +11,8 @@ import { groups, parts } from '../../db/schema/groups';
 import { notices } from '../../db/schema/recruitment';
 import { groupSearch } from '../../db/schema/search';
 import { getUser } from '../accounts/profile';
-import { matchesText, parseTextQuery } from '../search/textQuery';
+import { parseGroupQuery } from '../search/groupQuery';
+import { matchesText } from '../search/textQuery';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
 import {
   fromNoticeParts,
@@ -59,7 +60,7 @@ export async function searchNotices(
         isNoticeOpen(context.clock.now().toISOString()),
         matchesText(
           sql`(${notices.tokens} || ${groupSearch.nameTokens})`,
-          await parseTextQuery(context, q),
+          await parseGroupQuery(context, q),
         ),
         region ? eq(groupSearch.regionKey, getRegionKey(region)) : undefined,
         kind ? eq(notices.kind, kind) : undefined,

@@ -11,9 +11,10 @@ import { findCompletions, findCorrections, MAX_COMPLETIONS } from './vocabulary'
 const MAX_QUERY_WORDS = 12;
 const SAME_ENTRY = ' <0> ';
 
-/** One typed word, and the `tsquery` that matches it or its corrections. */
+/** One typed word, and the `tsquery` that matches it, its synonym or its corrections. */
 interface QueryTerm {
   word: string;
+  synonym: string | undefined;
   tsquery: string;
 }
 
@@ -23,12 +24,14 @@ export type TextQuery = QueryTerm[];
 const SCOPE_OPERATORS = { sameEntry: SAME_ENTRY, anyEntry: ' & ', anyWord: ' | ' };
 type MatchScope = keyof typeof SCOPE_OPERATORS;
 
-interface ParseOptions {
+export interface ParseOptions {
   /**
    * Set when every searched token is in the vocabulary. A prefix is then replaced by its few
    * completions, which PostgreSQL both estimates and looks up far better than a prefix.
    */
   isVocabularyComplete?: boolean;
+  /** A synonym matches in addition to the typed word. */
+  findSynonym?: (word: string) => string | undefined;
 }
 
 /** A lone CJK character is a prefix, because the index holds it as the start of a bigram. */
@@ -53,7 +56,7 @@ function formatWord(word: string, isLastWord: boolean, completions: string[] = [
 export async function parseTextQuery(
   context: Context,
   text: string | undefined,
-  { isVocabularyComplete }: ParseOptions = {},
+  { isVocabularyComplete, findSynonym }: ParseOptions = {},
 ): Promise<TextQuery | null> {
   if (!text) return null;
   const words = splitSearchWords(text).slice(0, MAX_QUERY_WORDS);
@@ -68,7 +71,9 @@ export async function parseTextQuery(
       formatWord(word, isLastWord, isVocabularyComplete ? completions.get(word) : undefined),
       ...(corrections.get(word) ?? []).map(formatExactText),
     ];
-    return { word, tsquery: `(${alternatives.join(' | ')})` };
+    const synonym = findSynonym?.(word);
+    if (synonym) alternatives.push(formatExactText(synonym));
+    return { word, synonym, tsquery: `(${alternatives.join(' | ')})` };
   });
 }
 
