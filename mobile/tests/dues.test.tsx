@@ -21,7 +21,7 @@ const charge = {
   method: null,
 };
 
-test('my dues open offline without an earlier visit', async () => {
+function setCharges(...charges) {
   standIn.setResponse(
     endpoints.listMyDues,
     buildPage({
@@ -29,15 +29,25 @@ test('my dues open offline without an earlier visit', async () => {
       groupName: group.name,
       isMember: true,
       paymentInstructions: 'Cash only',
-      charges: [charge],
+      charges,
     }),
   );
+}
+
+test('Home names the overdue share of the open dues', async () => {
+  setCharges(charge, { ...charge, id: randomUUID(), overdueAt: '2199-01-11T15:00:00Z' });
+  await launchApp();
+  expect(await screen.findByRole('button', { name: /¥6,000/ })).toHaveTextContent(/¥3,000 overdue/);
+});
+
+test('my dues open offline without an earlier visit', async () => {
+  setCharges(charge);
   await launchApp();
   await screen.findByText('¥3,000');
 
   standIn.setFault({ kind: 'drop' });
   await restartApp();
-  fireEvent.press(await screen.findByText('1 overdue'));
+  fireEvent.press(await screen.findByText('Dues overdue'));
   expect(await screen.findByText('Spring term')).toBeOnTheScreen();
   expect(screen.getByText('Cash only')).toBeOnTheScreen();
 });
