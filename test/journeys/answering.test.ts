@@ -75,7 +75,7 @@ test('a nudge reaches a member who has not replied', async ({ openDevice }) => {
   ).toBeVisible();
 });
 
-test('all my groups shows a clash until one side is declined', async ({ server, openDevice }) => {
+async function createClashingEvent(server) {
   const choir = await createGroup(server, { name: 'Quay Singers', type: 'choir' });
   await member.call(endpoints.joinGroup, { body: { code: choir.inviteCode } });
   await createEvent(server, choir, {
@@ -83,6 +83,16 @@ test('all my groups shows a clash until one side is declined', async ({ server, 
     startsAt: '2027-01-12T20:00',
     endsAt: '2027-01-12T21:00',
   });
+}
+
+test('Home shows the next event’s clash', async ({ server, openDevice }) => {
+  await createClashingEvent(server);
+  const phone = await openDevice({ user: member });
+  await expect(findText(phone, 'Clashes with Choir practice')).toBeVisible();
+});
+
+test('all my groups shows a clash until one side is declined', async ({ server, openDevice }) => {
+  await createClashingEvent(server);
   const phone = await openDevice({ user: member, path: '/schedule' });
   await pressButton(phone, 'All my groups');
   await expect(findText(phone, 'Clashes with Choir practice (Quay Singers)')).toBeVisible();

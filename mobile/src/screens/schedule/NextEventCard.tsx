@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import { openTab } from '../../navigation/rootNavigationRef';
-import { useEvents } from '../../services/events';
+import { useClashes, useEvents } from '../../services/events';
 import { OfflinePartsNote } from '../scores/OfflinePartsNote';
 import { describeCountdown, describeEventTime, EVENT_TYPE_LABELS } from './labels';
 import { RsvpButtons } from './RsvpButtons';
@@ -37,6 +37,9 @@ function EventHero({
   now: Date;
 }): ReactNode {
   const navigation = useNavigation();
+  const clashTitles = useClashes()
+    .get(event.id)
+    ?.map(({ title }) => title);
   return (
     <HeroCard>
       <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
@@ -61,6 +64,11 @@ function EventHero({
             text={event.callAt && `Call ${getWallTime(event.callAt)}`}
           />
           <IconText icon="location-outline" color="onSolid" text={event.venue} />
+          <IconText
+            icon="warning-outline"
+            color="onSolid"
+            text={clashTitles && `Clashes with ${clashTitles.join(' and ')}`}
+          />
         </Column>
       </Touchable>
       <RsvpButtons event={event} isOnHero />
