@@ -3,10 +3,20 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,backend}/tests/**/*.test.ts'],
-    globalSetup: 'test/support/templateDatabase.ts',
+    projects: [
+      { extends: true, test: { name: 'core', include: ['core/tests/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'backend',
+          include: ['backend/tests/**/*.test.ts'],
+          globalSetup: 'test/support/templateDatabase.ts',
+          setupFiles: ['backend/tests/setup.ts'],
+        },
+      },
+    ],
     isolate: false,
-    setupFiles: 'backend/tests/resetModules.ts',
+    setupFiles: ['test/support/propertySeed.ts'],
     // More workers would exceed PostgreSQL's default of 100 connections.
     maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,

@@ -79,7 +79,7 @@ describe('edits', () => {
         new Set(applyInkEdits([], edits)),
       );
     });
-    await fc.assert(property, { seed: 2027, numRuns: 25 });
+    await fc.assert(property, { numRuns: 25 });
   });
 
   test.each([

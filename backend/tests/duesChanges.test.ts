@@ -213,5 +213,5 @@ test('the totals balance after any sequence of bill, pay, undo and waive', async
     expect([paid, waived, outstanding]).toEqual(['paid', 'waived', 'open'].map(sumStatus));
     expect(billed).toBe(paid + waived + outstanding);
   });
-  await fc.assert(property, { seed: 2027, numRuns: 20 });
+  await fc.assert(property, { numRuns: 20 });
 });

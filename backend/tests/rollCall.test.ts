@@ -203,5 +203,5 @@ test('marks replayed in any order, batching and number of times end with each la
       );
     },
   );
-  await fc.assert(property, { seed: 2027, numRuns: 25 });
+  await fc.assert(property, { numRuns: 25 });
 });

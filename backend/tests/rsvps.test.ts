@@ -100,5 +100,5 @@ test('answers replayed in any order and any number of times end with the latest 
     await Promise.all(deliveries.map((edit) => putRsvp(edit, user)));
     expect((await getEvent(user)).myAnswer).toBe(edits.at(-1).answer);
   });
-  await fc.assert(property, { seed: 2027, numRuns: 25 });
+  await fc.assert(property, { numRuns: 25 });
 });

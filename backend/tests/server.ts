@@ -1,8 +1,8 @@
-import { startTestServer } from '@ripieno/test/support/testServer';
-import { afterAll, beforeEach } from 'vitest';
+import { startTestServer, type TestServer } from '@ripieno/test/support/testServer';
 
-/** One server and database for the test file that imports this module. */
-export const server = await startTestServer();
+/** The server of the running test file, with a database of its own. */
+export let server: TestServer;
 
-beforeEach(() => server.clock.setTime('2027-01-11T12:00:00Z'));
-afterAll(() => server.stop());
+export async function replaceServer(): Promise<void> {
+  server = await startTestServer();
+}

@@ -14,7 +14,7 @@ import { getExcerpt, markMatches } from '../src/rules/searchMatches';
 import { splitSearchWords, tokenizeText } from '../src/rules/searchText';
 import { isSameVenue } from '../src/rules/venues';
 
-const PARAMETERS = { seed: 2027, numRuns: 200, examples: EDGE_TEXTS.map((text) => [text]) };
+const PARAMETERS = { numRuns: 200, examples: EDGE_TEXTS.map((text) => [text]) };
 
 const fragment = fc.oneof(
   fc.constantFrom(...EDGE_TEXTS).map((text) => text.slice(0, 100)),

@@ -97,7 +97,6 @@ test('no file name throws', () => {
     fc.property(fc.string({ unit: 'binary', maxLength: 400 }), (fileName) => {
       expect(() => guessParts(fileName, 'ensemble')).not.toThrow();
     }),
-    { seed: 1 },
   );
 });
 

@@ -1,6 +1,7 @@
 import { endpoints } from '@ripieno/core';
 import type { Endpoint, UntypedInput } from '@ripieno/core/contracts/endpoint';
 import { EDGE_DATES, EDGE_NUMBERS, EDGE_TEXTS, EDGE_TIMES } from '@ripieno/test/support/edgeValues';
+import { PROPERTY_SEED } from '@ripieno/test/support/propertySeed';
 import { createStageLayout } from '@ripieno/test/support/stage';
 import { startTestServer } from '@ripieno/test/support/testServer';
 import fc from 'fast-check';
@@ -12,7 +13,6 @@ import { createFixture } from './fixture';
 import { flattenInput, replaceField } from './inputFields';
 import { createSnapshot } from './snapshot';
 
-const SEED = 20_270_111;
 const RUNS_PER_FIELD = Number(process.env.RUNS_PER_FIELD ?? 3);
 const WRONG_TYPES = [null, true, [], {}, [[null]], { length: 1e9 }];
 
@@ -73,7 +73,7 @@ test.each(requestCases.filter(({ fields }) => fields.length > 0))(
           expect(await sendWithField(path, value), path).toBeLessThan(500);
         }),
         {
-          seed: SEED + index * path.length + fields.length,
+          seed: PROPERTY_SEED + index * path.length + fields.length,
           numRuns: RUNS_PER_FIELD,
           unbiased: true,
           endOnFailure: true,
@@ -95,7 +95,7 @@ test.each(requestCases.filter(({ file }) => file))(
       fc.asyncProperty(content, text, async (bytes, fileName) => {
         expect(await sendWithField('file', new File([bytes], fileName))).toBeLessThan(500);
       }),
-      { seed: SEED, numRuns: 3 * RUNS_PER_FIELD, endOnFailure: true },
+      { numRuns: 3 * RUNS_PER_FIELD, endOnFailure: true },
     );
   },
 );
