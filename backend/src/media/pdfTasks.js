@@ -1,8 +1,7 @@
 // The entry of the child process that pdfProcess.ts forks. It is plain JavaScript, so that Node
 // runs it without a loader; a bundle of the server ships it beside its own entry.
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { isMainThread, Worker, workerData } from 'node:worker_threads';
+import { isMainThread, parentPort, Worker } from 'node:worker_threads';
 
 const MEMORY_POLL_INTERVAL_MS = 50;
 
@@ -25,6 +24,8 @@ async function inspectDocument(data, { maxPageCount }) {
     return { pageSizes };
   } catch (error) {
     return { failure: error.name === 'PasswordException' ? 'password_protected' : 'damaged' };
+  } finally {
+    await loadingTask.destroy();
   }
 }
 
@@ -70,17 +71,31 @@ async function overlayDocument(data, { overlay }) {
 
 const TASKS = { inspect: inspectDocument, overlay: overlayDocument };
 
-if (isMainThread) {
-  const [{ task, maxMemoryBytes }] = await once(process, 'message');
-  new Worker(new URL(import.meta.url), { workerData: { maxMemoryBytes } });
-
+async function runTask({ task, maxMemoryBytes }) {
   const content = await readFile(task.path);
   const data = new Uint8Array(content.buffer, content.byteOffset, content.byteLength);
-  process.send(await TASKS[task.name](data, task), () => process.exit());
+  const result = await TASKS[task.name](data, task);
+  const isReusable = !result.failure && process.memoryUsage.rss() < maxMemoryBytes / 3;
+  process.send({ result, isReusable });
+}
+
+if (isMainThread) {
+  const memoryMonitor = new Worker(new URL(import.meta.url));
+  process.on('message', (message) => {
+    memoryMonitor.postMessage(message.maxMemoryBytes);
+    void runTask(message);
+  });
+  process.on('disconnect', () => process.exit());
 } else {
   // V8's heap limit ignores the buffers that streams inflate into, and parsing blocks the main
   // thread, so a second thread enforces the memory limit.
-  setInterval(() => {
-    if (process.memoryUsage.rss() > workerData.maxMemoryBytes) process.kill(process.pid, 'SIGKILL');
-  }, MEMORY_POLL_INTERVAL_MS);
+  let maxMemoryBytes = Infinity;
+  const enforceLimit = () => {
+    if (process.memoryUsage.rss() > maxMemoryBytes) process.kill(process.pid, 'SIGKILL');
+  };
+  parentPort.on('message', (value) => {
+    maxMemoryBytes = value;
+    enforceLimit();
+  });
+  setInterval(enforceLimit, MEMORY_POLL_INTERVAL_MS);
 }
