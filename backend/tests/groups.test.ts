@@ -128,3 +128,11 @@ describe('ending a membership', () => {
     });
   });
 });
+
+test('the roster is alphabetical whatever the accents and case', async () => {
+  const group = await createGroup(server);
+  await group.manager.call(endpoints.updateUser, { body: { displayName: 'Zoë' } });
+  for (const displayName of ['Élodie', 'anna']) await createMember(server, group, { displayName });
+  const { items } = await group.manager.call(endpoints.listMembers, { params: group.params });
+  expect(items.map(({ displayName }) => displayName)).toEqual(['anna', 'Élodie', 'Zoë']);
+});
