@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
+import { LinkedText } from '../../components/LinkedText';
 import { ListRow } from '../../components/ListRow';
 import { confirmAction } from '../../components/overlays/confirm';
 import { RoundButton } from '../../components/RoundButton';
@@ -52,7 +53,7 @@ function AnnouncementCard({ announcement }: { announcement: Announcement }): Rea
       <Text variant="title" role="heading">
         {title}
       </Text>
-      <Text selectable>{body}</Text>
+      <LinkedText text={body} />
       <ListRow
         leading={<Avatar name={authorName} />}
         title={authorName}

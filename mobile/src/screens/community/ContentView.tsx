@@ -6,6 +6,7 @@ import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Avatar, getNameTone } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
+import { LinkedText } from '../../components/LinkedText';
 import { Picture } from '../../components/Picture';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -70,7 +71,7 @@ export function ContentView({
           message="Reported, and hidden from others until it is reviewed."
         />
       )}
-      <Text selectable>{body}</Text>
+      <LinkedText text={body} />
       {photoRef ? <PostPhoto fileRef={photoRef} aspectRatio={photoAspectRatio ?? 1} /> : null}
     </>
   );

@@ -16,13 +16,13 @@ import { ExpandableListCard } from '../../components/ExpandableListCard';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { HeroFigure } from '../../components/HeroFigure';
+import { LinkedText } from '../../components/LinkedText';
 import { Sheet } from '../../components/overlays/Sheet';
 import { copyText } from '../../components/overlays/copyText';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
 import { Placeholder } from '../../components/states/Placeholder';
 import { StatTile } from '../../components/StatTile';
-import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useMyDues } from '../../services/dues';
 import { useGroup } from '../../services/groups';
@@ -83,7 +83,7 @@ function PaymentInstructions({ text }: { text: string }): ReactNode {
         }}
       />
       <Card>
-        <Text selectable>{text}</Text>
+        <LinkedText text={text} />
       </Card>
     </>
   );

@@ -9,6 +9,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
+import { LinkedText } from '../../components/LinkedText';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useApplicantRecord } from '../../services/applications';
@@ -62,7 +63,7 @@ export function ApplicantCard({ application, parts, onDecide }: ApplicantCardPro
           </Text>
         </Column>
       </Row>
-      {application.message ? <Text selectable>{application.message}</Text> : null}
+      {application.message ? <LinkedText text={application.message} /> : null}
       <Column gap="xs">
         <IconText icon="musical-note-outline" text={application.instrument} />
         <ApplicantRecord applicationId={application.id} />

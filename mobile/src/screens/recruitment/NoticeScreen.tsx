@@ -10,6 +10,7 @@ import { DateTile } from '../../components/DateTile';
 import { ResourceGate } from '../../components/frames/DetailFrame';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
+import { LinkedText } from '../../components/LinkedText';
 import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -117,7 +118,7 @@ function NoticeOverview({ notice }: { notice: NoticeDetail }): ReactNode {
           {notice.parts.join(', ')}
         </Text>
         <NoticeBadges notice={notice} />
-        <Text selectable>{notice.description}</Text>
+        <LinkedText text={notice.description} />
       </Card>
       <ListCard>
         <ListRow

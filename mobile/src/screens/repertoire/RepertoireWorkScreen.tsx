@@ -8,12 +8,12 @@ import { Card, ListCard } from '../../components/Card';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { IconTile } from '../../components/IconTile';
+import { LinkedText } from '../../components/LinkedText';
 import { ListRow } from '../../components/ListRow';
 import { confirmAction } from '../../components/overlays/confirm';
 import { RoundButton } from '../../components/RoundButton';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { Text } from '../../components/Text';
 import { goBack } from '../../navigation/rootNavigationRef';
 import {
   removeRepertoireEntry,
@@ -78,7 +78,7 @@ function EntryDetails({ group, entry }: { group: Group; entry: RepertoireEntry }
         <>
           <SectionHeading title="Notes" />
           <Card>
-            <Text selectable>{notes}</Text>
+            <LinkedText text={notes} />
           </Card>
         </>
       ) : null}

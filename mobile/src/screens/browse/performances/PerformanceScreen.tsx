@@ -12,6 +12,7 @@ import { TitleBar } from '../../../components/frames/TitleBar';
 import { HeroCard } from '../../../components/HeroCard';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
+import { LinkedText } from '../../../components/LinkedText';
 import { ListRow } from '../../../components/ListRow';
 import { RoundButton } from '../../../components/RoundButton';
 import { Column } from '../../../components/Stack';
@@ -139,7 +140,7 @@ export function PerformanceScreen({ performanceId }: { performanceId: string }):
           <PerformanceOverview performance={performance} />
           {performance.description !== '' && (
             <Card>
-              <Text selectable>{performance.description}</Text>
+              <LinkedText text={performance.description} />
             </Card>
           )}
           <PublicProgramme programme={performance.programme} />

@@ -9,6 +9,7 @@ import { ListCard } from '../../../components/Card';
 import { HeroCard } from '../../../components/HeroCard';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
+import { LinkedText } from '../../../components/LinkedText';
 import { ListRow } from '../../../components/ListRow';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -78,11 +79,7 @@ export function EventDetails({ event, group }: EventProps): ReactNode {
           subtitle="Dress"
         />
       )}
-      {notes !== '' && (
-        <Text selectable style={styles.notes}>
-          {notes}
-        </Text>
-      )}
+      {notes !== '' && <LinkedText text={notes} style={styles.notes} />}
     </ListCard>
   );
 }
