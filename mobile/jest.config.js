@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that are published as ES modules or Flow, which Jest must compile.
 const COMPILED_PACKAGE_PREFIXES = ['@?react-native', '@?expo', '@react-navigation', 'country-'];
 
@@ -7,6 +9,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./tests/support/nativeModules.ts'],
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!${COMPILED_PACKAGE_PREFIXES.join('|')})`,

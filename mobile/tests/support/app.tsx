@@ -12,9 +12,12 @@ import { buildPage, event, group, user } from './records';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Node warns about a longer delay, which occurs when a test sets the clock back a year.
+const MAX_DELAY_MS = 2 ** 31 - 1;
+
 // An unused query is garbage-collected by a ten-minute timer, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => setTimeout(callback, Math.min(delayMs, MAX_DELAY_MS)).unref(),
   clearTimeout,
   setInterval,
   clearInterval,
