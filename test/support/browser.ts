@@ -57,6 +57,13 @@ export interface Device extends Page {
   setOffline(isOffline: boolean): Promise<void>;
 }
 
+/** Runs in every document of a device, and writes only in the first. */
+function seedLocalStorage(values: Record<string, string>): void {
+  if (location.protocol !== 'http:' || localStorage.getItem('test/isSeeded')) return;
+  localStorage.setItem('test/isSeeded', 'true');
+  for (const [key, value] of Object.entries(values)) localStorage.setItem(key, value);
+}
+
 /** Opens the app in a browser profile of its own: by default a phone in London. */
 export async function openDevice(
   browser: Browser,
@@ -74,17 +81,10 @@ export async function openDevice(
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: {
-      cookies: [],
-      origins: [
-        {
-          origin: serverUrl,
-          localStorage: Object.entries(storedValues).map(([name, value]) => ({ name, value })),
-        },
-      ],
-    },
     ...contextOptions,
   });
+  // The `storageState` option would open a second window for every device.
+  await context.addInitScript(seedLocalStorage, storedValues);
 
   // Chromium's offline mode leaves an established WebSocket connected.
   let isOffline = false;
