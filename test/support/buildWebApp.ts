@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
 
@@ -6,5 +7,9 @@ export const WEB_DIRECTORY = join(ROOT_DIRECTORY, 'dev/app/dist');
 /** Exports the dev entry for the web. `REUSE_WEB_BUILD=1` keeps the previous export. */
 export default function buildWebApp(): void {
   if (process.env.REUSE_WEB_BUILD) return;
-  runExpo('dev/app', ['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: undefined });
+  // On two cores, Metro would use one.
+  const workerCount = String(Math.min(8, availableParallelism()));
+  runExpo('dev/app', ['export', '--platform', 'web', '--max-workers', workerCount], {
+    EXPO_PUBLIC_API_URL: undefined,
+  });
 }
