@@ -39,7 +39,6 @@ export function assertSuccess(
 ): void {
   if (!serverTime) reportUnreachable();
   setOnline(true);
-  recordServerTime(Number(serverTime));
   if (status < 400) return;
   if (status === 401 && token) expireSession(token);
   throw new ApiError(status, errorBodySchema.safeParse(body).data ?? reportUnreachable());
@@ -73,7 +72,13 @@ export async function callApi<E extends JsonEndpoint>(
   input: EndpointInput<E>,
   { token = getSessionToken(), ...options }: RequestOptions = {},
 ): Promise<EndpointResponse<E>> {
+  const startTimeMs = Date.now();
   const { status, headers, data } = await sendRequest(endpoint, input, { token, ...options });
-  assertSuccess({ status, serverTime: headers['x-server-time'], body: data }, token);
+  const serverTime: unknown = headers['x-server-time'];
+  // An older response has waited while the app was suspended, and its time is out of date.
+  if (serverTime && Date.now() - startTimeMs <= REQUEST_TIMEOUT_MS) {
+    recordServerTime(Number(serverTime));
+  }
+  assertSuccess({ status, serverTime, body: data }, token);
   return endpoint.response.parse(data) as EndpointResponse<E>;
 }
