@@ -9,6 +9,8 @@ import { LOGINS, SCREENS_BY_LOGIN } from '../support/screens/screenList';
 import { visitScreens } from '../support/screens/visitScreens';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
+/** One test loads and analyses up to 50 screens. */
+const SCREEN_LIST_TIMEOUT_MS = 20 * 60_000;
 
 function readDeclaredRoutes(): string[] {
   const screensDirectory = join(ROOT_DIRECTORY, 'mobile/src/screens');
@@ -76,7 +78,7 @@ for (const [dataSetName, colorScheme] of [
       server,
       openDevice,
     }) => {
-      test.slow();
+      test.setTimeout(SCREEN_LIST_TIMEOUT_MS);
       const dataSet = await DATA_SET_SEEDERS[dataSetName](server);
       const user = dataSet.users[login];
       const phone = await openDevice({ user, viewport: SMALL_PHONE_VIEWPORT, colorScheme });
