@@ -10,10 +10,10 @@ import {
 } from '@ripieno/test/support/factories';
 import { buildStroke, listStrokes, saveInkEdit } from '@ripieno/test/support/ink';
 import { removeMember } from '@ripieno/test/support/members';
+import { getDocument } from '@ripieno/test/support/pdfjs';
 import { uploadScore } from '@ripieno/test/support/scores';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import fc from 'fast-check';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createReplayArbitrary } from './replay';
 import { server } from './server';

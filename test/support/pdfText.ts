@@ -1,4 +1,4 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument } from './pdfjs';
 
 /** The text of all pages, with each run of white space as one space. */
 export async function readPdfText(content: ArrayBuffer | Uint8Array): Promise<string> {
