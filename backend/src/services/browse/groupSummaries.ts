@@ -50,11 +50,13 @@ export function getActivityCutoff({ clock }: Context): string {
 
 /** A condition on `groups`: created, or with a concert or another event, after `cutoff`. */
 export function isActiveGroup(cutoff: Placeholder | string): SQL<boolean> {
+  // If one group owns most events, the planner answers `exists` with a table scan for every group.
+  const lastEventStart = sql`(select max(${events.startsAt}) from ${events}
+    where ${events.groupId} = ${groups.id} and not ${events.isCancelled})`;
   return sql`(${groups.createdAt} > ${cutoff}
-    or exists (select from ${events}
-      where ${events.groupId} = ${groups.id} and ${events.startsAt} > ${cutoff} and not ${events.isCancelled})
     or exists (select from ${performanceSearch}
-      where ${performanceSearch.groupId} = ${groups.id} and ${performanceSearch.date} > ${cutoff}))`;
+      where ${performanceSearch.groupId} = ${groups.id} and ${performanceSearch.date} > ${cutoff})
+    or (${lastEventStart} > ${cutoff}) is true)`;
 }
 
 const getSummariesQuery = definePreparedQuery((db) =>
