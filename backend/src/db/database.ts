@@ -7,7 +7,11 @@ import pg from 'pg';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export function createPool(connectionString: string, log: FastifyBaseLogger): pg.Pool {
-  const pool = new pg.Pool({ connectionString });
+  const pool = new pg.Pool({
+    connectionString,
+    // Compiling one of these short queries takes longer than the time that it saves.
+    onConnect: (client) => client.query('set jit = off'),
+  });
   // Without these listeners a dropped connection, idle or checked out, would crash the process.
   const logError = (error: Error): void => log.warn(`PostgreSQL connection lost: ${error.message}`);
   pool.on('error', logError);
