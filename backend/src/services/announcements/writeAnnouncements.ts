@@ -1,15 +1,17 @@
 import type { Announcement, AnnouncementInput } from '@ripieno/core/contracts/announcements';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
-import { getOnlyRow } from '../../db/queries';
+import { equalsAny, getOnlyRow } from '../../db/queries';
+import { users } from '../../db/schema/accounts';
 import { announcementParts, announcements } from '../../db/schema/announcements';
 import { notifications } from '../../db/schema/inbox';
+import { memberships } from '../../db/schema/memberships';
 import { FieldError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { lockGroup } from '../groups/lockGroup';
 import { resolvePartNames } from '../groups/parts';
-import { notifyUsers } from '../inbox/notifyUsers';
-import { listActiveMembers } from '../members/access';
+import { notifyMatchingUsers } from '../inbox/notifyUsers';
+import { isActiveMemberOf } from '../members/access';
 import { buildSearchVector } from '../search/searchVector';
 import { claimClientId } from '../shared/operations';
 import { getAnnouncement } from './readAnnouncements';
@@ -43,13 +45,17 @@ async function storeAnnouncement(
       .insert(announcementParts)
       .values(partNames.map((part) => ({ announcementId: id, groupId, part })));
 
-  const recipientIds = (await listActiveMembers(transaction, groupId))
-    .filter(
-      ({ userId, part }) =>
-        userId !== authorId && (isForEveryone || partNames.some((name) => name === part)),
-    )
-    .map(({ userId }) => userId);
-  await notifyUsers(transaction, recipientIds, {
+  const recipientIds = db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(
+      and(
+        isActiveMemberOf(groupId),
+        ne(memberships.userId, authorId),
+        isForEveryone ? undefined : equalsAny(memberships.part, partNames),
+      ),
+    );
+  await notifyMatchingUsers(transaction, inArray(users.id, recipientIds), {
     id,
     kind: 'announcement',
     groupId,

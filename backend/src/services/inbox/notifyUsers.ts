@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
@@ -6,16 +6,17 @@ import { inboxItems, notifications } from '../../db/schema/inbox';
 import { sendBroadcasts } from '../../realtime/broadcast';
 import { scheduleUnreadMail } from './unreadMail';
 
+type NotificationContent = typeof notifications.$inferInsert;
+
 /**
- * Stores one inbox item for each of `userIds` and delivers it on commit. Call it in the
- * transaction of the change that it reports. The statement count is independent of `userIds`.
+ * Stores one inbox item for each row of `users` that satisfies `isRecipient`, and delivers it on
+ * commit. Call it in the transaction of the change that it reports.
  */
-export async function notifyUsers(
+export async function notifyMatchingUsers(
   transaction: Context,
-  userIds: string[],
-  content: typeof notifications.$inferInsert,
+  isRecipient: SQL,
+  content: NotificationContent,
 ): Promise<void> {
-  if (userIds.length === 0) return;
   const { db, clock } = transaction;
   const { id } = getOnlyRow(
     await db.insert(notifications).values(content).returning({ id: notifications.id }),
@@ -24,7 +25,17 @@ export async function notifyUsers(
     insert into ${inboxItems} (notification_id, user_id, created_at, is_muted)
     select ${id}::uuid, ${users.id}, ${clock.now().toISOString()}::timestamptz,
       ${content.kind} = any(${users.mutedKinds})
-    from ${users} where ${equalsAny(users.id, userIds)}`);
+    from ${users} where ${isRecipient}`);
   await scheduleUnreadMail(transaction, id, content.kind);
   await sendBroadcasts(transaction, { kind: 'notification', notificationId: id });
+}
+
+/** `notifyMatchingUsers` for a list of ids. */
+export async function notifyUsers(
+  transaction: Context,
+  userIds: string[],
+  content: NotificationContent,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  await notifyMatchingUsers(transaction, equalsAny(users.id, userIds), content);
 }
