@@ -12,11 +12,11 @@ import { getLoggerOptions } from './logging';
 import { handleError } from './middlewares/errorHandler';
 import { createRateLimiters } from './middlewares/rateLimits';
 import { mountSocket } from './realtime/socket';
-import { routes } from './routes/index';
 import { mountEndpoints } from './routes/mountEndpoints';
 import { mountOpenApi } from './routes/mountOpenApi';
 import { mountWebApp } from './routes/mountWebApp';
 import { loadStarterCatalogue } from './services/catalogue/starterCatalogue';
+import { TaskTracker } from './taskTracker';
 
 // Long enough to receive a 100 MB score at 0.5 Mbit/s.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
@@ -38,7 +38,12 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   const pool = createPool(settings.databaseUrl, app.log);
-  app.addHook('onClose', () => pool.end());
+  const tasks = new TaskTracker();
+  // `onClose` hooks run in reverse order, so this one is the last.
+  app.addHook('onClose', async () => {
+    await tasks.waitForTasks();
+    await pool.end();
+  });
   await migrateDatabase(pool, app.log);
   const context: Context = { ...dependencies, db: createDatabase(pool), log: app.log };
   await loadStarterCatalogue(context);
@@ -50,6 +55,8 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   app.addHook('onSend', (_request, reply, _payload, done) => {
     // Devices correct their edit times by this header.
     reply.header('x-server-time', clock.now().getTime());
+    // Shutdown would otherwise wait for this connection's keep-alive timeout.
+    if (!app.server.listening) reply.header('connection', 'close');
     done();
   });
   // Any origin is safe, because credentials are bearer tokens and never cookies.
@@ -63,16 +70,15 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     threshold: 4096,
     globalDecompression: false,
   });
-  // The plugin would log an oversized file as a server error; `receiveUpload` refuses it instead.
-  await app.register(multipart, { throwFileSizeLimit: false });
+  await app.register(multipart);
   // A mail client's one-click unsubscribe posts a form whose content is irrelevant.
   app.addContentTypeParser('application/x-www-form-urlencoded', (_request, _payload, done) =>
     done(null),
   );
   await mountOpenApi(app);
-  await mountSocket(app, context);
-  if (settings.webDirectory) await mountWebApp(app, context, settings.webDirectory);
-  mountEndpoints(app, context, routes, await createRateLimiters(app, settings));
+  await mountSocket(app, context, tasks);
+  if (settings.webDirectory) await mountWebApp(app, context, tasks, settings.webDirectory);
+  mountEndpoints(app, context, tasks, await createRateLimiters(app, settings));
   app.get('/health', { schema: { hide: true } }, async () => {
     await context.db.execute(sql`select 1`);
     return { status: 'ok' };
@@ -80,7 +86,8 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
 
   async function start(): Promise<string> {
     const jobRunner = await startJobRunner(context, pool);
-    app.addHook('preClose', () => jobRunner.stop());
+    // Fastify abandons a `preClose` hook after ten seconds, and a job can take longer.
+    app.addHook('onClose', () => jobRunner.stop());
     return app.listen({ host: settings.host, port: settings.port });
   }
 

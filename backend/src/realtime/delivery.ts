@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { listDeliveries } from '../services/inbox/inbox';
 import { canSeePerformance, listActiveMembers } from '../services/members/access';
+import type { TaskTracker } from '../taskTracker';
 import type { Broadcast } from './broadcast';
 import type { ConnectionRegistry } from './connections';
 
@@ -44,6 +45,7 @@ async function deliverBroadcast(
 export function createDeliveryQueue(
   context: Context,
   connections: ConnectionRegistry,
+  tasks: TaskTracker,
 ): (broadcast: Broadcast) => void {
   const nextBatch: Broadcast[] = [];
   let lastDelivery = Promise.resolve();
@@ -61,6 +63,6 @@ export function createDeliveryQueue(
 
   return (broadcast) => {
     nextBatch.push(broadcast);
-    if (nextBatch.length === 1) lastDelivery = lastDelivery.then(deliverBatch);
+    if (nextBatch.length === 1) lastDelivery = tasks.trackTask(lastDelivery.then(deliverBatch));
   };
 }

@@ -12,6 +12,7 @@ import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { UnauthorizedError } from '../errors';
 import { authenticateToken } from '../services/accounts/sessions';
+import type { TaskTracker } from '../taskTracker';
 import { ConnectionRegistry } from './connections';
 import { createDeliveryQueue } from './delivery';
 import { listenForBroadcasts } from './listener';
@@ -42,6 +43,7 @@ function createMessageCounter({ clock }: Context): () => boolean {
 function handleConnection(
   context: Context,
   connections: ConnectionRegistry,
+  tasks: TaskTracker,
   socket: WebSocket,
 ): void {
   const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
@@ -73,7 +75,7 @@ function handleConnection(
     const message = parseJson(clientMessageSchema, data.toString());
     if (message?.type === 'authenticate' && !hasSentToken) {
       hasSentToken = true;
-      void authenticateSocket(message.token);
+      void tasks.trackTask(authenticateSocket(message.token));
     } else if (message?.type === 'ping' && hasSentToken) {
       sendMessage({ type: 'pong' });
     } else {
@@ -82,11 +84,15 @@ function handleConnection(
   });
 }
 
-export async function mountSocket(app: FastifyInstance, context: Context): Promise<void> {
+export async function mountSocket(
+  app: FastifyInstance,
+  context: Context,
+  tasks: TaskTracker,
+): Promise<void> {
   const connections = new ConnectionRegistry();
   const stopListening = await listenForBroadcasts(context, {
     onListening: () => connections.closeAll(),
-    onBroadcast: createDeliveryQueue(context, connections),
+    onBroadcast: createDeliveryQueue(context, connections, tasks),
   });
   app.addHook('preClose', stopListening);
 
@@ -99,6 +105,6 @@ export async function mountSocket(app: FastifyInstance, context: Context): Promi
     },
   });
   app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
-    handleConnection(context, connections, socket),
+    handleConnection(context, connections, tasks, socket),
   );
 }

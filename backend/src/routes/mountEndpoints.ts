@@ -4,12 +4,13 @@ import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifySchema, onSendHookHandler } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
-import type { Download } from '../media/transfer';
+import type { Download, UploadedFile } from '../media/transfer';
 import { type ApiRequest, createAuthorizer } from '../middlewares/authorization';
 import { getClientIp, getRateName, type RateLimiters } from '../middlewares/rateLimits';
-import { receiveUpload } from '../middlewares/upload';
+import { runWithUpload } from '../middlewares/upload';
 import { parseInput } from '../middlewares/validation';
-import type { Route } from './route';
+import type { TaskTracker } from '../taskTracker';
+import { routes } from './index';
 
 // Path separators, control characters, and the marks that can make an extension read backwards.
 const UNSAFE_FILE_NAME_CHARACTERS = /[/\\\p{Cc}\p{Bidi_Control}]/gu;
@@ -60,7 +61,7 @@ function sendDownload(reply: FastifyReply, mediaType: string, download: Download
 export function mountEndpoints(
   app: FastifyInstance,
   context: Context,
-  routes: Route[],
+  tasks: TaskTracker,
   rateLimiters: RateLimiters,
 ): void {
   // The handler validates input itself: after authorization, and for multipart fields too.
@@ -70,6 +71,28 @@ export function mountEndpoints(
   for (const route of routes) {
     const { endpoint } = route;
     const authorize = createAuthorizer(context, endpoint);
+
+    async function handleRequest(request: ApiRequest, reply: FastifyReply): Promise<unknown> {
+      const caller = await authorize(request);
+      const rateName = getRateName(endpoint, caller !== null);
+      if (rateName) await rateLimiters[rateName](request, reply, caller?.userId);
+
+      const callRoute = (body: unknown, file?: UploadedFile): unknown =>
+        route.handle({
+          context,
+          caller,
+          getClientIp: () => getClientIp(request),
+          params: endpoint.params && parseInput(endpoint.params, request.params),
+          query: endpoint.query && parseInput(endpoint.query, request.query),
+          body: endpoint.body && parseInput(endpoint.body, body),
+          file,
+        });
+      if (!endpoint.upload) return callRoute(request.body ?? {});
+      return runWithUpload(request, endpoint.upload.maxMegabytes, ({ fields, file }) =>
+        callRoute(fields, file),
+      );
+    }
+
     app.route({
       method: endpoint.method,
       url: `${API_PREFIX}${endpoint.path}`,
@@ -77,20 +100,7 @@ export function mountEndpoints(
       onSend: encodePayload,
       async handler(request: ApiRequest, reply) {
         reply.header('cache-control', 'no-store');
-        const caller = await authorize(request);
-        const rateName = getRateName(endpoint, caller !== null);
-        if (rateName) await rateLimiters[rateName](request, reply, caller?.userId);
-        const upload =
-          endpoint.upload && (await receiveUpload(request, endpoint.upload.maxMegabytes));
-        const result = await route.handle({
-          context,
-          caller,
-          getClientIp: () => getClientIp(request),
-          params: endpoint.params && parseInput(endpoint.params, request.params),
-          query: endpoint.query && parseInput(endpoint.query, request.query),
-          body: endpoint.body && parseInput(endpoint.body, upload?.fields ?? request.body ?? {}),
-          file: upload?.file,
-        });
+        const result = await tasks.trackTask(handleRequest(request, reply));
         if ('download' in endpoint)
           return sendDownload(reply, endpoint.download, result as Download);
         return result ?? { ok: true };

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { renderAppPage } from '../documents/appPage';
 import { NotFoundError } from '../errors';
 import { getLinkPreview } from '../services/browse/linkPreview';
+import type { TaskTracker } from '../taskTracker';
 
 const CONTENT_HASH_PATTERN = /[\da-f]{32}/;
 
@@ -30,6 +31,7 @@ const CONTENT_POLICY = {
 export async function mountWebApp(
   app: FastifyInstance,
   context: Context,
+  tasks: TaskTracker,
   webDirectory: string,
 ): Promise<void> {
   // An encapsulated scope, so that API responses do not get the headers that only pages need.
@@ -57,12 +59,9 @@ export async function mountWebApp(
             CONTENT_HASH_PATTERN.test(path) ? { maxAge: '1y', immutable: true } : {},
           );
         }
+        const preview = await tasks.trackTask(getLinkPreview(context, path));
         const indexHtml = await readFile(join(webDirectory, 'index.html'), 'utf8');
-        const page = renderAppPage(
-          indexHtml,
-          await getLinkPreview(context, path),
-          context.settings.publicUrl,
-        );
+        const page = renderAppPage(indexHtml, preview, context.settings.publicUrl);
         return reply
           .type('text/html; charset=utf-8')
           .header('cache-control', 'no-cache')
