@@ -6,7 +6,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactWindow } from '../hooks/useLayout';
 import { MARK_ACCENT_COLOR } from '../theme/mark';
 import { MIN_TARGET_SIZE, radii, spacing, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -17,8 +18,6 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_DOT_COUNT = 3;
-/** Below this window width, seven full touch targets fit only if the card extends into the gutters. */
-const NARROW_WINDOW_WIDTH = 360;
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.4;
 
@@ -117,12 +116,12 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
 /** A card with one month's days. */
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { month, onMonthChange, maxDate } = props;
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isCompact = useIsCompactWindow();
   const weeks = listWeeks(month);
   const shiftMonth = (count: number): string =>
     format(addMonths(parseISO(month), count), 'yyyy-MM');
   return (
-    <Card style={isNarrow ? styles.narrowCard : styles.card}>
+    <Card style={isCompact ? styles.compactCard : styles.card}>
       <Row justify="space-between" style={styles.header}>
         <RoundButton
           icon="chevron-back"
@@ -174,7 +173,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm },
-  narrowCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
+  compactCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
   header: { paddingHorizontal: spacing.sm },
   cell: { flex: 1, padding: 2 },
   day: {

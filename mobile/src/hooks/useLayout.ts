@@ -6,6 +6,8 @@ import { COLUMN_WIDTH, spacing, WIDE_BREAKPOINT, WIDE_COLUMN_WIDTH } from '../th
 
 const LARGE_FONT_SCALE = 1.3;
 const NARROW_BREAKPOINT = 375;
+/** Below this width, seven touch targets fit side by side only without the usual margins. */
+export const COMPACT_BREAKPOINT = 360;
 
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
@@ -13,6 +15,10 @@ export function useIsLargeText(): boolean {
 
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < NARROW_BREAKPOINT;
+}
+
+export function useIsCompactWindow(): boolean {
+  return useWindowDimensions().width < COMPACT_BREAKPOINT;
 }
 
 export function useIsWideWindow(): boolean {

@@ -12,6 +12,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TwoPanes } from '../../../components/TwoPanes';
+import { COMPACT_BREAKPOINT } from '../../../hooks/useLayout';
 import { CATEGORY_LABELS } from '../../groups/labels';
 import { describeSections } from '../chairLabels';
 import { summarizeList } from '../labels';
@@ -19,7 +20,6 @@ import { GapMarker } from './GapMarker';
 import { listScopeSections, type Scope } from './scope';
 
 const MARKER_SIZE = 28;
-const NARROW_WINDOW_WIDTH = 360;
 
 /** The first players and gaps of a section, and its count. */
 function SectionMarkers({
@@ -31,7 +31,7 @@ function SectionMarkers({
 }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { players, gapPositions, neededCount } = section;
-  const slotCount = width / fontScale < NARROW_WINDOW_WIDTH ? 2 : 4;
+  const slotCount = width / fontScale < COMPACT_BREAKPOINT ? 2 : 4;
   const totalCount = players.length + gapPositions.length;
   const markerCount = totalCount > slotCount ? slotCount - 1 : totalCount;
   const shownPlayers = players.slice(0, markerCount - Math.min(gapPositions.length, 1));

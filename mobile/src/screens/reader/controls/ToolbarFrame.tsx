@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCompactWindow } from '../../../hooks/useLayout';
 import { radii, spacing } from '../../../theme/tokens';
 import { defineStyles } from '../../../theme/useTheme';
-import { useScreenSize } from '../useScreenSize';
-
-/** Below this window width, seven targets fit side by side only without margins. */
-const NARROW_WIDTH = 360;
 
 interface ToolbarFrameProps {
   maxWidth: number;
@@ -25,9 +22,9 @@ export function ToolbarFrame({
 }: ToolbarFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isNarrow = useScreenSize().width < NARROW_WIDTH;
+  const isCompact = useIsCompactWindow();
   const padding = {
-    paddingHorizontal: Math.max(insets.left, insets.right, isNarrow ? spacing.xs : spacing.md),
+    paddingHorizontal: Math.max(insets.left, insets.right, isCompact ? spacing.xs : spacing.md),
     paddingBottom: Math.max(insets.bottom, spacing.md),
   };
   return (
@@ -37,7 +34,7 @@ export function ToolbarFrame({
     >
       <View style={[styles.column, { maxWidth }]}>
         {accessories}
-        <View style={[styles.bar, isNarrow && styles.narrowBar]}>{children}</View>
+        <View style={[styles.bar, isCompact && styles.compactBar]}>{children}</View>
       </View>
     </View>
   );
@@ -63,5 +60,5 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 6px 24px rgba(15, 18, 38, 0.16)',
   },
-  narrowBar: { paddingHorizontal: 1 },
+  compactBar: { paddingHorizontal: 1 },
 }));
