@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { hasEnded } from '@ripieno/core/rules/locks';
-import { getWallTime } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
@@ -15,8 +14,15 @@ import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import { openTab } from '../../navigation/rootNavigationRef';
 import { useClashes, useEvents } from '../../services/events';
+import { useMyGroups } from '../../services/groups';
 import { OfflinePartsNote } from '../scores/OfflinePartsNote';
-import { describeCountdown, describeEventTime, EVENT_TYPE_LABELS } from './labels';
+import {
+  describeCallTime,
+  describeClashes,
+  describeCountdown,
+  describeEventTime,
+  EVENT_TYPE_LABELS,
+} from './labels';
 import { RsvpButtons } from './RsvpButtons';
 import { useEmptySchedule } from './useEmptySchedule';
 
@@ -37,9 +43,8 @@ function EventHero({
   now: Date;
 }): ReactNode {
   const navigation = useNavigation();
-  const clashTitles = useClashes()
-    .get(event.id)
-    ?.map(({ title }) => title);
+  const groups = useMyGroups().data;
+  const clashes = useClashes().get(event.id);
   return (
     <HeroCard>
       <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
@@ -58,16 +63,12 @@ function EventHero({
             color="onSolid"
             text={describeEventTime(event, group.timeZone)}
           />
-          <IconText
-            icon="alarm-outline"
-            color="onSolid"
-            text={event.callAt && `Call ${getWallTime(event.callAt)}`}
-          />
+          <IconText icon="alarm-outline" color="onSolid" text={describeCallTime(event)} />
           <IconText icon="location-outline" color="onSolid" text={event.venue} />
           <IconText
             icon="warning-outline"
             color="onSolid"
-            text={clashTitles && `Clashes with ${clashTitles.join(' and ')}`}
+            text={clashes && describeClashes(clashes, groups)}
           />
         </Column>
       </Touchable>

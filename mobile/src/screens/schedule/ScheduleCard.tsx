@@ -15,7 +15,13 @@ import { useNow } from '../../hooks/useNow';
 import { summarizeAudience } from './audience';
 import { ClashBanner } from './ClashBanner';
 import type { EventProps } from './EventGate';
-import { describeReplyBy, describeRsvpCounts, getEventTone, getZoneSuffix } from './labels';
+import {
+  describeCallTime,
+  describeReplyBy,
+  describeRsvpCounts,
+  getEventTone,
+  getZoneSuffix,
+} from './labels';
 import { RsvpButtons } from './RsvpButtons';
 
 function EventBadge({ event, group }: EventProps): ReactNode {
@@ -55,7 +61,7 @@ export const ScheduleCard = memo(function ScheduleCard({
   clashes,
 }: ScheduleCardProps): ReactNode {
   const navigation = useNavigation();
-  const time = event.callAt ? `Call ${getWallTime(event.callAt)}` : getWallTime(event.startsAt);
+  const time = describeCallTime(event) ?? getWallTime(event.startsAt);
   const textStyle = event.isCancelled && styles.cancelled;
   return (
     <Card>

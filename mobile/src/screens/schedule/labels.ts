@@ -1,4 +1,5 @@
 import type { EventType, GroupEvent, RsvpCounts } from '@ripieno/core/contracts/events';
+import type { Group } from '@ripieno/core/contracts/groups';
 import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
 import {
@@ -50,6 +51,20 @@ export function describeTimeRange({ startsAt, endsAt }: EventSpan, timeZone: str
 /** For example "Tue 12 Jan · 19:30–21:45". */
 export function describeEventTime(event: EventSpan, timeZone: string): string {
   return joinDetails(formatDate(event.startsAt), describeTimeRange(event, timeZone));
+}
+
+/** Null without a call time. */
+export function describeCallTime({ callAt }: Pick<GroupEvent, 'callAt'>): string | null {
+  return callAt && `Call ${getWallTime(callAt)}`;
+}
+
+/** For example "Clashes with Choir practice (Quay Singers)". */
+export function describeClashes(clashes: GroupEvent[], groups: Group[] = []): string {
+  const names = clashes.map(({ title, groupId }) => {
+    const group = groups.find(({ id }) => id === groupId);
+    return group ? `${title} (${group.name})` : title;
+  });
+  return `Clashes with ${names.join(' and ')}`;
 }
 
 function countDaysUntil(date: string, offsetMinutes: number, now: Date): number {

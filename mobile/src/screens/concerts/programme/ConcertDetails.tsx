@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
+import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
-import { describeEventTime } from '../../schedule/labels';
+import { describeCallTime, describeEventTime } from '../../schedule/labels';
 import type { ConcertProps } from '../ConcertGate';
 import { RehearsalsCard } from './RehearsalsCard';
 
@@ -27,11 +27,7 @@ export function ConcertDetails({ concert, group }: ConcertProps): ReactNode {
       />
       <Card>
         <IconText icon="time-outline" color="primary" text={time} />
-        <IconText
-          icon="alarm-outline"
-          color="primary"
-          text={concert.callAt && `Call ${getWallTime(concert.callAt)}`}
-        />
+        <IconText icon="alarm-outline" color="primary" text={describeCallTime(concert)} />
         <IconText icon="location-outline" color="primary" text={concert.venue} />
         <IconText icon="shirt-outline" color="primary" text={concert.dress} />
         <IconText

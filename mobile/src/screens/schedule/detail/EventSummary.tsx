@@ -1,6 +1,6 @@
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatLocation } from '@ripieno/core/rules/venues';
-import { formatDate, getWallTime } from '@ripieno/core/rules/wallClock';
+import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -18,7 +18,13 @@ import { openMap } from '../../../navigation/openMap';
 import { spacing } from '../../../theme/tokens';
 import { describeAudience } from '../audience';
 import type { EventProps } from '../EventGate';
-import { describeReplyBy, describeStatus, describeTimeRange, EVENT_TYPE_LABELS } from '../labels';
+import {
+  describeCallTime,
+  describeReplyBy,
+  describeStatus,
+  describeTimeRange,
+  EVENT_TYPE_LABELS,
+} from '../labels';
 import { RsvpButtons } from '../RsvpButtons';
 
 /** The event's date and time, and the user's answer. */
@@ -36,11 +42,7 @@ export function EventHeadline({ event, group }: EventProps): ReactNode {
         <Text variant="display" color="onSolid" style={event.isCancelled && styles.cancelled}>
           {formatDate(event.startsAt, 'EEEE d MMMM')}
         </Text>
-        <IconText
-          icon="alarm-outline"
-          color="onSolid"
-          text={event.callAt && `Call ${getWallTime(event.callAt)}`}
-        />
+        <IconText icon="alarm-outline" color="onSolid" text={describeCallTime(event)} />
         <IconText
           icon="time-outline"
           color="onSolid"
