@@ -9,9 +9,16 @@ import { callApi } from '../api/client';
 import { sendWrite } from '../offline/directWrites';
 import { type Resource, useApiPages } from '../offline/queries';
 import { setActiveGroupId } from '../stores/preferences';
+import { useUserId } from '../stores/session';
 
 export function useMembers(groupId: string): Resource<Membership[]> {
   return useApiPages(endpoints.listMembers, { params: { groupId } }, { isStored: true });
+}
+
+export function useMyMembership(groupId: string): Resource<Membership> {
+  const myUserId = useUserId();
+  const members = useMembers(groupId);
+  return { ...members, data: members.data?.find(({ userId }) => userId === myUserId) };
 }
 
 export function previewInvitation(code: string): Promise<Invitation> {

@@ -10,7 +10,7 @@ import { TitleBar } from '../../components/frames/TitleBar';
 import { HeroCard } from '../../components/HeroCard';
 import { MenuCard } from '../../components/MenuCard';
 import { Text } from '../../components/Text';
-import { useMembers } from '../../services/members';
+import { useMembers, useMyMembership } from '../../services/members';
 import { useUserId } from '../../stores/session';
 import { GroupGate } from './GroupGate';
 import { describeMembership } from './labels';
@@ -103,13 +103,9 @@ function MyMembership({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
   const myUserId = useUserId();
   const groupId = group.id;
-  const members = useMembers(groupId);
-  const otherMembers = members.data?.filter(({ userId }) => userId !== myUserId) ?? [];
+  const otherMembers = useMembers(groupId).data?.filter(({ userId }) => userId !== myUserId) ?? [];
   return (
-    <DetailFrame
-      header={<TitleBar title={TITLE} />}
-      resource={{ ...members, data: members.data?.find(({ userId }) => userId === myUserId) }}
-    >
+    <DetailFrame header={<TitleBar title={TITLE} />} resource={useMyMembership(groupId)}>
       {(self) => (
         <>
           <HeroCard>

@@ -1,5 +1,5 @@
 import { type GroupEvent, RSVP_ANSWERS } from '@ripieno/core/contracts/events';
-import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
+import { isRsvpLocked } from '@ripieno/core/rules/locks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -12,6 +12,7 @@ import { saveRsvp } from '../../services/events';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
 import { type ContentColor, useTheme } from '../../theme/useTheme';
 import { ANSWER_STYLES } from './labels';
+import { LockedAnswer } from './LockedAnswer';
 import { RsvpReason } from './RsvpReason';
 
 export function RsvpButtons({
@@ -29,9 +30,7 @@ export function RsvpButtons({
     return <IconText icon="cafe-outline" text="You aren’t called to this one." color={noteColor} />;
   }
   if (isRsvpLocked(event.startsAt, now)) {
-    const reply = event.myAnswer ? `You said ${event.myAnswer}.` : 'You didn’t reply.';
-    const text = hasEnded(event, now) ? reply : `Answers are closed. ${reply}`;
-    return <IconText icon="lock-closed-outline" text={text} color={noteColor} />;
+    return <LockedAnswer event={event} now={now} color={noteColor} />;
   }
 
   function getColors(
