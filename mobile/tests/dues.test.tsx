@@ -52,6 +52,25 @@ test('my dues open offline without an earlier visit', async () => {
   expect(screen.getByText('Cash only')).toBeOnTheScreen();
 });
 
+test('a manager’s totals become overdue by the clock, whatever the report said', async () => {
+  const item = {
+    id: charge.itemId,
+    name: charge.item,
+    amountMinor: 3000,
+    currency: 'JPY',
+    dueDate: charge.dueDate,
+    totals: { billed: 5000, paid: 0, waived: 0, outstanding: 5000, overdue: 0 },
+    chargeCount: 2,
+    unpaidCount: 2,
+    unpaidSubtotals: [charge, { ...charge, amountMinor: 2000, overdueAt: '2199-01-11T15:00:00Z' }],
+  };
+  standIn.setResponse(endpoints.getDuesReport, { paymentInstructions: '', items: [item] });
+  await launchApp();
+  await screen.findByRole('tab', { name: 'Schedule' });
+  act(() => rootNavigationRef.navigate('DuesAdmin', { groupId: group.id }));
+  expect(await screen.findByText('¥3,000 overdue')).toBeOnTheScreen();
+});
+
 test('a bill that got no response is sent again with the same clientId', async () => {
   const membership = {
     ...person,

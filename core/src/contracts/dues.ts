@@ -58,6 +58,8 @@ const duesItemSchema = z.object({
   totals: duesTotalsSchema,
   chargeCount: z.number(),
   unpaidCount: z.number(),
+  /** The unpaid charges summed by due date, from which a client keeps `totals.overdue` current. */
+  unpaidSubtotals: z.array(chargeSchema.pick({ amountMinor: true, status: true, overdueAt: true })),
 });
 export type DuesItem = z.infer<typeof duesItemSchema>;
 

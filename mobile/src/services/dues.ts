@@ -12,11 +12,14 @@ import type {
   DuesAccount,
   DuesAction,
   DuesExportTable,
+  DuesItem,
   DuesReport,
 } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { groupBy } from '@ripieno/core/rules/collections';
+import { computeDuesTotals } from '@ripieno/core/rules/dues';
 import { shareDownload } from '../api/shareDownload';
+import { useNow } from '../hooks/useNow';
 import { sendWrite } from '../offline/directWrites';
 import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
 
@@ -34,8 +37,19 @@ export function useChargeHistory(chargeId: string): Resource<DuesAction[]> {
   return useApiPages(endpoints.listChargeHistory, { params: { chargeId } });
 }
 
+function updateOverdueTotal(item: DuesItem, now: Date): DuesItem {
+  const { overdue } = computeDuesTotals(item.unpaidSubtotals, now);
+  return { ...item, totals: { ...item.totals, overdue } };
+}
+
+/** Overdue totals follow the clock, because a due date can pass while the report is on screen. */
 export function useDuesReport(groupId: string): Resource<DuesReport> {
-  return useApiQuery(endpoints.getDuesReport, { params: { groupId } });
+  const now = useNow();
+  const { data, ...resource } = useApiQuery(endpoints.getDuesReport, { params: { groupId } });
+  return {
+    ...resource,
+    data: data && { ...data, items: data.items.map((item) => updateOverdueTotal(item, now)) },
+  };
 }
 
 export function createBill(groupId: string, body: BillInput): Promise<BillReceipt> {

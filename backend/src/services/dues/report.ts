@@ -34,7 +34,8 @@ export async function getDuesReport(
     .from(charges)
     .innerJoin(duesItems, eq(duesItems.id, itemId))
     .where(eq(duesItems.groupId, groupId))
-    .groupBy(itemId, status, dueDate);
+    .groupBy(itemId, status, dueDate)
+    .orderBy(dueDate);
 
   return {
     paymentInstructions: await getPaymentInstructions(context, groupId),
@@ -42,11 +43,13 @@ export async function getDuesReport(
       const rows = subtotals
         .filter((row) => row.itemId === item.id)
         .map((row) => ({ ...row, overdueAt: getOverdueAt(row.dueDate, timeZone) }));
+      const unpaidSubtotals = rows.filter((row) => row.status === 'open');
       return {
         ...item,
         totals: computeDuesTotals(rows, clock.now()),
         chargeCount: sumChargeCounts(rows),
-        unpaidCount: sumChargeCounts(rows.filter((row) => row.status === 'open')),
+        unpaidCount: sumChargeCounts(unpaidSubtotals),
+        unpaidSubtotals,
       };
     }),
   };
