@@ -9,6 +9,7 @@ import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
 import { signOut } from '../src/services/session';
+import { expireSession } from '../src/stores/session';
 import { launchApp, restartApp, standIn } from './support/app';
 import { buildPage, user } from './support/records';
 import { score as onePageScore, PDF_CONTENT } from './support/scoreRecords';
@@ -156,6 +157,13 @@ test('a line in progress is saved when the app leaves the foreground', async () 
   sendStylusEvent('onTouchesMove', 160, 320);
   for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
   expect(await findPage('Page 1, 1 mark')).toBeOnTheScreen();
+});
+
+test('a session that expires during a stroke returns to sign-in', async () => {
+  sendStylusEvent('onTouchesDown', 80, 320);
+  sendStylusEvent('onTouchesMove', 160, 320);
+  expireSession('token');
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
 
 test('a skipped revision brings in the other device’s strokes', async () => {

@@ -161,7 +161,8 @@ export function enqueueWrite<E extends JsonEndpoint>(
   input: EndpointInput<E>,
   description: string,
 ): void {
-  if (!openQueue) throw new Error(`Cannot enqueue ${getEndpointKey(endpoint)} while signed out`);
+  // A stroke in progress or a toast's action can outlive its session, and then has no account.
+  if (!openQueue) return;
   const write: QueuedWrite = {
     version: 1,
     id: createEditStamp().clientId,
