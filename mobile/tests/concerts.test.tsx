@@ -54,6 +54,7 @@ const concert = {
     },
   ],
 };
+const concertEvent = { ...event, type: 'performance', performanceId: concert.id };
 
 async function openScreen(name) {
   await screen.findByRole('tab', { name: 'Schedule' });
@@ -65,10 +66,7 @@ const listTitles = () =>
   screen.getAllByText(/^(Harbour Overture|River Suite)$/).map(({ props }) => props.children);
 
 beforeEach(async () => {
-  standIn.setResponse(
-    endpoints.listEvents,
-    buildPage({ ...event, type: 'performance', performanceId: concert.id }),
-  );
+  standIn.setResponse(endpoints.listEvents, buildPage(concertEvent));
   standIn.setResponse(endpoints.getConcert, concert);
   await launchApp();
 });
@@ -82,6 +80,15 @@ test('a concert page that was never visited opens after a restart without a conn
   await restartApp();
   await openScreen('Concert');
   expect(screen.getByText('White tie')).toBeOnTheScreen();
+});
+
+test('Home omits a concert that has ended but is still in the upcoming list', async () => {
+  await screen.findByRole('heading', { name: 'Next concert' });
+  const times = { startsAt: '2020-01-14T19:30:00+00:00', endsAt: '2020-01-14T21:30:00+00:00' };
+  standIn.setResponse(endpoints.listEvents, buildPage({ ...concertEvent, ...times }));
+  standIn.sendMessage({ type: 'invalidate', topics: ['events'] });
+  await screen.findByText('Nothing coming up for you');
+  expect(screen.queryByRole('heading', { name: 'Next concert' })).not.toBeOnTheScreen();
 });
 
 test('dragging a work’s handle sends the new order', async () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useConcert } from '../../services/concerts';
 import { useStageLayout } from '../../services/stage';
-import { useUpcomingConcertIds } from './upcomingConcerts';
+import { useUpcomingConcertIds } from './useUpcomingConcertIds';
 
 // Each observed concert is refetched after every change to any of them.
 const MAX_PREFETCHED_CONCERTS = 5;

@@ -14,7 +14,7 @@ import { useNow } from '../../hooks/useNow';
 import { useConcert } from '../../services/concerts';
 import { useMySeatText } from '../../services/stage';
 import { describeCountdown } from '../schedule/labels';
-import { useUpcomingConcertIds } from './upcomingConcerts';
+import { useUpcomingConcertIds } from './useUpcomingConcertIds';
 
 function ConcertSummaryCard({ concert }: { concert: Concert }): ReactNode {
   const navigation = useNavigation();
