@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints } from '@ripieno/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 import { Linking } from 'react-native';
+import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
 import { launchApp, pushGateway, standIn } from './support/app';
 import { event } from './support/records';
 
@@ -21,4 +24,16 @@ test('an open sheet does not cover the screen that a notification opens', async 
 
   await screen.findByText('Who is called');
   expect(screen.queryByText('Your groups')).toBeNull();
+});
+
+test('a photo’s light status bar does not apply to a screen that covers it', async () => {
+  const listStatusBarStyles = () =>
+    screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style);
+  await launchApp();
+  await screen.findByRole('tab', { name: 'Home' });
+  act(() => rootNavigationRef.navigate('Photo', { fileRef: randomUUID() }));
+  expect(listStatusBarStyles()).toContain('light');
+
+  act(() => rootNavigationRef.navigate('Inbox'));
+  expect(listStatusBarStyles()).toEqual(['dark']);
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +10,10 @@ import { darkTheme, radii, spacing } from '../../theme/tokens';
 
 export function PhotoScreen({ fileRef }: { fileRef: string }): ReactNode {
   const { top, left } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <View style={[styles.screen, { paddingTop: top + spacing.lg, paddingLeft: left + spacing.lg }]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Picture
         source={fileRef}
         label="Photo"

@@ -45,7 +45,6 @@ function SettingSwitches({ savedSettings }: { savedSettings: NotificationSetting
       <PermissionBanner />
       {hasEmail && (
         <ListCard>
-          {' '}
           <SwitchField
             label="Email me what I miss"
             hint="Announcements, event changes, alerts and decisions that are still unread after ten minutes."
