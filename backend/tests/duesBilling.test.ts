@@ -56,6 +56,13 @@ describe('billing', () => {
     );
   });
 
+  test('the report sums unpaid charges with the instant at which they become overdue', async () => {
+    await createBill(server, group, [ada, ben], { dueDate: '2027-01-18' });
+    expect((await getReport()).items[0].unpaidSubtotals).toEqual([
+      { amountMinor: 6000, status: 'open', overdueAt: '2027-01-18T15:00:00.000Z' },
+    ]);
+  });
+
   test('one person outside the group means that nobody is billed', async () => {
     await expect(createBill(server, group, [ada, await createUser(server)])).rejects.toMatchObject({
       status: 422,
