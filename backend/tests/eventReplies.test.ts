@@ -7,6 +7,7 @@ import {
   createMember,
   createUser,
   saveRsvp,
+  signInUser,
 } from '@ripieno/test/support/factories';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { runTransaction } from '../src/context';
@@ -213,6 +214,17 @@ describe('the automatic reminder', () => {
   test('is due at 10:00 two days before the event', async () => {
     expect(await countRemindersAt('2027-01-17T09:59:00Z')).toBe(0);
     expect(await countRemindersAt('2027-01-17T10:00:00Z')).toBe(1);
+  });
+
+  test.each([
+    ['forward', '2027-03-30', '2027-03-28T08:59:00Z', '2027-03-28T09:00:00Z'],
+    ['back', '2027-11-02', '2027-10-31T09:59:00Z', '2027-10-31T10:00:00Z'],
+  ])('is due at 10:00 on the day the clocks go %s', async (_direction, date, earlyAt, dueAt) => {
+    await updateEvent(group, event.id, { startsAt: `${date}T19:30`, endsAt: `${date}T21:30` });
+    server.clock.setTime(earlyAt);
+    cellist = await signInUser(server, cellist.email);
+    expect(await countRemindersAt(earlyAt)).toBe(0);
+    expect(await countRemindersAt(dueAt)).toBe(1);
   });
 
   test('is due at 10:00 in the group’s new time zone', async () => {

@@ -150,3 +150,15 @@ describe('the import', () => {
     await expect(importCsv(CSV.padEnd(5 * 1024 * 1024 + 1))).rejects.toMatchObject({ status: 413 });
   });
 });
+
+test('past concerts keep their day and time when the group’s time zone changes', async () => {
+  await importCsv();
+  await group.manager.call(endpoints.updateGroupSettings, {
+    params: group.params,
+    body: { timeZone: 'America/New_York' },
+  });
+  expect((await listHistory()).map(({ date }) => date)).toEqual([
+    '2019-12-14T00:00:00-05:00',
+    '2019-06-22T19:30:00-04:00',
+  ]);
+});

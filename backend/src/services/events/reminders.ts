@@ -12,13 +12,13 @@ import { RuleError } from '../../errors';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { lockGroup } from '../groups/lockGroup';
 import { notifyUsers } from '../inbox/notifyUsers';
-import { formatGroupTime, getGroupDate, getGroupDayStart } from '../shared/groupTime';
+import { formatGroupTime, getGroupDate, getGroupInstant } from '../shared/groupTime';
 import { isCalledToEvent, isMemberRsvp } from './audience';
 import type { EventTimes } from './eventTimes';
 import { lockEvent } from './readEvents';
 import { assertAnswersOpen } from './rsvps';
 
-const REMINDER_HOUR = 10;
+const REMINDER_TIME = '10:00';
 const DAYS_BEFORE_REPLY_BY = 1;
 const DAYS_BEFORE_START = 2;
 /** Lets members answer a short-notice event before they are reminded of it. */
@@ -34,7 +34,7 @@ export function getReminderTime(
     ? shiftDate(replyBy, -DAYS_BEFORE_REPLY_BY)
     : shiftDate(getGroupDate(startsAt, timeZone), -DAYS_BEFORE_START);
   return max([
-    addHours(getGroupDayStart(date, timeZone), REMINDER_HOUR),
+    getGroupInstant(`${date}T${REMINDER_TIME}`, timeZone),
     addHours(clock.now(), GRACE_HOURS),
   ]);
 }

@@ -11,6 +11,7 @@ import { refreshUpcomingRsvpCounts } from '../events/rsvpCounts';
 import { assertCurrency, assertTimeZone } from '../groups/locale';
 import { lockGroup } from '../groups/lockGroup';
 import { getMyGroup } from '../groups/myGroups';
+import { moveHistoryDates } from '../history/moveHistoryDates';
 import { moveNoticeDeadlines } from '../recruitment/writeNotices';
 
 export function updateGroupSettings(
@@ -32,6 +33,7 @@ export function updateGroupSettings(
       await refreshUpcomingRsvpCounts(transaction, groupId);
       await moveRsvpReminders(transaction, groupId, timeZone);
       await moveNoticeDeadlines(transaction, groupId, timeZone);
+      await moveHistoryDates(transaction, groupId, { from: before.timeZone, to: timeZone });
     }
     await reindexGroup(transaction, groupId);
     // Most responses hold the group's name or a time in its zone.

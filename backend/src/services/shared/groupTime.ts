@@ -81,7 +81,12 @@ export function parseGroupTime(text: string, timeZone: string, field: string): D
   return instant;
 }
 
+/** Unlike `parseGroupTime`, accepts a time that a clock change skips. */
+export function getGroupInstant(wallClock: string, timeZone: string): Date {
+  return resolveWallClock(wallClock, timeZone).instant;
+}
+
 /** The first instant of `date` (`YYYY-MM-DD`) in `timeZone`. */
 export function getGroupDayStart(date: string, timeZone: string): Date {
-  return resolveWallClock(`${date}T00:00`, timeZone).instant;
+  return getGroupInstant(`${date}T00:00`, timeZone);
 }
