@@ -64,6 +64,13 @@ describe('a performance and its event', () => {
     expect((await postConcert({ clientId })).id).toBe((await postConcert({ clientId })).id);
   });
 
+  test('keep an edit that precedes the retry', async () => {
+    const body = { clientId: randomUUID(), conductor: 'Ada Marsh' };
+    const { id } = await postConcert(body);
+    await callAsManager(endpoints.updateConcert, { conductor: 'Ben Cole' }, { performanceId: id });
+    expect((await postConcert(body)).conductor).toBe('Ben Cole');
+  });
+
   test('are edited as one', async () => {
     await callAsManager(endpoints.updateConcert, { title: 'Gala', description: 'With fireworks' });
     expect(await getConcert()).toMatchObject({ title: 'Gala', description: 'With fireworks' });

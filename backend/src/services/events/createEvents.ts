@@ -20,7 +20,8 @@ import { propagateEventChange } from './propagateEventChange';
 import { listEventsById } from './readEvents';
 import { getReminderTime } from './reminders';
 
-async function listCreatedEventIds(
+/** The events that an earlier request with `clientId` created. Call it under `lockGroup`. */
+export async function listCreatedEventIds(
   { db }: Context,
   groupId: string,
   clientId: string | undefined,
