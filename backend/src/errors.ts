@@ -22,6 +22,12 @@ export class ForbiddenError extends RequestError {
   }
 }
 
+export class NotMemberError extends ForbiddenError {
+  constructor() {
+    super('You are not a member of this group.');
+  }
+}
+
 export class NotFoundError extends RequestError {
   /** `recordName` is a user's word for the record, for example "event". */
   constructor(recordName: string) {

@@ -6,7 +6,7 @@ import type { Context, Member, UserCaller } from '../context';
 import { sessions } from '../db/schema/accounts';
 import { groups } from '../db/schema/groups';
 import { memberships } from '../db/schema/memberships';
-import { ForbiddenError, NotFoundError, UnauthorizedError } from '../errors';
+import { NotFoundError, NotMemberError, UnauthorizedError } from '../errors';
 import { authenticateToken, hashToken, renewSession } from '../services/accounts/sessions';
 import { assertManager, isActiveMemberOf } from '../services/members/access';
 import { GROUP_RECORDS } from './groupRecords';
@@ -55,7 +55,7 @@ function createMemberAuthorizer(context: Context, endpoint: Endpoint): Authorize
     if (!row) throw new UnauthorizedError();
     await renewSession(context, tokenHash, row.lastUsedAt);
     if (!row.group) throw new NotFoundError(record.name);
-    if (!row.membership) throw new ForbiddenError('You are not a member of this group.');
+    if (!row.membership) throw new NotMemberError();
 
     const member = { userId: row.userId, ...row.group, ...row.membership };
     if (endpoint.access === 'manager') assertManager(member);

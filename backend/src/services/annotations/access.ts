@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { memberships } from '../../db/schema/memberships';
 import { partScores } from '../../db/schema/scores';
-import { ForbiddenError, NotFoundError } from '../../errors';
+import { NotFoundError, NotMemberError } from '../../errors';
 import { getPartScore } from '../scores/readScores';
 
 /** Former members pass too, because they keep their own ink. */
@@ -20,7 +20,7 @@ export async function assertCanReadOwnInk(
     )
     .where(eq(partScores.id, partScoreId));
   if (!row) throw new NotFoundError('score');
-  if (!row.status) throw new ForbiddenError('You are not a member of this group.');
+  if (!row.status) throw new NotMemberError();
 }
 
 /** A score that a manager has removed still accepts the edits in a device's write queue. */

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { annotations, strokes } from '../../db/schema/annotations';
 import { partScores, scoreVersions } from '../../db/schema/scores';
+import { isCurrentVersion } from '../scores/scoreVersions';
 import { buildPage, buildSinglePage, decodeCursor } from '../shared/pagination';
 import { assertCanReadOwnInk } from './access';
 
@@ -41,13 +42,7 @@ export async function selectAnnotations(
     })
     .from(annotations)
     .innerJoin(partScores, eq(partScores.id, annotations.partScoreId))
-    .innerJoin(
-      scoreVersions,
-      and(
-        eq(scoreVersions.partScoreId, partScores.id),
-        eq(scoreVersions.version, partScores.version),
-      ),
-    )
+    .innerJoin(scoreVersions, isCurrentVersion)
     .where(and(eq(annotations.userId, userId), eq(annotations.partScoreId, partScoreId), condition))
     .orderBy(annotations.page)
     .limit(limit);

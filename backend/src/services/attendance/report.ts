@@ -11,9 +11,9 @@ import { equalsAny } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
 import { attendance } from '../../db/schema/attendance';
 import { events } from '../../db/schema/events';
-import { parts } from '../../db/schema/groups';
 import { memberships } from '../../db/schema/memberships';
 import { performances } from '../../db/schema/performances';
+import { listParts } from '../groups/parts';
 import { listActiveMembers } from '../members/access';
 import { isMembershipIn, personColumns } from '../members/people';
 import { formatGroupTime } from '../shared/groupTime';
@@ -35,15 +35,11 @@ async function listMemberRows(
 }
 
 async function listSectionRows(
-  { db }: Context,
+  context: Context,
   groupId: string,
   { byPartId }: Tallies,
 ): Promise<AttendanceReport['sections']> {
-  const groupParts = await db
-    .select({ id: parts.id, name: parts.name })
-    .from(parts)
-    .where(eq(parts.groupId, groupId))
-    .orderBy(parts.position);
+  const groupParts = await listParts(context, groupId);
   return [...groupParts, { id: null, name: null }].flatMap(({ id, name }) => {
     const tally = byPartId.get(id);
     return tally ? [{ part: name, tally }] : [];

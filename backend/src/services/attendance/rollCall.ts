@@ -24,6 +24,11 @@ export async function listMarkEdits(
   return rows.map((row) => ({ ...row, editedAt: row.editedAt.toISOString() }));
 }
 
+export async function hasMarks({ db }: Context, eventIds: string[]): Promise<boolean> {
+  const isMark = and(equalsAny(attendance.eventId, eventIds), isNotNull(attendance.mark));
+  return (await db.$count(attendance, isMark)) > 0;
+}
+
 export async function getRollCall(
   context: Context,
   caller: Member,

@@ -1,11 +1,10 @@
 import type { EventSummary, Mark, Period, Tally } from '@ripieno/core/contracts/attendance';
-import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { and, count, desc, eq, gte, isNotNull, lt, not, type SQL, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { attendance } from '../../db/schema/attendance';
 import { events, rsvps } from '../../db/schema/events';
-import { formatGroupTime, getGroupDayStart } from '../shared/groupTime';
+import { formatGroupTime, getGroupDayEnd, getGroupDayStart } from '../shared/groupTime';
 
 function countMark(mark: Mark): SQL<number> {
   return sql`count(*) filter (where ${attendance.mark} = ${mark})`.mapWith(Number);
@@ -51,7 +50,7 @@ export async function listCountedEvents(
         eq(events.groupId, groupId),
         not(events.isCancelled),
         from ? gte(startsAt, getGroupDayStart(from, timeZone)) : undefined,
-        to ? lt(startsAt, getGroupDayStart(shiftDate(to, 1), timeZone)) : undefined,
+        to ? lt(startsAt, getGroupDayEnd(to, timeZone)) : undefined,
         guestPerformanceId ? eq(performanceId, guestPerformanceId) : undefined,
       ),
     )

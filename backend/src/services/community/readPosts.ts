@@ -63,7 +63,7 @@ export async function listPosts(
   return selectPosts(context, userId, condition, limit);
 }
 
-export async function findPost(
+export async function getMatchingPost(
   context: Context,
   userId: string,
   condition: SQL | undefined,
@@ -74,7 +74,7 @@ export async function findPost(
 }
 
 export function getPost(context: Context, userId: string, postId: string): Promise<Post> {
-  return findPost(context, userId, eq(posts.id, postId));
+  return getMatchingPost(context, userId, eq(posts.id, postId));
 }
 
 export async function listComments(

@@ -3,13 +3,13 @@ import type { Context } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { blocks, posts } from '../../db/schema/community';
 import { memberships } from '../../db/schema/memberships';
-import { ForbiddenError } from '../../errors';
+import { NotMemberError } from '../../errors';
 import { isActiveMemberOf } from '../members/access';
 
-type UserId = SQLWrapper | string;
+type IdOperand = SQLWrapper | string;
 
 /** A block is symmetric. */
-export function isUnblocked(userId: UserId, otherUserId: UserId): SQL {
+export function isUnblocked(userId: IdOperand, otherUserId: IdOperand): SQL {
   return sql`${otherUserId} not in (
     select ${blocks.blockedUserId} from ${blocks} where ${blocks.userId} = ${userId}
     union all
@@ -17,14 +17,14 @@ export function isUnblocked(userId: UserId, otherUserId: UserId): SQL {
 }
 
 export function isContentVisibleTo(
-  userId: UserId,
+  userId: IdOperand,
   content: { authorId: SQLWrapper; hidden: SQLWrapper },
 ): SQL {
   return sql`(${content.authorId} = ${userId} or (not ${content.hidden} and ${isUnblocked(userId, content.authorId)}))`;
 }
 
 /** A condition on `memberships`. */
-function isMembershipOf(userId: UserId, groupId: UserId): SQL {
+function isMembershipOf(userId: IdOperand, groupId: IdOperand): SQL {
   return sql`(${isActiveMemberOf(groupId)} and ${memberships.userId} = ${userId})`;
 }
 
@@ -51,6 +51,6 @@ export async function assertFeedMember(
   groupId: string,
 ): Promise<void> {
   if ((await db.$count(memberships, isMembershipOf(userId, groupId))) === 0) {
-    throw new ForbiddenError('You are not a member of this group.');
+    throw new NotMemberError();
   }
 }

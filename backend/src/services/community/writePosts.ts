@@ -13,7 +13,7 @@ import { isActiveMemberOf } from '../members/access';
 import { claimClientId } from '../shared/operations';
 import { consumeThrottle, type Throttle } from '../shared/throttle';
 import { lockContent } from './content';
-import { findPost, getPost } from './readPosts';
+import { getMatchingPost, getPost } from './readPosts';
 import { assertFeedMember, isUnblocked } from './visibility';
 
 const PHOTO_SIZE = { maxSide: 2048 };
@@ -67,13 +67,13 @@ export async function createPost(
   const isThisPost = and(eq(posts.authorId, authorId), eq(posts.clientId, clientId));
   // A retry must not store its photo a second time.
   if ((await context.db.$count(posts, isThisPost)) > 0)
-    return findPost(context, authorId, isThisPost);
+    return getMatchingPost(context, authorId, isThisPost);
 
   await consumeThrottle(context, WRITING_THROTTLE, authorId);
   const photo = photoSource && (await storePicture(context, 'postPhoto', photoSource, PHOTO_SIZE));
   return runTransaction(context, async (transaction) => {
     if (!(await claimClientId(transaction, authorId, clientId)))
-      return findPost(transaction, authorId, isThisPost);
+      return getMatchingPost(transaction, authorId, isThisPost);
     await transaction.db.insert(posts).values({
       ...input,
       authorId,
@@ -81,7 +81,7 @@ export async function createPost(
       photoAspectRatio: photo && photo.width / photo.height,
       createdAt: context.clock.now(),
     });
-    const post = await findPost(transaction, authorId, isThisPost);
+    const post = await getMatchingPost(transaction, authorId, isThisPost);
     if (groupId) await notifyGroupOfPost(transaction, groupId, post);
     return post;
   });

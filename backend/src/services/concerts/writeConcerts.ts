@@ -1,13 +1,13 @@
 import type { Concert, ConcertInput, ConcertUpdate } from '@ripieno/core/contracts/concerts';
 import { EVENT_CHANGE_TOPICS } from '@ripieno/core/contracts/events';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
-import { attendance } from '../../db/schema/attendance';
 import { events } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { performances } from '../../db/schema/performances';
 import { FieldError, RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
+import { hasMarks } from '../attendance/rollCall';
 import { reindexGroup } from '../browse/reindexGroup';
 import { createEvent, listCreatedEventIds } from '../events/createEvents';
 import { updateEvent } from '../events/updateEvent';
@@ -99,8 +99,7 @@ async function assertDeletable(
   if (!eventId) return;
   if (!isCancelled)
     throw new RuleError('concert_in_use', 'Cancel this concert first, so that everyone is told.');
-  const isMarked = and(eq(attendance.eventId, eventId), isNotNull(attendance.mark));
-  if ((await transaction.db.$count(attendance, isMarked)) > 0) {
+  if (await hasMarks(transaction, [eventId])) {
     throw new RuleError('concert_in_use', 'A concert with attendance marks can’t be deleted.');
   }
   if (

@@ -1,10 +1,9 @@
-import { shiftDate } from '@ripieno/core/rules/wallClock';
 import type { Context } from '../../context';
 import { FieldError } from '../../errors';
-import { getGroupDate, getGroupDayStart } from '../shared/groupTime';
+import { getGroupDate, getGroupDayEnd } from '../shared/groupTime';
 
 export function getOverdueAt(dueDate: string, timeZone: string): string {
-  return getGroupDayStart(shiftDate(dueDate, 1), timeZone).toISOString();
+  return getGroupDayEnd(dueDate, timeZone).toISOString();
 }
 
 export function assertDueDate({ clock }: Context, dueDate: string, timeZone: string): void {

@@ -1,11 +1,10 @@
 import { EVENT_CHANGE_TOPICS, type EventScope } from '@ripieno/core/contracts/events';
-import { and, isNotNull } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { equalsAny } from '../../db/queries';
-import { attendance } from '../../db/schema/attendance';
 import { events } from '../../db/schema/events';
 import { RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
+import { hasMarks } from '../attendance/rollCall';
 import { lockGroup } from '../groups/lockGroup';
 import { lockEvent, lockFollowingEvents } from './readEvents';
 
@@ -27,8 +26,7 @@ export function deleteEvent(
       .filter(({ isCancelled }) => isCancelled)
       .map(({ id }) => id);
 
-    const isMarked = and(equalsAny(attendance.eventId, eventIds), isNotNull(attendance.mark));
-    if ((await transaction.db.$count(attendance, isMarked)) > 0) {
+    if (await hasMarks(transaction, eventIds)) {
       throw new RuleError('event_in_use', 'A rehearsal with attendance marks can’t be removed.');
     }
     await transaction.db.delete(events).where(equalsAny(events.id, eventIds));

@@ -6,6 +6,7 @@ import { noticeParts, notices } from '../../db/schema/recruitment';
 import { partScoreParts, partScores } from '../../db/schema/scores';
 import { works } from '../../db/schema/works';
 import { RuleError } from '../../errors';
+import { isNoticeOpen } from '../recruitment/readNotices';
 
 /** Refuses when deleting `part` would empty a concert's section, a sectional, a file or an open notice. */
 export async function assertPartUnused(
@@ -71,8 +72,7 @@ export async function assertPartUnused(
       and(
         eq(notices.groupId, groupId),
         eq(noticeParts.part, part),
-        eq(notices.status, 'open'),
-        gt(notices.closesAt, clock.now()),
+        isNoticeOpen(clock.now().toISOString()),
       ),
     )
     .limit(1);

@@ -6,17 +6,17 @@ const EPOCH_MS = Date.UTC(1899, 11, 30);
 const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
 const SERIAL_TIME = /^0[.,]\d+$/;
 
-function toIsoText(serial: string): string {
+function formatSerial(serial: string): string {
   const minutes = Math.round(Number(serial.replace(',', '.')) * minutesInDay);
   return new Date(EPOCH_MS + minutes * millisecondsInMinute).toISOString();
 }
 
 /** Rewrites a spreadsheet's "43547.8125" as "2019-03-23T19:30". Other text is returned unchanged. */
 export function expandSerialDate(cell: string): string {
-  return SERIAL_DATE.test(cell) ? toIsoText(cell).slice(0, 16) : cell;
+  return SERIAL_DATE.test(cell) ? formatSerial(cell).slice(0, 16) : cell;
 }
 
 /** Rewrites a spreadsheet's "0.8125" as "19:30". Other text is returned unchanged. */
 export function expandSerialTime(cell: string): string {
-  return SERIAL_TIME.test(cell) ? toIsoText(cell).slice(11, 16) : cell;
+  return SERIAL_TIME.test(cell) ? formatSerial(cell).slice(11, 16) : cell;
 }

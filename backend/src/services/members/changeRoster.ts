@@ -1,6 +1,6 @@
 import { type Context, type Member, runTransaction } from '../../context';
 import type { groups } from '../../db/schema/groups';
-import { ForbiddenError, RuleError } from '../../errors';
+import { NotMemberError, RuleError } from '../../errors';
 import { lockGroup } from '../groups/lockGroup';
 import { listActiveMembers, listManagerIds } from './access';
 import { propagateRosterChange } from './membership';
@@ -23,7 +23,7 @@ export function changeRoster(
     const group = await lockGroup(transaction, groupId);
     const members = await listActiveMembers(transaction, groupId);
     const current = members.find(({ userId }) => userId === caller.userId);
-    if (!current) throw new ForbiddenError('You are not a member of this group.');
+    if (!current) throw new NotMemberError();
 
     await change({ transaction, group, actor: { ...caller, ...current } });
     if ((await listManagerIds(transaction, groupId)).length === 0) {

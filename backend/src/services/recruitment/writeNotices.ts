@@ -1,5 +1,4 @@
 import type { Notice, NoticeInput, NoticeUpdate } from '@ripieno/core/contracts/notices';
-import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { and, eq, sql } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
@@ -11,15 +10,11 @@ import { reindexGroup } from '../browse/reindexGroup';
 import { lockGroup } from '../groups/lockGroup';
 import { resolvePartNames } from '../groups/parts';
 import { buildSearchVector } from '../search/searchVector';
-import { getGroupDayStart } from '../shared/groupTime';
+import { getGroupDayEnd } from '../shared/groupTime';
 import { getNoticeRow, toNotice } from './readNotices';
 
-function getClosingTime(deadline: string, timeZone: string): Date {
-  return getGroupDayStart(shiftDate(deadline, 1), timeZone);
-}
-
 function assertDeadlineNotPast({ clock }: Context, deadline: string, timeZone: string): void {
-  if (getClosingTime(deadline, timeZone) <= clock.now()) {
+  if (getGroupDayEnd(deadline, timeZone) <= clock.now()) {
     throw new FieldError('deadline', 'Choose today or a later deadline.');
   }
 }
@@ -41,7 +36,7 @@ async function storeNotice(
   const row = {
     ...input,
     groupId,
-    closesAt: getClosingTime(input.deadline, timeZone),
+    closesAt: getGroupDayEnd(input.deadline, timeZone),
     tokens: buildSearchVector([input.description, ...partNames]),
   };
   const { id: noticeId } = getOnlyRow(
@@ -120,7 +115,7 @@ export async function moveNoticeDeadlines(
     .from(notices)
     .where(eq(notices.groupId, groupId));
   const noticeIds = rows.map(({ id }) => id);
-  const closingTimes = rows.map(({ deadline }) => getClosingTime(deadline, timeZone).toISOString());
+  const closingTimes = rows.map(({ deadline }) => getGroupDayEnd(deadline, timeZone).toISOString());
   await db.execute(sql`
     update ${notices} set closes_at = moved.closes_at
     from unnest(${sql.param(noticeIds)}::uuid[], ${sql.param(closingTimes)}::timestamptz[])

@@ -13,6 +13,7 @@ import { assertManager } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildSinglePage } from '../shared/pagination';
 import { isScoreVisibleTo } from './scoreAccess';
+import { isCurrentVersion } from './scoreVersions';
 
 const fileColumns = {
   fileRef: files.id,
@@ -52,13 +53,7 @@ async function selectScores(
     })
     .from(partScores)
     .innerJoin(works, eq(works.id, partScores.workId))
-    .innerJoin(
-      scoreVersions,
-      and(
-        eq(scoreVersions.partScoreId, partScores.id),
-        eq(scoreVersions.version, partScores.version),
-      ),
-    )
+    .innerJoin(scoreVersions, isCurrentVersion)
     .innerJoin(files, eq(files.id, scoreVersions.fileId))
     .crossJoinLateral(assignedParts)
     .where(condition)

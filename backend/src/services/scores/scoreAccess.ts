@@ -5,7 +5,7 @@ import { memberships } from '../../db/schema/memberships';
 import { programItems } from '../../db/schema/performances';
 import { partScores, scoreVersions } from '../../db/schema/scores';
 import { repertoire } from '../../db/schema/works';
-import { ForbiddenError, NotFoundError, UnauthorizedError } from '../../errors';
+import { NotFoundError, NotMemberError, UnauthorizedError } from '../../errors';
 import { isActiveMemberOf } from '../members/access';
 
 type Viewer = Pick<Member, 'groupId' | 'guestPerformanceId'>;
@@ -55,7 +55,7 @@ export async function assertCanReadScoreFile(
     )
     .where(eq(scoreVersions.fileId, fileId));
   if (!row) throw new NotFoundError('file');
-  if (!row.viewer) throw new ForbiddenError('You are not a member of this group.');
+  if (!row.viewer) throw new NotMemberError();
 
   const isVisible = and(eq(partScores.id, row.partScoreId), isScoreVisibleTo(row.viewer));
   if ((await db.$count(partScores, isVisible)) === 0) throw new NotFoundError('file');

@@ -7,6 +7,12 @@ import { partScores, scoreVersions } from '../../db/schema/scores';
 
 const RETAINED_EARLIER_FILE_COUNT = 5;
 
+/** The join condition between `partScores` and the `scoreVersions` of their current files. */
+export const isCurrentVersion = and(
+  eq(scoreVersions.partScoreId, partScores.id),
+  eq(scoreVersions.version, partScores.version),
+);
+
 /** Keeps the recent files, and for each page number the latest file that has it, for its ink. */
 async function pruneVersions({ db }: Context, partScoreId: string): Promise<void> {
   const versions = await db

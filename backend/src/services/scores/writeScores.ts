@@ -18,7 +18,7 @@ import type { UploadedFile } from '../../media/transfer';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { storeFile } from '../files/storedFiles';
 import { lockGroup } from '../groups/lockGroup';
-import { listParts, resolvePartName } from '../groups/parts';
+import { resolvePartNames } from '../groups/parts';
 import { assertInRepertoire } from '../works/repertoire';
 import { getPartScore, listPartScores } from './readScores';
 import { notifyScoreReplaced } from './replacementNotifications';
@@ -50,9 +50,7 @@ async function resolveAssignment(
   { parts, label }: ScoreAssignment,
   field: string,
 ): Promise<ScoreAssignment> {
-  const groupParts = await listParts(context, groupId);
-  const partNames = parts.map((name) => resolvePartName(groupParts, name, field));
-  return { parts: [...new Set(partNames)], label };
+  return { parts: await resolvePartNames(context, groupId, parts, field), label };
 }
 
 /** Prefers a score that is in the library to a removed one. */

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { formatDate, getDateAtOffset, getWallTime } from '@ripieno/core/rules/wallClock';
+import { formatDate, getDateAtOffset, getWallTime, shiftDate } from '@ripieno/core/rules/wallClock';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { FieldError } from '../../errors';
 
@@ -89,4 +89,9 @@ export function getGroupInstant(wallClock: string, timeZone: string): Date {
 /** The first instant of `date` (`YYYY-MM-DD`) in `timeZone`. */
 export function getGroupDayStart(date: string, timeZone: string): Date {
   return getGroupInstant(`${date}T00:00`, timeZone);
+}
+
+/** The exclusive end of `date` (`YYYY-MM-DD`) in `timeZone`. */
+export function getGroupDayEnd(date: string, timeZone: string): Date {
+  return getGroupDayStart(shiftDate(date, 1), timeZone);
 }
