@@ -1,5 +1,6 @@
 import { endpoints } from '@ripieno/core';
 import { createAbsence, deleteAbsence, listAbsences } from '../services/events/absences';
+import { sendNudge } from '../services/events/answerRequests';
 import {
   createCalendarFeed,
   deleteCalendarFeed,
@@ -9,7 +10,6 @@ import {
 import { createEvent, createEventSeries } from '../services/events/createEvents';
 import { deleteEvent } from '../services/events/deleteEvent';
 import { getEvent, listEvents } from '../services/events/readEvents';
-import { sendNudge } from '../services/events/reminders';
 import { getEventReplies } from '../services/events/replies';
 import { saveRsvp } from '../services/events/rsvps';
 import { updateEvent } from '../services/events/updateEvent';

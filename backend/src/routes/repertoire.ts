@@ -1,5 +1,4 @@
 import { endpoints } from '@ripieno/core';
-import { createPart, deletePart, reorderParts, updatePart } from '../services/groups/editParts';
 import { listCloseWorks } from '../services/works/closeWorks';
 import { listRepertoire } from '../services/works/readRepertoire';
 import {
@@ -22,17 +21,5 @@ export const repertoireRoutes: Route[] = [
   ),
   bindEndpoint(endpoints.removeRepertoireEntry, ({ context, caller, params }) =>
     removeRepertoireEntry(context, caller, params.workId),
-  ),
-  bindEndpoint(endpoints.createPart, ({ context, caller, body }) =>
-    createPart(context, caller.groupId, body),
-  ),
-  bindEndpoint(endpoints.updatePart, ({ context, caller, params, body }) =>
-    updatePart(context, caller.groupId, params.partId, body),
-  ),
-  bindEndpoint(endpoints.deletePart, ({ context, caller, params, query }) =>
-    deletePart(context, caller.groupId, params.partId, query.replacementId),
-  ),
-  bindEndpoint(endpoints.reorderParts, ({ context, caller, body }) =>
-    reorderParts(context, caller.groupId, body.partIds),
   ),
 ];

@@ -13,7 +13,7 @@ import { memberships } from '../../db/schema/memberships';
 import { RuleError } from '../../errors';
 import { type Broadcast, sendBroadcasts } from '../../realtime/broadcast';
 import { listCalledUserIds } from '../events/audience';
-import { lockEvent } from '../events/readEvents';
+import { lockEvent } from '../events/lockEvents';
 import { listActiveMembers } from '../members/access';
 import { isMembershipIn } from '../members/people';
 import { capEditTime, claimClientIds } from '../shared/operations';

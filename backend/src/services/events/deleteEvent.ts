@@ -6,7 +6,7 @@ import { RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { hasMarks } from '../attendance/rollCall';
 import { lockGroup } from '../groups/lockGroup';
-import { lockEvent, lockFollowingEvents } from './readEvents';
+import { lockEvent, lockFollowingEvents } from './lockEvents';
 
 /** Only a cancelled rehearsal can be deleted, so that members are notified before it is removed. */
 export function deleteEvent(

@@ -3,7 +3,7 @@ import { type EventQuery, type GroupEvent, MAX_EVENT_DAYS } from '@ripieno/core/
 import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
-import { type EventRow, events } from '../../db/schema/events';
+import { events } from '../../db/schema/events';
 import { NotFoundError } from '../../errors';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
 import { defineEventReader } from './eventReader';
@@ -63,36 +63,4 @@ export async function getEvent(
   const [event] = await listEventsById(context, caller, [eventId]);
   if (!event) throw new NotFoundError('event');
   return event;
-}
-
-/** Reads an event and holds its row lock until the transaction ends. */
-export async function lockEvent(transaction: Context, eventId: string): Promise<EventRow> {
-  const [event] = await transaction.db
-    .select()
-    .from(events)
-    .where(eq(events.id, eventId))
-    .for('no key update');
-  if (!event) throw new NotFoundError('event');
-  return event;
-}
-
-/** Locks the events that come after `event` in its series and have not started. */
-export async function lockFollowingEvents(
-  transaction: Context,
-  event: EventRow,
-): Promise<EventRow[]> {
-  if (!event.seriesId) return [];
-  return transaction.db
-    .select()
-    .from(events)
-    .where(
-      and(
-        eq(events.groupId, event.groupId),
-        eq(events.seriesId, event.seriesId),
-        gt(events.startsAt, event.startsAt),
-        gt(events.startsAt, transaction.clock.now()),
-      ),
-    )
-    .orderBy(events.startsAt)
-    .for('no key update');
 }

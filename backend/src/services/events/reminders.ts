@@ -1,29 +1,22 @@
 import { idSchema } from '@ripieno/core/contracts/common';
-import { joinDetails } from '@ripieno/core/rules/text';
-import { formatDate, formatDateTime, shiftDate } from '@ripieno/core/rules/wallClock';
+import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
-import { and, eq, gt, isNull, lte, min, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, min, not, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { type Context, type Member, runTransaction } from '../../context';
-import { type EventRow, events, rsvps } from '../../db/schema/events';
-import { memberships } from '../../db/schema/memberships';
-import { RuleError } from '../../errors';
+import { type Context, runTransaction } from '../../context';
+import { events } from '../../db/schema/events';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { lockGroup } from '../groups/lockGroup';
-import { notifyUsers } from '../inbox/notifyUsers';
-import { formatGroupTime, getGroupDate, getGroupInstant } from '../shared/groupTime';
-import { isCalledToEvent, isMemberRsvp } from './audience';
+import { getGroupDate, getGroupInstant } from '../shared/groupTime';
+import { listUnansweredUserIds, requestAnswers } from './answerRequests';
 import type { EventTimes } from './eventTimes';
-import { lockEvent } from './readEvents';
-import { assertAnswersOpen } from './rsvps';
 
 const REMINDER_TIME = '10:00';
 const DAYS_BEFORE_REPLY_BY = 1;
 const DAYS_BEFORE_START = 2;
 /** Lets members answer a short-notice event before they are reminded of it. */
 const GRACE_HOURS = 1;
-const NUDGE_INTERVAL_HOURS = 1;
 
 export function getReminderTime(
   { clock }: Context,
@@ -37,35 +30,6 @@ export function getReminderTime(
     getGroupInstant(`${date}T${REMINDER_TIME}`, timeZone),
     addHours(clock.now(), GRACE_HOURS),
   ]);
-}
-
-async function listUnansweredUserIds({ db }: Context, eventId: string): Promise<string[]> {
-  const rows = await db
-    .select({ userId: memberships.userId })
-    .from(events)
-    .innerJoin(memberships, isCalledToEvent)
-    .leftJoin(rsvps, isMemberRsvp)
-    .where(and(eq(events.id, eventId), isNull(rsvps.answer)));
-  return rows.map((row) => row.userId);
-}
-
-function requestAnswers(
-  transaction: Context,
-  userIds: string[],
-  event: EventRow,
-  timeZone: string,
-): Promise<void> {
-  return notifyUsers(transaction, userIds, {
-    kind: 'reminder',
-    groupId: event.groupId,
-    title: `Are you coming? ${event.title}`,
-    body: joinDetails(
-      formatDateTime(formatGroupTime(event.startsAt, timeZone)),
-      event.venue,
-      event.replyBy && `replies due ${formatDate(event.replyBy)}`,
-    ),
-    link: `/events/${event.id}`,
-  });
 }
 
 function isAwaitingReminder({ clock }: Context, groupId: string): SQL | undefined {
@@ -126,25 +90,3 @@ export const sendRsvpRemindersJob: Job<{ groupId: string }> = {
       await scheduleRsvpReminders(transaction, groupId);
     }),
 };
-
-export function sendNudge(
-  context: Context,
-  caller: Member,
-  eventId: string,
-): Promise<{ recipientCount: number }> {
-  return runTransaction(context, async (transaction) => {
-    const now = context.clock.now();
-    const event = await lockEvent(transaction, eventId);
-    assertAnswersOpen(event, now);
-    if (event.nudgedAt && now < addHours(event.nudgedAt, NUDGE_INTERVAL_HOURS)) {
-      throw new RuleError('recently_nudged', 'They were nudged less than an hour ago.');
-    }
-    const unansweredIds = await listUnansweredUserIds(transaction, eventId);
-    const userIds = unansweredIds.filter((userId) => userId !== caller.userId);
-    if (userIds.length === 0) throw new RuleError('all_replied', 'Everyone else has replied.');
-
-    await transaction.db.update(events).set({ nudgedAt: now }).where(eq(events.id, eventId));
-    await requestAnswers(transaction, userIds, event, caller.timeZone);
-    return { recipientCount: userIds.length };
-  });
-}

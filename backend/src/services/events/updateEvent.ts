@@ -11,9 +11,10 @@ import { listCalledUserIds, saveAudience } from './audience';
 import { type EventEdit, notifyEventEdits } from './changeNotifications';
 import { countGroupDays, shiftEventInput, updateEventTimes } from './eventTimes';
 import { getPerformanceDate, updateLinkedPerformances } from './linkedPerformance';
+import { lockEvent, lockFollowingEvents } from './lockEvents';
 import { assertPlanWorks } from './plan';
 import { propagateEventChange } from './propagateEventChange';
-import { getEvent, lockEvent, lockFollowingEvents } from './readEvents';
+import { getEvent } from './readEvents';
 import { getReminderTime } from './reminders';
 
 /** Turns an insert of existing rows into one update with different values for each row. */
