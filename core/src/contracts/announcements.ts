@@ -8,6 +8,7 @@ import {
   idSchema,
   okSchema,
   pageQuerySchema,
+  personSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -39,12 +40,7 @@ export type AnnouncementInput = z.infer<typeof announcementInputSchema>;
 const announcementQuerySchema = pageQuerySchema.extend({ q: createTextSchema(100).optional() });
 export type AnnouncementQuery = z.infer<typeof announcementQuerySchema>;
 
-const recipientSchema = z.object({
-  userId: idSchema,
-  displayName: z.string(),
-  part: z.string().nullable(),
-  isRead: z.boolean(),
-});
+const recipientSchema = personSchema.extend({ isRead: z.boolean() });
 export type Recipient = z.infer<typeof recipientSchema>;
 
 const announcementParams = z.object({ announcementId: idSchema });

@@ -5,6 +5,7 @@ import {
   eventParams,
   groupParams,
   idSchema,
+  personSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -23,12 +24,6 @@ export const markEditSchema = editStampSchema.extend({
   mark: markSchema.nullable(),
 });
 export type MarkEdit = z.infer<typeof markEditSchema>;
-
-const personSchema = z.object({
-  userId: idSchema,
-  displayName: z.string(),
-  part: z.string().nullable(),
-});
 
 const rollCallMemberSchema = personSchema.extend({
   answer: rsvpAnswerSchema.nullable(),

@@ -39,7 +39,7 @@ export const calendarFeedEndpoints = {
     summary: 'Download the calendar feed that a token names',
     access: 'public',
     topic: 'events',
-    // In the query string, because request logs keep only the path.
+    // In the URL, because a calendar app cannot send an Authorization header.
     query: z.object({ token: z.string().max(200) }),
     download: 'text/calendar; charset=utf-8',
   }),

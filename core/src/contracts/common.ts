@@ -36,6 +36,9 @@ const YEAR_MESSAGE = 'Choose a year from 1800 to 2199.';
 /** A calendar date, `YYYY-MM-DD`. */
 export const dateSchema = z.iso.date('Choose a date.').refine(isSupportedYear, YEAR_MESSAGE);
 
+/** `HH:mm`, or empty for no time. */
+export const timeOfDaySchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.');
+
 /** An input time: an instant with an offset or, without one, the group's wall clock. */
 export const groupTimeSchema = z.iso
   .datetime({ offset: true, local: true, error: 'Choose a date and a time.' })
@@ -54,6 +57,13 @@ export const editStampSchema = z.object({
   editedAt: z.iso.datetime({ offset: true }).refine(isSupportedYear, YEAR_MESSAGE),
 });
 export type EditStamp = z.infer<typeof editStampSchema>;
+
+/** A present or former member in a list. */
+export const personSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  part: z.string().nullable(),
+});
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),

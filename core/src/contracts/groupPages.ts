@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, groupParams, idSchema, okSchema } from './common';
+import { createTextSchema, groupParams, idSchema, okSchema, timeOfDaySchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { groupInputSchema, groupTypeSchema, partNameSchema } from './groups';
 import { PICTURE_UPLOAD } from './pictures';
@@ -105,7 +105,7 @@ export const groupPageInputSchema = groupInputSchema.pick({ intro: true, region:
     .array(z.enum(WEEKDAYS))
     .max(WEEKDAYS.length)
     .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day))),
-  rehearsalTime: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.'),
+  rehearsalTime: timeOfDaySchema,
   rehearsalVenue: createTextSchema(120),
   level: z.enum(GROUP_LEVELS).nullable(),
   audition: z.enum(AUDITION_POLICIES).nullable(),

@@ -5,6 +5,7 @@ import {
   dateSchema,
   groupParams,
   idSchema,
+  timeOfDaySchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
 import { workSummarySchema } from './works';
@@ -16,10 +17,7 @@ export const pastConcertInputSchema = z.object({
   title: createRequiredTextSchema(120, 'Enter the concert’s title.'),
   date: dateSchema,
   /** `HH:mm` on the group's clock; empty when the time is unknown. */
-  time: z
-    .string()
-    .regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Choose a time.')
-    .default(''),
+  time: timeOfDaySchema.default(''),
   venue: createTextSchema(200).default(''),
   conductor: createTextSchema(120).default(''),
   workIds: z

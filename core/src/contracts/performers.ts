@@ -1,22 +1,24 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, okSchema, pageQuerySchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  idSchema,
+  okSchema,
+  pageQuerySchema,
+  personSchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoint } from './endpoint';
 import { partNameSchema } from './groups';
 import { performanceParams } from './programmes';
 
 const performerParams = performanceParams.extend({ userId: idSchema });
 
-const performerSchema = z.object({
-  userId: idSchema,
-  displayName: z.string(),
-  part: z.string().nullable(),
-});
-export type Performer = z.infer<typeof performerSchema>;
+export type Performer = z.infer<typeof personSchema>;
 
 const performerListSchema = z.object({
-  performers: z.array(performerSchema),
+  performers: z.array(personSchema),
   /** The group's other present and former members, whom a correction can add. */
-  candidates: z.array(performerSchema),
+  candidates: z.array(personSchema),
   /** True once the list no longer follows the roll call, the chairs or the answers. */
   isFinal: z.boolean(),
 });

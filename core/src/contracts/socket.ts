@@ -18,7 +18,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
-  // Delivery starts or resumes here. Earlier messages may be lost, so the app refetches.
+  // Sent once, after authentication. Earlier messages are not replayed, so the app refetches.
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('invalidate'), topics: z.array(topicSchema) }),
