@@ -14,3 +14,8 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useContentColor(color)} aria-hidden />;
 }
+
+/** The chevron at the end of a row or card that opens something. */
+export function DisclosureIcon(): ReactNode {
+  return <Icon name="chevron-forward" size={18} color="secondary" />;
+}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../hooks/useLayout';
 import { spacing, type TextVariant } from '../theme/tokens';
-import { Icon } from './Icon';
+import { DisclosureIcon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -43,8 +43,7 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {trailing ??
-        (onPress && !accessory && <Icon name="chevron-forward" size={18} color="secondary" />)}
+      {trailing ?? (onPress && !accessory && <DisclosureIcon />)}
     </>
   );
   return (

@@ -35,6 +35,10 @@ export function useGroup(groupId: string | undefined): Resource<Group> {
   };
 }
 
+export function useIsManager(groupId: string | undefined): boolean {
+  return useGroup(groupId).data?.role === 'manager';
+}
+
 export function useLocaleOptions(): Resource<LocaleOptions> {
   return useApiQuery(endpoints.getLocaleOptions, {});
 }

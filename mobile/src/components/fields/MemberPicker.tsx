@@ -12,6 +12,7 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import type { FieldProps } from './FieldNotes';
 import { OptionRow } from './OptionRow';
+import { NO_PART_LABEL } from './PartField';
 import { PickerButton } from './PickerButton';
 import { SearchField } from './SearchField';
 
@@ -82,8 +83,8 @@ function MemberSheet({
       footer={<Button label="Done" onPress={onClose} />}
     >
       {groupByPart(parts, matches).map(({ part, items }) => (
-        <Column key={part} gap="none" role="group" aria-label={part ?? 'No part yet'}>
-          <SectionHeading title={part ?? 'No part yet'} action={getBulkAction(items, 'section')} />
+        <Column key={part} gap="none" role="group" aria-label={part ?? NO_PART_LABEL}>
+          <SectionHeading title={part ?? NO_PART_LABEL} action={getBulkAction(items, 'section')} />
           {items.map((member) => (
             <OptionRow
               key={member.userId}

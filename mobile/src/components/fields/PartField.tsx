@@ -2,7 +2,9 @@ import type { Part } from '@ripieno/core/contracts/groups';
 import type { ReactNode } from 'react';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './FieldNotes';
-import type { Option } from './option';
+import { toNameOptions, type Option } from './option';
+
+export const NO_PART_LABEL = 'No part yet';
 
 interface PartFieldProps extends FieldProps {
   parts: Part[];
@@ -11,10 +13,7 @@ interface PartFieldProps extends FieldProps {
 }
 
 export function listPartOptions(parts: Part[]): Option<string | null>[] {
-  return [
-    ...parts.map(({ name }) => ({ value: name, label: name })),
-    { value: null, label: 'No part yet' },
-  ];
+  return [...toNameOptions(parts), { value: null, label: NO_PART_LABEL }];
 }
 
 /** One part of a group's list, or none. */

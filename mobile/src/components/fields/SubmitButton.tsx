@@ -3,12 +3,21 @@ import type { FormStatus } from '../../hooks/useSchemaForm';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
+interface SubmitButtonProps {
+  form: FormStatus;
+  label: string;
+  /** For a form whose invalid field may have scrolled out of view. */
+  summarizesFieldErrors?: boolean;
+}
+
 /** A form's main button, below the reason why the last submission failed. */
-export function SubmitButton({ form, label }: { form: FormStatus; label: string }): ReactNode {
+export function SubmitButton({ form, label, summarizesFieldErrors }: SubmitButtonProps): ReactNode {
+  const errorMessage =
+    summarizesFieldErrors && form.hasFieldErrors ? 'Check the marked fields.' : form.errorMessage;
   return (
     <>
-      {form.errorMessage ? (
-        <Banner tone="negative" icon="alert-circle-outline" message={form.errorMessage} />
+      {errorMessage ? (
+        <Banner tone="negative" icon="alert-circle-outline" message={errorMessage} />
       ) : null}
       <Button label={label} onPress={form.submit} isBusy={form.isSubmitting} />
     </>

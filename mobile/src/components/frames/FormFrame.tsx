@@ -20,12 +20,10 @@ export function FormFrame({
 }: FormFrameProps): ReactNode {
   useDiscardConfirmation(form.isDirty && !form.isSubmitting);
 
-  // The invalid field may have scrolled out of view.
-  const errorMessage = form.hasFieldErrors ? 'Check the marked fields.' : form.errorMessage;
   return (
     <ScrollFrame
       {...frameProps}
-      footer={<SubmitButton form={{ ...form, errorMessage }} label={submitLabel} />}
+      footer={<SubmitButton form={form} label={submitLabel} summarizesFieldErrors />}
     >
       {children}
     </ScrollFrame>

@@ -24,13 +24,11 @@ export function FormSheet({
     if (!form.isDirty || (await confirmDiscard())) onClose();
   }
 
-  // The invalid field may have scrolled out of view.
-  const errorMessage = form.hasFieldErrors ? 'Check the marked fields.' : form.errorMessage;
   return (
     <Sheet
       title={title}
       onClose={() => void requestClose()}
-      footer={<SubmitButton form={{ ...form, errorMessage }} label={submitLabel} />}
+      footer={<SubmitButton form={form} label={submitLabel} summarizesFieldErrors />}
     >
       {children}
     </Sheet>

@@ -4,6 +4,7 @@ import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { MultiChoiceField } from '../../components/fields/ChoiceField';
+import { toNameOptions } from '../../components/fields/option';
 import { TextField } from '../../components/fields/TextField';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
@@ -52,7 +53,7 @@ function Composer({ group }: { group: Group }): ReactNode {
         <MultiChoiceField
           label="Only for these parts"
           hint="Choose none to send it to the whole group."
-          options={group.parts.map(({ name }) => ({ value: name, label: name }))}
+          options={toNameOptions(group.parts)}
           {...form.bindField('parts')}
         />
       </Card>

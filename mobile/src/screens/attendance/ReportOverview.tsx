@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { RingChart } from '../../components/charts/RingChart';
 import { SeriesChart } from '../../components/charts/SeriesChart';
 import { ExpandableListCard } from '../../components/ExpandableListCard';
+import { NO_PART_LABEL } from '../../components/fields/PartField';
 import { IconText } from '../../components/IconText';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -55,7 +56,7 @@ function SectionChart({ sections }: Pick<AttendanceReport, 'sections'>): ReactNo
       <SectionHeading title="By section" />
       <Card>
         {sections.map(({ part, tally }) => {
-          const name = part ?? 'No part yet';
+          const name = part ?? NO_PART_LABEL;
           const rate = getAttendanceRate(tally);
           return (
             <Column key={part ?? ''} gap="xs">

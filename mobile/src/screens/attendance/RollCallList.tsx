@@ -3,6 +3,7 @@ import { groupByPart } from '@ripieno/core/music/parts';
 import { matchesNameOrPart } from '@ripieno/core/rules/text';
 import { type ReactNode, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { NO_PART_LABEL } from '../../components/fields/PartField';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Column } from '../../components/Stack';
 import { Placeholder, type PlaceholderProps } from '../../components/states/Placeholder';
@@ -47,7 +48,7 @@ export function RollCallList({
     const matches = members.filter((member) => matchesNameOrPart(member, query));
     return groupByPart(parts, matches).map(({ part, items }) => ({
       key: `part:${part ?? ''}`,
-      title: part ?? 'No part yet',
+      title: part ?? NO_PART_LABEL,
       data: items,
     }));
   }, [members, parts, query]);

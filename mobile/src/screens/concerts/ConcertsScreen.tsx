@@ -11,7 +11,7 @@ import { DateTile } from '../../components/DateTile';
 import { toOptions } from '../../components/fields/option';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/Icon';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -54,7 +54,7 @@ function ConcertCard({
           <Text variant="detail">{summarizeList(concert.composers, 4) || 'No programme yet'}</Text>
           {(isManager || concert.isCancelled) && <Badge {...getStatusBadge(concert)} />}
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        <DisclosureIcon />
       </Row>
     </Card>
   );

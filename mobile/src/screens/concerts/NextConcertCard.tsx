@@ -6,7 +6,7 @@ import { joinDetails } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { DateTile } from '../../components/DateTile';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/Icon';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -36,7 +36,7 @@ function ConcertSummaryCard({ concert }: { concert: Concert }): ReactNode {
               </Text>
             ) : null}
           </Column>
-          <Icon name="chevron-forward" size={18} color="secondary" />
+          <DisclosureIcon />
         </Row>
       </Card>
     </>

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { toNameOptions } from '../../components/fields/option';
 import { SelectSheet } from '../../components/fields/SelectField';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
@@ -135,7 +136,7 @@ function PerformerEditor({ concert }: { concert: Concert }): ReactNode {
           {editedPerformer && (
             <SelectSheet
               label={`Part of ${editedPerformer.displayName}`}
-              options={concert.parts.map(({ name }) => ({ value: name, label: name }))}
+              options={toNameOptions(concert.parts)}
               value={editedPerformer.part}
               onChange={(part) => savePerformer(concert.id, editedPerformer.userId, part)}
               onClose={() => setEditedPerformer(null)}

@@ -4,7 +4,7 @@ import { formatMoney } from '@ripieno/core/rules/money';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -43,7 +43,7 @@ function ItemCard({ item, onPress }: { item: DuesItem; onPress: () => void }): R
             {describeItemTerms(item)}
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        <DisclosureIcon />
       </Row>
       <ProgressBar label="Settled" total={totals.billed} segments={segments} />
       <Row justify="space-between" wraps>

@@ -25,7 +25,7 @@ import { Placeholder } from '../../components/states/Placeholder';
 import { StatTile } from '../../components/StatTile';
 import { useNow } from '../../hooks/useNow';
 import { useMyDues } from '../../services/dues';
-import { useGroup } from '../../services/groups';
+import { useIsManager } from '../../services/groups';
 import { ChargeHistory } from './ChargeHistory';
 import { ChargeRow } from './ChargeRow';
 import { STATE_TONES } from './labels';
@@ -129,7 +129,7 @@ export function MyDuesScreen({ groupId }: { groupId: string }): ReactNode {
   const navigation = useNavigation();
   const accounts = useMyDues();
   const account = accounts.data?.find((candidate) => candidate.groupId === groupId);
-  const isManager = useGroup(groupId).data?.role === 'manager';
+  const isManager = useIsManager(groupId);
   const header = (
     <TitleBar title="My dues" subtitle={account?.groupName}>
       {isManager && (

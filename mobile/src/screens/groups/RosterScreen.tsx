@@ -6,6 +6,7 @@ import { formatCount, matchesQuery } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
+import { NO_PART_LABEL } from '../../components/fields/PartField';
 import { SearchField } from '../../components/fields/SearchField';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
@@ -93,7 +94,7 @@ function Roster({ group }: { group: Group }): ReactNode {
           title: 'Nobody matches',
           message: 'Check the spelling, or search for a part.',
         }}
-        renderItem={({ part, items }) => renderSection(part ?? 'No part yet', items)}
+        renderItem={({ part, items }) => renderSection(part ?? NO_PART_LABEL, items)}
       />
       {selectedMember && (
         <MemberSheet

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { ChoiceField, MultiChoiceField } from '../../components/fields/ChoiceField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
-import { toOptions } from '../../components/fields/option';
+import { toNameOptions, toOptions } from '../../components/fields/option';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
 import { ResourceGate } from '../../components/frames/DetailFrame';
@@ -54,7 +54,7 @@ function NoticeForm({ group, noticeId, defaultValues }: NoticeFormProps): ReactN
         <ChoiceField label="Looking for" options={KIND_OPTIONS} {...form.bindField('kind')} />
         <MultiChoiceField
           label="Parts needed"
-          options={group.parts.map(({ name }) => ({ value: name, label: name }))}
+          options={toNameOptions(group.parts)}
           {...form.bindField('parts')}
         />
       </Card>

@@ -17,7 +17,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { shareLink } from '../../navigation/shareLink';
-import { useGroup } from '../../services/groups';
+import { useIsManager } from '../../services/groups';
 import { updateNotice, useNotice } from '../../services/notices';
 import { GroupLogo } from '../browse/GroupLogo';
 import { GROUP_TYPE_LABELS } from '../groups/labels';
@@ -91,7 +91,7 @@ function NoticeDates({ notice: { dates, group } }: { notice: NoticeDetail }): Re
 function NoticeOverview({ notice }: { notice: NoticeDetail }): ReactNode {
   const navigation = useNavigation();
   const { id: noticeId, groupId, group } = notice;
-  const isManager = useGroup(groupId).data?.role === 'manager';
+  const isManager = useIsManager(groupId);
   const title = notice.kind === 'guest' ? 'Guests wanted' : 'Members wanted';
   return (
     <ScrollFrame

@@ -2,7 +2,7 @@ import type { NoticeKind, NoticeQuery } from '@ripieno/core/contracts/notices';
 import { INSTRUMENTS } from '@ripieno/core/music/instruments';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
-import { toOptions } from '../../components/fields/option';
+import { toNameOptions, toOptions } from '../../components/fields/option';
 import { ResourceList } from '../../components/frames/ListFrame';
 import { useNoticeSearch } from '../../services/notices';
 import { useBrowseStore } from '../../stores/browse';
@@ -12,7 +12,7 @@ import { useBrowseSearch } from '../browse/useBrowseSearch';
 import { NoticeCard } from './NoticeCard';
 
 const KIND_OPTIONS = toOptions<NoticeKind>({ member: 'Membership', guest: 'Guest places' });
-const PART_OPTIONS = INSTRUMENTS.map(({ name }) => ({ value: name, label: name }));
+const PART_OPTIONS = toNameOptions(INSTRUMENTS);
 
 const useFilterStore = create<Pick<NoticeQuery, 'kind' | 'part'>>(() => ({}));
 

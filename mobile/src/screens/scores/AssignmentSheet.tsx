@@ -3,6 +3,7 @@ import { type ScoreAssignment, scoreAssignmentSchema } from '@ripieno/core/contr
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { MultiChoiceField } from '../../components/fields/ChoiceField';
+import { toNameOptions } from '../../components/fields/option';
 import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -55,7 +56,7 @@ export function AssignmentSheet({
       <Column gap="none">
         <MultiChoiceField
           label="Parts"
-          options={partNames.map((name) => ({ value: name, label: name }))}
+          options={toNameOptions(parts)}
           {...partsField}
           onChange={changeParts}
         />

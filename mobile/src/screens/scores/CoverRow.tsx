@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -50,7 +50,7 @@ export function CoverRow({
       {onPress ? (
         <Touchable onPress={onPress} style={styles.content}>
           {content}
-          {!accessory && <Icon name="chevron-forward" size={18} color="secondary" />}
+          {!accessory && <DisclosureIcon />}
         </Touchable>
       ) : (
         <View accessible style={styles.content}>

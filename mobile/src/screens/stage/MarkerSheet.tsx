@@ -5,6 +5,7 @@ import { type MarkerChanges, updateMarker } from '@ripieno/core/music/stage/oper
 import { joinDetails } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
+import { toNameOptions } from '../../components/fields/option';
 import { SelectField } from '../../components/fields/SelectField';
 import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
@@ -81,10 +82,7 @@ function SeatSheet({
       />
       <SelectField<string | null>
         label="Part"
-        options={[
-          { value: null, label: 'No part' },
-          ...concert.parts.map(({ name }) => ({ value: name, label: name })),
-        ]}
+        options={[{ value: null, label: 'No part' }, ...toNameOptions(concert.parts)]}
         {...partField}
       />
       <TextField

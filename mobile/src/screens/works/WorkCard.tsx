@@ -1,7 +1,7 @@
 import type { Work } from '@ripieno/core/contracts/works';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { describeWork } from './labels';
@@ -32,7 +32,7 @@ export function WorkCard({ work, hidesComposer, onPress, children }: WorkCardPro
             </Text>
           ) : null}
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        <DisclosureIcon />
       </Row>
       {children ? <Row wraps>{children}</Row> : null}
     </Card>

@@ -6,7 +6,7 @@ import { TitleBar } from '../../../components/frames/TitleBar';
 import type { PlaceholderProps } from '../../../components/states/Placeholder';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useGroupPage, useGroupPerformances } from '../../../services/browse';
-import { useGroup } from '../../../services/groups';
+import { useIsManager } from '../../../services/groups';
 import { PerformanceTimeline } from '../performances/PerformanceTimeline';
 import { HistoryActions } from './HistoryActions';
 
@@ -27,7 +27,7 @@ export function GroupHistoryScreen({
   const q = useDebouncedValue(text.trim());
   const page = useGroupPage(groupId).data;
   const history = useGroupPerformances(groupId, { period: 'past', q });
-  const isManager = useGroup(groupId).data?.role === 'manager';
+  const isManager = useIsManager(groupId);
   const noMatch: PlaceholderProps = {
     icon: 'search-outline',
     title: 'Not in this history',

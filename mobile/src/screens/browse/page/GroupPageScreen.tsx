@@ -9,7 +9,7 @@ import { RoundButton } from '../../../components/RoundButton';
 import { TwoPanes } from '../../../components/TwoPanes';
 import { shareLink } from '../../../navigation/shareLink';
 import { refreshBrowse, useGroupPage } from '../../../services/browse';
-import { useGroup } from '../../../services/groups';
+import { useIsManager } from '../../../services/groups';
 import { ApplyButton } from '../../recruitment/ApplyButton';
 import { GroupNoticeList } from '../../recruitment/GroupNoticeList';
 import { AboutCard } from './AboutCard';
@@ -22,7 +22,7 @@ import { HistoryActions } from './HistoryActions';
 function GroupPageView({ page }: { page: GroupPage }): ReactNode {
   const navigation = useNavigation();
   const groupId = page.id;
-  const isManager = useGroup(groupId).data?.role === 'manager';
+  const isManager = useIsManager(groupId);
   const shareButton = page.isPublic && (
     <RoundButton
       icon="share-outline"

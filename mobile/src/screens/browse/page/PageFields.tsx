@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { ChoiceField, MultiChoiceField } from '../../../components/fields/ChoiceField';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
-import { toOptions } from '../../../components/fields/option';
+import { toNameOptions, toOptions } from '../../../components/fields/option';
 import { PictureField } from '../../../components/fields/PictureField';
 import { RegionField } from '../../../components/fields/RegionField';
 import { SwitchField } from '../../../components/fields/SwitchField';
@@ -78,7 +78,7 @@ export function PageFields({
         <MultiChoiceField
           label="Parts wanted"
           hint="Parts in your open recruitment notices are shown too."
-          options={parts.map(({ name }) => ({ value: name, label: name }))}
+          options={toNameOptions(parts)}
           {...form.bindField('vacancies')}
         />
       </Card>

@@ -20,7 +20,7 @@ import { Text } from '../../../components/Text';
 import { openMap } from '../../../navigation/openMap';
 import { shareLink } from '../../../navigation/shareLink';
 import { shareCalendarEntry, usePerformance } from '../../../services/browse';
-import { useMyGroups } from '../../../services/groups';
+import { useIsManager } from '../../../services/groups';
 import { GROUP_TYPE_LABELS } from '../../groups/labels';
 import { GroupLogo } from '../GroupLogo';
 import { getKnownTime } from '../labels';
@@ -91,9 +91,7 @@ export function PerformanceScreen({ performanceId }: { performanceId: string }):
   const navigation = useNavigation();
   const resource = usePerformance(performanceId);
   const { data } = resource;
-  const isManager = useMyGroups().data?.some(
-    ({ id, role }) => id === data?.group.id && role === 'manager',
-  );
+  const isManager = useIsManager(data?.group.id);
   const header = (
     <TitleBar title="Performance">
       {isManager && (

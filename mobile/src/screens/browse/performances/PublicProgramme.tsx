@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PublicPerformance } from '@ripieno/core/contracts/publicPerformances';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { DisclosureIcon } from '../../../components/Icon';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Column, Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
@@ -28,7 +28,7 @@ export function PublicProgramme({ programme }: Pick<PublicPerformance, 'programm
             >
               <Row>
                 <Column fills>{line}</Column>
-                <Icon name="chevron-forward" size={18} color="secondary" />
+                <DisclosureIcon />
               </Row>
             </Touchable>
           );

@@ -1,6 +1,7 @@
 import type { PartReplies } from '@ripieno/core/contracts/replies';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { NO_PART_LABEL } from '../../../components/fields/PartField';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -13,7 +14,7 @@ import { ANSWER_STYLES, COUNT_KEYS, describeRsvpCounts } from '../labels';
 const MAX_FONT_SCALE = 1.15;
 
 export function getPartLabel({ part }: PartReplies): string {
-  return part ?? 'No part yet';
+  return part ?? NO_PART_LABEL;
 }
 
 interface PartRowProps {

@@ -5,7 +5,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { ChoiceField, MultiChoiceField } from '../../../components/fields/ChoiceField';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { MemberPicker } from '../../../components/fields/MemberPicker';
-import { toOptions } from '../../../components/fields/option';
+import { toNameOptions, toOptions } from '../../../components/fields/option';
 import { useMembers } from '../../../services/members';
 import { listSections } from '../audience';
 import type { EventForm } from './eventForm';
@@ -46,11 +46,7 @@ function CalledPartsField({ form, group }: AudienceProps): ReactNode {
           })}
         </ChipRow>
       )}
-      <MultiChoiceField
-        label="Parts called"
-        options={group.parts.map(({ name }) => ({ value: name, label: name }))}
-        {...field}
-      />
+      <MultiChoiceField label="Parts called" options={toNameOptions(group.parts)} {...field} />
     </>
   );
 }
