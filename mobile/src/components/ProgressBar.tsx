@@ -1,7 +1,9 @@
+import { sumBy } from '@ripieno/core/rules/numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { getChartColor } from './charts/chartTheme';
 
 interface ProgressBarProps {
   label: string;
@@ -10,7 +12,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, total, segments }: ProgressBarProps): ReactNode {
-  const { colors, tones, isDark } = useTheme();
+  const theme = useTheme();
   const filledSegments = segments.filter(({ value }) => value > 0);
   return (
     <View
@@ -18,10 +20,8 @@ export function ProgressBar({ label, total, segments }: ProgressBarProps): React
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(
-        filledSegments.reduce((sum, { value }) => sum + (100 * value) / total, 0),
-      )}
-      style={[styles.track, { backgroundColor: colors.divider }]}
+      aria-valuenow={Math.round(sumBy(filledSegments, ({ value }) => (100 * value) / total))}
+      style={[styles.track, { backgroundColor: theme.colors.divider }]}
     >
       {filledSegments.map(({ value, tone }) => (
         <View
@@ -30,7 +30,7 @@ export function ProgressBar({ label, total, segments }: ProgressBarProps): React
             width: `${(100 * value) / total}%`,
             // Otherwise the gaps push the last segment out of a full bar.
             flexShrink: 1,
-            backgroundColor: tones[tone][isDark ? 'text' : 'solid'],
+            backgroundColor: getChartColor(theme, tone),
           }}
         />
       ))}

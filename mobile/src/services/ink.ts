@@ -2,6 +2,7 @@ import { endpoints } from '@ripieno/core';
 import type { InkEdit, ScorePage, Stroke } from '@ripieno/core/contracts/annotations';
 import { type EndpointInput, getEndpointKey } from '@ripieno/core/contracts/endpoint';
 import { applyInkEdits } from '@ripieno/core/ink/edits';
+import { splitIntoChunks } from '@ripieno/core/rules/collections';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { shareDownload } from '../api/shareDownload';
@@ -100,8 +101,8 @@ export function saveInkEdit(
       `${action} on page ${page} of ${partName}`,
     );
   if (erase.length > 0) enqueueEdit({ add: [], erase }, 'What you erased');
-  for (let start = 0; start < add.length; start += MAX_STROKES_PER_WRITE) {
-    enqueueEdit({ add: add.slice(start, start + MAX_STROKES_PER_WRITE), erase: [] }, 'Your mark');
+  for (const strokes of splitIntoChunks(add, MAX_STROKES_PER_WRITE)) {
+    enqueueEdit({ add: strokes, erase: [] }, 'Your mark');
   }
 }
 

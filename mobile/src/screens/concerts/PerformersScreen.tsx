@@ -1,6 +1,7 @@
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import type { Performer } from '@ripieno/core/contracts/performers';
 import { getPartCategory } from '@ripieno/core/music/parts';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { Fragment, type ReactNode, useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
@@ -43,45 +44,43 @@ function PerformerSections({
   }
 
   // A recorded part may no longer be on the group's list, so the sections come from the performers.
-  return Array.from(new Set(performers.map(({ part }) => part)), (part) => {
-    const sectionPerformers = performers.filter((performer) => performer.part === part);
-    return (
-      <Fragment key={String(part)}>
-        <SectionHeading title={part ?? 'No part'} note={String(sectionPerformers.length)} />
-        <ListCard>
-          {sectionPerformers.map((performer) => (
-            <ListRow
-              key={performer.userId}
-              leading={
-                <Avatar
-                  name={performer.displayName}
-                  size={34}
-                  tone={getPartCategory(concert.parts, part)}
+  const performersByPart = groupBy(performers, ({ part }) => part);
+  return Array.from(performersByPart, ([part, sectionPerformers]) => (
+    <Fragment key={String(part)}>
+      <SectionHeading title={part ?? 'No part'} note={String(sectionPerformers.length)} />
+      <ListCard>
+        {sectionPerformers.map((performer) => (
+          <ListRow
+            key={performer.userId}
+            leading={
+              <Avatar
+                name={performer.displayName}
+                size={34}
+                tone={getPartCategory(concert.parts, part)}
+              />
+            }
+            title={performer.displayName}
+            accessory={
+              <>
+                <RoundButton
+                  icon="swap-horizontal"
+                  label={`Change the part of ${performer.displayName}`}
+                  surface="card"
+                  onPress={() => onChangePart(performer)}
                 />
-              }
-              title={performer.displayName}
-              accessory={
-                <>
-                  <RoundButton
-                    icon="swap-horizontal"
-                    label={`Change the part of ${performer.displayName}`}
-                    surface="card"
-                    onPress={() => onChangePart(performer)}
-                  />
-                  <RoundButton
-                    icon="close"
-                    label={`Remove ${performer.displayName}`}
-                    surface="card"
-                    onPress={() => removeWithUndo(performer)}
-                  />
-                </>
-              }
-            />
-          ))}
-        </ListCard>
-      </Fragment>
-    );
-  });
+                <RoundButton
+                  icon="close"
+                  label={`Remove ${performer.displayName}`}
+                  surface="card"
+                  onPress={() => removeWithUndo(performer)}
+                />
+              </>
+            }
+          />
+        ))}
+      </ListCard>
+    </Fragment>
+  ));
 }
 
 function PerformerEditor({ concert }: { concert: Concert }): ReactNode {

@@ -1,5 +1,6 @@
 import { type PracticeEntry, practiceEntrySchema } from '@ripieno/core/contracts/practice';
 import { formatShortWorkTitle } from '@ripieno/core/music/workTitles';
+import { toggleValues } from '@ripieno/core/rules/collections';
 import {
   FUTURE_PRACTICE_MESSAGE,
   mergePracticeEntries,
@@ -49,7 +50,7 @@ function PieceChips({
   return entries.map((work) => {
     const title = formatShortWorkTitle(work);
     const isSelected = pieces.includes(title);
-    const nextPieces = isSelected ? pieces.filter((piece) => piece !== title) : [...pieces, title];
+    const nextPieces = toggleValues(pieces, [title]);
     return (
       <Chip
         key={work.id}

@@ -44,11 +44,11 @@ export function PartFilesSection({
       />
       <ResourceView resource={resource} skeletonCardCount={1}>
         {(scores) => {
-          const filedParts = listPartsWithFiles(group, scores, workId);
+          const partsWithFiles = listPartsWithFiles(group, scores, workId);
           const missingNames = scoredNames.filter(
-            (name) => !filedParts.some((part) => part.name === name),
+            (name) => !partsWithFiles.some((part) => part.name === name),
           );
-          if (filedParts.length === 0)
+          if (partsWithFiles.length === 0)
             return (
               <Card>
                 <Text color="secondary">No files have been uploaded yet.</Text>
@@ -57,7 +57,7 @@ export function PartFilesSection({
           return (
             <Card>
               <Row wraps>
-                {filedParts.map(({ id, name }) => (
+                {partsWithFiles.map(({ id, name }) => (
                   <Badge key={id} tone="positive" icon="checkmark" label={name} />
                 ))}
               </Row>

@@ -22,10 +22,10 @@ import { STATUS_LABELS, STATUS_OPTIONS, STATUS_TONES } from './statuses';
 
 function EntryBadges({
   entry,
-  filedPartCount,
+  partWithFileCount,
 }: {
   entry: RepertoireEntry;
-  filedPartCount: number;
+  partWithFileCount: number;
 }): ReactNode {
   const { status, lastPlayedAt } = entry;
   return (
@@ -34,11 +34,11 @@ function EntryBadges({
         <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
       )}
       {lastPlayedAt && <Badge label={`Last played ${formatDate(lastPlayedAt, 'MMM yyyy')}`} />}
-      {filedPartCount > 0 && (
+      {partWithFileCount > 0 && (
         <Badge
           tone="accent"
           icon="document-text-outline"
-          label={formatCount(filedPartCount, 'part')}
+          label={formatCount(partWithFileCount, 'part')}
         />
       )}
     </>
@@ -115,7 +115,7 @@ function Repertoire({ group }: { group: Group }): ReactNode {
           <WorkCard work={entry} onPress={() => openEntry(entry)}>
             <EntryBadges
               entry={entry}
-              filedPartCount={listPartsWithFiles(group, scores, entry.id).length}
+              partWithFileCount={listPartsWithFiles(group, scores, entry.id).length}
             />
           </WorkCard>
         )}

@@ -17,9 +17,9 @@ import { confirmAction } from '../../components/overlays/confirm';
 import { FormSheet } from '../../components/overlays/FormSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createAbsence, deleteAbsence, useAbsences } from '../../services/absences';
 import { useEvents } from '../../services/events';
 import { useMyGroups } from '../../services/groups';
-import { createAbsence, deleteAbsence, useAbsences } from '../../services/replies';
 
 function describeDates({ startsOn, endsOn }: Absence): string {
   const lastDay = formatDate(endsOn, 'EEE d MMM yyyy');

@@ -1,4 +1,5 @@
 import type { GroupFacet, GroupQuery } from '@ripieno/core/contracts/search';
+import { sumBy } from '@ripieno/core/rules/numbers';
 import { getRegionKey } from '@ripieno/core/rules/regions';
 import { formatCount } from '@ripieno/core/rules/text';
 import { type ReactNode, useState } from 'react';
@@ -44,14 +45,10 @@ function FacetChoices({ facet, query }: { facet: GroupFacet; query: GroupQuery }
 
 /** Every group is either active or dormant, so that facet holds the total. */
 function countResults(facets: GroupFacet[], { activity = 'active' }: GroupQuery): number {
-  return facets
-    .filter(({ name }) => name === 'activity')
-    .flatMap(({ options }) => options)
-    .reduce(
-      (total, { value, count }) =>
-        activity === 'any' || activity === value ? total + count : total,
-      0,
-    );
+  const options = facets.find(({ name }) => name === 'activity')?.options ?? [];
+  return sumBy(options, ({ value, count }) =>
+    activity === 'any' || activity === value ? count : 0,
+  );
 }
 
 function AllFiltersSheet({ onClose }: { onClose: () => void }): ReactNode {

@@ -13,7 +13,7 @@ import { useGutter } from '../../../hooks/useLayout';
 import { getItemLabel, type PrepTab } from '../labels';
 import { ChairSummary } from './ChairSummary';
 import { InstrumentationSheet } from './InstrumentationSheet';
-import { SectionList } from './SectionList';
+import { LineupList } from './LineupList';
 import { SectionSheet } from './SectionSheet';
 
 /** The composer alone, unless the programme has another of their works. */
@@ -115,7 +115,7 @@ export function PlayersTab({
         </ListCard>
       )}
       {lineup.length > 0 && <ChairSummary concert={concert} item={item} lineup={lineup} />}
-      <SectionList concert={concert} item={item} lineup={lineup} onOpen={setOpenPart} />
+      <LineupList concert={concert} item={item} lineup={lineup} onOpen={setOpenPart} />
       {openSection && (
         <SectionSheet
           concert={concert}

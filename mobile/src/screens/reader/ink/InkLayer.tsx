@@ -1,6 +1,7 @@
 import type { Stroke } from '@ripieno/core/contracts/annotations';
 import { getInkSize, type Size } from '@ripieno/core/ink/geometry';
 import { getInkShape } from '@ripieno/core/ink/shapes';
+import { splitIntoChunks } from '@ripieno/core/rules/collections';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -38,12 +39,8 @@ export const InkLayer = memo(function InkLayer({ strokes, ...props }: InkProps):
   if (strokes.length === 0) return null;
 
   const { width, height } = getInkSize(props.pageSize);
-  const batches = Array.from(
-    { length: Math.ceil(strokes.length / STROKES_PER_BATCH) },
-    (_, index) =>
-      strokes
-        .slice(index * STROKES_PER_BATCH, (index + 1) * STROKES_PER_BATCH)
-        .filter((stroke) => !erasedStrokes.has(stroke)),
+  const batches = splitIntoChunks(strokes, STROKES_PER_BATCH).map((batch) =>
+    batch.filter((stroke) => !erasedStrokes.has(stroke)),
   );
   return (
     <View style={StyleSheet.absoluteFill}>

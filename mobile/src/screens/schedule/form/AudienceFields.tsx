@@ -1,5 +1,6 @@
 import type { EventAudience } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { toggleValues } from '@ripieno/core/rules/collections';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { ChoiceField, MultiChoiceField } from '../../../components/fields/ChoiceField';
@@ -30,7 +31,6 @@ function CalledPartsField({ form, group }: AudienceProps): ReactNode {
         <ChipRow>
           {sections.map(({ label, partNames }) => {
             const isSelected = partNames.every((name) => field.value.includes(name));
-            const otherNames = field.value.filter((name) => !partNames.includes(name));
             return (
               <Chip
                 key={label}
@@ -38,9 +38,7 @@ function CalledPartsField({ form, group }: AudienceProps): ReactNode {
                 label={`All ${label.toLowerCase()}`}
                 icon={isSelected ? 'checkmark' : 'add'}
                 isSelected={isSelected}
-                onPress={() =>
-                  field.onChange(isSelected ? otherNames : [...otherNames, ...partNames])
-                }
+                onPress={() => field.onChange(toggleValues(field.value, partNames))}
               />
             );
           })}

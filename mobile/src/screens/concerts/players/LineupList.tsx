@@ -1,6 +1,7 @@
 import type { InstrumentCategory } from '@ripieno/core/music/instruments';
 import type { LineupSection } from '@ripieno/core/music/lineup';
 import { getPartCategory } from '@ripieno/core/music/parts';
+import { groupBy } from '@ripieno/core/rules/collections';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -58,13 +59,13 @@ function SectionMarkers({
   );
 }
 
-interface SectionListProps extends Scope {
+interface LineupListProps extends Scope {
   lineup: LineupSection[];
   onOpen: (part: string) => void;
 }
 
 /** Needed against assigned for each part, under the headings of a score. */
-export function SectionList({ lineup, onOpen, ...scope }: SectionListProps): ReactNode {
+export function LineupList({ lineup, onOpen, ...scope }: LineupListProps): ReactNode {
   const getCategory = ({ part }: LineupSection): InstrumentCategory =>
     getPartCategory(scope.concert.parts, part);
 
@@ -79,21 +80,19 @@ export function SectionList({ lineup, onOpen, ...scope }: SectionListProps): Rea
     );
   }
 
-  const cards = Array.from(new Set(lineup.map(getCategory)), (category) => (
+  const cards = Array.from(groupBy(lineup, getCategory), ([category, sections]) => (
     <Fragment key={category}>
       <SectionHeading title={CATEGORY_LABELS[category]} />
       <ListCard>
-        {lineup
-          .filter((section) => getCategory(section) === category)
-          .map((section) => (
-            <ListRow
-              key={section.part}
-              title={section.part}
-              subtitle={describeSection(section)}
-              trailing={<SectionMarkers section={section} category={category} />}
-              onPress={() => onOpen(section.part)}
-            />
-          ))}
+        {sections.map((section) => (
+          <ListRow
+            key={section.part}
+            title={section.part}
+            subtitle={describeSection(section)}
+            trailing={<SectionMarkers section={section} category={category} />}
+            onPress={() => onOpen(section.part)}
+          />
+        ))}
       </ListCard>
     </Fragment>
   ));
