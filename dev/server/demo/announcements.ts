@@ -7,6 +7,7 @@ import {
 } from '@ripieno/backend/services/announcements/writeAnnouncements';
 import { subHours } from 'date-fns/subHours';
 import { and, eq } from 'drizzle-orm';
+import { withFixedClock } from './fixedClock';
 import type { DemoGroups } from './groups';
 import { getStableRandom } from './random';
 
@@ -53,8 +54,7 @@ export async function seedAnnouncements(context: Context, groups: DemoGroups): P
     const { manager, members } = groups[group];
     const sentAt = subHours(context.clock.now(), hoursAgo);
     const parts = 'parts' in announcement ? [...announcement.parts] : [];
-    const pastContext = { ...context, clock: { now: () => sentAt } };
-    const { id } = await sendAnnouncement(pastContext, manager, {
+    const { id } = await sendAnnouncement(withFixedClock(context, sentAt), manager, {
       title,
       body,
       parts,

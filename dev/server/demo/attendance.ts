@@ -5,7 +5,8 @@ import { saveMarks } from '@ripieno/backend/services/attendance/saveMarks';
 import type { Mark, RollCallMember } from '@ripieno/core/contracts/attendance';
 import type { GroupEvent, RsvpAnswer } from '@ripieno/core/contracts/events';
 import type { DemoSeasons } from './events';
-import type { DemoGroup, DemoGroups } from './groups';
+import { withFixedClock } from './fixedClock';
+import { DEMO_GROUP_KEYS, type DemoGroup, type DemoGroups } from './groups';
 import { chooseWeightedValue } from './random';
 
 /** The remaining share of each answer is present. */
@@ -36,8 +37,7 @@ async function seedRollCall(
     editedAt: event.startsAt,
   }));
   // Most of these roll calls are locked by now, so they are saved as of the event's start.
-  const clock = { now: () => new Date(event.startsAt) };
-  await saveMarks({ ...context, clock }, manager, event.id, marks);
+  await saveMarks(withFixedClock(context, new Date(event.startsAt)), manager, event.id, marks);
 }
 
 export async function seedAttendance(
@@ -45,7 +45,7 @@ export async function seedAttendance(
   groups: DemoGroups,
   seasons: DemoSeasons,
 ): Promise<void> {
-  for (const name of ['orchestra', 'choir', 'quintet'] as const) {
+  for (const name of DEMO_GROUP_KEYS) {
     const pastEvents = seasons[name].rehearsals.filter(
       ({ endsAt }) => new Date(endsAt) < context.clock.now(),
     );

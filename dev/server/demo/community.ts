@@ -5,10 +5,11 @@ import { reportContent } from '@ripieno/backend/services/community/reports';
 import { createComment, createPost } from '@ripieno/backend/services/community/writePosts';
 import { subMinutes } from 'date-fns/subMinutes';
 import sharp from 'sharp';
-import type { DemoGroups } from './groups';
+import { withFixedClock } from './fixedClock';
+import type { DemoGroupKey, DemoGroups } from './groups';
 
 interface Thread {
-  group: 'orchestra' | 'choir' | 'quintet';
+  group: DemoGroupKey;
   isPublic?: boolean;
   hasPhoto?: boolean;
   isReported?: boolean;
@@ -102,10 +103,10 @@ async function seedThread(
 ): Promise<string> {
   const { groupId, members, manager } = groups[thread.group];
   const messages = thread.messages.map(([memberIndex, body], index) => ({
-    context: {
-      ...context,
-      clock: { now: () => subMinutes(context.clock.now(), thread.hoursAgo * 60 - index * 35) },
-    },
+    context: withFixedClock(
+      context,
+      subMinutes(context.clock.now(), thread.hoursAgo * 60 - index * 35),
+    ),
     authorId: (members[memberIndex] ?? manager).userId,
     input: { body, clientId: `demo-post-${threadIndex}-${index}` },
   }));

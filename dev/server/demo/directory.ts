@@ -15,7 +15,14 @@ import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
 import { eq } from 'drizzle-orm';
 import { DIRECTORY_GROUPS, type DirectoryGroup } from './directoryGroups';
-import { createPlayers, type DemoGroup, type DemoGroups, seedGroup } from './groups';
+import {
+  createPlayers,
+  DEMO_GROUP_KEYS,
+  seedGroup,
+  type DemoGroup,
+  type DemoGroupKey,
+  type DemoGroups,
+} from './groups';
 import { planConcerts } from './programmes';
 
 const DEFAULT_SECTION_SIZE = 2;
@@ -26,7 +33,7 @@ const SECTION_SIZES: Record<string, number> = {
 };
 
 // prettier-ignore
-const DEMO_PAGES: Record<'orchestra' | 'choir' | 'quintet', Pick<DirectoryGroup, 'page' | 'plan'>> = {
+const DEMO_PAGES: Record<DemoGroupKey, Pick<DirectoryGroup, 'page' | 'plan'>> = {
   orchestra: {
     page: { foundedYear: 1998, rehearsalDays: ['tuesday'], rehearsalTime: '19:30', rehearsalVenue: 'St Anne’s Hall', level: 'intermediate',
       audition: 'none', fees: '£30 a term', website: 'https://riverside.example.org', vacancies: ['Oboe', 'Double bass'] },
@@ -104,7 +111,7 @@ export async function seedDirectory(context: Context, demoGroups: DemoGroups): P
     .from(works)
     .where(eq(works.scope, 'catalogue'))
     .orderBy(works.sortKey);
-  for (const name of ['orchestra', 'choir', 'quintet'] as const) {
+  for (const name of DEMO_GROUP_KEYS) {
     const { groupId, manager, members } = demoGroups[name];
     const { page, plan } = DEMO_PAGES[name];
     const conductor = members.find(({ part }) => part === 'Conductor')?.displayName ?? '';

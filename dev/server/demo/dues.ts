@@ -9,7 +9,8 @@ import type { ChargeChange } from '@ripieno/core/contracts/billing';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';
-import type { DemoGroup, DemoGroups } from './groups';
+import { withFixedClock } from './fixedClock';
+import { DEMO_GROUP_KEYS, type DemoGroup, type DemoGroupKey, type DemoGroups } from './groups';
 import { DEMO_LOGINS } from './logins';
 import { chooseWeightedValue } from './random';
 
@@ -25,7 +26,7 @@ interface BillPlan {
 }
 
 // prettier-ignore
-const BILL_PLANS: Record<'orchestra' | 'choir' | 'quintet', BillPlan[]> = {
+const BILL_PLANS: Record<DemoGroupKey, BillPlan[]> = {
   orchestra: [
     { item: 'First term subscription', amountMinor: 6000, ageInDays: 95, paidShare: 0.92, isPaidByMember: true },
     { item: 'Music hire', amountMinor: 1200, ageInDays: 28, paidShare: 0.8, isPaidByMember: false },
@@ -42,8 +43,7 @@ const BILL_PLANS: Record<'orchestra' | 'choir' | 'quintet', BillPlan[]> = {
 };
 
 function createPastContext(context: Context, ageInDays: number): Context {
-  const time = subDays(context.clock.now(), ageInDays);
-  return { ...context, clock: { now: () => time } };
+  return withFixedClock(context, subDays(context.clock.now(), ageInDays));
 }
 
 async function seedBill(
@@ -90,7 +90,7 @@ async function seedBill(
 }
 
 export async function seedDues(context: Context, groups: DemoGroups): Promise<void> {
-  for (const name of ['orchestra', 'choir', 'quintet'] as const) {
+  for (const name of DEMO_GROUP_KEYS) {
     await savePaymentInstructions(
       context,
       groups[name].manager,

@@ -17,7 +17,7 @@ import type { Day } from 'date-fns';
 import { addWeeks } from 'date-fns/addWeeks';
 import { format } from 'date-fns/format';
 import { nextDay } from 'date-fns/nextDay';
-import type { DemoGroup, DemoGroups, DemoMember } from './groups';
+import type { DemoGroup, DemoGroupKey, DemoGroups, DemoMember } from './groups';
 import { chooseWeightedValue } from './random';
 import { SEASON_PLANS, type SeasonPlan, VENUES } from './seasonPlans';
 import { findCatalogueWork } from './works';
@@ -39,7 +39,7 @@ interface DemoSeason {
   rehearsals: GroupEvent[];
 }
 
-export type DemoSeasons = Record<'orchestra' | 'choir' | 'quintet', DemoSeason>;
+export type DemoSeasons = Record<DemoGroupKey, DemoSeason>;
 
 function getDate({ clock }: Context, weekday: Day, weekOffset: number): string {
   return format(addWeeks(nextDay(clock.now(), weekday), weekOffset), 'yyyy-MM-dd');

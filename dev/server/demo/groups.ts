@@ -10,7 +10,9 @@ import { eq } from 'drizzle-orm';
 import { DEMO_LOGINS } from './logins';
 import { generateName } from './names';
 
-const REGION = 'Bristol';
+export const DEMO_REGION = 'Bristol';
+export const DEMO_GROUP_KEYS = ['orchestra', 'choir', 'quintet'] as const;
+export type DemoGroupKey = (typeof DEMO_GROUP_KEYS)[number];
 
 export interface DemoMember extends Member {
   displayName: string;
@@ -23,11 +25,8 @@ export interface DemoGroup {
   members: DemoMember[];
 }
 
-export interface DemoGroups {
+export interface DemoGroups extends Record<DemoGroupKey, DemoGroup> {
   userIds: Record<keyof typeof DEMO_LOGINS, string>;
-  orchestra: DemoGroup;
-  choir: DemoGroup;
-  quintet: DemoGroup;
 }
 
 interface Person {
@@ -41,7 +40,7 @@ async function createLogin(
   name: keyof typeof DEMO_LOGINS,
 ): Promise<Person> {
   const { email, profile } = DEMO_LOGINS[name];
-  const row = { ...profile, authSubject: email, region: REGION, createdAt: clock.now() };
+  const row = { ...profile, authSubject: email, region: DEMO_REGION, createdAt: clock.now() };
   return getOnlyRow(await db.insert(users).values(row).returning());
 }
 
@@ -57,7 +56,7 @@ export async function createPlayers(
       displayName: generateName(firstIndex + index),
       instrument: findInstrumentByName(part)?.name,
       part,
-      region: REGION,
+      region: DEMO_REGION,
       createdAt: clock.now(),
     }));
   return db.insert(users).values(rows).returning();
@@ -73,7 +72,7 @@ export async function seedGroup(
   people: Person[],
 ): Promise<DemoGroup> {
   const { id: groupId, timeZone } = await createGroup(context, getOnlyRow(people).id, {
-    region: REGION,
+    region: DEMO_REGION,
     timeZone: 'Europe/London',
     currency: 'GBP',
     ...input,

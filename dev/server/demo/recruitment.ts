@@ -8,7 +8,7 @@ import type { Notice, NoticeInput } from '@ripieno/core/contracts/notices';
 import { shiftDate } from '@ripieno/core/rules/wallClock';
 import { and, eq, ne } from 'drizzle-orm';
 import type { DemoSeasons } from './events';
-import type { DemoGroups } from './groups';
+import { DEMO_REGION, type DemoGroups } from './groups';
 
 const OTHER_DESCRIPTIONS = [
   'Two of our longest-serving members are moving away. Come to a rehearsal or two and see how you like us.',
@@ -37,7 +37,7 @@ async function seedOtherNotices(
     .where(
       and(
         groupsTable.isPublic,
-        ne(groupsTable.region, 'Bristol'),
+        ne(groupsTable.region, DEMO_REGION),
         eq(groupsTable.timeZone, manager.timeZone),
       ),
     )

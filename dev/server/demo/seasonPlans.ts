@@ -1,5 +1,6 @@
 import type { Venue } from '@ripieno/core/contracts/events';
 import type { Day } from 'date-fns';
+import type { DemoGroupKey } from './groups';
 
 export interface SeasonPlan {
   rehearsal: Venue & { title: string; weekday: Day; start: string; end: string };
@@ -17,7 +18,7 @@ export const VENUES = {
   library: { venue: 'Central Library', address: 'Deanery Road, Bristol' },
 };
 
-export const SEASON_PLANS: Record<'orchestra' | 'choir' | 'quintet', SeasonPlan> = {
+export const SEASON_PLANS: Record<DemoGroupKey, SeasonPlan> = {
   orchestra: {
     rehearsal: {
       ...VENUES.hall,

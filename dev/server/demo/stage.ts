@@ -9,7 +9,7 @@ import type { Size } from '@ripieno/core/music/stage/geometry';
 import { DEFAULT_STAGE, diffPlans } from '@ripieno/core/music/stage/plan';
 import { listStageSections } from '@ripieno/core/music/stage/sections';
 import { and, eq } from 'drizzle-orm';
-import type { DemoGroups } from './groups';
+import { DEMO_GROUP_KEYS, type DemoGroups } from './groups';
 
 const STAGE_SIZES = {
   orchestra: { width: 17, depth: 11.5 },
@@ -35,7 +35,7 @@ export async function seedStagePlan(
 }
 
 export async function seedStagePlans(context: Context, groups: DemoGroups): Promise<void> {
-  for (const name of ['orchestra', 'choir', 'quintet'] as const) {
+  for (const name of DEMO_GROUP_KEYS) {
     const { groupId, manager } = groups[name];
     const concerts = await context.db
       .select({ performanceId: events.performanceId })
