@@ -5,6 +5,9 @@ import Svg, { Circle } from 'react-native-svg';
 import { listArcSeats } from '../theme/mark';
 import { gradients, lightTheme, radii, spacing } from '../theme/tokens';
 import { ThemeContext } from '../theme/useTheme';
+import { Badge } from './Badge';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 const DECORATION_SEATS = listArcSeats([
   [34, 5],
@@ -39,6 +42,18 @@ export function HeroCard({
       {/* The gradient is the same in both themes, so its content must be too. */}
       <ThemeContext value={lightTheme}>{children}</ThemeContext>
     </LinearGradient>
+  );
+}
+
+/** The first line of a hero card about an event. */
+export function HeroOverline({ label, status }: { label: string; status: string }): ReactNode {
+  return (
+    <Row justify="space-between">
+      <Text variant="overline" color="onSolid">
+        {label}
+      </Text>
+      <Badge tone="onSolid" label={status} />
+    </Row>
   );
 }
 

@@ -7,12 +7,11 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { IconText } from '../../components/IconText';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { MenuCard } from '../../components/MenuCard';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Column, Row } from '../../components/Stack';
 import { TwoPanes } from '../../components/TwoPanes';
@@ -57,31 +56,27 @@ function ConcertLinks({
   const hasProgramme = concert.programme.length > 0;
   if (!hasProgramme && concert.ticketUrl === '') return null;
   return (
-    <ListCard>
-      {hasProgramme && (
-        <ListRow
-          leading={<IconTile icon="document-text-outline" />}
-          title="Printed programme"
-          subtitle="A PDF with the works and performers"
-          onPress={() => shareProgramme(concert)}
-        />
-      )}
-      {hasPublicPage && (
-        <ListRow
-          leading={<IconTile icon="share-outline" />}
-          title="Share with friends"
-          subtitle="A link to the public page"
-          onPress={() => shareLink(`/performances/${concert.id}`, concert.title)}
-        />
-      )}
-      {concert.ticketUrl !== '' && (
-        <ListRow
-          leading={<IconTile icon="ticket-outline" />}
-          title="Tickets"
-          onPress={() => Linking.openURL(concert.ticketUrl)}
-        />
-      )}
-    </ListCard>
+    <MenuCard
+      items={[
+        hasProgramme && {
+          icon: 'document-text-outline',
+          title: 'Printed programme',
+          subtitle: 'A PDF with the works and performers',
+          onPress: () => shareProgramme(concert),
+        },
+        hasPublicPage && {
+          icon: 'share-outline',
+          title: 'Share with friends',
+          subtitle: 'A link to the public page',
+          onPress: () => shareLink(`/performances/${concert.id}`, concert.title),
+        },
+        concert.ticketUrl !== '' && {
+          icon: 'ticket-outline',
+          title: 'Tickets',
+          onPress: () => Linking.openURL(concert.ticketUrl),
+        },
+      ]}
+    />
   );
 }
 

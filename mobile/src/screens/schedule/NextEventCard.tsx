@@ -3,10 +3,9 @@ import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/Badge';
-import { HeroCard } from '../../components/HeroCard';
+import { HeroCard, HeroOverline } from '../../components/HeroCard';
 import { IconText } from '../../components/IconText';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Placeholder, type PlaceholderProps } from '../../components/states/Placeholder';
 import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
@@ -49,12 +48,10 @@ function EventHero({
     <HeroCard>
       <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
         <Column gap="xs">
-          <Row justify="space-between">
-            <Text variant="overline" color="onSolid">
-              Next {EVENT_TYPE_LABELS[event.type]}
-            </Text>
-            <Badge tone="onSolid" label={describeCountdown(event.startsAt, now)} />
-          </Row>
+          <HeroOverline
+            label={`Next ${EVENT_TYPE_LABELS[event.type]}`}
+            status={describeCountdown(event.startsAt, now)}
+          />
           <Text variant="display" color="onSolid">
             {event.title}
           </Text>

@@ -3,13 +3,12 @@ import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { matchesQuery } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ResourceList } from '../../components/frames/ListFrame';
-import { HeroCard } from '../../components/HeroCard';
+import { HeroCard, HeroOverline } from '../../components/HeroCard';
 import { IconText } from '../../components/IconText';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import type { PlaceholderProps } from '../../components/states/Placeholder';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
@@ -33,12 +32,7 @@ function NextMusicCard({
   return (
     <HeroCard>
       <Column gap="xs">
-        <Row justify="space-between">
-          <Text variant="overline" color="onSolid">
-            Next on your stand
-          </Text>
-          <Badge tone="onSolid" label={describeCountdown(event.startsAt, now)} />
-        </Row>
+        <HeroOverline label="Next on your stand" status={describeCountdown(event.startsAt, now)} />
         <Text variant="display" color="onSolid" role="heading">
           {event.title}
         </Text>

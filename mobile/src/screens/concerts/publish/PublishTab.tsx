@@ -4,9 +4,8 @@ import { hasEnded } from '@ripieno/core/rules/locks';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Card, ListCard } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
+import { Card } from '../../../components/Card';
+import { MenuCard } from '../../../components/MenuCard';
 import { confirmAction } from '../../../components/overlays/confirm';
 import { showToast } from '../../../components/overlays/toast';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -103,44 +102,45 @@ export function PublishTab({
           <ReadinessList concert={concert} eventId={eventId} onOpenTab={onOpenTab} />
         )}
         {!isCancelled && isPast && (
-          <>
-            <SectionHeading title="After the concert" />
-            <ListCard>
-              <ListRow
-                leading={<IconTile icon="ribbon-outline" tone="warning" />}
-                title="Performers"
-                subtitle="Check and correct who took part"
-                onPress={() => navigation.navigate('ConcertPerformers', params)}
-              />
-            </ListCard>
-          </>
+          <MenuCard
+            heading="After the concert"
+            tone="warning"
+            items={[
+              {
+                icon: 'ribbon-outline',
+                title: 'Performers',
+                subtitle: 'Check and correct who took part',
+                onPress: () => navigation.navigate('ConcertPerformers', params),
+              },
+            ]}
+          />
         )}
       </>
       <>
         <SectionHeading title="Public page" />
         <PublicationCard concert={concert} group={group} />
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon="print-outline" />}
-            title="Print programme"
-            subtitle="A PDF with the works and performers"
-            onPress={() => shareProgramme(concert)}
-          />
-          <ListRow
-            leading={<IconTile icon="person-outline" />}
-            title="Your concert page"
-            subtitle="Each member has one, with their parts and seat"
-            onPress={() => navigation.navigate('Concert', params)}
-          />
-          {eventId !== null && (
-            <ListRow
-              leading={<IconTile icon="calendar-outline" />}
-              title="In the schedule"
-              subtitle="Replies, roll call and cancelling"
-              onPress={() => navigation.navigate('Event', { eventId })}
-            />
-          )}
-        </ListCard>
+        <MenuCard
+          items={[
+            {
+              icon: 'print-outline',
+              title: 'Print programme',
+              subtitle: 'A PDF with the works and performers',
+              onPress: () => shareProgramme(concert),
+            },
+            {
+              icon: 'person-outline',
+              title: 'Your concert page',
+              subtitle: 'Each member has one, with their parts and seat',
+              onPress: () => navigation.navigate('Concert', params),
+            },
+            eventId !== null && {
+              icon: 'calendar-outline',
+              title: 'In the schedule',
+              subtitle: 'Replies, roll call and cancelling',
+              onPress: () => navigation.navigate('Event', { eventId }),
+            },
+          ]}
+        />
         {(isCancelled || eventId === null) && (
           <Button
             variant="danger"

@@ -1,20 +1,15 @@
 import { STAMP_NAMES, type StampName } from '@ripieno/core/ink/stamps';
 import type { ReactNode } from 'react';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
-import type { Option } from '../../../components/fields/option';
+import { toOptions } from '../../../components/fields/option';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Row } from '../../../components/Stack';
-import type { ReaderSettings } from '../../../stores/readerSettings';
 import type { Marking } from '../ink/useMarking';
 import { updateReaderSettings, useReaderSettings } from '../settings';
 import { StampButton } from './ToolButtons';
 
-const SIZE_OPTIONS: Option<ReaderSettings['markSize']>[] = [
-  { value: 'fine', label: 'Fine' },
-  { value: 'medium', label: 'Medium' },
-  { value: 'bold', label: 'Bold' },
-];
+const SIZE_OPTIONS = toOptions({ fine: 'Fine', medium: 'Medium', bold: 'Bold' });
 
 export function MarkOptionsSheet({
   marking,

@@ -2,24 +2,20 @@ import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
-import type { Option } from '../../../components/fields/option';
+import { toOptions } from '../../../components/fields/option';
 import { Stepper } from '../../../components/fields/Stepper';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { shareMarkedCopy, useHasUnsentInk } from '../../../services/ink';
-import type { ReaderSettings } from '../../../stores/readerSettings';
 import { formatPartName } from '../readerPages';
 import { updateReaderSettings, useReaderSettings } from '../settings';
 import { MAX_ZOOM } from '../viewport/framing';
 import type { FramingControl } from '../viewport/useFraming';
 import { useScreenShape } from '../viewport/usePageLayout';
 
-const FIT_OPTIONS: Option<ReaderSettings['fit']>[] = [
-  { value: 'page', label: 'Whole page' },
-  { value: 'width', label: 'Page width' },
-];
+const FIT_OPTIONS = toOptions({ page: 'Whole page', width: 'Page width' });
 
 function ExportButton({ score }: { score: PartScoreSummary }): ReactNode {
   const hasUnsentInk = useHasUnsentInk(score.id);

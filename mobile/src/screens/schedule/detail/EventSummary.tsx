@@ -3,15 +3,14 @@ import { formatLocation } from '@ripieno/core/rules/venues';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
-import { HeroCard } from '../../../components/HeroCard';
+import { HeroCard, HeroOverline } from '../../../components/HeroCard';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
 import { LinkedText } from '../../../components/LinkedText';
 import { ListRow } from '../../../components/ListRow';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { openMap } from '../../../navigation/openMap';
@@ -33,12 +32,10 @@ export function EventHeadline({ event, group }: EventProps): ReactNode {
   return (
     <HeroCard>
       <Column gap="xs">
-        <Row justify="space-between">
-          <Text variant="overline" color="onSolid">
-            {joinDetails(EVENT_TYPE_LABELS[event.type], formatDate(event.startsAt, 'yyyy'))}
-          </Text>
-          <Badge tone="onSolid" label={describeStatus(event, now)} />
-        </Row>
+        <HeroOverline
+          label={joinDetails(EVENT_TYPE_LABELS[event.type], formatDate(event.startsAt, 'yyyy'))}
+          status={describeStatus(event, now)}
+        />
         <Text variant="display" color="onSolid" style={event.isCancelled && styles.cancelled}>
           {formatDate(event.startsAt, 'EEEE d MMMM')}
         </Text>
