@@ -4,13 +4,13 @@ import { endpoints } from '@ripieno/core';
 import { sendAnnouncement } from '@ripieno/test/support/announcements';
 import { createApiClient } from '@ripieno/test/support/apiClient';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
+import { runWithTableLock, waitForBlockedQuery } from '@ripieno/test/support/faults';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { sessions } from '../src/db/schema/accounts';
 import { createDeliveryQueue } from '../src/realtime/delivery';
 import { buildServer } from '../src/server';
 import { TaskTracker } from '../src/taskTracker';
 import { server } from './server';
-import { runWithTableLock, waitForBlockedQuery } from './tableLock';
 
 // A second server on the same database, so that a test can close it.
 let app, start, sendMail, group, shutdown;
@@ -37,9 +37,9 @@ async function beginShutdown(): Promise<void> {
 test('a request in flight gets its response and does not keep its connection alive', async () => {
   const client = createApiClient(await start(), group.manager.token);
   let request;
-  await runWithTableLock(sessions, async () => {
+  await runWithTableLock(server, sessions, async () => {
     request = client.request(endpoints.getUser, {});
-    await waitForBlockedQuery();
+    await waitForBlockedQuery(server);
     shutdown = app.close();
     await expect.poll(() => app.server.listening).toBe(false);
   });
@@ -50,10 +50,10 @@ test('a request in flight gets its response and does not keep its connection ali
 
 test('shutdown awaits a request whose client has disconnected', async () => {
   const client = createApiClient(await start(), group.manager.token);
-  await runWithTableLock(sessions, () =>
+  await runWithTableLock(server, sessions, () =>
     Promise.allSettled([
       client.call(endpoints.updateUser, { body: { displayName: 'Ada Marsh' } }),
-      waitForBlockedQuery().then(beginShutdown),
+      waitForBlockedQuery(server).then(beginShutdown),
     ]),
   );
   await shutdown;

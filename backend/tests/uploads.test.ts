@@ -4,11 +4,11 @@ import { endpoints } from '@ripieno/core';
 import { buildUrl } from '@ripieno/core/contracts/endpoint';
 import { createApiClient } from '@ripieno/test/support/apiClient';
 import { createGroup } from '@ripieno/test/support/factories';
+import { runWithTableLock } from '@ripieno/test/support/faults';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { sessions } from '../src/db/schema/accounts';
 import { buildServer } from '../src/server';
 import { server } from './server';
-import { runWithTableLock } from './tableLock';
 
 const MULTIPART_TYPE = 'multipart/form-data; boundary=end';
 const FILE_PART =
@@ -88,7 +88,7 @@ test('an upload that is aborted during its file is a client error', async () => 
 });
 
 test('an upload that is aborted during authorization is a client error', async () => {
-  await runWithTableLock(sessions, async () => (await startUpload()).abortUpload());
+  await runWithTableLock(server, sessions, async () => (await startUpload()).abortUpload());
   await expect.poll(() => statuses).toEqual([400]);
   expect(logError).not.toHaveBeenCalled();
 });

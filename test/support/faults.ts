@@ -29,7 +29,19 @@ export async function startSecondProcess(
   });
 }
 
-async function waitForBlockedQuery({ context }: TestServer): Promise<void> {
+/** Blocks every read and write of `table` while `operation` runs. */
+export function runWithTableLock(
+  { context }: TestServer,
+  table: Table,
+  operation: () => Promise<unknown>,
+): Promise<void> {
+  return context.db.transaction(async (transaction) => {
+    await transaction.execute(sql`lock table ${table}`);
+    await operation();
+  });
+}
+
+export async function waitForBlockedQuery({ context }: TestServer): Promise<void> {
   const query = sql`
     select from pg_stat_activity where datname = current_database() and wait_event = 'relation'`;
   while ((await context.db.execute(query)).rowCount === 0) await sleep(POLL_INTERVAL_MS);
