@@ -162,3 +162,13 @@ test('past concerts keep their day and time when the group’s time zone changes
     '2019-06-22T19:30:00-04:00',
   ]);
 });
+
+test('the longest venue of a past concert is accepted when the concert is edited', async () => {
+  const venue = 'x'.repeat(200);
+  const { id } = await createPastConcert({ venue });
+  await group.manager.call(endpoints.updateConcert, {
+    params: { performanceId: id },
+    body: { title: 'Carols by Candlelight', venue },
+  });
+  expect(await listHistory()).toMatchObject([{ title: 'Carols by Candlelight', venue }]);
+});

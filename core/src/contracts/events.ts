@@ -88,6 +88,8 @@ export const planItemInputSchema = z.object({
   note: createTextSchema(200).default(''),
 });
 
+export const venueNameSchema = createTextSchema(200);
+
 export const eventInputSchema = z.object({
   type: z.enum(EVENT_TYPES, 'Choose rehearsal or performance.'),
   title: createRequiredTextSchema(120, 'Enter a title.'),
@@ -95,7 +97,7 @@ export const eventInputSchema = z.object({
   endsAt: groupTimeSchema,
   callAt: groupTimeSchema.nullish(),
   replyBy: dateSchema.nullish(),
-  venue: createTextSchema(160),
+  venue: venueNameSchema,
   address: createTextSchema(200).optional(),
   dress: createTextSchema(200).optional(),
   notes: createTextSchema(2000).optional(),

@@ -8,6 +8,7 @@ import {
   timeOfDaySchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
+import { venueNameSchema } from './events';
 import { workSummarySchema } from './works';
 
 export const MAX_HISTORY_MEGABYTES = 5;
@@ -18,7 +19,7 @@ export const pastConcertInputSchema = z.object({
   date: dateSchema,
   /** `HH:mm` on the group's clock; empty when the time is unknown. */
   time: timeOfDaySchema.default(''),
-  venue: createTextSchema(200).default(''),
+  venue: venueNameSchema.default(''),
   conductor: createTextSchema(120).default(''),
   workIds: z
     .array(idSchema)
