@@ -103,6 +103,14 @@ test('the back swipe is disabled only while the editor is open', async () => {
   expect(listScreensWithoutSwipe()).toHaveLength(0);
 });
 
+test('closing a sheet with a typed value asks before discarding it', async () => {
+  await openEditor();
+  fireEvent.press(screen.getByText('Stage size'));
+  fireEvent.changeText(await screen.findByLabelText(/^Width/), '14');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('an edit made offline is still on the plan after a restart', async () => {
   await openEditor();
   standIn.setFault({ kind: 'drop' });

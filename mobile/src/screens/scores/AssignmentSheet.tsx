@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { MultiChoiceField } from '../../components/fields/ChoiceField';
 import { toNameOptions } from '../../components/fields/option';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/overlays/Sheet';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { Column } from '../../components/Stack';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -47,11 +46,7 @@ export function AssignmentSheet({
   }
 
   return (
-    <Sheet
-      title="Who plays from this?"
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Done" />}
-    >
+    <FormSheet title="Who plays from this?" onClose={onClose} form={form} submitLabel="Done">
       {children}
       <Column gap="none">
         <MultiChoiceField
@@ -73,6 +68,6 @@ export function AssignmentSheet({
         hint="For a part with several files: Oboe 1, Oboe 2, Cor anglais."
         {...labelField}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,9 +7,8 @@ import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { toNameOptions } from '../../components/fields/option';
 import { SelectField } from '../../components/fields/SelectField';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/overlays/Sheet';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { getSelectionTitle } from './labels';
 import { createLengthTextSchema, formatSizeValues, SizeFields } from './SizeFields';
@@ -61,11 +60,7 @@ function SeatSheet({
   }
 
   return (
-    <Sheet
-      title="Label this seat"
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Done" />}
-    >
+    <FormSheet title="Label this seat" onClose={onClose} form={form} submitLabel="Done">
       <SelectField<string | null>
         label="Player"
         hint={chosenPlayer?.isSeated ? 'Their other seat becomes empty.' : undefined}
@@ -90,7 +85,7 @@ function SeatSheet({
         hint="For example “Soloist” or “High stool”."
         {...form.bindField('label')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -103,14 +98,10 @@ function FixtureSheet({ marker, onSubmit, onClose }: MarkerFormProps): ReactNode
       onSubmit(isText ? { ...values, width: getTextMarkerWidth(values.label) } : values),
   });
   return (
-    <Sheet
-      title={MARKER_NAMES[marker.kind]}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Done" />}
-    >
+    <FormSheet title={MARKER_NAMES[marker.kind]} onClose={onClose} form={form} submitLabel="Done">
       <TextField label="Label" autoFocus={isText} {...form.bindField('label')} />
       {!isText && <SizeFields width={form.bindField('width')} depth={form.bindField('depth')} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -7,9 +7,9 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { ListCard } from '../../components/Card';
-import { SubmitButton } from '../../components/fields/SubmitButton';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { ListRow } from '../../components/ListRow';
+import { FormSheet } from '../../components/overlays/FormSheet';
 import { Sheet } from '../../components/overlays/Sheet';
 import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
@@ -36,13 +36,13 @@ function StageSizeSheet({ editor: { plan, commitPlan }, onClose }: SheetProps): 
     },
   });
   return (
-    <Sheet title="Stage size" onClose={onClose} footer={<SubmitButton form={form} label="Done" />}>
+    <FormSheet title="Stage size" onClose={onClose} form={form} submitLabel="Done">
       <Text color="secondary">
         Measure the width along the front edge, and the depth from there to the back. “Seat
         everyone” then closes up the rows to fit, and tells you if it can’t.
       </Text>
       <SizeFields width={form.bindField('width')} depth={form.bindField('depth')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

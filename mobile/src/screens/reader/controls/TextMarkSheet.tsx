@@ -2,9 +2,8 @@ import { markTextSchema } from '@ripieno/core/contracts/annotations';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { SubmitButton } from '../../../components/fields/SubmitButton';
 import { TextField } from '../../../components/fields/TextField';
-import { Sheet } from '../../../components/overlays/Sheet';
+import { FormSheet } from '../../../components/overlays/FormSheet';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 
 const COMMON_TEXTS = ['rit.', 'a tempo', 'in 2', 'in 4', 'V.S.', 'div.', 'pizz.', 'arco', 'solo'];
@@ -23,10 +22,11 @@ export function TextMarkSheet({
     onSubmit: ({ text }) => onComplete(text),
   });
   return (
-    <Sheet
+    <FormSheet
       title="Write on the page"
       onClose={() => onComplete(null)}
-      footer={<SubmitButton form={form} label="Add text" />}
+      form={form}
+      submitLabel="Add text"
     >
       <TextField
         label="Text to write"
@@ -41,6 +41,6 @@ export function TextMarkSheet({
           <Chip key={text} label={text} onPress={() => onComplete(text)} />
         ))}
       </ChipRow>
-    </Sheet>
+    </FormSheet>
   );
 }
