@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import type { FormStatus } from '../../hooks/useSchemaForm';
+import { announceToVoiceOver } from '../announceToVoiceOver';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
@@ -14,6 +15,10 @@ interface SubmitButtonProps {
 export function SubmitButton({ form, label, summarizesFieldErrors }: SubmitButtonProps): ReactNode {
   const errorMessage =
     summarizesFieldErrors && form.hasFieldErrors ? 'Check the marked fields.' : form.errorMessage;
+  useEffect(() => {
+    if (errorMessage) announceToVoiceOver(errorMessage);
+  }, [errorMessage]);
+
   return (
     <>
       {errorMessage ? (

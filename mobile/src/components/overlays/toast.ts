@@ -1,9 +1,15 @@
 import Toast from 'react-native-toast-message';
+import { announceToVoiceOver } from '../announceToVoiceOver';
 import type { BannerProps } from '../Banner';
 import type { ButtonAction } from '../Button';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
+
+function showBanner(props: BannerProps, visibilityTime: number): void {
+  Toast.show({ type: 'banner', props, visibilityTime });
+  announceToVoiceOver(props.message);
+}
 
 /** Confirms what just happened. `action` is typically "Undo". */
 export function showToast(message: string, action?: ButtonAction): void {
@@ -18,14 +24,9 @@ export function showToast(message: string, action?: ButtonAction): void {
       },
     },
   };
-  Toast.show({
-    type: 'banner',
-    props,
-    visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  showBanner(props, action ? LONG_DURATION_MS : SHORT_DURATION_MS);
 }
 
 export function showErrorToast(message: string): void {
-  const props: BannerProps = { icon: 'alert-circle-outline', message };
-  Toast.show({ type: 'banner', props, visibilityTime: LONG_DURATION_MS });
+  showBanner({ icon: 'alert-circle-outline', message }, LONG_DURATION_MS);
 }
