@@ -13,6 +13,8 @@ services:
 
   server:
     build: .
+    # The server finishes its requests and running jobs before it exits.
+    stop_grace_period: 1m
     restart: unless-stopped
     depends_on:
       database:
