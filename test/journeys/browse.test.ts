@@ -104,6 +104,21 @@ test('a shared link opens without an account, and applying comes back after sign
   await expect(findText(phone, 'Application sent')).toBeVisible();
 });
 
+test('the browser’s Back button works for a signed-out reader after a reload', async ({
+  server,
+  openDevice,
+}) => {
+  await createOrchestras(server);
+  const phone = await openDevice({ path: '/find' });
+  await pressButton(phone, /Riverside Symphony/);
+  await expect(findText(phone, 'Autumn Colours')).toBeVisible();
+  await phone.reload();
+  await expect(findText(phone, 'Autumn Colours')).toBeVisible();
+
+  await phone.goBack();
+  await expect(phone.getByLabel(GROUP_SEARCH_LABEL)).toBeVisible();
+});
+
 test('a signed-out search keeps its text and filters after going back', async ({
   server,
   openDevice,
