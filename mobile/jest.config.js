@@ -1,7 +1,14 @@
 const { availableParallelism } = require('node:os');
 
 // Packages that are published as ES modules or Flow, which Jest must compile.
-const COMPILED_PACKAGE_PREFIXES = ['@?react-native', '@?expo', '@react-navigation', 'country-'];
+const COMPILED_PACKAGE_PREFIXES = [
+  '@?expo',
+  '@react-native',
+  '@react-navigation',
+  'country-',
+  'react-native/',
+  'react-native-(chart-kit|qrcode-svg|reanimated|safe-area-context|toast-message|worklets)',
+];
 
 module.exports = {
   preset: 'jest-expo',
