@@ -15,6 +15,8 @@ const DISABLED_FEATURES = [
   // Each of these would start a renderer for the address bar of every browser context.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // A device has one page, so its spare renderer would never be used.
+  'SpareRendererForSitePerProcess',
   // Playwright disables these too.
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
@@ -22,6 +24,15 @@ const DISABLED_FEATURES = [
   'MediaRouter',
   'OptimizationHints',
   'PaintHolding',
+];
+
+// The same holds for --enable-features.
+const ENABLED_FEATURES = [
+  // Every response would otherwise pass through another process.
+  'NetworkServiceInProcess2',
+  // Playwright enables these too.
+  'CDPScreenshotNewSurface',
+  'SkipListAccountsWithoutGaiaCookies',
 ];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -38,7 +49,9 @@ export const launchOptions: LaunchOptions = {
   executablePath: findChromium(),
   args: [
     `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    `--enable-features=${ENABLED_FEATURES.join(',')}`,
     '--disable-gpu',
+    '--in-process-gpu',
     '--disable-quic',
     // Only loopback resolves, so neither the browser nor the app can reach another host.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
