@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe from 'axe-core';
 import { ROOT_DIRECTORY } from '../../scripts/expoCli';
 import { expect, test } from '../support/journey';
 import { DATA_SET_SEEDERS } from '../support/screens/dataSets';
@@ -10,7 +10,7 @@ import { visitScreens } from '../support/screens/visitScreens';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 /** One test loads and analyses up to 50 screens. */
-const SCREEN_LIST_TIMEOUT_MS = 20 * 60_000;
+const SCREEN_LIST_TIMEOUT_MS = 10 * 60_000;
 
 function readDeclaredRoutes(): string[] {
   const screensDirectory = join(ROOT_DIRECTORY, 'mobile/src/screens');
@@ -40,11 +40,10 @@ function listOverflowingElements(page: Page): Promise<string[]> {
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  // Legacy mode skips a second page that only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations: axe.Result[] = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
@@ -67,6 +66,15 @@ test('the overflow check reports a button that is wider than the window', async 
   });
 
   expect(await listOverflowingElements(phone)).toContain('Send code');
+});
+
+test('the axe check reports a field without a label', async ({ openDevice }) => {
+  const phone = await openDevice({ viewport: SMALL_PHONE_VIEWPORT });
+  await phone.getByRole('button', { name: 'Send code' }).evaluate((button) => {
+    button.before(document.createElement('input'));
+  });
+
+  expect(await listSeriousViolations(phone)).toEqual([expect.stringMatching(/^label: <input>/)]);
 });
 
 for (const [dataSetName, colorScheme] of [

@@ -51,6 +51,17 @@ export function trackLoading(page: Page): () => Promise<void> {
       .toBe(true);
 }
 
+/** Navigates as the browser's Forward button does. `page.goto` would restart the app each time. */
+async function navigateWithoutReload(page: Page, url: string): Promise<void> {
+  const readText = (): Promise<string> => page.locator('body').innerText();
+  const previousText = await readText();
+  await page.evaluate((nextUrl) => {
+    history.pushState(null, '', nextUrl);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
+  await expect.poll(readText, { message: `${url} opens`, intervals: [50] }).not.toBe(previousText);
+}
+
 export interface ScreenVisit {
   /** The route's name, followed by the segment's label if one was opened. */
   name: string;
@@ -65,10 +76,12 @@ export async function* visitScreens(
   { parameters, routesWithoutTabs }: DataSet,
 ): AsyncGenerator<ScreenVisit> {
   const waitUntilLoaded = trackLoading(page);
+  let isFirstScreen = true;
   for (const { route, path, tabs = [] } of screens) {
     const url = expandPath(path, parameters);
     if (url === null) continue;
-    await page.goto(url);
+    await (isFirstScreen ? page.goto(url) : navigateWithoutReload(page, url));
+    isFirstScreen = false;
     await waitUntilLoaded();
     // The app redirects an unknown URL to Home or sign-in.
     expect(new URL(page.url()).pathname).toBe(url);
