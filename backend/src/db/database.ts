@@ -10,6 +10,7 @@ export function createPool(connectionString: string, log: FastifyBaseLogger): pg
   const pool = new pg.Pool({
     connectionString,
     // Compiling one of these short queries takes longer than the time that it saves.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this hook.
     onConnect: (client) => client.query('set jit = off'),
   });
   // Without these listeners a dropped connection, idle or checked out, would crash the process.
