@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TARGET_SIZE,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
   },
 });
