@@ -16,7 +16,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./tests/support/nativeModules.ts'],
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
-  maxWorkers: Math.min(3, availableParallelism()),
+  // Vitest runs at the same time, and with a cold cache each worker compiles the whole app.
+  maxWorkers: availableParallelism() > 2 ? 2 : 1,
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!${COMPILED_PACKAGE_PREFIXES.join('|')})`,
