@@ -1,8 +1,7 @@
 import type { Announcement, AnnouncementInput } from '@ripieno/core/contracts/announcements';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
-import { users } from '../../db/schema/accounts';
 import { announcementParts, announcements } from '../../db/schema/announcements';
 import { notifications } from '../../db/schema/inbox';
 import { memberships } from '../../db/schema/memberships';
@@ -10,8 +9,7 @@ import { FieldError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { lockGroup } from '../groups/lockGroup';
 import { resolvePartNames } from '../groups/parts';
-import { notifyMatchingUsers } from '../inbox/notifyUsers';
-import { isActiveMemberOf } from '../members/access';
+import { notifyOtherMembers } from '../inbox/notifyUsers';
 import { buildSearchVector } from '../search/searchVector';
 import { claimClientId } from '../shared/operations';
 import { getAnnouncement } from './readAnnouncements';
@@ -45,24 +43,19 @@ async function storeAnnouncement(
       .insert(announcementParts)
       .values(partNames.map((part) => ({ announcementId: id, groupId, part })));
 
-  const recipientIds = db
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        isActiveMemberOf(groupId),
-        ne(memberships.userId, authorId),
-        isForEveryone ? undefined : equalsAny(memberships.part, partNames),
-      ),
-    );
-  await notifyMatchingUsers(transaction, inArray(users.id, recipientIds), {
-    id,
-    kind: 'announcement',
-    groupId,
-    title,
-    body,
-    link: `/announcements/${id}`,
-  });
+  const filter = isForEveryone ? undefined : equalsAny(memberships.part, partNames);
+  await notifyOtherMembers(
+    transaction,
+    { authorId, filter },
+    {
+      id,
+      kind: 'announcement',
+      groupId,
+      title,
+      body,
+      link: `/announcements/${id}`,
+    },
+  );
   await broadcastInvalidation(transaction, { groupId }, ['announcements']);
   return id;
 }

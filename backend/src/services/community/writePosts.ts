@@ -1,5 +1,5 @@
 import type { CommentInput, Post, PostInput } from '@ripieno/core/contracts/posts';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type Context, runTransaction } from '../../context';
 import { getOnlyRow } from '../../db/queries';
 import { comments, posts } from '../../db/schema/community';
@@ -8,8 +8,7 @@ import type { MediaSource } from '../../media/mediaStore';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { getUser } from '../accounts/profile';
 import { storePicture } from '../files/pictures';
-import { notifyUsers } from '../inbox/notifyUsers';
-import { isActiveMemberOf } from '../members/access';
+import { notifyOtherMembers, notifyUsers } from '../inbox/notifyUsers';
 import { claimClientId } from '../shared/operations';
 import { consumeThrottle, type Throttle } from '../shared/throttle';
 import { lockContent } from './content';
@@ -30,19 +29,9 @@ async function notifyGroupOfPost(
   groupId: string,
   { id, authorId, authorName, body }: Post,
 ): Promise<void> {
-  const readers = await transaction.db
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        isActiveMemberOf(groupId),
-        ne(memberships.userId, authorId),
-        isUnblocked(authorId, memberships.userId),
-      ),
-    );
-  await notifyUsers(
+  await notifyOtherMembers(
     transaction,
-    readers.map(({ userId }) => userId),
+    { authorId, filter: isUnblocked(authorId, memberships.userId) },
     {
       id,
       kind: 'post',

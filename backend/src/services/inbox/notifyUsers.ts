@@ -1,9 +1,11 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { and, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { equalsAny, getOnlyRow } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
 import { inboxItems, notifications } from '../../db/schema/inbox';
+import { memberships } from '../../db/schema/memberships';
 import { sendBroadcasts } from '../../realtime/broadcast';
+import { isActiveMemberOf } from '../members/access';
 import { scheduleUnreadMail } from './unreadMail';
 
 type NotificationContent = typeof notifications.$inferInsert;
@@ -12,7 +14,7 @@ type NotificationContent = typeof notifications.$inferInsert;
  * Stores one inbox item for each row of `users` that satisfies `isRecipient`, and delivers it on
  * commit. Call it in the transaction of the change that it reports.
  */
-export async function notifyMatchingUsers(
+async function notifyMatchingUsers(
   transaction: Context,
   isRecipient: SQL,
   content: NotificationContent,
@@ -38,4 +40,17 @@ export async function notifyUsers(
 ): Promise<void> {
   if (userIds.length === 0) return;
   await notifyMatchingUsers(transaction, equalsAny(users.id, userIds), content);
+}
+
+/** Notifies a group's active members except the author. `filter` is a condition on `memberships`. */
+export function notifyOtherMembers(
+  transaction: Context,
+  { authorId, filter }: { authorId: string; filter: SQL | undefined },
+  content: NotificationContent & { groupId: string },
+): Promise<void> {
+  const recipientIds = transaction.db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(isActiveMemberOf(content.groupId), ne(memberships.userId, authorId), filter));
+  return notifyMatchingUsers(transaction, inArray(users.id, recipientIds), content);
 }
