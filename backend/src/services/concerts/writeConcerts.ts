@@ -9,9 +9,8 @@ import { FieldError, RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { hasMarks } from '../attendance/rollCall';
 import { reindexGroup } from '../browse/reindexGroup';
-import { createEvent, listCreatedEventIds } from '../events/createEvents';
+import { createEvent } from '../events/createEvents';
 import { updateEvent } from '../events/updateEvent';
-import { lockGroup } from '../groups/lockGroup';
 import { listActiveMembers } from '../members/access';
 import { parseGroupTime } from '../shared/groupTime';
 import { changeConcert, propagateConcertChange, runWithLockedConcert } from './changeConcert';
@@ -36,17 +35,14 @@ export function createConcert(
 ): Promise<Concert> {
   const { conductor, description, ticketUrl, ...eventInput } = input;
   return runTransaction(context, async (transaction) => {
-    await lockGroup(transaction, caller.groupId);
-    const repeatedIds = await listCreatedEventIds(transaction, caller.groupId, input.clientId);
-    const { type, performanceId } = await createEvent(transaction, caller, {
-      ...eventInput,
-      type: 'performance',
-    });
+    const { type, performanceId } = await createEvent(
+      transaction,
+      caller,
+      { ...eventInput, type: 'performance' },
+      { conductor, description, ticketUrl },
+    );
     if (type !== 'performance' || !performanceId)
       throw new FieldError('clientId', 'This clientId already created a rehearsal.');
-    if (repeatedIds.length === 0) {
-      await updatePerformance(transaction, performanceId, { conductor, description, ticketUrl });
-    }
     return getConcert(transaction, caller, performanceId);
   });
 }

@@ -14,14 +14,18 @@ import { buildSinglePage } from '../shared/pagination';
 import { saveAudience } from './audience';
 import { announceEvents } from './changeNotifications';
 import { parseEventTimes, shiftEventInput } from './eventTimes';
-import { createLinkedPerformances, getPerformanceDate } from './linkedPerformance';
+import {
+  createLinkedPerformances,
+  getPerformanceDate,
+  type PerformanceDetails,
+} from './linkedPerformance';
 import { assertPlanWorks } from './plan';
 import { propagateEventChange } from './propagateEventChange';
 import { listEventsById } from './readEvents';
 import { getReminderTime } from './reminders';
 
 /** The events that an earlier request with `clientId` created. Call it under `lockGroup`. */
-export async function listCreatedEventIds(
+async function listCreatedEventIds(
   { db }: Context,
   groupId: string,
   clientId: string | undefined,
@@ -40,6 +44,7 @@ function insertEvents(
   caller: Member,
   input: EventInput,
   dayOffsets: number[],
+  performanceDetails?: PerformanceDetails,
 ): Promise<GroupEvent[]> {
   const { groupId, timeZone } = caller;
   const seriesId = dayOffsets.length > 1 ? randomUUID() : null;
@@ -55,7 +60,7 @@ function insertEvents(
 
     await assertPlanWorks(transaction, groupId, input.plan);
     if (input.type === 'performance') {
-      rows = await createLinkedPerformances(transaction, group, rows);
+      rows = await createLinkedPerformances(transaction, group, rows, performanceDetails);
     } else if (input.performanceId) {
       const concertDate = await getPerformanceDate(transaction, groupId, input.performanceId);
       // A series can run past the concert that its earlier dates rehearse.
@@ -76,8 +81,9 @@ export async function createEvent(
   context: Context,
   caller: Member,
   input: EventInput,
+  performanceDetails?: PerformanceDetails,
 ): Promise<GroupEvent> {
-  return getOnlyRow(await insertEvents(context, caller, input, [0]));
+  return getOnlyRow(await insertEvents(context, caller, input, [0], performanceDetails));
 }
 
 export async function createEventSeries(

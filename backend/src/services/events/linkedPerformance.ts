@@ -12,15 +12,23 @@ interface MirroredFields {
   venue: string;
 }
 
+/** The fields of a performance that its event lacks. */
+export type PerformanceDetails = Pick<
+  typeof performances.$inferInsert,
+  'conductor' | 'description' | 'ticketUrl'
+>;
+
 /** Creates a draft performance for each new event, and returns the events with their link. */
 export async function createLinkedPerformances<Event extends MirroredFields>(
   transaction: Context,
   group: { id: string; region: string },
   newEvents: Event[],
+  details?: PerformanceDetails,
 ): Promise<Event[]> {
   const linkedEvents = newEvents.map((event) => ({ ...event, performanceId: randomUUID() }));
   await transaction.db.insert(performances).values(
     linkedEvents.map(({ performanceId, title, startsAt, venue }) => ({
+      ...details,
       id: performanceId,
       groupId: group.id,
       region: group.region,
