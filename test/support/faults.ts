@@ -29,14 +29,15 @@ export async function startSecondProcess(
   });
 }
 
-/** Blocks every read and write of `table` while `operation` runs. */
+/** Blocks writes to `table` while `operation` runs, and reads too unless `mode` is `share`. */
 export function runWithTableLock(
   { context }: TestServer,
   table: Table,
   operation: () => Promise<unknown>,
+  mode: 'access exclusive' | 'share' = 'access exclusive',
 ): Promise<void> {
   return context.db.transaction(async (transaction) => {
-    await transaction.execute(sql`lock table ${table}`);
+    await transaction.execute(sql`lock table ${table} in ${sql.raw(mode)} mode`);
     await operation();
   });
 }
@@ -57,14 +58,14 @@ export function interruptRequest(
   sendRequest: () => Promise<unknown>,
   interrupt: () => Promise<unknown>,
 ): Promise<void> {
-  return server.context.db.transaction(async (transaction) => {
-    await transaction.execute(sql`lock table ${table} in share mode`);
+  async function interruptBlockedRequest(): Promise<void> {
     const request = sendRequest().then(() => {
       throw new Error('The request succeeded without writing to the locked table');
     });
     await Promise.race([request, waitForBlockedQuery(server)]);
     await interrupt();
-  });
+  }
+  return runWithTableLock(server, table, interruptBlockedRequest, 'share');
 }
 
 /** Drops and refuses the connections of `server`'s database, and no other, while `operation` runs. */
