@@ -11,6 +11,12 @@ import { visitScreens } from '../support/screens/visitScreens';
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 /** One test loads and analyses up to 50 screens. */
 const SCREEN_LIST_TIMEOUT_MS = 10 * 60_000;
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ['violations'],
+  selectors: false,
+  // The rule is slow, and its findings are never serious.
+  rules: { region: { enabled: false } },
+};
 
 function readDeclaredRoutes(): string[] {
   const screensDirectory = join(ROOT_DIRECTORY, 'mobile/src/screens');
@@ -42,7 +48,8 @@ function listOverflowingElements(page: Page): Promise<string[]> {
 async function listSeriousViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const violations: axe.Result[] = await page.evaluate(
-    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+    async (options) => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
