@@ -47,12 +47,22 @@ function readMinorUnits(text: string, pattern: RegExp, exponent: number): number
   return [Number(wholePart.replace(/\D/g, '') + fraction.padEnd(exponent, '0').slice(0, exponent))];
 }
 
+/** Removes the currency's own code or symbol from either end. Another currency's stays. */
+function removeCurrencyAffix(text: string, currency: string): string {
+  // For example "£", or "CA$", which people type as "$".
+  const symbol = formatMoney(0, currency).replace(/[\d.\s]+$/, '');
+  const [, prefix = '', digits = '', suffix = ''] = /^([^\d.,]*)(.*?)([^\d.,]*)$/s.exec(text) ?? [];
+  const affix = (prefix + suffix).trim().toUpperCase();
+  const isOwnAffix = [currency, symbol, symbol.replace(/[A-Z]/g, '')].includes(affix);
+  return isOwnAffix ? digits : text;
+}
+
 /**
  * Every amount in minor units that typed major units can mean, smallest first: none for invalid
  * text, and two when a separator could mark either decimals or thousands, as in "1,500".
  */
 export function listAmountReadings(text: string, currency: string): number[] {
-  const normalizedText = text.normalize('NFKC').trim();
+  const normalizedText = removeCurrencyAffix(text.normalize('NFKC').trim(), currency);
   const readings = [DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN].flatMap((pattern) =>
     readMinorUnits(normalizedText, pattern, getExponent(currency)),
   );
