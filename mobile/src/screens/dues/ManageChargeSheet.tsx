@@ -1,6 +1,7 @@
 import { amountChangeSchema, type ChargeChange } from '@ripieno/core/contracts/billing';
 import type { Charge } from '@ripieno/core/contracts/dues';
 import type { Group } from '@ripieno/core/contracts/groups';
+import { formatMoney } from '@ripieno/core/rules/money';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,7 +11,7 @@ import { showToast } from '../../components/overlays/toast';
 import { Row } from '../../components/Stack';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { changeCharges } from '../../services/dues';
+import { changeCharges, useDuesReport } from '../../services/dues';
 import { AmountField } from './AmountField';
 import { ChargeHistory } from './ChargeHistory';
 import { ChargeRow } from './ChargeRow';
@@ -48,6 +49,7 @@ function AmountSheet({ charge, onClose }: Omit<ManageChargeSheetProps, 'group'>)
 /** One charge with its history and everything that a manager can do to it. */
 export function ManageChargeSheet({ group, charge, onClose }: ManageChargeSheetProps): ReactNode {
   const now = useNow();
+  const item = useDuesReport(group.id).data?.items.find(({ id }) => id === charge.itemId);
   const [step, setStep] = useState<'details' | 'payment' | 'amount'>('details');
   const showDetails = (): void => setStep('details');
   const applyChange = (change: ChargeChange): Promise<void> => changeCharges([charge], change);
@@ -82,6 +84,13 @@ export function ManageChargeSheet({ group, charge, onClose }: ManageChargeSheetP
             />
             <Button variant="secondary" label="Waive" onPress={waiveCharge} style={styles.action} />
           </Row>
+          {item && item.amountMinor !== charge.amountMinor && (
+            <Button
+              variant="secondary"
+              label={`Use the bill’s amount, ${formatMoney(item.amountMinor, item.currency)}`}
+              onPress={() => applyChange({ kind: 'changeAmount', amountMinor: item.amountMinor })}
+            />
+          )}
         </>
       )}
       {charge.status === 'paid' && (
