@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { memberships } from '@ripieno/backend/db/schema/memberships';
+import { endpoints } from '@ripieno/core';
 import { eq } from 'drizzle-orm';
 import { insertMembers } from '../support/attendance';
-import { createBill, listCharges } from '../support/dues';
+import { changeCharges, createBill, listCharges } from '../support/dues';
 import { createGroup, createMember } from '../support/factories';
 import {
   expect,
@@ -147,6 +148,24 @@ test('a manager corrects a bill and then bills a late joiner', async ({ server, 
   await expect(phone.getByRole('button', { name: /£32\.50 Open/ })).toHaveCount(2);
 });
 
+test('a payment undone after a correction is offered the corrected amount', async ({
+  server,
+  openDevice,
+}) => {
+  const [charge] = await createBill(server, group, [member]);
+  await changeCharges(group, [charge], { kind: 'pay', paidAt: '2027-01-10', method: 'Cash' });
+  await group.manager.call(endpoints.correctDuesItem, {
+    params: { ...group.params, itemId: charge.itemId },
+    body: { amountMinor: 300 },
+  });
+  const phone = await openDevice({ user: group.manager, path: getItemPath(charge) });
+  await selectTab(phone, 'Paid 1');
+  await pressButton(phone, /Mina Kim/);
+  await pressButton(phone, 'Undo payment');
+  await pressButton(phone, 'Use the bill’s amount, £3.00');
+  await expect.poll(() => listCharges(group)).toMatchObject([{ amountMinor: 300, status: 'open' }]);
+});
+
 test('a changed amount and a waiver appear in the charge’s history', async ({
   server,
   openDevice,
@@ -206,7 +225,7 @@ test('the item analysis is shown as a table and exported', async ({ server, open
   await createBill(server, group, [member, group.manager]);
   const phone = await openDevice({ user: group.manager, path: `/groups/${group.id}/bills` });
   await selectTab(phone, 'Analysis');
-  await expect(phone.getByRole('cell')).toHaveText(['£60.00', '£0.00', '£0.00', '£60.00', '£0.00']);
+  await expect(phone.getByRole('cell')).toHaveText(['£60.00', '£60.00', '£0.00', '£0.00', '£0.00']);
 
   await pressButton(phone, 'Export CSV');
   const [download] = await Promise.all([

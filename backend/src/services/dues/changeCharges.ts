@@ -42,9 +42,12 @@ export function describeChange(
     case 'waive':
       return { title: `Waived: ${name}`, body: 'You don’t need to pay this.' };
     case 'undoPayment':
-      return { title: `Open again: ${name}`, body: 'The confirmation of your payment was undone.' };
+      return {
+        title: `Unpaid again: ${name}`,
+        body: 'The confirmation of your payment was undone.',
+      };
     case 'undoWaiver':
-      return { title: `Open again: ${name}`, body: 'This charge is no longer waived.' };
+      return { title: `Unpaid again: ${name}`, body: 'This charge is no longer waived.' };
     case 'changeAmount':
       return {
         title: `New amount: ${name}`,

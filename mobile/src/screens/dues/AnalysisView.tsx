@@ -13,7 +13,13 @@ import { formatDuesDate, listStateSlices, STATE_SERIES } from './labels';
 
 const MAX_CHART_ITEMS = 10;
 
-const TOTAL_COLUMNS = DUES_TOTAL_FIELDS.map(({ key, label }): TableColumn<DuesItem> => ({
+/** The outstanding amount comes first, because a phone shows only two totals without scrolling. */
+const TOTAL_FIELDS = [
+  ...DUES_TOTAL_FIELDS.filter(({ key }) => key === 'outstanding'),
+  ...DUES_TOTAL_FIELDS.filter(({ key }) => key !== 'outstanding'),
+];
+
+const TOTAL_COLUMNS = TOTAL_FIELDS.map(({ key, label }): TableColumn<DuesItem> => ({
   title: label,
   width: 104,
   renderCell: ({ totals, currency }) => formatMoney(totals[key], currency),

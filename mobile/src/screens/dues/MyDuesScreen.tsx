@@ -23,6 +23,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
 import { Placeholder } from '../../components/states/Placeholder';
 import { StatTile } from '../../components/StatTile';
+import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useMyDues } from '../../services/dues';
 import { useIsManager } from '../../services/groups';
@@ -114,6 +115,9 @@ function AccountView({
         ))}
       </ExpandableListCard>
       {paymentInstructions ? <PaymentInstructions text={paymentInstructions} /> : null}
+      {!paymentInstructions && charges.some(({ status }) => status === 'open') && (
+        <Text color="secondary">Ask one of the group’s managers how to pay.</Text>
+      )}
       {openCharge && (
         <Sheet title="Charge" onClose={() => setOpenChargeId(null)}>
           <ChargeRow charge={openCharge} now={now} />

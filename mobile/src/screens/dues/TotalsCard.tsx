@@ -51,6 +51,11 @@ export function TotalsCard({ totals, currency, onRemind }: TotalsCardProps): Rea
           onPress={onRemind}
         />
       )}
+      {totals.overdue === 0 && totals.outstanding > 0 && (
+        <Text variant="detail" color="secondary">
+          You can send reminders once a due date has passed.
+        </Text>
+      )}
     </Card>
   );
 }

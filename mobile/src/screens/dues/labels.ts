@@ -14,7 +14,7 @@ import type { Tone } from '../../theme/tokens';
 export const STATE_TONES: Record<ChargeState, Tone> = {
   paid: 'positive',
   waived: 'neutral',
-  open: 'accent',
+  open: 'warning',
   overdue: 'negative',
 };
 
