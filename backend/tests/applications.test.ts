@@ -134,6 +134,47 @@ describe('deciding', () => {
   });
 });
 
+describe('a guest application that is settled with another', () => {
+  async function applyForOboeChair() {
+    const concert = await createConcert(server, group);
+    await insertProgrammeItem(server, concert, (await createWork(group)).id, { Oboe: [null] });
+    const notice = await createNotice(server, group, { kind: 'guest', eventId: concert.eventId });
+    return { concert, application: await applyToGroup(applicant, group, { noticeId: notice.id }) };
+  }
+
+  async function getChairHolderId({ params }) {
+    const { programme } = await group.manager.call(endpoints.getConcert, { params });
+    return programme[0].sections[0].chairs[0].userId;
+  }
+
+  test('gives its chair when a manager accepts the general application', async () => {
+    const { concert } = await applyForOboeChair();
+    await decideApplication(group, (await applyToGroup(applicant, group)).id);
+    expect(await getChairHolderId(concert)).toBe(applicant.id);
+    expect(await listGroups(applicant)).toMatchObject([{ isGuest: false }]);
+  });
+
+  test('gives no chair when the applicant joins by code', async () => {
+    const { concert } = await applyForOboeChair();
+    await applicant.call(endpoints.joinGroup, { body: { code: group.inviteCode } });
+    expect(await getChairHolderId(concert)).toBeNull();
+  });
+
+  test('gives no chair in a concert that is over', async () => {
+    const { concert } = await applyForOboeChair();
+    server.clock.advanceTime({ days: 8 });
+    await decideApplication(group, (await applyToGroup(applicant, group)).id);
+    expect(await getChairHolderId(concert)).toBeNull();
+  });
+
+  test('gives no chair to a guest who is tied to a different concert', async () => {
+    const [first, second] = [await applyForOboeChair(), await applyForOboeChair()];
+    await decideApplication(group, first.application.id);
+    expect(await getChairHolderId(first.concert)).toBe(applicant.id);
+    expect(await getChairHolderId(second.concert)).toBeNull();
+  });
+});
+
 describe('the applicant’s record', () => {
   async function listRecordTitles(profile) {
     const formerGroup = await createGroup(server);

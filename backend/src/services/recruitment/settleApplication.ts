@@ -6,14 +6,12 @@ import { memberships } from '../../db/schema/memberships';
 import { applications, notices } from '../../db/schema/recruitment';
 import { ConflictError, NotFoundError, RuleError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
-import { assignGuestToChair } from '../concerts/membershipChairs';
-import { callToPerformance } from '../events/audience';
 import { lockGroup } from '../groups/lockGroup';
 import { listParts, resolvePartName } from '../groups/parts';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { isActiveMemberOf } from '../members/access';
 import { activateMembership } from '../members/membership';
-import { fillEmptySeat } from '../stage/fillEmptySeat';
+import { assignGuestPlaces, type GuestPlace, listPendingGuestPlaces } from './guestPlaces';
 import { getApplication } from './readApplications';
 
 /**
@@ -49,7 +47,7 @@ async function admitGuest(
   transaction: Context,
   { id, groupId, userId }: Application,
   part: string | null,
-): Promise<void> {
+): Promise<GuestPlace> {
   const [event] = await transaction.db
     .select({ performanceId: events.performanceId })
     .from(applications)
@@ -73,7 +71,6 @@ async function admitGuest(
   }
   const hasWholeSchedule = current?.guestPerformanceId === null;
 
-  if (performanceId) await callToPerformance(transaction, performanceId, userId);
   await activateMembership(transaction, {
     groupId,
     userId,
@@ -82,9 +79,7 @@ async function admitGuest(
     isGuest: true,
     guestPerformanceId: hasWholeSchedule ? null : performanceId,
   });
-  if (!performanceId || !part) return;
-  const placement = { groupId, performanceId, userId, part };
-  if (await assignGuestToChair(transaction, placement)) await fillEmptySeat(transaction, placement);
+  return { performanceId, part };
 }
 
 export function decideApplication(
@@ -111,8 +106,12 @@ export function decideApplication(
       part === undefined
         ? application.part
         : part && resolvePartName(await listParts(transaction, groupId), part);
-    if (application.kind === 'guest') await admitGuest(transaction, application, partName);
+    // Read first, because activating the membership settles the other applications.
+    const places = await listPendingGuestPlaces(transaction, application);
+    if (application.kind === 'guest')
+      places.unshift(await admitGuest(transaction, application, partName));
     else await activateMembership(transaction, { groupId, userId, part: partName, role: 'member' });
+    await assignGuestPlaces(transaction, application, places);
     await notifyUsers(transaction, [userId], {
       kind: 'decision',
       groupId,
