@@ -1,7 +1,9 @@
 import { endpoints } from '@ripieno/core';
 import { sendAnnouncement } from '@ripieno/test/support/announcements';
+import { createConcert } from '@ripieno/test/support/concerts';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
 import { listInbox } from '@ripieno/test/support/inbox';
+import { createGuest } from '@ripieno/test/support/recruitment';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { mailUnreadItemsJob } from '../src/services/inbox/unreadMail';
@@ -55,6 +57,20 @@ test('pinning replaces the pinned announcement, which is listed first', async ()
     server.clock.advanceTime({ minutes: 1 });
   }
   expect(await listTitles(violist)).toEqual(['Second', 'Third', 'First']);
+});
+
+test.each([
+  ['only the pinned announcement for everyone', [], ['Door code']],
+  ['no pinned announcement for another part', ['Viola'], []],
+])('a concert’s new guest sees %s', async (_name, parts, titles) => {
+  await sendAnnouncement(group);
+  const { id } = await sendAnnouncement(group, { title: 'Door code', parts });
+  await group.manager.call(endpoints.pinAnnouncement, {
+    params: { announcementId: id },
+    body: { isPinned: true },
+  });
+  const guest = await createGuest(server, group, (await createConcert(server, group)).eventId);
+  expect(await listTitles(guest)).toEqual(titles);
 });
 
 test('a deleted announcement is neither listed, in an inbox nor mailed', async () => {

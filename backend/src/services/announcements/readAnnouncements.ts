@@ -31,14 +31,17 @@ const partNames = sql<string[]>`array(
   select ${announcementParts.part} from ${announcementParts}
   where ${announcementParts.announcementId} = ${announcements.id} order by 1)`;
 
-/** Members also see what was sent to their part before they joined; tied guests only what they received. */
+/**
+ * Besides what they received, members see what was sent to everyone or their part before they
+ * joined, and tied guests the pinned announcement for everyone.
+ */
 function isVisibleTo({ role, userId, part, guestPerformanceId }: Member): SQL | undefined {
   if (role === 'manager') return undefined;
   const isRecipient = sql`exists (
     select from ${inboxItems}
     where ${inboxItems.notificationId} = ${announcements.id} and ${inboxItems.userId} = ${userId})`;
   return guestPerformanceId
-    ? isRecipient
+    ? sql`((${announcements.isForEveryone} and ${announcements.isPinned}) or ${isRecipient})`
     : sql`(${announcements.isForEveryone} or ${part} = any(${partNames}) or ${isRecipient})`;
 }
 
