@@ -5,6 +5,8 @@ import { seedDemoOnce } from '@ripieno/dev-server/demo/index';
 import { DEMO_LOGINS } from '@ripieno/dev-server/demo/logins';
 import { createPhoto, createPost } from '@ripieno/test/support/community';
 import { createGroup, createMember, createUser, signInUser } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
+import { removeMember } from '@ripieno/test/support/members';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -50,6 +52,9 @@ describe('deleting the demo member, who has records of every kind', () => {
       (await member.call(endpoints.uploadAvatar, { file: await createPhoto() })).avatarRef,
       (await createPost(member, { groupId, file: await createPhoto() })).photoRef,
     ];
+    const formerGroup = await createGroup(server);
+    await member.call(endpoints.joinGroup, { body: { code: formerGroup.inviteCode } });
+    await removeMember(formerGroup, member, member);
     exportedData = await (await member.request(endpoints.exportAccount, {})).json();
     totalsBefore = await readTotals();
     await member.call(endpoints.deleteAccount, {});
@@ -80,6 +85,10 @@ describe('deleting the demo member, who has records of every kind', () => {
     expect(paths.filter((path) => pictureRefs.some((fileRef) => path.includes(fileRef)))).toEqual(
       [],
     );
+  });
+
+  test('their managers are told without the name', async () => {
+    expect((await listInbox(manager)).map(({ title }) => title)).toContain('A member has left');
   });
 
   test('no total has changed', async () => {

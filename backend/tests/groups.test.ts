@@ -5,6 +5,7 @@ import {
   createMember,
   createUser,
 } from '@ripieno/test/support/factories';
+import { listInbox } from '@ripieno/test/support/inbox';
 import { removeMember } from '@ripieno/test/support/members';
 import { describe, expect, test } from 'vitest';
 import { server } from './server';
@@ -112,6 +113,15 @@ describe('ending a membership', () => {
     const member = await createMember(server, group);
     await removeMember(group, member, member);
     expect(await joinGroup(member, group.inviteCode)).toMatchObject({ status: 'active' });
+  });
+
+  test('only managers are told that a member has left', async () => {
+    const group = await createGroup(server);
+    const member = await createMember(server, group, { displayName: 'Tom Penny' });
+    const otherMember = await createMember(server, group);
+    await removeMember(group, member, member);
+    expect(await listInbox(group.manager)).toMatchObject([{ title: 'Tom Penny has left' }]);
+    expect(await listInbox(otherMember)).toEqual([]);
   });
 
   test('a member cannot remove another', async () => {

@@ -13,6 +13,7 @@ import { deletePictures } from '../files/pictures';
 import { lockGroup } from '../groups/lockGroup';
 import { dissolveGroup } from '../management/dissolveGroup';
 import { listActiveMembers } from '../members/access';
+import { notifyManagersOfDeparture } from '../members/departureNotifications';
 import { propagateRosterChange } from '../members/membership';
 import { endMembership } from '../members/removeMember';
 import { deleteAllSessions } from './sessions';
@@ -21,8 +22,9 @@ import { deleteAllSessions } from './sessions';
 async function leaveGroup(transaction: Context, userId: string, groupId: string): Promise<void> {
   const { name } = await lockGroup(transaction, groupId);
   const members = await listActiveMembers(transaction, groupId);
+  const membership = members.find((member) => member.userId === userId);
+  if (!membership) return;
   const otherMembers = members.filter((member) => member.userId !== userId);
-  if (otherMembers.length === members.length) return;
   if (otherMembers.length === 0) return dissolveGroup(transaction, { groupId, userId });
   if (!otherMembers.some(({ role }) => role === 'manager')) {
     throw new RuleError(
@@ -31,6 +33,7 @@ async function leaveGroup(transaction: Context, userId: string, groupId: string)
     );
   }
   await endMembership(transaction, { groupId, userId });
+  await notifyManagersOfDeparture(transaction, { groupId, part: membership.part });
   await propagateRosterChange(transaction, groupId);
 }
 

@@ -10,6 +10,7 @@ import { notifyUsers } from '../inbox/notifyUsers';
 import { freeFutureSeats } from '../stage/freeSeats';
 import { assertManager, isActiveMemberOf } from './access';
 import { changeRoster } from './changeRoster';
+import { notifyManagersOfDeparture } from './departureNotifications';
 
 /** Every operation that ends a membership calls this. Call it under `lockGroup`. */
 export async function endMembership(
@@ -30,7 +31,10 @@ export async function endMembership(
 
 export function removeMember(context: Context, caller: Member, userId: string): Promise<void> {
   return changeRoster(context, caller, async ({ transaction, group, actor }) => {
-    if (userId === actor.userId) return endMembership(transaction, actor);
+    if (userId === actor.userId) {
+      await endMembership(transaction, actor);
+      return notifyManagersOfDeparture(transaction, actor);
+    }
 
     assertManager(actor);
     const isGuest =
