@@ -18,7 +18,7 @@ export async function confirmRoleChange({
   const isConfirmed = await confirmAction({
     title: `Make ${displayName} ${isPromotion ? 'a manager' : 'an ordinary member'}?`,
     message: MANAGER_RIGHTS,
-    confirmLabel: 'Change role',
+    confirmLabel: isPromotion ? 'Make manager' : 'Make ordinary member',
     isDestructive: false,
   });
   if (isConfirmed)
@@ -56,7 +56,7 @@ export async function confirmRemoval({
   const isConfirmed = await confirmAction({
     title: `${isGuest ? 'Release' : 'Remove'} ${displayName}?`,
     message:
-      'They lose the schedule, the music and their chairs at once, and can’t rejoin with the current code.',
+      'They lose the schedule, the music and their chairs at once, and can’t rejoin with the current code. Any unpaid dues stay on record.',
     confirmLabel: isGuest ? 'Release guest' : 'Remove member',
   });
   if (isConfirmed) await removeMember(groupId, userId);
@@ -66,7 +66,7 @@ export async function confirmLeaving(group: Group, userId: string): Promise<void
   const isConfirmed = await confirmAction({
     title: `Leave ${group.name}?`,
     message:
-      'You lose its schedule, its music and your chairs. Your markings, dues record and performance history are kept.',
+      'You lose its schedule, its music and your chairs. Your markings and performance history are kept, and any unpaid dues stay on record.',
     confirmLabel: 'Leave',
   });
   if (!isConfirmed) return;
