@@ -1,8 +1,11 @@
 import { endpoints } from '@ripieno/core';
 import { sendAnnouncement } from '@ripieno/test/support/announcements';
+import { createComment, createPost } from '@ripieno/test/support/community';
 import { createConcert } from '@ripieno/test/support/concerts';
+import { sendBill } from '@ripieno/test/support/dues';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
 import { listInbox } from '@ripieno/test/support/inbox';
+import { removeMember } from '@ripieno/test/support/members';
 import { createGuest } from '@ripieno/test/support/recruitment';
 import { openSocket } from '@ripieno/test/support/socketClient';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
@@ -110,6 +113,36 @@ test('managers see who has read an announcement', async () => {
   expect(Object.fromEntries(items.map(({ part, isRead }) => [part, isRead]))).toEqual({
     Oboe: true,
     Viola: false,
+  });
+});
+
+describe('after a membership ends', () => {
+  test('dues are the group’s only unread items', async () => {
+    await sendAnnouncement(group);
+    await createComment(oboist, (await createPost(violist, { groupId: group.id })).id);
+    await sendBill(server, group, [violist]);
+    await removeMember(group, violist, violist);
+    expect(await listInbox(violist)).toMatchObject([{ kind: 'dues', isRead: false }]);
+  });
+
+  test('an unread announcement is mailed only to the others', async () => {
+    await sendAnnouncement(group);
+    await removeMember(group, violist);
+    await runJobsAfter(10);
+    expect([listMail(violist).length, listMail(oboist).length]).toEqual([0, 1]);
+  });
+
+  test('rejoining neither adds nor loses a read receipt', async () => {
+    const { id } = await sendAnnouncement(group);
+    await markRead(oboist);
+    for (const member of [violist, oboist]) {
+      await removeMember(group, member, member);
+      await member.call(endpoints.joinGroup, { body: { code: group.inviteCode } });
+    }
+    const { items } = await group.manager.call(endpoints.listRecipients, {
+      params: { announcementId: id },
+    });
+    expect(items.filter(({ isRead }) => isRead)).toMatchObject([{ userId: oboist.id }]);
   });
 });
 

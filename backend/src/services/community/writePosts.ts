@@ -104,6 +104,7 @@ export async function createComment(
     await notifyUsers(transaction, [post.authorId], {
       id,
       kind: 'comment',
+      groupId: post.groupId,
       subjectUserId: authorId,
       title: `${displayName} commented on your post`,
       body,

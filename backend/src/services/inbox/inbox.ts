@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@ripieno/core/contracts/common';
 import type { InboxItem } from '@ripieno/core/contracts/inbox';
-import { and, desc, eq, isNotNull, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { type Context, runTransaction } from '../../context';
 import {
@@ -103,6 +103,30 @@ export async function listInbox(
 /** Each recipient of a notification with their inbox item. */
 export function listDeliveries({ db }: Context, notificationId: string): Promise<Delivery[]> {
   return readDeliveries(db, { notificationId });
+}
+
+/**
+ * Deletes the unread items that a former member can no longer open; their dues stay readable.
+ * Marking the items as read would forge read receipts.
+ */
+export async function deleteUnreadGroupItems(
+  { db }: Context,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  const notificationIds = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(eq(notifications.groupId, groupId), ne(notifications.kind, 'dues')));
+  await db
+    .delete(inboxItems)
+    .where(
+      and(
+        eq(inboxItems.userId, userId),
+        isNull(inboxItems.readAt),
+        inArray(inboxItems.notificationId, notificationIds),
+      ),
+    );
 }
 
 /** Without `ids`, marks every item. */

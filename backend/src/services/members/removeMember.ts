@@ -6,6 +6,7 @@ import { NotFoundError } from '../../errors';
 import { broadcastInvalidation } from '../../realtime/broadcast';
 import { releaseFutureChairs } from '../concerts/membershipChairs';
 import { recordPerformers } from '../concerts/recordPerformers';
+import { deleteUnreadGroupItems } from '../inbox/inbox';
 import { notifyUsers } from '../inbox/notifyUsers';
 import { freeFutureSeats } from '../stage/freeSeats';
 import { assertManager, isActiveMemberOf } from './access';
@@ -26,6 +27,7 @@ export async function endMembership(
   if (rowCount === 0) throw new NotFoundError('member');
   await releaseFutureChairs(transaction, groupId, userId);
   await freeFutureSeats(transaction, groupId, userId);
+  await deleteUnreadGroupItems(transaction, groupId, userId);
   await broadcastInvalidation(transaction, { userId }, topicSchema.options);
 }
 
