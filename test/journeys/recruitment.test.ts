@@ -90,6 +90,9 @@ test('an empty oboe chair leads to a seated guest who opens the part', async ({
   await expect(managerPhone.getByRole('checkbox', { name: 'Oboe' })).toBeChecked();
   await pressButton(managerPhone, 'Post notice');
   await expect(findText(managerPhone, 'Guests wanted')).toBeVisible();
+  await pressButton(managerPhone, 'Back');
+  await pressButton(managerPhone, 'See guest notice');
+  await expect(managerPhone.getByRole('button', { name: 'Edit notice' })).toBeVisible();
 
   const phone = await openDevice({
     user: await createUser(server, { instrument: 'Oboe' }),

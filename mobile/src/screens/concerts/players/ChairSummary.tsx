@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { fillSections, listHolderIds } from '@ripieno/core/music/chairAssignment';
 import type { LineupSection } from '@ripieno/core/music/lineup';
 import { isConductorPart } from '@ripieno/core/music/parts';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -13,9 +11,9 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { fillChairs } from '../../../services/chairs';
-import { spacing } from '../../../theme/tokens';
 import { countChairs, listGapLabels } from '../chairLabels';
 import { summarizeList } from '../labels';
+import { FindGuestsButton } from './FindGuestsButton';
 import { listScopeItems, type Scope } from './scope';
 
 /** The names of those who could play, but have no chair anywhere in the programme. */
@@ -33,7 +31,6 @@ function listUnassignedNames({ concert }: Scope): string[] {
 }
 
 export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSection[] }): ReactNode {
-  const navigation = useNavigation();
   const { concert, item } = scope;
   const isUpcoming = !hasEnded(concert, useNow());
   const { neededCount, gapCount } = countChairs(lineup);
@@ -45,17 +42,6 @@ export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSecti
         JSON.stringify(fillSections(sections, concert)) !== JSON.stringify(sections),
     );
   const unassignedNames = isUpcoming && !canFill ? listUnassignedNames(scope) : [];
-
-  function findGuests(): void {
-    const parts = lineup
-      .filter(({ gapPositions }) => gapPositions.length > 0)
-      .map(({ part }) => part);
-    navigation.navigate('NoticeForm', {
-      groupId: concert.groupId,
-      eventId: concert.eventId ?? undefined,
-      parts: parts.join('|'),
-    });
-  }
 
   return (
     <Card>
@@ -72,9 +58,7 @@ export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSecti
           <Text variant="detail" color="secondary">
             Short: {summarizeList(listGapLabels(concert.parts, lineup), 5)}
           </Text>
-          {isUpcoming && (
-            <Button variant="link" label="Find guests" onPress={findGuests} style={styles.link} />
-          )}
+          {isUpcoming && <FindGuestsButton concert={concert} lineup={lineup} />}
         </Row>
       )}
       {unassignedNames.length > 0 && (
@@ -92,5 +76,3 @@ export function ChairSummary({ lineup, ...scope }: Scope & { lineup: LineupSecti
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ link: { marginVertical: -spacing.md } });
