@@ -64,6 +64,24 @@ test('a post is written, commented on, reported, hidden and restored', async ({
   await expect(findText(managerPhone, 'Viola for sale')).toBeVisible();
 });
 
+test('a member of two groups returns to the feed that they posted to', async ({
+  server,
+  openDevice,
+}) => {
+  const { manager: user } = await createGroup(server);
+  const choir = await createGroup(server, { name: 'Clifton Voices', type: 'choir' });
+  await user.call(endpoints.joinGroup, { body: { code: choir.inviteCode } });
+  const phone = await openDevice({ user, path: '/community' });
+  await pressButton(phone, 'Write a post');
+  await fillField(phone, 'Your post', 'Lift on offer');
+  await selectOption(phone, choir.name);
+  await pressButton(phone, 'Post');
+  await phone.getByRole('button', { name: 'Add a comment' }).waitFor();
+  await pressButton(phone, 'Back');
+  await expect(phone.getByRole('button', { name: 'Feed Clifton Voices' })).toBeVisible();
+  await expect(findText(phone, 'Lift on offer')).toBeVisible();
+});
+
 test('a file that is not a picture is refused and the text is kept', async ({
   server,
   openDevice,

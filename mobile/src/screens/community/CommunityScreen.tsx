@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@ripieno/core/contracts/posts';
 import { formatCount } from '@ripieno/core/rules/text';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { SelectField } from '../../components/fields/SelectField';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -13,11 +14,10 @@ import { TabHeader } from '../../navigation/TabHeader';
 import { useMyGroups } from '../../services/groups';
 import { useReportedContent } from '../../services/moderation';
 import { usePosts } from '../../services/posts';
+import { PUBLIC_FEED_ID, selectFeed, useCommunityStore } from '../../stores/community';
 import { spacing } from '../../theme/tokens';
 import { ContentMenu } from './ContentMenu';
 import { ContentView } from './ContentView';
-
-const PUBLIC_FEED_ID = 'everyone';
 
 function FeedCard({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
@@ -42,27 +42,27 @@ function FeedCard({ post }: { post: Post }): ReactNode {
 export function CommunityScreen(): ReactNode {
   const navigation = useNavigation();
   const groups = useMyGroups().data ?? [];
-  const [feedId, setFeedId] = useState(PUBLIC_FEED_ID);
+  const { feedId } = useCommunityStore();
   const group = groups.find(({ id }) => id === feedId);
   const posts = useRefetchOnFocus(usePosts(group?.id));
   const reportCount = useRefetchOnFocus(useReportedContent()).data?.length ?? 0;
-  const feedOptions = [
-    { value: PUBLIC_FEED_ID, label: 'Everyone' },
-    ...groups.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const feedChoice = {
+    options: [
+      { value: PUBLIC_FEED_ID, label: 'Everyone' },
+      ...groups.map(({ id, name }) => ({ value: id, label: name })),
+    ],
+    value: group?.id ?? PUBLIC_FEED_ID,
+    onChange: selectFeed,
+  };
 
   return (
     <ListFrame
       header={
         <>
           <TabHeader title="Community" />
-          {groups.length > 0 && (
-            <SegmentedTabs
-              options={feedOptions}
-              value={group?.id ?? PUBLIC_FEED_ID}
-              onChange={setFeedId}
-            />
-          )}
+          {groups.length === 1 && <SegmentedTabs {...feedChoice} />}
+          {/* A long group name would push further tabs out of sight. */}
+          {groups.length > 1 && <SelectField label="Feed" {...feedChoice} />}
         </>
       }
       intro={

@@ -15,6 +15,7 @@ import { replaceScreen } from '../../navigation/rootNavigationRef';
 import { useMyGroups } from '../../services/groups';
 import type { PickedFile } from '../../services/pictures';
 import { createPost } from '../../services/posts';
+import { PUBLIC_FEED_ID, selectFeed } from '../../stores/community';
 
 export function NewPostScreen({ groupId }: { groupId?: string }): ReactNode {
   const groups = useMyGroups().data ?? [];
@@ -23,8 +24,11 @@ export function NewPostScreen({ groupId }: { groupId?: string }): ReactNode {
   const form = useSchemaForm({
     schema: postInputSchema,
     defaultValues: { body: '', groupId: groupId ?? null, clientId },
-    onSubmit: async (input) =>
-      replaceScreen('Post', { postId: (await createPost(input, photo)).id }),
+    async onSubmit(input) {
+      const post = await createPost(input, photo);
+      selectFeed(post.groupId ?? PUBLIC_FEED_ID);
+      replaceScreen('Post', { postId: post.id });
+    },
   });
   const length = countCharacters(sanitizeText(form.values.body).trim());
   const audienceName = groups.find(({ id }) => id === form.values.groupId)?.name ?? 'everyone';
