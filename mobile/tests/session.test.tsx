@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@ripieno/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { confirmAction } from '../src/components/overlays/confirm';
+import { showToast } from '../src/components/overlays/toast';
+import { closeAccount } from '../src/services/session';
+import { useBrowseStore } from '../src/stores/browse';
 import { launchApp, pushGateway, restartApp, standIn } from './support/app';
 import { user } from './support/records';
 
@@ -11,15 +15,41 @@ async function requestCode() {
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
 
-test('signing in puts the token in the secure store', async () => {
+async function signIn() {
   standIn.setResponse(endpoints.sendSignInCode, { ok: true });
   standIn.setResponse(endpoints.createSession, { token: 'secret-token', user });
   await requestCode();
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123 456');
-
   await screen.findByText(/Good \w+, Mina/);
+}
+
+test('signing in puts the token in the secure store', async () => {
+  await signIn();
   expect(await SecureStore.getItemAsync('ripieno.session')).toContain('secret-token');
   expect(standIn.listRequests(endpoints.getUser)[0].token).toBe('secret-token');
+});
+
+test('a signed-out search survives signing in, but not signing out', async () => {
+  // Launching would close the previous test's account, and clear the search with it.
+  await closeAccount();
+  const search = { text: 'oboe', noticeFilters: { part: 'Oboe' } };
+  useBrowseStore.setState(search);
+  await signIn();
+  expect(useBrowseStore.getState()).toMatchObject(search);
+  await act(closeAccount);
+  expect(useBrowseStore.getState()).toEqual(useBrowseStore.getInitialState());
+});
+
+test('closing an account dismisses its toast and its confirmation', async () => {
+  await launchApp();
+  await screen.findByText('Tutti rehearsal');
+  act(() => {
+    showToast('Tom Penny has applied');
+    void confirmAction({ title: 'Remove Tom Penny?', message: '', confirmLabel: 'Remove' });
+  });
+  expect(screen.getAllByText(/Tom Penny/, { includeHiddenElements: true })).toHaveLength(2);
+  await act(closeAccount);
+  expect(screen.queryAllByText(/Tom Penny/, { includeHiddenElements: true })).toHaveLength(0);
 });
 
 test('a slow server shows a spinner and then times out', async () => {

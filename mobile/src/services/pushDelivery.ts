@@ -22,6 +22,8 @@ async function deliverUnknownItems(
   if (!userId) return;
   const storage = createAccountStorage(userId, 'cache/push');
   const knownIds = parseJson(z.array(z.string()), (await storage.getItem(STORAGE_KEY)) ?? '');
+  // The user may have signed out during the read.
+  if (useSessionStore.getState().credentials?.userId !== userId) return;
   const unknownItems = items.filter(({ id }) => !knownIds?.includes(id));
 
   // Items that are already in the inbox at sign-in are not delivered as notifications.

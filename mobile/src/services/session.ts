@@ -8,6 +8,8 @@ import type {
 import { parseJson } from '@ripieno/core/rules/json';
 import { callApi } from '../api/client';
 import { restoreServerTime } from '../api/serverClock';
+import { closeConfirmation } from '../components/overlays/confirm';
+import { hideToast } from '../components/overlays/toast';
 import { createAccountStorage } from '../offline/accountStorage';
 import { credentialStorage } from '../offline/credentialStorage';
 import { clearFileCache, startFileCache } from '../offline/fileCache';
@@ -17,6 +19,8 @@ import { useApiQuery } from '../offline/queries';
 import { queryClient } from '../offline/queryClient';
 import { startQueryStorage } from '../offline/storedQueries';
 import { startWriteQueue } from '../offline/writeQueue';
+import { useBrowseStore } from '../stores/browse';
+import { PUBLIC_FEED_ID, selectFeed } from '../stores/community';
 import { setActiveGroupId, usePreferencesStore } from '../stores/preferences';
 import { type Credentials, credentialsSchema, useSessionStore } from '../stores/session';
 import { writeHandlers } from './writeHandlers';
@@ -51,12 +55,21 @@ async function openAccount(credentials: Credentials): Promise<void> {
   useSessionStore.setState({ credentials, isExpired: false });
 }
 
+/** State that is held outside the screens outlives them, and would reach the next user. */
+function resetViewState(): void {
+  setActiveGroupId(null);
+  useBrowseStore.setState(useBrowseStore.getInitialState());
+  selectFeed(PUBLIC_FEED_ID);
+  closeConfirmation(false);
+  hideToast();
+}
+
 /** Removes everything of the account from this device, except its unsent writes. */
 async function clearAccount({ token, userId }: Credentials): Promise<void> {
   if (useSessionStore.getState().credentials?.token !== token) return;
   for (const stop of stopCallbacks) stop();
   useSessionStore.setState({ credentials: null });
-  setActiveGroupId(null);
+  resetViewState();
   queryClient.clear();
   await Promise.all([removeCredentials(token), clearFileCache()]);
   await createAccountStorage(userId, 'cache').clear();

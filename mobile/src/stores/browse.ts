@@ -1,5 +1,7 @@
+import type { NoticeQuery } from '@ripieno/core/contracts/notices';
 import type { PerformanceQuery } from '@ripieno/core/contracts/publicPerformances';
 import type { GroupFilterName, GroupQuery } from '@ripieno/core/contracts/search';
+import type { Period, WorkGenre } from '@ripieno/core/contracts/works';
 import { create } from 'zustand';
 
 export type BrowseSegment = 'performances' | 'works' | 'groups' | 'recruitment';
@@ -13,6 +15,9 @@ interface BrowseState {
   region: string | undefined;
   groupFilters: Pick<GroupQuery, Exclude<GroupFilterName, 'region'>>;
   performanceFilters: PerformanceFilters;
+  /** `period` narrows the index of composers. A `genre`, like a search, lists works instead. */
+  workFilters: { period?: Period; genre?: WorkGenre };
+  noticeFilters: Pick<NoticeQuery, 'kind' | 'part'>;
 }
 
 /** Stored outside the screen, so that a search persists across navigation and sign-in. */
@@ -22,6 +27,8 @@ export const useBrowseStore = create<BrowseState>(() => ({
   region: undefined,
   groupFilters: {},
   performanceFilters: { period: 'upcoming' },
+  workFilters: {},
+  noticeFilters: {},
 }));
 
 /** `value` is one of the filter's facet values, or undefined to turn the filter off. */

@@ -19,8 +19,14 @@ const useConfirmationStore = create<{ confirmation: OpenConfirmation | null }>((
   confirmation: null,
 }));
 
+/** Does nothing while no confirmation is open. */
+export function closeConfirmation(isConfirmed: boolean): void {
+  useConfirmationStore.getState().confirmation?.resolve(isConfirmed);
+  useConfirmationStore.setState({ confirmation: null });
+}
+
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  useConfirmationStore.getState().confirmation?.resolve(false);
+  closeConfirmation(false);
   return new Promise((resolve) =>
     useConfirmationStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
@@ -35,26 +41,24 @@ export function ConfirmationHost(): ReactNode {
     confirmLabel,
     cancelLabel = 'Not now',
     isDestructive = true,
-    resolve,
   } = confirmation;
-
-  function closeDialog(isConfirmed: boolean): void {
-    useConfirmationStore.setState({ confirmation: null });
-    resolve(isConfirmed);
-  }
 
   return (
     <Sheet
       title={title}
-      onClose={() => closeDialog(false)}
+      onClose={() => closeConfirmation(false)}
       footer={
         <>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={() => closeDialog(true)}
+            onPress={() => closeConfirmation(true)}
           />
-          <Button variant="secondary" label={cancelLabel} onPress={() => closeDialog(false)} />
+          <Button
+            variant="secondary"
+            label={cancelLabel}
+            onPress={() => closeConfirmation(false)}
+          />
         </>
       }
     >

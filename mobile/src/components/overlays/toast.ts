@@ -11,6 +11,10 @@ function showBanner(props: BannerProps, visibilityTime: number): void {
   announceToVoiceOver(props.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Confirms what just happened. `action` is typically "Undo". */
 export function showToast(message: string, action?: ButtonAction): void {
   const props: BannerProps = {
@@ -19,7 +23,7 @@ export function showToast(message: string, action?: ButtonAction): void {
     action: action && {
       label: action.label,
       onPress() {
-        Toast.hide();
+        hideToast();
         return action.onPress();
       },
     },

@@ -1,7 +1,6 @@
-import type { NoticeKind, NoticeQuery } from '@ripieno/core/contracts/notices';
+import type { NoticeKind } from '@ripieno/core/contracts/notices';
 import { INSTRUMENTS } from '@ripieno/core/music/instruments';
 import type { ReactNode } from 'react';
-import { create } from 'zustand';
 import { toNameOptions, toOptions } from '../../components/fields/option';
 import { ResourceList } from '../../components/frames/ListFrame';
 import { useNoticeSearch } from '../../services/notices';
@@ -14,15 +13,12 @@ import { NoticeCard } from './NoticeCard';
 const KIND_OPTIONS = toOptions<NoticeKind>({ member: 'Membership', guest: 'Guest places' });
 const PART_OPTIONS = toNameOptions(INSTRUMENTS);
 
-const useFilterStore = create<Pick<NoticeQuery, 'kind' | 'part'>>(() => ({}));
-
 function clearFilters(): void {
-  useFilterStore.setState({}, true);
-  useBrowseStore.setState({ text: '', region: undefined });
+  useBrowseStore.setState({ text: '', region: undefined, noticeFilters: {} });
 }
 
 export function RecruitmentSegment(): ReactNode {
-  const { kind, part } = useFilterStore();
+  const { kind, part } = useBrowseStore((state) => state.noticeFilters);
   const query = { ...useBrowseSearch(), kind, part };
   const isFiltered = Object.values(query).some(Boolean);
   return (
@@ -32,13 +28,13 @@ export function RecruitmentSegment(): ReactNode {
           label="Part"
           options={PART_OPTIONS}
           value={part}
-          onChange={(value) => useFilterStore.setState({ part: value })}
+          onChange={(value) => useBrowseStore.setState({ noticeFilters: { kind, part: value } })}
         />
         <SelectFilterChip
           label="Member or guest"
           options={KIND_OPTIONS}
           value={kind}
-          onChange={(value) => useFilterStore.setState({ kind: value })}
+          onChange={(value) => useBrowseStore.setState({ noticeFilters: { kind: value, part } })}
         />
       </FilterBar>
       <ResourceList

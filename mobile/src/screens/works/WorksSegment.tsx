@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Composer, Period, WorkGenre } from '@ripieno/core/contracts/works';
+import type { Composer } from '@ripieno/core/contracts/works';
 import { foldText } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
-import { create } from 'zustand';
 import type { ButtonAction } from '../../components/Button';
 import { toOptions } from '../../components/fields/option';
 import { ResourceList } from '../../components/frames/ListFrame';
@@ -18,9 +17,6 @@ import { WorkCard } from './WorkCard';
 
 const MATCHING_COMPOSER_COUNT = 2;
 
-/** `period` narrows the index of composers. A `genre`, like a search, lists works instead. */
-const useWorkFilters = create<{ period?: Period; genre?: WorkGenre }>(() => ({}));
-
 function getInitialLetter(composer: Composer | undefined): string | undefined {
   return composer && Array.from(foldText(composer.surname))[0]?.toUpperCase();
 }
@@ -35,12 +31,12 @@ function getWideningAction(
       onPress: () => useBrowseStore.setState({ region: undefined }),
     };
   return hasOwnFilter
-    ? { label: 'Remove the filter', onPress: () => useWorkFilters.setState({}, true) }
+    ? { label: 'Remove the filter', onPress: () => useBrowseStore.setState({ workFilters: {} }) }
     : undefined;
 }
 
 function ComposerIndex({ region }: { region?: string }): ReactNode {
-  const { period } = useWorkFilters();
+  const { period } = useBrowseStore((state) => state.workFilters);
   const composers = useComposers({ region, period });
   return (
     <ResourceList
@@ -76,7 +72,7 @@ function MatchingComposers({ q, region }: { q: string; region?: string }): React
 
 function WorkResults({ q, region }: { q: string; region?: string }): ReactNode {
   const navigation = useNavigation();
-  const { genre } = useWorkFilters();
+  const { genre } = useBrowseStore((state) => state.workFilters);
   return (
     <ResourceList
       resource={useWorkSearch({ q, region, genre })}
@@ -100,7 +96,7 @@ function WorkResults({ q, region }: { q: string; region?: string }): ReactNode {
 /** Browse's Works segment: the index of composers, or the works that match a search. */
 export function WorksSegment(): ReactNode {
   const { q, region } = useBrowseSearch();
-  const filters = useWorkFilters();
+  const filters = useBrowseStore((state) => state.workFilters);
   const showsIndex = !q && !filters.genre;
   return (
     <>
@@ -109,14 +105,14 @@ export function WorksSegment(): ReactNode {
           label="Kind of work"
           options={toOptions(GENRE_LABELS)}
           value={filters.genre}
-          onChange={(genre) => useWorkFilters.setState({ genre })}
+          onChange={(genre) => useBrowseStore.setState({ workFilters: { ...filters, genre } })}
         />
         {showsIndex && (
           <SelectFilterChip
             label="Period"
             options={toOptions(PERIOD_LABELS)}
             value={filters.period}
-            onChange={(period) => useWorkFilters.setState({ period })}
+            onChange={(period) => useBrowseStore.setState({ workFilters: { ...filters, period } })}
           />
         )}
       </FilterBar>
