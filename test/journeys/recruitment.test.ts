@@ -16,6 +16,10 @@ test('acceptance 12: a second application is refused, and acceptance makes an ac
   const phone = await openDevice({ user: visitor, path: '/browse' });
 
   await selectTab(phone, 'Recruitment');
+  await fillField(phone, 'Search by part or group', 'oboe');
+  await pressButton(phone, 'Search groups');
+  await expect(phone.getByLabel('Name, town or music')).toHaveValue('oboe');
+  await selectTab(phone, 'Recruitment');
   await pressButton(phone, /Harbour Sinfonia.*Your instrument/);
   await pressButton(phone, 'Apply');
   await fillField(phone, 'Message', 'I have played for ten years.');

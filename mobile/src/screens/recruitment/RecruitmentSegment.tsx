@@ -1,6 +1,7 @@
 import type { NoticeKind } from '@ripieno/core/contracts/notices';
 import { INSTRUMENTS } from '@ripieno/core/music/instruments';
 import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
 import { toNameOptions, toOptions } from '../../components/fields/option';
 import { ResourceList } from '../../components/frames/ListFrame';
 import { useNoticeSearch } from '../../services/notices';
@@ -15,6 +16,12 @@ const PART_OPTIONS = toNameOptions(INSTRUMENTS);
 
 function clearFilters(): void {
   useBrowseStore.setState({ text: '', region: undefined, noticeFilters: {} });
+}
+
+/** The search text and the region apply to both segments; only the part needs carrying over. */
+function showGroups(part: string | undefined): void {
+  const instrument = INSTRUMENTS.find(({ name }) => name === part);
+  useBrowseStore.setState({ segment: 'groups', groupFilters: { part: instrument?.id } });
 }
 
 export function RecruitmentSegment(): ReactNode {
@@ -39,6 +46,15 @@ export function RecruitmentSegment(): ReactNode {
       </FilterBar>
       <ResourceList
         resource={useNoticeSearch(query)}
+        intro={
+          isFiltered && (
+            <Banner
+              icon="people-outline"
+              message="Groups may want players without posting a notice."
+              action={{ label: 'Search groups', onPress: () => showGroups(part) }}
+            />
+          )
+        }
         getKey={({ id }) => id}
         renderItem={(notice) => <NoticeCard notice={notice} showsGroup />}
         empty={{
