@@ -67,6 +67,7 @@ test('acceptance 3: an expired code is not valid and creates no membership', asy
   await fillField(phone, 'Invite code', group.inviteCode);
 
   await expect(findText(phone, 'Code not valid')).toBeVisible();
+  await expect(findText(phone, 'Ask a manager for the current code')).toBeVisible();
   expect((await user.call(endpoints.listMyGroups, {})).items).toEqual([]);
 });
 

@@ -48,8 +48,7 @@ function CodeStep({
       <Card>
         <Text variant="heading">Enter your invite code</Text>
         <Text variant="detail" color="secondary">
-          It has eight letters and digits, and lasts 30 days. The group’s managers have the current
-          one.
+          It has eight letters and digits.
         </Text>
         <CodeField
           label="Invite code"
@@ -58,6 +57,10 @@ function CodeStep({
           onComplete={form.submit}
           {...form.bindField('code')}
         />
+        <Text variant="detail" color="secondary">
+          A code stops working after 30 days, or when it is replaced. Ask a manager for the current
+          code.
+        </Text>
         <SubmitButton form={form} label="Continue" />
       </Card>
     </ScrollFrame>
