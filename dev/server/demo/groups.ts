@@ -94,10 +94,10 @@ export async function seedGroups(context: Context): Promise<DemoGroups> {
   const member = await createLogin(context, 'member');
   const visitor = await createLogin(context, 'visitor');
 
-  // An oboe and a trombone are missing, for the demo's guest notice.
+  // An oboe and a horn are missing, for the demo's guest notice.
   // prettier-ignore
   const orchestraPlayers = await createPlayers(context, {
-    Conductor: 1, Flute: 3, Oboe: 1, Clarinet: 2, Bassoon: 2, Horn: 4, Trumpet: 3, Trombone: 2,
+    Conductor: 1, Flute: 3, Oboe: 1, Clarinet: 2, Bassoon: 2, Horn: 3, Trumpet: 3, Trombone: 3,
     Tuba: 1, Timpani: 1, Percussion: 2, 'Violin I': 13, 'Violin II': 11, Viola: 10, Cello: 8,
     'Double bass': 4,
   });

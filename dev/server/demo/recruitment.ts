@@ -62,10 +62,10 @@ export async function seedRecruitment(
   const { orchestra, choir, quintet, userIds } = groups;
   const guestNotice = await postNotice(context, orchestra.manager, 21, {
     kind: 'guest',
-    parts: ['Oboe', 'Trombone'],
+    parts: ['Oboe', 'Horn'],
     eventId: seasons.orchestra.concert.id,
     description:
-      'We need a bass trombone, and an oboist who would enjoy the cor anglais solo, for Dvořák’s “New World”. Travel is paid.',
+      'We need a fourth horn, and an oboist who would enjoy the cor anglais solo, for Dvořák’s “New World”. Travel is paid.',
   });
   await postNotice(context, choir.manager, 45, {
     kind: 'member',
