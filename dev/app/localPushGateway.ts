@@ -44,6 +44,8 @@ export function createLocalPushGateway(): PushGateway {
       console.info(`[push] ${reminders.length} reminders scheduled`);
       return replaceTimers(reminders);
     },
+    // Its notifications are toasts, which the app hides itself.
+    dismissNotifications: () => Promise.resolve(),
     onReceive(handler) {
       emitter.on('receive', handler);
       return () => emitter.off('receive', handler);

@@ -93,6 +93,7 @@ export function createDevicePushGateway(): PushGateway {
       await scheduleReminders(latestReminders);
     },
     scheduleReminders,
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
     async deliver(message) {
       if ((await readPermission()) !== 'granted') return;
       await scheduleMessage(message, Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null);

@@ -42,6 +42,11 @@ export const createDevicePushGateway: typeof Native.createDevicePushGateway = ()
     },
     deliver,
     scheduleReminders: createReminderTimers(deliver),
+    async dismissNotifications() {
+      const registration = await serviceWorker?.getRegistration();
+      if (readPermission() !== 'granted' || !registration) return;
+      for (const notification of await registration.getNotifications()) notification.close();
+    },
     onReceive: subscribeTo('receive'),
     onOpen: subscribeTo('open'),
   };

@@ -24,3 +24,10 @@ test('a tap that the service worker reports opens the message', () => {
   handleWorkerMessage({ data: message });
   expect(handleOpen).toHaveBeenCalledWith(message);
 });
+
+test('dismissing closes the service worker’s notifications', async () => {
+  const notification = { close: jest.fn() };
+  registration.getNotifications = async () => [notification];
+  await createDevicePushGateway().dismissNotifications();
+  expect(notification.close).toHaveBeenCalled();
+});

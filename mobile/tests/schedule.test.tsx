@@ -54,6 +54,11 @@ test('signing out clears the reminders', async () => {
   await waitForReminders([]);
 });
 
+test('signing out dismisses the notifications that were delivered', async () => {
+  await signOut();
+  await waitFor(() => expect(pushGateway.dismissNotifications).toHaveBeenCalled());
+});
+
 test('closing the app keeps the reminders', async () => {
   await cleanupAsync();
   expect(pushGateway.scheduleReminders).toHaveBeenLastCalledWith([expectedReminder]);

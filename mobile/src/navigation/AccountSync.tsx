@@ -23,6 +23,7 @@ import { useRepertoire } from '../services/repertoire';
 import { closeAccount } from '../services/session';
 import { useSessionStore } from '../stores/session';
 import { useOpenNotification } from './useOpenNotification';
+import { useSignOutCleanup } from './useSignOutCleanup';
 
 /** Observes what must open offline, so that it is stored before its screen has been visited. */
 function GroupOfflineData({ group }: { group: Group }): ReactNode {
@@ -49,6 +50,7 @@ export function AccountSync({ token }: { token: string }): ReactNode {
   useMissedNotifications();
   useMyDues();
   useFormerGroupCleanup();
+  useSignOutCleanup();
   useEffect(() => startRealtime(token, pushGateway), [token, pushGateway]);
   useEffect(() => void registerInstallation(pushGateway), [pushGateway]);
   useEffect(() => pushGateway.onOpen(openNotification), [pushGateway, openNotification]);

@@ -29,6 +29,8 @@ export interface PushGateway {
   deliver(message: PushMessage): Promise<void>;
   /** Replaces every pending reminder. `reminders` is ordered by `dueAt`, and may be empty. */
   scheduleReminders(reminders: Reminder[]): Promise<void>;
+  /** Removes the notifications that the system still shows. */
+  dismissNotifications(): Promise<void>;
   /** Subscribes to notifications being shown. Returns the unsubscribe function. */
   onReceive(handler: PushHandler): () => void;
   /** Subscribes to notifications being tapped. Returns the unsubscribe function. */

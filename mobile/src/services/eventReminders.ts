@@ -8,7 +8,6 @@ import { AppState } from 'react-native';
 import { toDeviceTime } from '../api/serverClock';
 import { type Reminder, usePushGateway } from '../ports/pushGateway';
 import { usePreferencesStore } from '../stores/preferences';
-import { useSessionStore } from '../stores/session';
 import { useEvents } from './events';
 
 function listReminders(
@@ -60,10 +59,6 @@ export function useEventReminders(): void {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') syncReminders();
     });
-    return () => {
-      subscription.remove();
-      // Android also unmounts the app when it closes the activity; reminders must outlive that.
-      if (!useSessionStore.getState().credentials) void pushGateway.scheduleReminders([]);
-    };
-  }, [pushGateway]);
+    return () => subscription.remove();
+  }, []);
 }

@@ -8,8 +8,6 @@ import type {
 import { parseJson } from '@ripieno/core/rules/json';
 import { callApi } from '../api/client';
 import { restoreServerTime } from '../api/serverClock';
-import { closeConfirmation } from '../components/overlays/confirm';
-import { hideToast } from '../components/overlays/toast';
 import { createAccountStorage } from '../offline/accountStorage';
 import { credentialStorage } from '../offline/credentialStorage';
 import { clearFileCache, startFileCache } from '../offline/fileCache';
@@ -60,8 +58,6 @@ function resetViewState(): void {
   setActiveGroupId(null);
   useBrowseStore.setState(useBrowseStore.getInitialState());
   selectFeed(PUBLIC_FEED_ID);
-  closeConfirmation(false);
-  hideToast();
 }
 
 /** Removes everything of the account from this device, except its unsent writes. */

@@ -32,6 +32,7 @@ export const pushGateway = {
   requestPermission: jest.fn(async () => {}),
   deliver: jest.fn(async () => {}),
   scheduleReminders: jest.fn(async () => {}),
+  dismissNotifications: jest.fn(async () => {}),
   onReceive: jest.fn(() => () => {}),
   onOpen: jest.fn(() => () => {}),
 };
