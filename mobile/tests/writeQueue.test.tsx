@@ -32,9 +32,9 @@ test('queued writes survive a restart and are sent in order', async () => {
   standIn.setFault({ kind: 'drop' });
   await pressAnswer('Yes');
   await pressAnswer('No');
-  await screen.findByText('Offline, 2 waiting');
+  await screen.findByText('Offline, 2 changes waiting');
   await restartApp();
-  await screen.findByText('Offline, 2 waiting');
+  await screen.findByText('Offline, 2 changes waiting');
   standIn.setFault(null);
 
   await waitForEmptyQueue();

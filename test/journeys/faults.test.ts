@@ -76,12 +76,12 @@ test('two tabs that replay one queue end with the latest edit', async () => {
   await firstTab.setOffline(true);
   await selectOption(firstTab, 'Yes');
   await selectOption(secondTab, 'Maybe');
-  await expect(findText(firstTab, 'Offline, 2 waiting')).toBeVisible();
+  await expect(findText(firstTab, 'Offline, 2 changes waiting')).toBeVisible();
 
   await firstTab.setOffline(false);
   await expect.poll(() => readAnswer(member)).toBe('maybe');
   for (const tab of [firstTab, secondTab]) {
-    await expect(findText(tab, /\d waiting/)).toBeHidden();
+    await expect(findText(tab, /changes? waiting/)).toBeHidden();
     await expect(tab.getByRole('radio', { name: 'Maybe' })).toBeChecked();
   }
 });

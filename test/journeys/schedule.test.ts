@@ -64,7 +64,7 @@ test('an offline answer that arrives after the start is listed as not saved', as
 
   await phone.setOffline(true);
   await selectOption(phone, 'Yes');
-  await expect(findText(phone, 'Offline, 1 waiting')).toBeVisible();
+  await expect(findText(phone, 'Offline, 1 change waiting')).toBeVisible();
   server.clock.setTime(event.startsAt);
   await phone.setOffline(false);
   await pressButton(phone, 'Review');

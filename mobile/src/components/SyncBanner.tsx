@@ -23,7 +23,8 @@ export function SyncBanner({ offlineMessage }: { offlineMessage?: string }): Rea
   }
   if (!isOnline) {
     const message =
-      offlineMessage ?? (pendingCount > 0 ? `Offline, ${pendingCount} waiting` : 'Offline');
+      offlineMessage ??
+      (pendingCount > 0 ? `Offline, ${formatCount(pendingCount, 'change')} waiting` : 'Offline');
     return <Banner tone="onSolid" icon="cloud-offline-outline" message={message} />;
   }
   if (refusedCount === 0 || route.name === 'NotSaved') return null;
