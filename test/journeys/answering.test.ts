@@ -94,7 +94,10 @@ test('Home shows the next event’s clash', async ({ server, openDevice }) => {
 test('all my groups shows a clash until one side is declined', async ({ server, openDevice }) => {
   await createClashingEvent(server);
   const phone = await openDevice({ user: member, path: '/schedule' });
-  await pressButton(phone, 'All my groups');
+  await pressButton(phone, 'Show all my groups');
+  // The choice is a device preference, so it outlives a restart.
+  await phone.reload();
+  await expect(findText(phone, 'Show this group only')).toBeVisible();
   await expect(findText(phone, 'Clashes with Choir practice (Quay Singers)')).toBeVisible();
 
   await selectOption(

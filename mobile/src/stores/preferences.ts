@@ -8,6 +8,7 @@ import { readerSettingsSchema } from './readerSettings';
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   activeGroupId: z.string().nullable(),
+  scheduleShowsAllGroups: z.boolean(),
   /** Registered as the push token, because a device token would need a push vendor. */
   installationId: z.string(),
   /** Server time minus device time, as last measured. */
@@ -24,6 +25,7 @@ export const usePreferencesStore = create<Preferences>()(
     (): Preferences => ({
       theme: 'system',
       activeGroupId: null,
+      scheduleShowsAllGroups: false,
       installationId: randomUUID(),
       clockOffsetMs: 0,
       reader: readerSettingsSchema.parse({}),

@@ -9,7 +9,7 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import type { TabRoutes } from '../../navigation/routes';
 import { TabHeader } from '../../navigation/TabHeader';
 import { useMyGroups } from '../../services/groups';
-import { setActiveGroupId } from '../../stores/preferences';
+import { setActiveGroupId, usePreferencesStore } from '../../stores/preferences';
 import { ActiveGroupGate } from '../groups/ActiveGroupGate';
 import { CalendarView } from './CalendarView';
 import { PastView, UpcomingView } from './PeriodViews';
@@ -20,13 +20,14 @@ const VIEW_OPTIONS = toOptions({ upcoming: 'Upcoming', calendar: 'Calendar', pas
 function Schedule({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
   const [viewName, setViewName] = useState<keyof typeof VIEWS>('upcoming');
-  const [showsAllGroups, setShowsAllGroups] = useState(false);
   const hasSeveralGroups = (useMyGroups().data?.length ?? 0) > 1;
+  const showsAllGroups =
+    usePreferencesStore((state) => state.scheduleShowsAllGroups) && hasSeveralGroups;
   const ScheduleView = VIEWS[viewName];
 
   const scopeAction = {
-    label: showsAllGroups ? 'This group only' : 'All my groups',
-    onPress: () => setShowsAllGroups(!showsAllGroups),
+    label: showsAllGroups ? 'Show this group only' : 'Show all my groups',
+    onPress: () => usePreferencesStore.setState({ scheduleShowsAllGroups: !showsAllGroups }),
   };
   const addButton = group.role === 'manager' && (
     <RoundButton
