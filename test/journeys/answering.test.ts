@@ -73,6 +73,7 @@ test('a nudge reaches a member who has not replied', async ({ openDevice }) => {
   await expect(
     phone.getByRole('status').filter({ hasText: 'Are you coming? Tutti rehearsal' }),
   ).toBeVisible();
+  await expect(managerPhone.getByRole('button', { name: 'Nudge 1 to reply' })).toBeDisabled();
 });
 
 async function createClashingEvent(server) {

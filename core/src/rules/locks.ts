@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 export const ATTENDANCE_EDIT_DAYS = 14;
 
@@ -12,4 +12,8 @@ export function isRsvpLocked(startsAt: Date | string, now: Date): boolean {
 
 export function isAttendanceLocked(endsAt: Date | string, now: Date): boolean {
   return now.getTime() > new Date(endsAt).getTime() + ATTENDANCE_EDIT_DAYS * millisecondsInDay;
+}
+
+export function isNudgeLocked(nudgedAt: Date | string | null, now: Date): boolean {
+  return nudgedAt !== null && now.getTime() < new Date(nudgedAt).getTime() + millisecondsInHour;
 }

@@ -1,6 +1,6 @@
+import { isNudgeLocked } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate, formatDateTime } from '@ripieno/core/rules/wallClock';
-import { addHours } from 'date-fns/addHours';
 import { and, eq, isNull } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { type EventRow, events, rsvps } from '../../db/schema/events';
@@ -11,8 +11,6 @@ import { formatGroupTime } from '../shared/groupTime';
 import { isCalledToEvent, isMemberRsvp } from './audience';
 import { lockEvent } from './lockEvents';
 import { assertAnswersOpen } from './rsvps';
-
-const NUDGE_INTERVAL_HOURS = 1;
 
 export async function listUnansweredUserIds({ db }: Context, eventId: string): Promise<string[]> {
   const rows = await db
@@ -52,7 +50,7 @@ export function sendNudge(
     const now = context.clock.now();
     const event = await lockEvent(transaction, eventId);
     assertAnswersOpen(event, now);
-    if (event.nudgedAt && now < addHours(event.nudgedAt, NUDGE_INTERVAL_HOURS)) {
+    if (isNudgeLocked(event.nudgedAt, now)) {
       throw new RuleError('recently_nudged', 'They were nudged less than an hour ago.');
     }
     const unansweredIds = await listUnansweredUserIds(transaction, eventId);

@@ -1,6 +1,6 @@
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { EventReplies, PartReplies } from '@ripieno/core/contracts/replies';
-import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
+import { hasEnded, isNudgeLocked, isRsvpLocked } from '@ripieno/core/rules/locks';
 import { formatCount } from '@ripieno/core/rules/text';
 import { formatDateTime } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
@@ -41,9 +41,9 @@ function ReplyTotals({ rsvpCounts }: Pick<GroupEvent, 'rsvpCounts'>): ReactNode 
 }
 
 function NudgeButton({ event, replies }: { event: GroupEvent; replies: EventReplies }): ReactNode {
-  const isOpen = !isRsvpLocked(event.startsAt, useNow());
+  const now = useNow();
   const otherCount = event.rsvpCounts.noReply - (event.isCalled && !event.myAnswer ? 1 : 0);
-  if (!isOpen || otherCount < 1) return null;
+  if (isRsvpLocked(event.startsAt, now) || otherCount < 1) return null;
 
   async function nudgeMembers(): Promise<void> {
     showToast(`Nudged ${formatCount(await sendNudge(event.id), 'person', 'people')}`);
@@ -55,11 +55,12 @@ function NudgeButton({ event, replies }: { event: GroupEvent; replies: EventRepl
         variant="secondary"
         icon="notifications-outline"
         label={`Nudge ${otherCount} to reply`}
+        isDisabled={isNudgeLocked(replies.nudgedAt, now)}
         onPress={nudgeMembers}
       />
       {replies.nudgedAt && (
         <Text variant="caption" color="secondary" isCentered>
-          Last nudged {formatDateTime(replies.nudgedAt)}
+          Last nudged {formatDateTime(replies.nudgedAt)}. You can nudge once an hour.
         </Text>
       )}
     </>
