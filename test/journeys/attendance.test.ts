@@ -162,10 +162,11 @@ test.describe('a manager’s statistics', () => {
     await expect(findText(phone, 'Tue 14 Jul 2099 · said yes')).toBeVisible();
   });
 
-  test('sort members by rate', async () => {
+  test('sort members by rate, with their absences in view', async () => {
     await selectTab(phone, 'Members');
     await pressButton(phone, 'Sort by Rate, ascending');
     await expect(phone.getByRole('rowheader').first()).toContainText('Zoë Young');
+    await expect(phone.getByRole('columnheader', { name: 'Absent' })).toBeInViewport({ ratio: 1 });
   });
 
   test('show the grid for the chosen dates', async () => {

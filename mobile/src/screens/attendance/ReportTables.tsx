@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type AttendanceReport, MARKS, type Tally } from '@ripieno/core/contracts/attendance';
+import type { AttendanceReport, Tally } from '@ripieno/core/contracts/attendance';
 import { formatRate, getAttendanceRate, MARK_LABELS } from '@ripieno/core/rules/attendance';
 import { joinDetails } from '@ripieno/core/rules/text';
 import { formatDate } from '@ripieno/core/rules/wallClock';
@@ -22,9 +22,12 @@ function createCountColumn(title: string, key: keyof Tally): TallyColumn {
   return { title, width: 70, renderCell: getCount, getSortValue: getCount };
 }
 
+// A narrow phone shows only the first of these without scrolling.
+const MARK_COLUMN_ORDER = ['absent', 'late', 'present', 'excused'] as const;
+
 const TALLY_COLUMNS = [
   RATE_COLUMN,
-  ...MARKS.map((mark) => createCountColumn(MARK_LABELS[mark], mark)),
+  ...MARK_COLUMN_ORDER.map((mark) => createCountColumn(MARK_LABELS[mark], mark)),
   createCountColumn('No-show', 'noShow'),
 ];
 
