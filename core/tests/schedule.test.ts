@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findClashes } from '../src/rules/clashes';
+import { moveTimeRange } from '../src/rules/timeRange';
 import { isSameVenue } from '../src/rules/venues';
 
 describe('isSameVenue', () => {
@@ -62,4 +63,22 @@ describe('findClashes', () => {
       expect(listClashIds(buildEvent('other', '15:00Z', '16:00Z', fields))).toEqual([]);
     },
   );
+});
+
+describe('moveTimeRange', () => {
+  const morning = { startsAt: '08:00', endsAt: '10:00', endDayOffset: 0 };
+  const evening = { startsAt: '19:30', endsAt: '21:30', endDayOffset: 0 };
+  const overnight = { startsAt: '23:00', endsAt: '01:00', endDayOffset: 1 };
+
+  test.each([
+    [evening, morning],
+    [evening, overnight],
+    [overnight, evening],
+  ])('%o keeps its length as %o', (range, expected) => {
+    expect(moveTimeRange(range, expected.startsAt)).toEqual(expected);
+  });
+
+  test.each(['', '19:00'])('a range from 19:30 to "%s" has no length to keep', (endsAt) => {
+    expect(moveTimeRange({ ...evening, endsAt }, '08:00')).toBeNull();
+  });
 });

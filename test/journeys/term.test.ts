@@ -120,6 +120,7 @@ test('a series of over 200 events is refused beside its last date', async ({ ope
 
 test('a time that the clock change skips is refused beside its field', async ({ openDevice }) => {
   const phone = await openNewEventForm(openDevice, { Date: '2027-03-28', Starts: '01:30' });
+  await expect(phone.getByLabel('Ends', { exact: true })).toHaveValue('03:30');
   await pressButton(phone, 'Save event');
   await expect(phone.getByRole('alert')).toContainText('There is no 01:30 on Sun 28 Mar');
 });

@@ -1,6 +1,7 @@
 import type { Group } from '@ripieno/core/contracts/groups';
+import { moveTimeRange } from '@ripieno/core/rules/timeRange';
 import { formatTimeZone } from '@ripieno/core/rules/wallClock';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { SwitchField } from '../../../components/fields/SwitchField';
@@ -16,6 +17,18 @@ export function TimeFields({ form, group }: { form: EventForm; group: Group }): 
   const isAbroad = group.utcOffsetMinutes !== -useNow().getTimezoneOffset();
   const { fontScale } = useWindowDimensions();
   const timeStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TIME_FIELD_WIDTH * fontScale };
+  // A time that is being typed is briefly empty, which must not lose the event's length.
+  const lastStartRef = useRef(startsAt);
+
+  function changeStart(time: string): void {
+    const range = moveTimeRange({ startsAt: lastStartRef.current, endsAt, endDayOffset }, time);
+    if (time) lastStartRef.current = time;
+    form.bindField('startsAt').onChange(time);
+    if (!range) return;
+    form.bindField('endDayOffset').onChange(range.endDayOffset);
+    form.bindField('endsAt').onChange(range.endsAt);
+  }
+
   return (
     <>
       <DateTimeField
@@ -26,7 +39,12 @@ export function TimeFields({ form, group }: { form: EventForm; group: Group }): 
       />
       <Row gap="md" align="flex-start" wraps>
         <Column style={timeStyle}>
-          <DateTimeField mode="time" label="Starts" {...form.bindField('startsAt')} />
+          <DateTimeField
+            mode="time"
+            label="Starts"
+            {...form.bindField('startsAt')}
+            onChange={changeStart}
+          />
         </Column>
         <Column style={timeStyle}>
           <DateTimeField mode="time" label="Ends" {...form.bindField('endsAt')} />
