@@ -93,6 +93,13 @@ test('a new group’s first step opens a form of weekly rehearsals', async ({ op
   await pressButton(phone, /^Plan the term/);
   await expect(phone.getByLabel('Title', { exact: true })).toHaveValue('Rehearsal');
   await expect(phone.getByRole('radio', { name: 'Weekly' })).toBeChecked();
+
+  await test.step('the first Save flags every empty field', async () => {
+    await fillField(phone, 'Title', '');
+    await fillField(phone, 'Date', '2027-01-12');
+    await pressButton(phone, 'Save event');
+    await expect(phone.getByRole('alert')).toHaveText(['Enter a title.', 'Choose a date.']);
+  });
 });
 
 test('an end before the start is refused until it is set to the next day', async ({

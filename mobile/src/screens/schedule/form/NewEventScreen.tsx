@@ -12,7 +12,12 @@ import { createEvent, createEventSeries } from '../../../services/events';
 import { GroupGate } from '../../groups/GroupGate';
 import type { ScheduleRoutes } from '../routes';
 import { EventFields } from './EventFields';
-import { BLANK_EVENT_FORM, eventFormSchema, type EventFormValues, toEventInput } from './eventForm';
+import {
+  BLANK_EVENT_FORM,
+  type EventFormValues,
+  newEventFormSchema,
+  toEventInput,
+} from './eventForm';
 import { EventValuesGate } from './EventValuesGate';
 import { previewSeries } from './RepeatFields';
 
@@ -22,7 +27,7 @@ const WEEKLY_EVENT_FORM = { ...BLANK_EVENT_FORM, title: 'Rehearsal', everyWeeks:
 function NewEventForm({ group, values }: { group: Group; values: EventFormValues }): ReactNode {
   const clientId = useClientId();
   const form = useSchemaForm({
-    schema: eventFormSchema,
+    schema: newEventFormSchema,
     defaultValues: values,
     async onSubmit(output) {
       const { isAnnounced, everyWeeks, until, skippedDates } = output;

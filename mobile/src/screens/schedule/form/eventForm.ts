@@ -45,6 +45,11 @@ export const eventFormSchema = eventInputSchema
 export type EventFormValues = z.output<typeof eventFormSchema>;
 export type EventForm = SchemaForm<EventFormValues>;
 
+export const newEventFormSchema = eventFormSchema.refine(
+  ({ everyWeeks, until }) => everyWeeks === 0 || until !== '',
+  { path: ['until'], message: 'Choose a date.' },
+);
+
 export const BLANK_EVENT_FORM: EventFormValues = {
   type: 'rehearsal',
   title: '',
