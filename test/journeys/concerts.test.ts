@@ -1,7 +1,9 @@
 import { endpoints } from '@ripieno/core';
+import { getWallDate } from '@ripieno/core/rules/wallClock';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
+import { getEvent } from '../support/events';
 import { createEvent, createGroup, createMember, saveRsvp } from '../support/factories';
 import { expect, fillField, findText, pressButton, selectOption, test } from '../support/journey';
 import { uploadScore } from '../support/scores';
@@ -63,7 +65,7 @@ test('chosen movements change the running time, and a linked rehearsal shows the
   server,
   openDevice,
 }) => {
-  const { group, prepPath } = await createViolaConcert(server);
+  const { group, concert, prepPath } = await createViolaConcert(server);
   await createEvent(server, group, { title: 'Play-through' });
   const rehearsal = await createEvent(server, group, { hoursFromNow: 48 });
   const page = await openDevice({ user: group.manager, path: prepPath });
@@ -77,6 +79,14 @@ test('chosen movements change the running time, and a linked rehearsal shows the
   await pressButton(page, /^Rehearsals/);
   await pressButton(page, 'Tick all 2');
   await expect(page.getByRole('checkbox', { name: 'Tutti rehearsal' })).toBeChecked();
+
+  await test.step('further rehearsals are planned for this concert, until its date', async () => {
+    const { title, startsAt } = await getEvent(group.manager, concert.eventId);
+    await pressButton(page, 'Plan rehearsals');
+    await expect(page.getByRole('button', { name: /^Rehearsal for/ })).toContainText(title);
+    await expect(page.getByLabel('Until')).toHaveValue(getWallDate(startsAt));
+  });
+
   await page.goto(`/events/${rehearsal.id}`);
   await expect(findText(page, '2. Estuary')).toBeVisible();
   await expect(findText(page, 'Éloïse Varga')).toBeVisible();

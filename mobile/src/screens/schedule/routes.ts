@@ -7,7 +7,13 @@ import { CopyEventScreen, NewEventScreen } from './form/NewEventScreen';
 
 export type ScheduleRoutes = {
   Event: { eventId: string };
-  NewEvent: { groupId: string; date?: string; repeat?: 'weekly' };
+  NewEvent: {
+    groupId: string;
+    date?: string;
+    repeat?: 'weekly';
+    until?: string;
+    performanceId?: string;
+  };
   ChangeEvent: { eventId: string };
   CopyEvent: { eventId: string };
   Away: undefined;

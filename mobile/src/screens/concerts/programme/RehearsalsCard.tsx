@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Concert } from '@ripieno/core/contracts/concerts';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
-import { formatDateTime } from '@ripieno/core/rules/wallClock';
+import { formatDateTime, getWallDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
@@ -27,7 +27,12 @@ export function RehearsalsCard({ concert }: { concert: Concert }): ReactNode {
 
   function planRehearsals(): void {
     setOpen(false);
-    navigation.navigate('NewEvent', { groupId: concert.groupId });
+    navigation.navigate('NewEvent', {
+      groupId: concert.groupId,
+      performanceId: concert.id,
+      repeat: 'weekly',
+      until: getWallDate(concert.startsAt),
+    });
   }
 
   return (

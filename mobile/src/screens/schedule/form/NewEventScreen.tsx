@@ -1,4 +1,4 @@
-import { dateSchema } from '@ripieno/core/contracts/common';
+import { dateSchema, idSchema } from '@ripieno/core/contracts/common';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
@@ -52,9 +52,20 @@ function NewEventForm({ group, values }: { group: Group; values: EventFormValues
   );
 }
 
-export function NewEventScreen({ groupId, date, repeat }: ScheduleRoutes['NewEvent']): ReactNode {
+export function NewEventScreen({
+  groupId,
+  date,
+  repeat,
+  until,
+  performanceId,
+}: ScheduleRoutes['NewEvent']): ReactNode {
   const template = repeat === 'weekly' ? WEEKLY_EVENT_FORM : BLANK_EVENT_FORM;
-  const values = { ...template, date: dateSchema.safeParse(date).data ?? '' };
+  const values = {
+    ...template,
+    date: dateSchema.safeParse(date).data ?? '',
+    until: dateSchema.safeParse(until).data ?? '',
+    performanceId: idSchema.safeParse(performanceId).data ?? null,
+  };
   return (
     <GroupGate groupId={groupId} title={TITLE} requiresManager>
       {(group) => <NewEventForm group={group} values={values} />}
