@@ -24,7 +24,7 @@ const membership = {
 
 test.each([
   { joinedAt: '2020-01-14T19:29:00Z', myAnswer: null, note: 'You didn’t reply.' },
-  { joinedAt: '2020-01-14T19:30:00Z', myAnswer: null, note: 'You joined after answers closed.' },
+  { joinedAt: '2020-01-14T19:30:00Z', myAnswer: null, note: 'Answers are closed.' },
   // A member who left and joined again.
   { joinedAt: '2020-02-01T12:00:00Z', myAnswer: 'yes', note: 'You said yes.' },
 ])('joined at $joinedAt with answer $myAnswer: $note', async ({ joinedAt, myAnswer, note }) => {

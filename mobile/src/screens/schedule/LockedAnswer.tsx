@@ -6,8 +6,9 @@ import { useMyMembership } from '../../services/members';
 import type { ContentColor } from '../../theme/useTheme';
 
 function describeLockedAnswer(event: GroupEvent, joinedAt: string | undefined, now: Date): string {
+  // Someone who joined after the start never had the chance to reply.
   if (!event.myAnswer && joinedAt && isRsvpLocked(event.startsAt, new Date(joinedAt))) {
-    return 'You joined after answers closed.';
+    return 'Answers are closed.';
   }
   const reply = event.myAnswer ? `You said ${event.myAnswer}.` : 'You didn’t reply.';
   return hasEnded(event, now) ? reply : `Answers are closed. ${reply}`;

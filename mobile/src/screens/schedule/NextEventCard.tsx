@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
-import { hasEnded } from '@ripieno/core/rules/locks';
+import { hasEnded, isRsvpLocked } from '@ripieno/core/rules/locks';
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
 import { HeroCard, HeroOverline } from '../../components/HeroCard';
 import { IconText } from '../../components/IconText';
 import { Column } from '../../components/Stack';
@@ -14,6 +15,7 @@ import { useNow } from '../../hooks/useNow';
 import { openTab } from '../../navigation/rootNavigationRef';
 import { useClashes, useEvents } from '../../services/events';
 import { useMyGroups } from '../../services/groups';
+import { useTheme } from '../../theme/useTheme';
 import { OfflinePartsNote } from '../scores/OfflinePartsNote';
 import {
   describeCallTime,
@@ -42,6 +44,7 @@ function EventHero({
   now: Date;
 }): ReactNode {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const groups = useMyGroups().data;
   const clashes = useClashes().get(event.id);
   return (
@@ -70,6 +73,16 @@ function EventHero({
         </Column>
       </Touchable>
       <RsvpButtons event={event} isOnHero />
+      {group.role === 'manager' && isRsvpLocked(event.startsAt, now) && (
+        <Button
+          variant="secondary"
+          icon="checkmark-done"
+          label="Take attendance"
+          // The variant's translucent fill has too little contrast on the gradient.
+          style={{ backgroundColor: colors.onSolid }}
+          onPress={() => navigation.navigate('RollCall', { eventId: event.id })}
+        />
+      )}
       <OfflinePartsNote event={event} />
     </HeroCard>
   );
