@@ -73,11 +73,15 @@ test('a term runs from the series form to the attendance export', async ({
     server.clock.setTime('2027-01-12T22:00:00Z');
     await phone.goto('/schedule');
     await selectTab(phone, 'Past');
+    await expect(findText(phone, 'Attendance not taken')).toBeVisible();
     await pressButton(phone, /^Tue 12/i);
     await pressButton(phone, 'Take attendance');
     await pressButton(phone, 'Mark everyone present');
     await pressButton(phone, 'Done');
+    await expect(phone).not.toHaveURL(/attendance$/);
+    await expect(findText(phone, '2 of 2 marked')).toBeVisible();
     await pressButton(phone, 'Back');
+    await expect(findText(phone, '2 present')).toBeVisible();
   });
 
   await test.step('the export holds the member’s rate', async () => {

@@ -6,6 +6,7 @@ import type {
   MemberAttendance,
   MissedRehearsals,
   Period,
+  Tally,
 } from '@ripieno/core/contracts/attendance';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { shareDownload } from '../api/shareDownload';
@@ -27,6 +28,18 @@ export function useMemberAttendance(
 
 export function useAttendanceReport(groupId: string, period: Period): Resource<AttendanceReport> {
   return useApiQuery(endpoints.getAttendanceReport, { params: { groupId }, query: period });
+}
+
+/** The tallies of a group's marked events, by event id. A null `groupId` keeps the last result. */
+export function useEventTallies(groupId: string | null): Map<string, Tally> | undefined {
+  const { data, error } = useApiQuery(
+    endpoints.getAttendanceReport,
+    groupId ? { params: { groupId }, query: {} } : null,
+    { keepsPreviousData: true },
+  );
+  // Offline, a cached report lacks the marks that are still queued.
+  if (!data || error) return undefined;
+  return new Map(data.events.map(({ eventId, tally }) => [eventId, tally]));
 }
 
 export function useAttendanceGrid(groupId: string, eventIds: string[]): Resource<AttendanceGrid> {

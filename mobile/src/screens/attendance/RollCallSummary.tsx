@@ -11,7 +11,7 @@ import { MARK_STYLES } from './markStyles';
 
 interface RollCallSummaryProps {
   rollCall: RollCallState;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Until someone is marked, the badges are the legend of the four buttons. */

@@ -1,3 +1,4 @@
+import type { Tally } from '@ripieno/core/contracts/attendance';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import type { ReactNode } from 'react';
@@ -21,6 +22,8 @@ interface EventListProps extends ScheduleViewProps {
   events: ReturnType<typeof useEvents>;
   /** Consecutive events with the same heading form a section. */
   getHeading: (event: GroupEvent) => string;
+  /** The marks to summarize on an event's card. */
+  getTally?: (event: GroupEvent) => Tally | undefined;
   /** The heading of an empty list, which still offers `scopeAction`. */
   emptyHeading: string;
   empty: PlaceholderProps;
@@ -32,6 +35,7 @@ export function EventList({
   scopeAction,
   events,
   getHeading,
+  getTally,
   emptyHeading,
   empty,
   intro,
@@ -53,6 +57,7 @@ export function EventList({
             group={group}
             showsGroupName={groupId === null}
             clashes={clashes.get(event.id)}
+            tally={getTally?.(event)}
           />
         )}
       </>

@@ -1,11 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { Tally } from '@ripieno/core/contracts/attendance';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
+import { EMPTY_TALLY } from '@ripieno/core/rules/attendance';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import { formatDate } from '@ripieno/core/rules/wallClock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { useNow } from '../../hooks/useNow';
+import { useEventTallies } from '../../services/attendance';
 import { useEvents } from '../../services/events';
 import { spacing } from '../../theme/tokens';
 import { EventList, type ScheduleViewProps } from './EventList';
@@ -62,11 +65,24 @@ export function PastView(props: ScheduleViewProps): ReactNode {
   const endedEvents = mergeEvents(upcoming.data, past.data)
     .filter((event) => hasEnded(event, now))
     .reverse();
+  const { activeGroup } = props;
+  // Paused under other screens, or every tap of a roll call would refetch the report.
+  const isFocused = useIsFocused();
+  const tallies = useEventTallies(
+    isFocused && activeGroup.role === 'manager' ? activeGroup.id : null,
+  );
+
+  function getTally({ id, groupId, isCancelled }: GroupEvent): Tally | undefined {
+    if (!tallies || isCancelled || groupId !== activeGroup.id) return undefined;
+    return tallies.get(id) ?? EMPTY_TALLY;
+  }
+
   return (
     <EventList
       {...props}
       events={{ ...past, data: endedEvents.length > 0 ? endedEvents : past.data }}
       getHeading={(event) => getMonthHeading(event, now)}
+      getTally={getTally}
       emptyHeading="Earlier"
       empty={EMPTY_PAST}
       intro={<ScheduleShortcuts groupId={props.activeGroup.id} />}

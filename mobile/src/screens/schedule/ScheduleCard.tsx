@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Tally } from '@ripieno/core/contracts/attendance';
 import type { GroupEvent } from '@ripieno/core/contracts/events';
 import { isRsvpLocked } from '@ripieno/core/rules/locks';
 import { joinDetails } from '@ripieno/core/rules/text';
@@ -12,6 +13,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
+import { TallyNote } from '../attendance/TallyNote';
 import { summarizeAudience } from './audience';
 import { ClashBanner } from './ClashBanner';
 import type { EventProps } from './EventGate';
@@ -52,6 +54,7 @@ function EventFootnote({ event }: { event: GroupEvent }): ReactNode {
 interface ScheduleCardProps extends EventProps {
   showsGroupName: boolean;
   clashes: GroupEvent[] | undefined;
+  tally: Tally | undefined;
 }
 
 export const ScheduleCard = memo(function ScheduleCard({
@@ -59,6 +62,7 @@ export const ScheduleCard = memo(function ScheduleCard({
   group,
   showsGroupName,
   clashes,
+  tally,
 }: ScheduleCardProps): ReactNode {
   const navigation = useNavigation();
   const time = describeCallTime(event) ?? getWallTime(event.startsAt);
@@ -88,6 +92,7 @@ export const ScheduleCard = memo(function ScheduleCard({
         </Row>
       </Touchable>
       {clashes && <ClashBanner clashes={clashes} />}
+      {tally && <TallyNote tally={tally} />}
       <RsvpButtons event={event} />
       {!event.isCancelled && <EventFootnote event={event} />}
     </Card>

@@ -9,6 +9,7 @@ import { TwoPanes } from '../../../components/TwoPanes';
 import { useNow } from '../../../hooks/useNow';
 import { useClashes } from '../../../services/events';
 import { canTakeAttendance } from '../../../services/rollCall';
+import { EventAttendance } from '../../attendance/EventAttendance';
 import { ProgrammeCard } from '../../concerts/ProgrammeCard';
 import { MyPartsList } from '../../scores/MyPartsList';
 import { ClashBanner } from '../ClashBanner';
@@ -48,6 +49,7 @@ function EventOverview({ event, group }: EventProps): ReactNode {
     <>
       <EventHeadline event={event} group={group} />
       {clashes && <ClashBanner clashes={clashes} />}
+      {isManager && !event.isCancelled && <EventAttendance event={event} />}
       <EventDetails event={event} group={group} />
       {event.plan.length > 0 && <RehearsalPlan event={event} group={group} />}
       {performanceId && <ProgrammeCard performanceId={performanceId} />}
