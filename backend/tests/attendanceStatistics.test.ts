@@ -16,13 +16,15 @@ import { server } from './server';
 
 let group, oboist, cellist;
 beforeEach(async () => {
+  // 05:00 on 12 January in Seoul, where the date is ahead of UTC's.
+  server.clock.setTime('2027-01-11T20:00:00Z');
   group = await createGroup(server, { timeZone: 'Asia/Seoul' });
   oboist = await createMember(server, group, { displayName: '=1+1', part: 'Oboe' });
   cellist = await createMember(server, group, { displayName: '김민아', part: 'Cello' });
 });
 
 async function createMarkedEvent(oboistMark, cellistMark, input = {}) {
-  const event = await createEvent(server, group, input);
+  const event = await createEvent(server, group, { hoursFromNow: 1, ...input });
   await saveMarks(server, group, event.id, { [oboist.id]: oboistMark, [cellist.id]: cellistMark });
   return event;
 }
@@ -57,6 +59,7 @@ describe('a member’s record', () => {
   test('the trend follows the group’s calendar months', async () => {
     await createMarkedEvent('absent', 'present', buildTimes('2027-01-31', '23:00'));
     await createMarkedEvent('present', 'present', buildTimes('2027-02-01', '00:30'));
+    server.clock.setTime('2027-02-02T00:00:00Z');
     expect((await getRecord(oboist)).months).toEqual([
       { month: '2027-01-01', rate: 0, groupRate: 50 },
       { month: '2027-02-01', rate: 100, groupRate: 100 },
@@ -94,6 +97,16 @@ describe('the managers’ report', () => {
     expect(await getReport()).toEqual(expected);
   });
 
+  test('marks count only from the event’s day in the group’s time', async () => {
+    await createMarkedEvent('present', null, buildTimes('2027-01-12', '23:30'));
+    await createMarkedEvent('absent', null, buildTimes('2027-01-13', '00:00'));
+    expect((await getReport({ to: '2027-12-31' })).tally).toMatchObject({ present: 1, absent: 0 });
+    expect((await getRecord(oboist)).rate).toBe(100);
+
+    server.clock.setTime('2027-01-13T00:00:00+09:00');
+    expect((await getRecord(oboist)).rate).toBe(50);
+  });
+
   test('a cancelled event’s marks are left out', async () => {
     const event = await createMarkedEvent('absent', 'absent');
     await group.manager.call(endpoints.updateEvent, {
@@ -128,6 +141,7 @@ describe('the managers’ report', () => {
     await createMarkedEvent('present', null, buildTimes('2027-01-12', '00:00'));
     await createMarkedEvent('present', null, buildTimes('2027-01-13', '23:30'));
     await createMarkedEvent('absent', null, buildTimes('2027-01-14', '00:00'));
+    server.clock.setTime('2027-01-15T00:00:00Z');
     const { tally } = await getReport({ from: '2027-01-12', to: '2027-01-13' });
     expect(tally).toMatchObject({ present: 2, absent: 0 });
   });
@@ -182,6 +196,7 @@ describe('the export', () => {
   beforeEach(async () => {
     await createMarkedEvent('present', 'absent', buildTimes('2027-01-12'));
     await createMarkedEvent('absent', null, buildTimes('2027-01-19'));
+    server.clock.setTime('2027-01-20T00:00:00Z');
   });
 
   test('a member’s row holds their totals and their mark at each event', async () => {

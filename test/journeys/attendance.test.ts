@@ -16,8 +16,9 @@ import {
 
 let group, event, rollCallPath;
 test.beforeEach(async ({ server }) => {
+  server.clock.setTime('2027-01-11T12:00:00Z');
   group = await createGroup(server);
-  event = await createEvent(server, group);
+  event = await createEvent(server, group, { hoursFromNow: 6 });
   rollCallPath = `/events/${event.id}/attendance`;
 });
 
@@ -144,7 +145,7 @@ test.describe('a manager’s statistics', () => {
   test.beforeEach(async ({ server, openDevice }) => {
     const member = await createMember(server, group, { displayName: 'Zoë Young', part: 'Oboe' });
     const { performanceId } = await createEvent(server, group, { type: 'performance' });
-    for (const date of ['2099-07-07', '2099-07-14']) {
+    for (const date of ['2027-01-12', '2027-01-19']) {
       const { id } = await createEvent(server, group, {
         performanceId,
         startsAt: `${date}T19:30`,
@@ -153,13 +154,14 @@ test.describe('a manager’s statistics', () => {
       await saveRsvp(server, member, id, 'yes');
       await saveMarks(server, group, id, { [member.id]: 'absent', [group.manager.id]: 'present' });
     }
+    server.clock.setTime('2027-01-20T12:00:00Z');
     phone = await openDevice({ user: group.manager, path: `/groups/${group.id}/attendance` });
   });
 
   test('name who missed a concert’s rehearsals and who said yes without coming', async () => {
     await expect(phone.getByRole('button', { name: /Zoë Young.*Missed 2 of 2/ })).toBeVisible();
     await pressButton(phone, /Zoë Young.*2 times/);
-    await expect(findText(phone, 'Tue 14 Jul 2099 · said yes')).toBeVisible();
+    await expect(findText(phone, 'Tue 19 Jan 2027 · said yes')).toBeVisible();
   });
 
   test('sort members by rate, with their absences in view', async () => {
@@ -173,8 +175,8 @@ test.describe('a manager’s statistics', () => {
     await selectTab(phone, 'Grid');
     await expect(phone.getByRole('img', { name: 'Absent' })).toHaveCount(2);
     await selectOption(phone, 'Dates');
-    await fillField(phone, 'First day', '2099-07-08');
-    await fillField(phone, 'Last day', '2099-07-14');
+    await fillField(phone, 'First day', '2027-01-13');
+    await fillField(phone, 'Last day', '2027-01-19');
     await pressButton(phone, 'Show these dates');
     await expect(phone.getByRole('img', { name: 'Absent' })).toHaveCount(1);
   });

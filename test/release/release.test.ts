@@ -103,6 +103,7 @@ test('they add a rehearsal, answer it and take the roll', async () => {
   await selectOption(phone, 'Yes');
   await pressButton(phone, /First rehearsal/);
   await pressButton(phone, 'Take attendance');
+  await expect(findText(phone, 'Not counted until Tue 7 Jul.')).toBeVisible();
   await selectOption(phone, 'Present: Mina Kim');
 
   const [event] = (

@@ -86,7 +86,11 @@ export async function createFixture(server: TestServer) {
   const removedMember = await createMember(server, group, { part: 'Violin I' });
   const visitor = await createUser(server, { isNamePublic: true });
   const music = await createMusicRecords(server, group, member);
-  const rehearsal = await createEvent(server, group, { performanceId: music.draftConcert.id });
+  // Later today, so that answers are open and its marks count in the statistics.
+  const rehearsal = await createEvent(server, group, {
+    hoursFromNow: 6,
+    performanceId: music.draftConcert.id,
+  });
   await saveMarks(server, group, rehearsal.id, { [member.id]: 'absent' });
   const announcement = await sendAnnouncement(group, { parts: ['Violin I'] });
   await manager.call(endpoints.removeMember, { params: { ...params, userId: removedMember.id } });

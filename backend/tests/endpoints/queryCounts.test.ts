@@ -28,6 +28,7 @@ const { group, manager, member, secondMember, visitor, draftConcert, publicConce
 
 async function addGroupRows(player: TestUser, index: number): Promise<void> {
   const rehearsal = await createEvent(server, group, {
+    hoursFromNow: 6,
     performanceId: draftConcert.id,
     venue: `Hall ${index}`,
   });

@@ -4,7 +4,12 @@ import type { Context, Member } from '../../context';
 import { equalsAny } from '../../db/queries';
 import { attendance } from '../../db/schema/attendance';
 import { events, rsvps } from '../../db/schema/events';
-import { formatGroupTime, getGroupDayEnd, getGroupDayStart } from '../shared/groupTime';
+import {
+  formatGroupTime,
+  getGroupDate,
+  getGroupDayEnd,
+  getGroupDayStart,
+} from '../shared/groupTime';
 
 function countMark(mark: Mark): SQL<number> {
   return sql`count(*) filter (where ${attendance.mark} = ${mark})`.mapWith(Number);
@@ -35,9 +40,9 @@ export interface CountedEvent extends EventSummary {
   performanceId: string | null;
 }
 
-/** The events of `period` that the caller may see and that are not cancelled, newest first. */
+/** The events of `period`, up to today, that the caller may see and are not cancelled, newest first. */
 export async function listCountedEvents(
-  { db }: Context,
+  { db, clock }: Context,
   { groupId, timeZone, guestPerformanceId }: Member,
   { from, to }: Period,
 ): Promise<CountedEvent[]> {
@@ -49,6 +54,8 @@ export async function listCountedEvents(
       and(
         eq(events.groupId, groupId),
         not(events.isCancelled),
+        // Marks may be made ahead of an event, but they count only from its day.
+        lt(startsAt, getGroupDayEnd(getGroupDate(clock.now(), timeZone), timeZone)),
         from ? gte(startsAt, getGroupDayStart(from, timeZone)) : undefined,
         to ? lt(startsAt, getGroupDayEnd(to, timeZone)) : undefined,
         guestPerformanceId ? eq(performanceId, guestPerformanceId) : undefined,

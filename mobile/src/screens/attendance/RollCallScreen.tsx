@@ -2,7 +2,7 @@ import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { ATTENDANCE_EDIT_DAYS } from '@ripieno/core/rules/locks';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
-import { formatDate } from '@ripieno/core/rules/wallClock';
+import { formatDate, getWallDate } from '@ripieno/core/rules/wallClock';
 import { type ReactNode, useCallback, useState } from 'react';
 import { SearchField } from '../../components/fields/SearchField';
 import { ResourceGate } from '../../components/frames/DetailFrame';
@@ -10,6 +10,7 @@ import { ScreenFrame } from '../../components/frames/ScreenFrame';
 import { TitleBar } from '../../components/frames/TitleBar';
 import { IconText } from '../../components/IconText';
 import { RoundButton } from '../../components/RoundButton';
+import { useGroupToday } from '../../hooks/useGroupToday';
 import { useNow } from '../../hooks/useNow';
 import {
   canTakeAttendance,
@@ -37,6 +38,7 @@ function describeLock({ isCancelled }: GroupEvent): string {
 function EventRollCall({ event, group }: { event: GroupEvent; group: Group }): ReactNode {
   const resource = useRollCall(event.id);
   const isEditable = canTakeAttendance(event, group, useNow());
+  const isOnLaterDay = getWallDate(event.startsAt) > useGroupToday(group);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
@@ -68,6 +70,12 @@ function EventRollCall({ event, group }: { event: GroupEvent; group: Group }): R
         const summary = (
           <RollCallSummary rollCall={rollCall}>
             {!isEditable && <IconText icon="lock-closed-outline" text={describeLock(event)} />}
+            {isEditable && isOnLaterDay && (
+              <IconText
+                icon="calendar-outline"
+                text={`Not counted until ${formatDate(event.startsAt)}.`}
+              />
+            )}
           </RollCallSummary>
         );
         return (
