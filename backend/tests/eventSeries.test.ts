@@ -227,9 +227,16 @@ describe('changing a series', () => {
     await updateFollowing(events[1], MOVE_TO_WEDNESDAY);
     expect(await listEventNotifications(member)).toMatchObject([
       {
-        title: 'New time: Tutti rehearsal (3 dates)',
-        body: 'Wed 20 Jan · 19:00–21:00 · St Anne’s Hall · and 2 more dates until Wed 3 Feb',
+        title: 'New date: Tutti rehearsal (3 dates)',
+        body: 'Moved from Tue 19 Jan to Wed 20 Jan · 19:00–21:00 · St Anne’s Hall · and 2 more dates until Wed 3 Feb',
       },
+    ]);
+  });
+
+  test('a move within the day is announced as a new time', async () => {
+    await updateEvent(group, events[0].id, { startsAt: '2027-01-12T19:00' });
+    expect(await listEventNotifications(member)).toMatchObject([
+      { title: 'New time: Tutti rehearsal', body: 'Tue 12 Jan · 19:00–21:30 · St Anne’s Hall' },
     ]);
   });
 

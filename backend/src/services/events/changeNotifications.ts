@@ -4,7 +4,7 @@ import { formatDate, formatDateTime, getWallTime } from '@ripieno/core/rules/wal
 import type { Context, Member } from '../../context';
 import type { EventRow } from '../../db/schema/events';
 import { notifyUsers } from '../inbox/notifyUsers';
-import { formatGroupTime } from '../shared/groupTime';
+import { formatGroupTime, getGroupDate } from '../shared/groupTime';
 import { listCalledUserIds } from './audience';
 
 export interface EventEdit {
@@ -12,9 +12,16 @@ export interface EventEdit {
   after: EventRow;
 }
 
+/** The date that an event has moved from; null when it stays on its day. */
+function getPreviousDate({ before, after }: EventEdit, timeZone: string): string | null {
+  const date = getGroupDate(before.startsAt, timeZone);
+  return date === getGroupDate(after.startsAt, timeZone) ? null : date;
+}
+
 /** Null for an edit that causes no notification. */
 function describeEdit(
   { before, after }: EventEdit,
+  hasNewDate: boolean,
   isNewVenue: boolean | undefined,
 ): string | null {
   if (after.isCancelled) return before.isCancelled ? null : 'Cancelled';
@@ -24,21 +31,31 @@ function describeEdit(
     (field) => before[field]?.getTime() !== after[field]?.getTime(),
   );
   const hasNewVenue = isNewVenue ?? !isSameVenue(before.venue, after.venue);
+  if (hasNewDate) return hasNewVenue ? 'New date and venue' : 'New date';
   if (hasNewTime) return hasNewVenue ? 'New time and venue' : 'New time';
   return hasNewVenue ? 'New venue' : null;
+}
+
+interface EventNotification {
+  headline: string;
+  subjects: EventRow[];
+  userIds: string[];
+  /** The date that the first of `subjects` has moved from. */
+  previousDate?: string | null;
 }
 
 /** Sends one notification that describes the first of `subjects` and counts the others. */
 async function notifyAboutEvents(
   transaction: Context,
   editor: Member,
-  { headline, subjects, userIds }: { headline: string; subjects: EventRow[]; userIds: string[] },
+  { headline, subjects, userIds, previousDate }: EventNotification,
 ): Promise<void> {
   const [firstEvent, ...otherEvents] = subjects;
   if (!firstEvent) return;
   const lastEvent = otherEvents.at(-1);
   // A banner or an inbox row truncates the body, so the title holds the count.
   const countSuffix = lastEvent ? ` (${subjects.length} dates)` : '';
+  const movePrefix = previousDate ? `Moved from ${formatDate(previousDate)} to ` : '';
   const formatInstant = (instant: Date): string => formatGroupTime(instant, editor.timeZone);
   await notifyUsers(
     transaction,
@@ -48,7 +65,7 @@ async function notifyAboutEvents(
       groupId: firstEvent.groupId,
       title: `${headline}: ${firstEvent.title}${countSuffix}`,
       body: joinDetails(
-        `${formatDateTime(formatInstant(firstEvent.startsAt))}–${getWallTime(formatInstant(firstEvent.endsAt))}`,
+        `${movePrefix}${formatDateTime(formatInstant(firstEvent.startsAt))}–${getWallTime(formatInstant(firstEvent.endsAt))}`,
         firstEvent.callAt && `call ${getWallTime(formatInstant(firstEvent.callAt))}`,
         firstEvent.venue,
         lastEvent &&
@@ -86,8 +103,9 @@ export async function notifyEventEdits(
     // `isNewVenue` refers to the first event's previous venue, which a later event may not share.
     const venueChangeOverride =
       edit.before.venue === edits[0]?.before.venue ? isNewVenue : undefined;
-    const headline = describeEdit(edit, venueChangeOverride);
-    return headline ? [{ headline, event: edit.after }] : [];
+    const previousDate = getPreviousDate(edit, editor.timeZone);
+    const headline = describeEdit(edit, previousDate !== null, venueChangeOverride);
+    return headline ? [{ headline, previousDate, event: edit.after }] : [];
   });
 
   const calledIds = await listCalledUserIds(transaction, ...edits.map(({ after }) => after.id));
@@ -108,6 +126,7 @@ export async function notifyEventEdits(
   const affectedIds = await listCalledUserIds(transaction, ...changes.map(({ event }) => event.id));
   await notifyAboutEvents(transaction, editor, {
     headline: changes[0].headline,
+    previousDate: changes[0].previousDate,
     subjects: changes.map(({ event }) => event),
     userIds: affectedIds.filter((userId) => !addedIds.includes(userId)),
   });
