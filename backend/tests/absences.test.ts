@@ -5,8 +5,14 @@ import {
   listUpcomingEvents,
   updateEvent,
 } from '@ripieno/test/support/events';
-import { createEvent, createGroup, createMember, saveRsvp } from '@ripieno/test/support/factories';
-import { beforeEach, expect, test } from 'vitest';
+import {
+  createEditStamp,
+  createEvent,
+  createGroup,
+  createMember,
+  saveRsvp,
+} from '@ripieno/test/support/factories';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { server } from './server';
 
 let group, member;
@@ -89,6 +95,48 @@ test('a later answer overrides the absence, also after the event is edited', asy
   await saveRsvp(server, member, events[1].id, 'yes');
   await updateEvent(group, events[1].id, { title: 'Tutti' });
   expect(await listAnswers()).toEqual([null, 'yes', 'no', null]);
+});
+
+describe('answers given before an absence, in any order of arrival', () => {
+  let eventId, absence, writes;
+  beforeEach(async () => {
+    eventId = (await createSeries(group))[1].id;
+    const queueAnswer = (reply) => {
+      const body = { ...reply, ...createEditStamp(server) };
+      return () => member.call(endpoints.saveRsvp, { params: { eventId }, body });
+    };
+    writes = {
+      no: queueAnswer({ answer: 'no', reason: 'Night shift' }),
+      laterYes: queueAnswer({ answer: 'yes' }),
+      lastNo: queueAnswer({ answer: 'no', reason: 'Exam' }),
+      absence: async () => (absence = await createAbsence({ reason: 'Skiing' })),
+    };
+  });
+
+  test.each([
+    ['laterYes', 'lastNo', 'absence'],
+    ['lastNo', 'absence', 'laterYes'],
+    ['laterYes', 'absence', 'lastNo'],
+    ['absence', 'lastNo', 'laterYes'],
+  ])('%s, %s, %s: the member’s own no outlives the absence', async (...order) => {
+    for (const name of order) await writes[name]();
+    await deleteAbsence(absence);
+    expect(await getEvent(member, eventId)).toMatchObject({ myAnswer: 'no', myReason: 'Exam' });
+  });
+
+  test.each([
+    ['no', 'absence', 'laterYes'],
+    ['laterYes', 'absence', 'no'],
+    ['absence', 'no', 'laterYes'],
+    ['absence', 'laterYes', 'no'],
+  ])('%s, %s, %s: the absence replaces the yes', async (...order) => {
+    for (const name of order) await writes[name]();
+    expect(await getEvent(member, eventId)).toMatchObject({
+      myAnswer: 'no',
+      myReason: 'Skiing',
+      rsvpCounts: { yes: 0, no: 1 },
+    });
+  });
 });
 
 test('events that move out of or into an absence are answered by their new date', async () => {

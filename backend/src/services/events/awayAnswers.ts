@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { equalsAny, isLaterEdit } from '../../db/queries';
+import { equalsAny } from '../../db/queries';
 import { absences, events, rsvps } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { getGroupDate } from '../shared/groupTime';
@@ -8,8 +8,10 @@ import { isCalledToEvent } from './audience';
 
 /**
  * Makes the stored answers agree with the absences: writes a "no" for each called member who is
- * away, and withdraws those that no absence covers any more. The "no" is dated when the absence
- * was entered, so an answer given after that wins. The caller must hold the events' row locks.
+ * away, and withdraws those that no absence covers any more. The member's own "no" stays, as does
+ * any answer given after the absence was entered. A row keeps the edit stamp of the answer that it
+ * replaces, so queued answers still compete only with each other. The caller must hold the events'
+ * row locks.
  */
 export async function applyAbsences(
   { db, clock }: Context,
@@ -35,9 +37,10 @@ export async function applyAbsences(
         and (${rsvps.eventId}, ${rsvps.userId}) not in (select event_id, user_id from away)
     )
     insert into ${rsvps} (event_id, user_id, answer, reason, is_away, edited_at, client_id)
-    select event_id, user_id, 'no', coalesce(nullif(reason, ''), 'Away'), true, created_at, ''
-    from away
+    select event_id, user_id, 'no', coalesce(nullif(away.reason, ''), 'Away'), true, 'epoch', ''
+    from away left join ${rsvps} using (event_id, user_id)
+    where ${rsvps.answer} is null or ${rsvps.isAway}
+      or (${rsvps.answer} <> 'no' and ${rsvps.editedAt} < away.created_at)
     on conflict (event_id, user_id) do update
-    set (answer, reason, is_away, edited_at, client_id) = ('no', excluded.reason, true, excluded.edited_at, '')
-    where ${rsvps.isAway} or ${isLaterEdit(rsvps)}`);
+    set (answer, reason, is_away) = ('no', excluded.reason, true)`);
 }

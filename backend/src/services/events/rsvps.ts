@@ -1,16 +1,17 @@
 import type { RsvpAnswer, RsvpInput, RsvpResult } from '@ripieno/core/contracts/events';
 import { isRsvpLocked } from '@ripieno/core/rules/locks';
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { type Context, type Member, runTransaction } from '../../context';
 import { definePreparedQuery, isLaterEdit } from '../../db/queries';
-import { type EventRow, events, rsvps } from '../../db/schema/events';
+import { absences, type EventRow, events, rsvps } from '../../db/schema/events';
 import { memberships } from '../../db/schema/memberships';
 import { NotFoundError, RuleError } from '../../errors';
 import { sendBroadcasts } from '../../realtime/broadcast';
 import { capEditTime, claimClientId } from '../shared/operations';
 import { canSeeEvent, isCalledToEvent } from './audience';
+import { applyAbsences } from './awayAnswers';
 import { getEvent } from './readEvents';
-import { storedCounts, toRsvpCounts } from './rsvpCounts';
+import { refreshRsvpCounts, storedCounts, toRsvpCounts } from './rsvpCounts';
 
 export function assertAnswersOpen(
   { startsAt, isCancelled }: Pick<EventRow, 'startsAt' | 'isCancelled'>,
@@ -63,6 +64,12 @@ const getAnswerQuery = definePreparedQuery((db) => {
   // A statement does not see its own insert, so `rsvps` still holds the previous answer here.
   const adjustCount = (column: SQLWrapper, answer: RsvpAnswer): SQL =>
     sql`${column} + (${saved.answer} = ${answer})::int - (${rsvps.answer} is not distinct from ${answer})::int`;
+  const laterAbsences = db
+    .select({ id: absences.id })
+    .from(absences)
+    .where(
+      and(eq(absences.userId, sql.placeholder('userId')), gt(absences.createdAt, edit.editedAt)),
+    );
   return db
     .with(saved)
     .update(events)
@@ -78,7 +85,7 @@ const getAnswerQuery = definePreparedQuery((db) => {
       and(eq(rsvps.eventId, sql.placeholder('eventId')), eq(rsvps.userId, saved.userId)),
     )
     .where(and(eq(events.id, sql.placeholder('eventId')), isCalledToEvent))
-    .returning({ counts: storedCounts })
+    .returning({ counts: storedCounts, hasLaterAbsence: exists(laterAbsences).mapWith(Boolean) })
     .prepare('save_rsvp');
 });
 
@@ -88,7 +95,7 @@ export function saveRsvp(
   eventId: string,
   input: RsvpInput,
 ): Promise<RsvpResult> {
-  const { userId, groupId } = caller;
+  const { userId, groupId, timeZone } = caller;
   return runTransaction(context, async (transaction) => {
     const isNew = await claimClientId(transaction, userId, input.clientId);
     if (!isNew) return getEvent(transaction, caller, eventId);
@@ -98,14 +105,25 @@ export function saveRsvp(
     assertAnswersOpen(event, context.clock.now());
     if (!event.isCalled) throw new RuleError('not_called', 'You aren’t called to this event.');
 
-    const myAnswer = input.answer;
-    const myReason = myAnswer === 'yes' ? '' : (input.reason ?? '');
+    const reason = input.answer === 'yes' ? '' : (input.reason ?? '');
     const editedAt = capEditTime(context, input.editedAt);
-    const values = { ...input, userId, eventId, reason: myReason, editedAt };
+    const values = { ...input, userId, eventId, reason, editedAt };
     const [saved] = await getAnswerQuery(transaction.db).execute(values);
     if (!saved) return getEvent(transaction, caller, eventId);
 
-    const rsvpCounts = toRsvpCounts(saved.counts);
+    let result: RsvpResult = {
+      rsvpCounts: toRsvpCounts(saved.counts),
+      myAnswer: input.answer,
+      myReason: reason,
+    };
+    // A queued answer can arrive after an absence that would have replaced it.
+    if (saved.hasLaterAbsence) {
+      await applyAbsences(transaction, [{ id: eventId, startsAt: event.startsAt, timeZone }]);
+      await refreshRsvpCounts(transaction, [eventId]);
+      result = await getEvent(transaction, caller, eventId);
+    }
+
+    const { rsvpCounts, myAnswer, myReason } = result;
     await sendBroadcasts(
       transaction,
       {
@@ -116,6 +134,6 @@ export function saveRsvp(
       },
       { kind: 'user', userId, message: { type: 'myAnswer', eventId, myAnswer, myReason } },
     );
-    return { rsvpCounts, myAnswer, myReason };
+    return result;
   });
 }
