@@ -1,6 +1,6 @@
 import { endpoints } from '@ripieno/core';
 import { createSeries, getEvent } from '../support/events';
-import { createEvent, createGroup, createMember } from '../support/factories';
+import { createEvent, createGroup, createMember, saveRsvp } from '../support/factories';
 import {
   expect,
   fillField,
@@ -39,12 +39,18 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
     await expect(findText(phone, 'Reply today')).toBeVisible();
   });
 
-  test(`time away entered in ${timezoneId} answers the group’s dates`, async ({ openDevice }) => {
+  test(`time away entered in ${timezoneId} answers the group’s dates`, async ({
+    server,
+    openDevice,
+  }) => {
+    await saveRsvp(server, member, events[1].id, 'yes');
+    server.clock.advanceTime({ minutes: 1 });
     const phone = await openDevice({ user: member, path: '/schedule', timezoneId });
     await pressButton(phone, 'I’m away');
     await pressButton(phone, 'Add dates');
     await fillField(phone, 'First day', '2027-01-12');
     await fillField(phone, 'Last day', '2027-01-19');
+    await expect(findText(phone, 'This replaces your yes for Tue 19 Jan.')).toBeVisible();
     await pressButton(phone, 'Save dates');
     await expect(findText(phone, 'Tue 12 Jan to Tue 19 Jan 2027')).toBeVisible();
     await pressButton(phone, 'Back');

@@ -1,3 +1,4 @@
+import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { Group } from '@ripieno/core/contracts/groups';
 import { type Absence, absenceInputSchema } from '@ripieno/core/contracts/replies';
 import { formatCount, joinDetails } from '@ripieno/core/rules/text';
@@ -20,6 +21,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createAbsence, deleteAbsence, useAbsences } from '../../services/absences';
 import { useEvents } from '../../services/events';
 import { useMyGroups } from '../../services/groups';
+import { summarizeList } from '../concerts/labels';
 
 function describeDates({ startsOn, endsOn }: Absence): string {
   const lastDay = formatDate(endsOn, 'EEE d MMM yyyy');
@@ -35,12 +37,12 @@ async function confirmRemoval(absence: Absence): Promise<void> {
   if (isConfirmed) await deleteAbsence(absence.id);
 }
 
-function useCoveredEventCount({ startsOn = '', endsOn = '', groupId }: Partial<Absence>): number {
+function useCoveredEvents({ startsOn = '', endsOn = '', groupId }: Partial<Absence>): GroupEvent[] {
   const events = useEvents(groupId ?? null, 'upcoming').data ?? [];
   return events.filter(({ isCalled, isCancelled, startsAt }) => {
     const date = getWallDate(startsAt);
     return isCalled && !isCancelled && startsOn !== '' && date >= startsOn && date <= endsOn;
-  }).length;
+  });
 }
 
 function AbsenceSheet({ groups, onClose }: { groups: Group[]; onClose: () => void }): ReactNode {
@@ -49,7 +51,10 @@ function AbsenceSheet({ groups, onClose }: { groups: Group[]; onClose: () => voi
     defaultValues: { startsOn: '', endsOn: '', reason: '', groupId: null },
     onSubmit: (input) => createAbsence(input).then(onClose),
   });
-  const eventCount = useCoveredEventCount(form.values);
+  const events = useCoveredEvents(form.values);
+  const yesDates = events
+    .filter(({ myAnswer }) => myAnswer === 'yes')
+    .map(({ startsAt }) => formatDate(startsAt));
   const groupOptions = [
     { value: null, label: 'All my groups' },
     ...groups.map(({ id, name }) => ({ value: id, label: name })),
@@ -71,10 +76,17 @@ function AbsenceSheet({ groups, onClose }: { groups: Group[]; onClose: () => voi
       {groups.length > 1 && (
         <ChoiceField label="Away from" options={groupOptions} {...form.bindField('groupId')} />
       )}
-      {eventCount > 0 && (
+      {events.length > 0 && (
         <Banner
           icon="information-circle-outline"
-          message={`This answers no to ${formatCount(eventCount, 'event')}, and to any added later.`}
+          message={`This answers no to ${formatCount(events.length, 'event')}, and to any added later.`}
+        />
+      )}
+      {yesDates.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          message={`This replaces your yes for ${summarizeList(yesDates)}.`}
         />
       )}
     </FormSheet>
@@ -90,7 +102,7 @@ function AbsenceCard({ absence, groups }: { absence: Absence; groups: Group[] })
         subtitle={joinDetails(
           absence.reason,
           groups.find(({ id }) => id === absence.groupId)?.name,
-          formatCount(useCoveredEventCount(absence), 'event'),
+          formatCount(useCoveredEvents(absence).length, 'event'),
         )}
         accessory={
           <RoundButton
