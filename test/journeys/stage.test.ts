@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { endpoints } from '@ripieno/core';
 import { PHONE_VIEWPORT } from '../support/browser';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
-import { createGroup, createMember } from '../support/factories';
+import { createGroup, createMember, saveRsvp } from '../support/factories';
 import { expect, fillField, findText, pressButton, selectOption, test } from '../support/journey';
 import { readPdfText } from '../support/pdfText';
 import { createPointers, dragPointer, slidePointer, tapPointer } from '../support/pointers';
@@ -259,4 +259,14 @@ test('a member finds their desk and taps a seat to see who has it', async ({ ope
   await expect(findText(page.getByRole('dialog'), 'AUDIENCE')).toBeVisible();
   await tapPointer((await createPointers(page)).finger, await getSeatPosition(page, 'Omar Aziz'));
   await expect(findText(page.getByRole('dialog'), 'Omar Aziz')).toBeVisible();
+});
+
+test('a member’s seat follows their answer', async ({ server, openDevice }) => {
+  const member = members['Mina Kim'];
+  const page = await openDevice({ user: member, path: `/concerts/${concert.id}` });
+  await expect(findText(page, 'Violin II · desk 2, outside')).toBeVisible();
+  await saveRsvp(server, member, concert.eventId, 'no');
+  await expect(findText(page, 'You said no to this concert')).toBeVisible();
+  await selectOption(page, 'Yes');
+  await expect(findText(page, 'Violin II · desk 2, outside')).toBeVisible();
 });

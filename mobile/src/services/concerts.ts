@@ -6,11 +6,14 @@ import type {
   ConcertSummary,
   ConcertUpdate,
 } from '@ripieno/core/contracts/concerts';
+import type { RsvpAnswer } from '@ripieno/core/contracts/events';
 import type { NewProgrammeItem, ProgrammeItemUpdate } from '@ripieno/core/contracts/programmes';
 import { useMemo } from 'react';
 import { shareDownload } from '../api/shareDownload';
 import { sendWrite } from '../offline/directWrites';
 import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
+import { updateCachedResponses } from '../offline/queryClient';
+import { useSessionStore } from '../stores/session';
 
 export function useConcerts(
   groupId: string,
@@ -36,6 +39,18 @@ export function useLiveConcert(performanceId: string): Resource<Concert> {
     [concert.data, players],
   );
   return { ...concert, data };
+}
+
+/** A concert holds its own copy of the user's answer, from which their seat is derived. */
+export function patchCachedConcertAnswer(eventId: string, answer: RsvpAnswer | null): void {
+  const userId = useSessionStore.getState().credentials?.userId;
+  updateCachedResponses(endpoints.getConcert, {}, (concert) => {
+    if (concert.eventId !== eventId) return concert;
+    const players = concert.players.map((player) =>
+      player.userId === userId ? { ...player, answer } : player,
+    );
+    return { ...concert, players };
+  });
 }
 
 export function createConcert(groupId: string, body: ConcertInput): Promise<Concert> {

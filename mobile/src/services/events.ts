@@ -21,6 +21,7 @@ import { type Resource, useApiPages, useApiQuery } from '../offline/queries';
 import { listCachedResponses, updateCachedResponses } from '../offline/queryClient';
 import { usePendingInputs } from '../offline/queueStore';
 import { enqueueWrite, type WriteHandler } from '../offline/writeQueue';
+import { patchCachedConcertAnswer } from './concerts';
 
 type Reply = Pick<RsvpInput, 'answer' | 'reason'>;
 
@@ -108,7 +109,10 @@ export function saveRsvp(event: GroupEvent, answer: RsvpAnswer, reason = ''): vo
 
 export const rsvpWriteHandler: WriteHandler<typeof endpoints.saveRsvp> = {
   endpoint: endpoints.saveRsvp,
-  applyResult: ({ params }, result) => patchCachedEvent(params.eventId, result),
+  applyResult({ params }, result) {
+    patchCachedEvent(params.eventId, result);
+    patchCachedConcertAnswer(params.eventId, result.myAnswer);
+  },
 };
 
 export function createEvent(groupId: string, body: EventInput): Promise<GroupEvent> {

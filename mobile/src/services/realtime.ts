@@ -8,6 +8,7 @@ import { resumeQueue } from '../offline/writeQueue';
 import type { PushGateway } from '../ports/pushGateway';
 import { setOnline } from '../stores/connection';
 import { useSessionStore } from '../stores/session';
+import { patchCachedConcertAnswer } from './concerts';
 import { patchCachedEvent } from './events';
 import { handleInkMessage, syncInk } from './inkSync';
 import { deliverOnce } from './pushDelivery';
@@ -35,6 +36,7 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
       return;
     case 'myAnswer':
       patchCachedEvent(message.eventId, { myAnswer: message.myAnswer, myReason: message.myReason });
+      patchCachedConcertAnswer(message.eventId, message.myAnswer);
       return;
     case 'marks':
       mergeCachedMarks(message.eventId, message.marks);

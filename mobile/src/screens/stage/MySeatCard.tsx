@@ -13,6 +13,15 @@ import { StageDrawing } from './canvas/StageDrawing';
 import { useStageCanvas } from './canvas/useStageCanvas';
 import { type PlanProps, PlanSheet } from './PlanSheet';
 
+const UNSEATED_TEXTS = {
+  title: 'You’re not on the plan',
+  detail: 'If you’re playing, ask a manager for a seat.',
+};
+const DECLINED_TEXTS = {
+  title: 'You said no to this concert',
+  detail: 'If you can come after all, change your answer.',
+};
+
 /** A still picture, so that the page scrolls over it. Every seat but the user's desk is faded. */
 function PlanPreview({ plan, seats, mySeat }: PlanProps): ReactNode {
   const { scene, viewport } = useStageCanvas(plan, seats);
@@ -54,18 +63,21 @@ export function MySeatCard({ concert }: { concert: Concert }): ReactNode {
   if (!plan || seats.length === 0) return null;
 
   const mySeat = seats.find((seat) => seat.userId === userId && seat.name !== '');
-  const detail = mySeat
-    ? describeNeighbours(mySeat, seats)
-    : 'If you’re playing, ask a manager for a seat.';
+  const myAnswer = concert.players.find((player) => player.userId === userId)?.answer;
+  const noSeatTexts = myAnswer === 'no' ? DECLINED_TEXTS : UNSEATED_TEXTS;
+  const { title, detail } = mySeat
+    ? {
+        title: describeSeat(mySeat) || 'Ringed on the plan',
+        detail: describeNeighbours(mySeat, seats),
+      }
+    : noSeatTexts;
   return (
     <Card>
       <Column gap="none">
         <Text variant="overline" color="accent" role="heading">
           Your seat
         </Text>
-        <Text variant="subtitle">
-          {mySeat ? describeSeat(mySeat) || 'Ringed on the plan' : 'You’re not on the plan'}
-        </Text>
+        <Text variant="subtitle">{title}</Text>
         {detail && (
           <Text variant="detail" color="secondary">
             {detail}
