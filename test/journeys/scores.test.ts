@@ -70,6 +70,11 @@ test('a concert’s part downloads ahead and opens offline', async ({ server, op
   await page.setOffline(true);
   await pressButton(page, /^Your part is ready offline/);
   await expect(findFirstPage(page)).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await selectTab(page, 'All parts');
+  await pressButton(page, /^Nocturne/);
+  await expect(page.getByRole('button', { name: /^Violin I.*Ready offline/ })).toBeVisible();
 });
 
 test('a recently opened part opens after a restart without the server', async ({

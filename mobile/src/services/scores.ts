@@ -3,6 +3,7 @@ import type { GroupEvent } from '@ripieno/core/contracts/events';
 import type { MyScores, MyWork, PartScore, PartScoreSummary } from '@ripieno/core/contracts/scores';
 import { hasEnded } from '@ripieno/core/rules/locks';
 import { useMemo } from 'react';
+import { UnreachableError } from '../api/errors';
 import { type Resource, useApiQuery } from '../offline/queries';
 
 /** The works of one event: the listed works or, without any, a whole programme. */
@@ -24,6 +25,21 @@ export function usePartScore(partScoreId: string): Resource<PartScore> {
 /** The works of the member's usual part, then those of each programme; a work may recur. */
 export function listMyWorks({ works, programmes }: MyScores): MyWork[] {
   return [...works, ...programmes.flatMap((programme) => programme.works)];
+}
+
+/** The member's own scores of a work while `workScores` is unreachable and uncached; else empty. */
+export function useFallbackScores(
+  groupId: string,
+  workId: string,
+  workScores: Resource<PartScoreSummary[]>,
+): PartScoreSummary[] {
+  const myScores = useMyScores(groupId).data;
+  const isUnreachable = !workScores.data && workScores.error instanceof UnreachableError;
+  if (!myScores || !isUnreachable) return [];
+  const scores = listMyWorks(myScores)
+    .filter(({ id }) => id === workId)
+    .flatMap((work) => work.scores);
+  return [...new Map(scores.map((score) => [score.id, score])).values()];
 }
 
 /** In playing order. Within a programme, the member's chair takes precedence over their part. */

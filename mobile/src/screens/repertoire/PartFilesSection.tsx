@@ -8,9 +8,9 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
-import { ResourceView } from '../../components/states/ResourceView';
 import { Text } from '../../components/Text';
 import { usePartScores } from '../../services/library';
+import { WorkScoresView } from '../scores/WorkScoresView';
 
 export function listPartsWithFiles(
   group: Group,
@@ -42,7 +42,7 @@ export function PartFilesSection({
           onPress: () => navigation.navigate('WorkFiles', { groupId: group.id, workId }),
         }}
       />
-      <ResourceView resource={resource} skeletonCardCount={1}>
+      <WorkScoresView group={group} workId={workId} resource={resource} skeletonCardCount={1}>
         {(scores) => {
           const partsWithFiles = listPartsWithFiles(group, scores, workId);
           const missingNames = scoredNames.filter(
@@ -69,7 +69,7 @@ export function PartFilesSection({
             </Card>
           );
         }}
-      </ResourceView>
+      </WorkScoresView>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
-import { DetailFrame } from '../../components/frames/DetailFrame';
+import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { showToast } from '../../components/overlays/toast';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -19,6 +19,7 @@ import { listMissingParts } from './coverage';
 import { DraftList } from './DraftList';
 import { DropZone } from './DropZone';
 import { ManagedScoreList, RemovedScoreList } from './ManagedScoreList';
+import { WorkScoresView } from './WorkScoresView';
 import { WorkTitleBar } from './WorkTitleBar';
 
 function UploadButton({ uploads }: { uploads: UploadDrafts }): ReactNode {
@@ -104,16 +105,18 @@ export function WorkFilesEditor({ group, workId }: { group: Group; workId: strin
   }
 
   return (
-    <DetailFrame
+    <ScrollFrame
       header={<WorkTitleBar groupId={group.id} workId={workId} work={work} />}
       footer={
         uploads.readyDrafts.length + uploads.uploadingCount > 0 && (
           <UploadButton uploads={uploads} />
         )
       }
-      resource={scores}
+      onRefresh={scores.refetch}
     >
-      {renderContent}
-    </DetailFrame>
+      <WorkScoresView group={group} workId={workId} resource={scores}>
+        {renderContent}
+      </WorkScoresView>
+    </ScrollFrame>
   );
 }
