@@ -83,6 +83,7 @@ test('a swipe turns the page', async ({ openDevice }) => {
 test('a tap in the middle hides the controls without moving the page', async ({ openDevice }) => {
   const tablet = await openReader(openDevice, LANDSCAPE_TABLET);
   const pageBox = await waitForScorePage(tablet, 1);
+  await expect(tablet.getByRole('button', { name: 'Full screen' })).toBeVisible();
   await tapPointer((await createPointers(tablet)).finger, [590, 400]);
   await expect(tablet.getByRole('button', { name: 'Mark' })).toBeHidden();
   expect(await waitForScorePage(tablet, 1)).toEqual(pageBox);

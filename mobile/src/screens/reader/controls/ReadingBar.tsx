@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsWideWindow } from '../../../hooks/useLayout';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../theme/tokens';
 import { defineStyles } from '../../../theme/useTheme';
 import type { Paging } from '../viewport/usePaging';
@@ -43,13 +44,15 @@ export function ReadingBar({
   onMark,
   onFullScreen,
 }: ReadingBarProps): ReactNode {
+  // An upright phone has no room for the longer label.
+  const fullScreenLabel = useIsWideWindow() ? 'Full screen' : 'Read';
   return (
     <ToolbarFrame maxWidth={460}>
       <Row gap="xs">
         <TurnButton paging={paging} direction={-1} />
         <BarAction label="Pages" icon="grid-outline" onPress={onOpenPages} />
         <BarAction label="View" icon="options-outline" onPress={onOpenView} />
-        <BarAction label="Read" icon="expand-outline" onPress={onFullScreen} />
+        <BarAction label={fullScreenLabel} icon="expand-outline" onPress={onFullScreen} />
         <BarAction label="Mark" icon="pencil" onPress={onMark} isPrimary />
         <TurnButton paging={paging} direction={1} />
       </Row>
