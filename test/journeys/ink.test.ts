@@ -126,6 +126,27 @@ test('queued ink on page 6 outlives a four-page file and returns with a six-page
   expect(await listSavedStrokes(6)).toHaveLength(1);
 });
 
+test('the notice of a shorter file stays dismissed until the next file', async ({
+  server,
+  openDevice,
+}) => {
+  await saveInkEdit(server, member, { partScoreId: score.id, page: 6 }, { add: [buildStroke()] });
+  await replaceFile(4);
+  const phone = await openDevice({ user: member, path: `/scores/${score.id}` });
+  const notice = findText(phone, 'The new file is shorter');
+  await pressButton(phone, 'Dismiss');
+  await expect(notice).toBeHidden();
+
+  await phone.reload();
+  await pressButton(phone, 'Pages');
+  await expect(findText(phone, 'Marked in an earlier file')).toBeVisible();
+  await pressButton(phone, 'Close');
+  await expect(notice).toBeHidden();
+
+  await replaceFile(3);
+  await expect(notice).toBeVisible();
+});
+
 test('a palm that lands before the pen neither draws nor moves the page', async ({
   openDevice,
 }) => {

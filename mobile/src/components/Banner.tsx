@@ -14,9 +14,16 @@ export interface BannerProps {
   /** `onSolid` is the dark bar of toasts and the offline indicator. */
   tone?: Tone | 'onSolid';
   action?: ButtonAction;
+  onDismiss?: () => void;
 }
 
-export function Banner({ icon, message, tone = 'accent', action }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  message,
+  tone = 'accent',
+  action,
+  onDismiss,
+}: BannerProps): ReactNode {
   const { colors, tones } = useTheme();
   const backgroundColor = tone === 'onSolid' ? colors.snackbar : tones[tone].tint;
   // The edge separates the accent tint from the backdrop, which has nearly the same colour.
@@ -34,6 +41,11 @@ export function Banner({ icon, message, tone = 'accent', action }: BannerProps):
           </Text>
         </Touchable>
       )}
+      {onDismiss && (
+        <Touchable aria-label="Dismiss" onPress={onDismiss} style={[styles.action, styles.dismiss]}>
+          <Icon name="close" size={20} color={tone} />
+        </Touchable>
+      )}
     </Row>
   );
 }
@@ -47,4 +59,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // The touch target takes up the gap and the padding beside it.
+  dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

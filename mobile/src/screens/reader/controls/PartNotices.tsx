@@ -2,6 +2,7 @@ import { formatCount } from '@ripieno/core/rules/text';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { useMarkedPages } from '../../../services/ink';
+import { useShorterFileNotice } from '../../../services/shorterFileNotices';
 import { isShowingEarlierFile, type OpenPart, type ReaderPage } from '../readerPages';
 
 interface PartNoticesProps {
@@ -14,6 +15,7 @@ export function PartNotices({ page: { part, page }, onOpenPage }: PartNoticesPro
   const { score, file } = part;
   const orphanedPages = useMarkedPages(score.id, score.pageCount + 1);
   const [firstOrphanedPage] = orphanedPages;
+  const { isDismissed, dismissNotice } = useShorterFileNotice(score);
 
   if (file.data?.isOutdated) {
     return (
@@ -38,7 +40,7 @@ export function PartNotices({ page: { part, page }, onOpenPage }: PartNoticesPro
       />
     );
   }
-  if (firstOrphanedPage === undefined) return null;
+  if (firstOrphanedPage === undefined || isDismissed) return null;
   const pagesText =
     orphanedPages.length === 1
       ? `page ${firstOrphanedPage}`
@@ -49,6 +51,7 @@ export function PartNotices({ page: { part, page }, onOpenPage }: PartNoticesPro
       icon="flag-outline"
       message={`The new file is shorter. Your marks on ${pagesText} of the earlier one are kept.`}
       action={{ label: 'Show', onPress: () => onOpenPage(part, firstOrphanedPage) }}
+      onDismiss={dismissNotice}
     />
   );
 }
