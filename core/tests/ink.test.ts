@@ -4,6 +4,7 @@ import { findTouchedStrokes } from '../src/ink/eraser';
 import { getInkSize } from '../src/ink/geometry';
 import { getInkShape } from '../src/ink/shapes';
 import { STAMP_NAMES } from '../src/ink/stamps';
+import { fitTextToPage } from '../src/ink/textMarks';
 
 const INK_SIZE = { width: 1000, height: 2000 };
 
@@ -59,6 +60,26 @@ describe('getInkShape', () => {
     for (const [x, y] of listPathPoints({ ...buildLine(stamp, [0.5, 0.5]), stamp, width: 20 })) {
       expect(Math.hypot(x - 500, y - 1000)).toBeLessThan(20);
     }
+  });
+});
+
+describe('fitTextToPage', () => {
+  const fitText = (text, point) =>
+    fitTextToPage({ ...buildLine('text', point), text, width: 40 }, INK_SIZE);
+
+  test('a text with room stays as it was placed', () => {
+    expect(fitText('a tempo', [0.8, 0.5])).toMatchObject({ width: 40, points: [[0.8, 0.5]] });
+  });
+
+  test.each([
+    { corner: [0, 0], center: [0.08, 0.02] },
+    { corner: [1, 1], center: [0.92, 0.98] },
+  ])('a text at $corner moves inside the margin', ({ corner, center }) => {
+    expect(fitText('천천히', corner).points).toEqual([center]);
+  });
+
+  test('a text wider than the page shrinks to fit', () => {
+    expect(fitText('W'.repeat(60), [0.9, 0.5])).toMatchObject({ width: 16, points: [[0.5, 0.5]] });
   });
 });
 

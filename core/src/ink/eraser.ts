@@ -1,11 +1,9 @@
 import type { Stroke } from '../contracts/annotations';
 import { clamp } from '../rules/numbers';
 import { getDistance, interpolatePoint, type Point, scalePoint, type Size } from './geometry';
+import { estimateTextWidth } from './textMarks';
 
 type Segment = [start: Point, end: Point];
-
-/** The mean width of a character, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.55;
 
 function getPointDistance(point: Point, [start, end]: Segment): number {
   const [deltaX, deltaY] = [end[0] - start[0], end[1] - start[1]];
@@ -34,7 +32,7 @@ function getSegmentDistance(first: Segment, second: Segment): number {
 function getCenterLine({ points, text, width }: Stroke, inkSize: Size): Point[] {
   const scaledPoints = points.map((point) => scalePoint(point, inkSize));
   if (!text) return scaledPoints;
-  const halfLength = (text.length * width * CHARACTER_WIDTH) / 2;
+  const halfLength = estimateTextWidth(text, width) / 2;
   return scaledPoints.flatMap(([x, y]): Point[] => [
     [x - halfLength, y],
     [x + halfLength, y],

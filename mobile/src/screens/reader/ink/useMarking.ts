@@ -1,5 +1,6 @@
 import type { Stroke } from '@ripieno/core/contracts/annotations';
-import type { Point } from '@ripieno/core/ink/geometry';
+import { getInkSize, type Point } from '@ripieno/core/ink/geometry';
+import { fitTextToPage } from '@ripieno/core/ink/textMarks';
 import { useState } from 'react';
 import { getPageStrokes, isSamePage } from '../../../services/ink';
 import type { ReaderPage } from '../readerPages';
@@ -66,7 +67,10 @@ export function useMarking({ shownPages, framing, showPage }: Paging): Marking {
     },
 
     completeText(text) {
-      if (textMark && text !== null) addStroke(textMark.page, { ...textMark.stroke, text });
+      if (textMark && text !== null) {
+        const { page, stroke } = textMark;
+        addStroke(page, fitTextToPage({ ...stroke, text }, getInkSize(page.size)));
+      }
       setTextMark(null);
     },
   };
