@@ -25,7 +25,7 @@ import { ColorButton, StampButton, ToolButton } from './ToolButtons';
 import { TurnButton } from './TurnButton';
 
 const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
-  { tool: 'hand', label: 'Move', icon: 'hand-left-outline' },
+  { tool: 'hand', label: 'Move page', icon: 'hand-left-outline' },
   { tool: 'pen', label: 'Pen', icon: 'pencil' },
   { tool: 'highlighter', label: 'Highlighter', icon: 'brush-outline' },
   { tool: 'text', label: 'Text', icon: 'text' },
