@@ -5,7 +5,15 @@ import { format } from 'date-fns/format';
 import { createConcert, insertProgrammeItem } from '../support/concerts';
 import { getEvent } from '../support/events';
 import { createEvent, createGroup, createMember, saveRsvp } from '../support/factories';
-import { expect, fillField, findText, pressButton, selectOption, test } from '../support/journey';
+import {
+  expect,
+  fillField,
+  findText,
+  pressButton,
+  selectOption,
+  selectTab,
+  test,
+} from '../support/journey';
 import { uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
@@ -150,6 +158,7 @@ test('a violinist takes a viola chair in one work, and the violist sits it out',
 
 test('each readiness line leads to its fix', async ({ server, openDevice }) => {
   const { group, concert, overture, prepPath } = await createViolaConcert(server);
+  await insertProgrammeItem(server, concert, null);
   const page = await openDevice({ user: group.manager, path: `${prepPath}?tab=publish` });
   await pressButton(page, /^1 part without a file Marsh/);
   await expect(page).toHaveURL(new RegExp(overture.id));
@@ -157,6 +166,9 @@ test('each readiness line leads to its fix', async ({ server, openDevice }) => {
   await pressButton(page, /^2 players haven’t replied/);
   await expect(page).toHaveURL(`/events/${concert.eventId}`);
   await pressButton(page, 'Back');
+  await pressButton(page, /^The programme ends with an interval/);
+  await expect(page.getByRole('button', { name: 'Reorder Interval' })).toBeVisible();
+  await selectTab(page, 'Publish');
   await pressButton(page, '2 people not seated');
   await expect(page.getByRole('button', { name: 'Seat everyone' })).toBeVisible();
 });

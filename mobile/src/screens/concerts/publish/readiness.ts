@@ -15,10 +15,26 @@ export interface ReadinessCheck {
   target: { kind: 'tab'; tab: PrepTab } | { kind: 'files'; workId?: string } | { kind: 'replies' };
 }
 
+const PROGRAMME_TAB = { kind: 'tab', tab: 'programme' } as const;
 const PLAYERS_TAB = { kind: 'tab', tab: 'players' } as const;
 
 function summarizeNames(players: Player[]): string {
   return summarizeList(players.map(({ displayName }) => displayName));
+}
+
+/** A new interval is appended, and stays last unless a work is added or moved after it. */
+function checkIntervals({ programme }: Concert): ReadinessCheck[] {
+  return [
+    { item: programme[0], title: 'The programme starts with an interval' },
+    { item: programme.at(-1), title: 'The programme ends with an interval' },
+  ]
+    .filter(({ item }) => item?.work === null)
+    .map(({ title }) => ({
+      isReady: false,
+      title,
+      detail: 'Move it between two works, or remove it.',
+      target: PROGRAMME_TAB,
+    }));
 }
 
 function checkChairs(concert: Concert): ReadinessCheck[] {
@@ -128,8 +144,9 @@ export function listReadinessChecks(
         workCount > 0
           ? joinDetails(formatCount(workCount, 'work'), describeRunningTime(concert))
           : 'No works in the programme',
-      target: { kind: 'tab', tab: 'programme' },
+      target: PROGRAMME_TAB,
     },
+    ...checkIntervals(concert),
     ...checkChairs(concert),
     ...(libraryWorks ? checkFiles(concert, libraryWorks) : []),
   ];
