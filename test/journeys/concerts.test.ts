@@ -212,6 +212,8 @@ test('a member’s concert page opens offline without an earlier visit', async (
   await expect(findText(page, /Bo Lind/).first()).toBeVisible();
   await expect(findText(page, 'Ben Wren · 30 min')).toBeVisible();
   await expect(findText(page, 'Ready offline')).toBeVisible();
+  await pressButton(page, /Ada Marsh · 10.min Harbour Overture/);
+  await expect(findText(page, 'Viola · page 1 of 3')).toBeVisible();
 });
 
 test('a manager corrects who performed, and the profile follows', async ({

@@ -6,14 +6,18 @@ import { buildRunningOrder } from '@ripieno/core/music/programme';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
+import { DisclosureIcon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
 import { useConcert } from '../../services/concerts';
+import { selectMyWorks, useMyScores } from '../../services/scores';
 import { useUserId } from '../../stores/session';
 import { describeUserChair } from './chairLabels';
 import { ProgrammeLine } from './ProgrammeLine';
 
-/** The running order, with the user's own chair in each work. */
+/** The running order, with the user's own chair in each work. A work opens their part. */
 export function MyProgramme({
   concert,
   showsTime,
@@ -21,8 +25,16 @@ export function MyProgramme({
   concert: Concert;
   showsTime: boolean;
 }): ReactNode {
+  const navigation = useNavigation();
   const userId = useUserId() ?? '';
+  const myScores = useMyScores(concert.groupId).data;
+  const myWorks = myScores ? selectMyWorks(myScores, { performanceId: concert.id }) : [];
   const hasChair = listPlayedParts(concert, userId).length > 0;
+
+  function openReader(partScoreId: string): void {
+    navigation.navigate('Reader', { partScoreId, eventId: concert.eventId ?? undefined });
+  }
+
   return (
     <ListCard>
       {concert.programme.length === 0 && (
@@ -31,11 +43,21 @@ export function MyProgramme({
       {buildRunningOrder(concert).timedItems.map(({ item, startsAt }) => {
         const chair = describeUserChair(concert.parts, item, userId);
         const sitsOut = !chair && hasChair && listHolderIds(item.sections).length > 0;
-        return (
+        const score = myWorks.find(({ id }) => id === item.work?.id)?.scores[0];
+        const line = (
           <ProgrammeLine key={item.id} item={item} startsAt={startsAt} showsTime={showsTime}>
             {chair !== null && <Badge tone="accent" icon="person" label={chair} />}
             {sitsOut && <Badge label="You sit this one out" />}
           </ProgrammeLine>
+        );
+        if (!score) return line;
+        return (
+          <Touchable key={item.id} onPress={() => openReader(score.id)}>
+            <Row>
+              <Column fills>{line}</Column>
+              <DisclosureIcon />
+            </Row>
+          </Touchable>
         );
       })}
     </ListCard>
