@@ -191,6 +191,18 @@ describe('the PDF', () => {
     expect(await readPlanText()).toContain('Viola: remove 1 chair and 1 stand');
   });
 
+  test('words the first work as the opening set-up', async () => {
+    const userIds = layout.seats.map(({ userId }) => userId);
+    for (const holderIds of [userIds.slice(0, 2), userIds]) {
+      await insertProgrammeItem(server, concert, (await createWork(group)).id, {
+        Viola: holderIds,
+      });
+    }
+    expect(await readPlanText()).toMatch(
+      /Opening set-up:\s*Viola: start without 1 chair and 1 stand/,
+    );
+  });
+
   test('of an empty plan lists who is not seated', async () => {
     await sendEdit(
       [...layout.seats, ...layout.fixtures].map((before) => ({ before, after: null })),

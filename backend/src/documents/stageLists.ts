@@ -30,6 +30,11 @@ export function listSectionBlocks(concert: Concert, plan: StagePlan, seats: Seat
   );
 }
 
+function listChangeLines(changes: string[], isFirstWork: boolean): string[] {
+  if (changes.length === 0) return [isFirstWork ? 'Opening set-up: as on the plan' : 'No change'];
+  return isFirstWork ? ['Opening set-up:', ...changes] : changes;
+}
+
 /** Empty when the stage stays the same throughout. */
 export function listChangeoverBlocks(concert: Concert, seats: Seat[]): ListBlock[] {
   const setups = listWorkSetups(seats, concert);
@@ -37,7 +42,7 @@ export function listChangeoverBlocks(concert: Concert, seats: Seat[]): ListBlock
   return setups.map(({ title, equipment, changes }, index) => ({
     heading: { text: `${index + 1}. ${title}` },
     rows: [
-      ...(changes.length > 0 ? changes : ['No change']),
+      ...listChangeLines(changes, index === 0),
       `On stage: ${formatEquipment(equipment) || 'nobody'}`,
     ].map((text) => ({ text })),
   }));

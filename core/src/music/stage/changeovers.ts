@@ -9,7 +9,10 @@ export interface WorkSetup {
   title: string;
   equipment: Equipment;
   unusedSeats: Seat[];
-  /** What differs from the previous work, for example "Trombone: add 3 chairs and 3 stands". */
+  /**
+   * What differs from the previous work, for example "Trombone: add 3 chairs and 3 stands" or, for
+   * the first work, from the plan as drawn.
+   */
   changes: string[];
 }
 
@@ -37,6 +40,11 @@ function formatIncrease(from: Equipment, to: Equipment): string {
     },
     ' and ',
   );
+}
+
+function describeSectionOpening(plannedSeats: Seat[], seats: Seat[]): string | null {
+  const omitted = formatIncrease(countEquipment(seats), countEquipment(plannedSeats));
+  return omitted ? `start without ${omitted}` : null;
 }
 
 function describeSectionChange(previousSeats: Seat[], seats: Seat[]): string | null {
@@ -68,8 +76,9 @@ export function listWorkSetups(
     const usedSeats = filterUsed(seats, sections);
     // No sections means every seat, so the first work is compared with the plan as drawn.
     const previousSections = works[index - 1]?.sections ?? [];
+    const describeSection = index === 0 ? describeSectionOpening : describeSectionChange;
     const equipmentChanges = seatsByPart.flatMap(({ part, items }) => {
-      const change = describeSectionChange(
+      const change = describeSection(
         filterUsed(items, previousSections),
         filterUsed(items, sections),
       );

@@ -78,7 +78,11 @@ export function WorkStepper({ parts, setups, setup, onChange }: WorkStepperProps
       </Row>
       {setup && (
         <>
-          <LineList title="Before this work" lines={setup.changes} emptyText="Nothing to change" />
+          <LineList
+            title={index === 0 ? 'Opening set-up' : 'Before this work'}
+            lines={setup.changes}
+            emptyText={index === 0 ? 'As on the plan' : 'Nothing to change'}
+          />
           <LineList
             title="Sitting out"
             lines={listTacetPlayers(parts, setup)}
