@@ -211,6 +211,17 @@ describe('removal', () => {
     expect(await getFileStatus(member, score)).toBe(404);
   });
 
+  test('reading a removed score says that it was removed and that markings are kept', async () => {
+    const group = await createGroup(server);
+    const score = await uploadScore(group);
+    await removeScore(group, score);
+
+    await expect(getScore(await createMember(server, group), score)).rejects.toMatchObject({
+      status: 404,
+      message: expect.stringContaining('removed this part. Your markings are kept'),
+    });
+  });
+
   test('undoing a removal restores the score unchanged', async () => {
     const group = await createGroup(server);
     const score = await uploadScore(group);

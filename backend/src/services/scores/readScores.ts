@@ -8,12 +8,15 @@ import { files } from '../../db/schema/files';
 import { parts } from '../../db/schema/groups';
 import { partScoreParts, partScores, scoreVersions } from '../../db/schema/scores';
 import { works } from '../../db/schema/works';
-import { NotFoundError } from '../../errors';
+import { NotFoundError, RequestError } from '../../errors';
 import { assertManager } from '../members/access';
 import { formatGroupTime } from '../shared/groupTime';
 import { buildSinglePage } from '../shared/pagination';
 import { isScoreVisibleTo } from './scoreAccess';
 import { isCurrentVersion } from './scoreVersions';
+
+const REMOVED_SCORE_MESSAGE =
+  'A manager has removed this part. Your markings are kept, and come back if it is restored.';
 
 const fileColumns = {
   fileRef: files.id,
@@ -105,9 +108,11 @@ export async function getPartScore(
   const [summary] = await selectScores(
     context,
     caller.timeZone,
-    and(eq(partScores.id, partScoreId), isScoreVisibleTo(caller, { includesRemoved })),
+    and(eq(partScores.id, partScoreId), isScoreVisibleTo(caller, { includesRemoved: true })),
   );
   if (!summary) throw new NotFoundError('score');
+  if (summary.isRemoved && !includesRemoved)
+    throw new RequestError(404, 'not_found', REMOVED_SCORE_MESSAGE);
 
   const rows = await context.db
     .select({ ...fileColumns, pageSizes: scoreVersions.pageSizes })
