@@ -134,7 +134,9 @@ describe('assignments', () => {
     await uploadScore(group, { workId: score.workId, part: 'Viola' });
 
     await expect(updateScore(group, score, { parts: ['Viola'] })).rejects.toMatchObject({
-      fields: { label: expect.stringContaining('Viola already has a file') },
+      fields: {
+        label: expect.stringMatching(/^Viola already has a file.*move or remove the other/),
+      },
     });
   });
 

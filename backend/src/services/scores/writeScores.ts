@@ -148,7 +148,7 @@ async function reassignScore(
   const assignment = await resolveAssignment(transaction, score.groupId, { parts, label }, 'parts');
   const duplicate = await findScoreByAssignment(transaction, caller, score.workId, assignment);
   if (duplicate && !duplicate.isRemoved && duplicate.id !== score.id) {
-    const message = `${duplicate.name} already has a file. Give one of them another name.`;
+    const message = `${duplicate.name} already has a file. Give this one another name, or first move or remove the other.`;
     throw new FieldError('label', message);
   }
   await transaction.db.update(partScores).set({ label }).where(eq(partScores.id, score.id));
