@@ -17,7 +17,7 @@ class ChartErrorBoundary extends Component<{ children: ReactNode }, { hasFailed:
     if (!this.state.hasFailed) return this.props.children;
     return (
       <Text variant="caption" color="secondary" isCentered>
-        This chart didn’t load.
+        This chart needs a connection. Reload when you’re online.
       </Text>
     );
   }
