@@ -4,6 +4,7 @@ import { guessParts } from '../src/index';
 import { findInstrumentByName } from '../src/music/instruments';
 import { matchScoreFile } from '../src/music/matchScoreFile';
 import { listTemplateParts } from '../src/music/partTemplates';
+import { formatScoreName } from '../src/music/scoreAssignments';
 
 function formatGuess(fileName, groupType = 'orchestra') {
   const guess = guessParts(fileName, groupType);
@@ -119,6 +120,15 @@ test('a choir’s score is assigned to every part', () => {
     parts: listTemplateParts('choir'),
     label: 'Vocal score',
   });
+});
+
+test.each([
+  [listTemplateParts('choir'), 'Vocal score'],
+  [['Soprano 1', 'Soprano 2', 'Alto', 'Tenor', 'Bass'], 'Vocal score'],
+  [['Tenor', 'Bass'], 'Tenor, Bass'],
+  [['Violin I', 'Violin II', 'Viola', 'Cello', 'Bass'], 'Shared by 5 parts'],
+])('an unnamed file for %j is called %s', (parts, expected) => {
+  expect(formatScoreName({ parts, label: '' })).toBe(expected);
 });
 
 test('a brass band’s numbered cornet finds its own part', () => {

@@ -3,8 +3,7 @@ import { MAX_SCORE_LABEL_LENGTH, type ScoreAssignment } from '../contracts/score
 import { type GuessedPart, guessParts } from './guessParts';
 import { getInstrument, type InstrumentId } from './instruments';
 import { getPartNumber } from './parts';
-
-const VOCAL_SCORE_LABEL = 'Vocal score';
+import { VOCAL_SCORE_LABEL } from './scoreAssignments';
 
 /** The parts for `instrumentId` or, failing that, its section: piccolo goes to the flutes. */
 function listCandidateParts(parts: Part[], instrumentId: InstrumentId): Part[] {

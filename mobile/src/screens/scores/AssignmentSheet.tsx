@@ -1,5 +1,6 @@
 import type { Part } from '@ripieno/core/contracts/groups';
 import { type ScoreAssignment, scoreAssignmentSchema } from '@ripieno/core/contracts/scores';
+import { isMostlyVocal } from '@ripieno/core/music/scoreAssignments';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { MultiChoiceField } from '../../components/fields/ChoiceField';
@@ -37,6 +38,9 @@ export function AssignmentSheet({
   const labelField = form.bindField('label');
   const partNames = parts.map(({ name }) => name);
   const hasAllParts = partsField.value.length === partNames.length;
+  const isVocal = isMostlyVocal(partNames);
+  const title = isVocal ? 'Who sings from this?' : 'Who plays from this?';
+  const exampleNames = isVocal ? 'Soprano 1, Soprano 2, Descant' : 'Oboe 1, Oboe 2, Cor anglais';
 
   function changeParts(selectedParts: string[]): void {
     partsField.onChange(selectedParts);
@@ -46,7 +50,7 @@ export function AssignmentSheet({
   }
 
   return (
-    <FormSheet title="Who plays from this?" onClose={onClose} form={form} submitLabel="Done">
+    <FormSheet title={title} onClose={onClose} form={form} submitLabel="Done">
       {children}
       <Column gap="none">
         <MultiChoiceField
@@ -65,7 +69,7 @@ export function AssignmentSheet({
       </Column>
       <TextField
         label="Name (optional)"
-        hint="For a part with several files: Oboe 1, Oboe 2, Cor anglais."
+        hint={`For a part with several files: ${exampleNames}.`}
         {...labelField}
       />
     </FormSheet>

@@ -33,7 +33,8 @@ function describeAssignment(assignment: UploadDraft['assignment']): string {
   if (!assignment) return 'Choose a part';
   const { parts, label } = assignment;
   if (!label || parts.every((part) => label.includes(part))) return formatScoreName(assignment);
-  return `${label} (${formatScoreName({ parts, label: '' })})`;
+  const defaultName = formatScoreName({ parts, label: '' });
+  return label === defaultName ? label : `${label} (${defaultName})`;
 }
 
 function renderDraftStatus({ draft, uploads, existingScore }: DraftProps): ReactNode {
