@@ -3,7 +3,7 @@ import { applyInkEdits } from '../src/ink/edits';
 import { findTouchedStrokes } from '../src/ink/eraser';
 import { getInkSize } from '../src/ink/geometry';
 import { getInkShape } from '../src/ink/shapes';
-import { STAMP_NAMES } from '../src/ink/stamps';
+import { orderStamps, STAMP_NAMES } from '../src/ink/stamps';
 import { fitTextToPage } from '../src/ink/textMarks';
 
 const INK_SIZE = { width: 1000, height: 2000 };
@@ -61,6 +61,18 @@ describe('getInkShape', () => {
       expect(Math.hypot(x - 500, y - 1000)).toBeLessThan(20);
     }
   });
+});
+
+test.each([
+  [['voice', 'other'], 'breath'],
+  [['woodwind'], 'breath'],
+  [['brass'], 'breath'],
+  [['strings'], 'downBow'],
+  [['woodwind', 'strings'], 'downBow'],
+])('a score for %j offers every stamp, %s first', (categories, firstStamp) => {
+  const stamps = orderStamps(categories);
+  expect(stamps[0]).toBe(firstStamp);
+  expect(stamps.toSorted()).toEqual(STAMP_NAMES.toSorted());
 });
 
 describe('fitTextToPage', () => {

@@ -1,3 +1,4 @@
+import type { InstrumentCategory } from '../music/instruments';
 import { sumBy } from '../rules/numbers';
 
 /** Stamps are drawn around the origin, in a box of this height. */
@@ -80,3 +81,13 @@ export const STAMPS = {
 export type StampName = keyof typeof STAMPS;
 
 export const STAMP_NAMES = Object.keys(STAMPS) as StampName[];
+
+const BREATHING_CATEGORIES: InstrumentCategory[] = ['voice', 'woodwind', 'brass'];
+
+/** The toolbar order for a score's parts: singers and winds get bowings and fingerings last. */
+export function orderStamps(categories: InstrumentCategory[]): StampName[] {
+  const needsBreaths = categories.some((category) => BREATHING_CATEGORIES.includes(category));
+  if (!needsBreaths || categories.includes('strings')) return STAMP_NAMES;
+  const breathIndex = STAMP_NAMES.indexOf('breath');
+  return [...STAMP_NAMES.slice(breathIndex), ...STAMP_NAMES.slice(0, breathIndex)];
+}

@@ -128,6 +128,7 @@ export function Reader({ parts, initialPage, onSelectFile }: ReaderProps): React
       )}
       {mode === 'marking' && (
         <MarkingBar
+          score={currentPage.part.score}
           marking={marking}
           paging={paging}
           onOpenOptions={() => setSheet('markOptions')}

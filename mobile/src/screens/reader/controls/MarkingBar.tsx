@@ -1,4 +1,6 @@
-import { STAMP_NAMES } from '@ripieno/core/ink/stamps';
+import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
+import { orderStamps } from '@ripieno/core/ink/stamps';
+import { getPartCategory } from '@ripieno/core/music/parts';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -7,6 +9,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { RoundButton } from '../../../components/RoundButton';
 import { Row } from '../../../components/Stack';
 import { useIsWideWindow } from '../../../hooks/useLayout';
+import { useGroup } from '../../../services/groups';
 import { getDisplayColor, HIGHLIGHTER_COLORS, PEN_COLORS } from '../../../theme/inkColors';
 import {
   COLUMN_WIDTH,
@@ -56,12 +59,15 @@ function ToolRow({ marking: { tool, selectTool, history } }: { marking: Marking 
 }
 
 const PaletteRow = memo(function PaletteRow({
+  score,
   tool,
   selectTool,
-}: Pick<Marking, 'tool' | 'selectTool'>): ReactNode {
+}: Pick<Marking, 'tool' | 'selectTool'> & { score: PartScoreSummary }): ReactNode {
   const styles = useStyles();
   const settings = useReaderSettings();
   const settingName = tool === 'highlighter' ? 'highlighterColor' : 'penColor';
+  const groupParts = useGroup(score.groupId).data?.parts ?? [];
+  const stamps = orderStamps(score.parts.map((part) => getPartCategory(groupParts, part)));
 
   function selectColor(value: string): void {
     updateReaderSettings({ [settingName]: value });
@@ -81,7 +87,7 @@ const PaletteRow = memo(function PaletteRow({
       ))}
       <View style={styles.divider} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {STAMP_NAMES.map((stamp) => (
+        {stamps.map((stamp) => (
           <StampButton
             key={stamp}
             stamp={stamp}
@@ -95,6 +101,7 @@ const PaletteRow = memo(function PaletteRow({
 });
 
 interface MarkingBarProps {
+  score: PartScoreSummary;
   marking: Marking;
   paging: Paging;
   onOpenOptions: () => void;
@@ -103,6 +110,7 @@ interface MarkingBarProps {
 }
 
 export function MarkingBar({
+  score,
   marking,
   paging,
   onOpenOptions,
@@ -140,7 +148,7 @@ export function MarkingBar({
       accessories={!isWide && actions}
       onHeightChange={onHeightChange}
     >
-      <PaletteRow tool={marking.tool} selectTool={marking.selectTool} />
+      <PaletteRow score={score} tool={marking.tool} selectTool={marking.selectTool} />
       {isWide ? (
         <Row justify="space-between">
           <ToolRow marking={marking} />
