@@ -99,7 +99,7 @@ export const replyEndpoints = {
     topic: 'events',
     body: absenceInputSchema,
     response: absenceSchema,
-    invalidates: ['events', 'rsvps'],
+    invalidates: ['events', 'rsvps', 'performances'],
   }),
   deleteAbsence: defineEndpoint({
     method: 'DELETE',
@@ -109,6 +109,6 @@ export const replyEndpoints = {
     topic: 'events',
     params: z.object({ absenceId: idSchema }),
     response: okSchema,
-    invalidates: ['events', 'rsvps'],
+    invalidates: ['events', 'rsvps', 'performances'],
   }),
 };
