@@ -63,7 +63,7 @@ function TrendChart({ attendance, isOwn }: MemberRecordProps): ReactNode {
               tone: 'accent',
               values: months.map(({ rate }) => rate),
             },
-            { label: 'Group', tone: 'neutral', values: months.map(({ groupRate }) => groupRate) },
+            { label: 'Group', tone: 'warning', values: months.map(({ groupRate }) => groupRate) },
           ]}
           formatValue={(rate) => `${rate}%`}
           maxValue={100}
