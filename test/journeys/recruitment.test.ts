@@ -95,7 +95,7 @@ test('an empty oboe chair leads to a seated guest who opens the part', async ({
   await pressButton(managerPhone, 'Post notice');
   await expect(findText(managerPhone, 'Guests wanted')).toBeVisible();
   await pressButton(managerPhone, 'Back');
-  await pressButton(managerPhone, 'See guest notice');
+  await pressButton(managerPhone, 'See notice');
   await expect(managerPhone.getByRole('button', { name: 'Edit notice' })).toBeVisible();
 
   const phone = await openDevice({

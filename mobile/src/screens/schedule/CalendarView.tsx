@@ -63,7 +63,7 @@ export function CalendarView(props: ScheduleViewProps): ReactNode {
     events.data?.filter((event) =>
       listEventDates(event).some((date) => date.startsWith(datePrefix)),
     );
-  const heading = selectedDate ? formatDate(selectedDate, 'EEEE d MMMM') : 'The whole month';
+  const heading = selectedDate ? formatDate(selectedDate, 'EEEE d MMMM') : 'Whole month';
   const addAction = {
     label: 'Add an event',
     onPress: () => navigation.navigate('NewEvent', { groupId: activeGroup.id, date: selectedDate }),

@@ -40,7 +40,7 @@ export function FindGuestsButton({ concert, lineup }: FindGuestsButtonProps): Re
   return (
     <Button
       variant="link"
-      label={guestNotice ? 'See guest notice' : 'Find guests'}
+      label={guestNotice ? 'See notice' : 'Find guests'}
       isDisabled={!notices.data && !notices.error}
       onPress={openNotice}
       style={styles.link}
