@@ -7,7 +7,7 @@ export default defineConfig({
   outputDir: '../.cache/playwright',
   reporter: 'list',
   fullyParallel: true,
-  workers: Math.min(3, availableParallelism()),
+  workers: Math.min(4, availableParallelism()),
   timeout: 150_000,
   expect: { timeout: 20_000 },
   // A journey that passes only on its retry is reported as flaky.
