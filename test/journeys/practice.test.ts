@@ -59,7 +59,7 @@ test('an entry is corrected and then deleted', async ({ server, openDevice }) =>
 async function readScore(openDevice, group) {
   const work = await createWork(group, { composer: 'Ada Obi', title: 'Elegy' });
   const score = await uploadScore(group, { workId: work.id });
-  const phone = await openDevice({ user: group.manager });
+  const phone = await openDevice({ user: group.manager, isSingleUse: true });
   await phone.clock.install();
   await phone.goto(`/scores/${score.id}`);
   await waitForScorePage(phone, 1);

@@ -58,23 +58,38 @@ export const launchOptions: LaunchOptions = {
   ],
 };
 
-export interface DeviceOptions extends BrowserContextOptions {
+interface AppOptions {
   /** Starts signed in as this user. */
   user?: { id: string; token: string };
   path?: string;
   localStorage?: Record<string, string>;
 }
 
+export type DeviceOptions = AppOptions & BrowserContextOptions;
+
 export interface Device extends Page {
   /** Cuts or restores the network, including the open socket. */
   setOffline(isOffline: boolean): Promise<void>;
 }
 
-/** Runs in every document of a device, and writes only in the first. */
-function seedLocalStorage(values: Record<string, string>): void {
-  if (location.protocol !== 'http:' || localStorage.getItem('test/isSeeded')) return;
-  localStorage.setItem('test/isSeeded', 'true');
+/** Runs in the page before the app does. */
+function replaceStorage(values: Record<string, string>): void {
+  for (const name of ['keyval-store', 'ripieno-files']) indexedDB.deleteDatabase(name);
+  localStorage.clear();
   for (const [key, value] of Object.entries(values)) localStorage.setItem(key, value);
+}
+
+/** Starts the app on `device` as if it had just been installed. */
+export async function launchApp(
+  device: Device,
+  { user, path = '/', localStorage }: AppOptions,
+): Promise<void> {
+  const initScript = await device.addInitScript(replaceStorage, {
+    ...(user && { 'ripieno.session': JSON.stringify({ token: user.token, userId: user.id }) }),
+    ...localStorage,
+  });
+  await device.goto(path);
+  await initScript.dispose();
 }
 
 /** Opens the app in a browser profile of its own: by default a phone in London. */
@@ -83,10 +98,6 @@ export async function openDevice(
   serverUrl: string,
   { user, path = '/', localStorage, ...contextOptions }: DeviceOptions = {},
 ): Promise<Device> {
-  const storedValues = {
-    ...(user && { 'ripieno.session': JSON.stringify({ token: user.token, userId: user.id }) }),
-    ...localStorage,
-  };
   const context = await browser.newContext({
     baseURL: serverUrl,
     viewport: PHONE_VIEWPORT,
@@ -96,8 +107,6 @@ export async function openDevice(
     permissions: ['clipboard-read', 'clipboard-write'],
     ...contextOptions,
   });
-  // The `storageState` option would open a second window for every device.
-  await context.addInitScript(seedLocalStorage, storedValues);
 
   // Chromium's offline mode leaves an established WebSocket connected.
   let isOffline = false;
@@ -107,13 +116,13 @@ export async function openDevice(
     else sockets.push(socket, socket.connectToServer());
   });
 
-  const page = await context.newPage();
-  await page.goto(path);
-  return Object.assign(page, {
+  const device = Object.assign(await context.newPage(), {
     async setOffline(value: boolean) {
       isOffline = value;
       await context.setOffline(value);
       if (value) await Promise.all(sockets.splice(0).map((socket) => socket.close()));
     },
   });
+  await launchApp(device, { user, path, localStorage });
+  return device;
 }

@@ -5,31 +5,38 @@ import {
   type Page,
   test as baseTest,
 } from '@playwright/test';
-import { type Device, type DeviceOptions, openDevice } from './browser';
+import type { Device } from './browser';
 import { WEB_DIRECTORY } from './buildWebApp';
+import { DevicePool, type PoolOptions } from './devicePool';
 import { readSignInCode } from './factories';
 import { startTestServer, type TestServer } from './testServer';
 
 export { expect };
 
 interface JourneyFixtures {
-  openDevice: (options?: DeviceOptions) => Promise<Device>;
+  openDevice: (options?: PoolOptions) => Promise<Device>;
   server: TestServer;
 }
 
+/** A worker's servers all take the port of its first, because its devices stay on one origin. */
+let workerPort = 0;
+
 /** Each journey has its own server and database, and fails on an uncaught error in the app. */
-export const test = baseTest.extend<JourneyFixtures>({
+export const test = baseTest.extend<JourneyFixtures, { devicePool: DevicePool }>({
+  devicePool: [({ browser }, use) => use(new DevicePool(browser)), { scope: 'worker' }],
+
   async server({}, use) {
-    const server = await startTestServer({ WEB_DIR: WEB_DIRECTORY });
+    const server = await startTestServer({ WEB_DIR: WEB_DIRECTORY }, workerPort);
+    workerPort = Number(new URL(server.url).port);
     await use(server);
     await server.stop();
   },
 
-  async openDevice({ browser, server }, use, testInfo) {
+  async openDevice({ devicePool, server }, use, testInfo) {
     const devices: Device[] = [];
     const pageErrors: Error[] = [];
     await use(async (options) => {
-      const device = await openDevice(browser, server.url, options);
+      const device = await devicePool.acquireDevice(server.url, options);
       pageErrors.push(...(await device.pageErrors()));
       device.on('pageerror', (error) => pageErrors.push(error));
       devices.push(device);
@@ -39,7 +46,7 @@ export const test = baseTest.extend<JourneyFixtures>({
       if (testInfo.status !== 'passed' && !device.isClosed()) {
         await device.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
       }
-      await device.context().close();
+      await devicePool.releaseDevice(device);
     }
     expect(pageErrors).toEqual([]);
   },

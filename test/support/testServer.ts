@@ -43,8 +43,11 @@ async function runDueJobs(context: Context): Promise<void> {
   if (rows.length > 0) await runDueJobs(context);
 }
 
-/** Starts the real server on a free loopback port, with a database and media directory of its own. */
-export async function startTestServer(environment: NodeJS.ProcessEnv = {}): Promise<TestServer> {
+/** Starts the real server on loopback, with its own database and media. Port 0 picks a free one. */
+export async function startTestServer(
+  environment: NodeJS.ProcessEnv = {},
+  port = 0,
+): Promise<TestServer> {
   const databaseName = `ripieno_test_${randomUUID().slice(0, 8)}`;
   await ensureDatabase(databaseName, process.env.TEMPLATE_DATABASE);
   const settings = readSettings({
@@ -59,7 +62,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}): Prom
   const outbox = createOutbox();
   const { mailSender, smsSender } = outbox;
   const { app, context } = await buildServer({ settings, clock, mailSender, smsSender });
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const url = await app.listen({ host: '127.0.0.1', port });
   settings.publicUrl = url;
 
   return {
