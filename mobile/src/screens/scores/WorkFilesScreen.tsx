@@ -1,12 +1,11 @@
 import type { Group } from '@ripieno/core/contracts/groups';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../components/Card';
 import { ScrollFrame } from '../../components/frames/ScrollFrame';
 import { Placeholder } from '../../components/states/Placeholder';
 import { usePartScores } from '../../services/library';
 import { GroupGate } from '../groups/GroupGate';
-import { ScoreRow } from './ScoreRow';
 import { WorkFilesEditor } from './WorkFilesEditor';
+import { WorkScoreList } from './WorkScoreList';
 import { WorkScoresView } from './WorkScoresView';
 import { WorkTitleBar } from './WorkTitleBar';
 
@@ -20,11 +19,7 @@ function WorkParts({ group, workId }: { group: Group; workId: string }): ReactNo
       <WorkScoresView group={group} workId={workId} resource={resource}>
         {(scores) =>
           scores.length > 0 ? (
-            <ListCard>
-              {scores.map((score) => (
-                <ScoreRow key={score.id} group={group} score={score} omitsWork />
-              ))}
-            </ListCard>
+            <WorkScoreList group={group} scores={scores} />
           ) : (
             <Placeholder
               icon="musical-notes-outline"

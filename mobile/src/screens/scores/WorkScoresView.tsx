@@ -2,11 +2,10 @@ import type { Group } from '@ripieno/core/contracts/groups';
 import type { PartScoreSummary } from '@ripieno/core/contracts/scores';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
-import { ListCard } from '../../components/Card';
 import { ResourceView } from '../../components/states/ResourceView';
 import type { usePartScores } from '../../services/library';
 import { useFallbackScores } from '../../services/scores';
-import { ScoreRow } from './ScoreRow';
+import { WorkScoreList } from './WorkScoreList';
 
 interface WorkScoresViewProps {
   group: Group;
@@ -22,11 +21,7 @@ export function WorkScoresView({ group, workId, ...viewProps }: WorkScoresViewPr
   if (myScores.length === 0) return <ResourceView {...viewProps} />;
   return (
     <>
-      <ListCard>
-        {myScores.map((score) => (
-          <ScoreRow key={score.id} group={group} score={score} omitsWork />
-        ))}
-      </ListCard>
+      <WorkScoreList group={group} scores={myScores} />
       <Banner
         icon="cloud-offline-outline"
         message="Other parts need a connection."
