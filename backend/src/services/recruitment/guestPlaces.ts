@@ -46,12 +46,17 @@ export async function assignGuestPlaces(
   { groupId, userId }: Application,
   places: GuestPlace[],
 ): Promise<void> {
+  if (places.length === 0) return;
   const members = await listActiveMembers(transaction, groupId);
   const member = getOnlyRow(members.filter((row) => row.userId === userId));
-  for (const { performanceId, part } of places) {
-    if (!performanceId || !canSeePerformance(member, performanceId)) continue;
+  const visiblePlaces = places.flatMap(({ performanceId, part }) =>
+    performanceId && canSeePerformance(member, performanceId) ? [{ performanceId, part }] : [],
+  );
+  for (const { performanceId } of visiblePlaces) {
     await callToPerformance(transaction, performanceId, userId);
-    await refreshUpcomingRsvpCounts(transaction, groupId);
+  }
+  await refreshUpcomingRsvpCounts(transaction, groupId);
+  for (const { performanceId, part } of visiblePlaces) {
     if (!part) continue;
     const placement = { groupId, performanceId, userId, part };
     if (await assignGuestToChair(transaction, placement))
