@@ -5,6 +5,7 @@ import { sendAnnouncement } from '@ripieno/test/support/announcements';
 import { createApiClient } from '@ripieno/test/support/apiClient';
 import { createGroup, createMember } from '@ripieno/test/support/factories';
 import { runWithTableLock, waitForBlockedQuery } from '@ripieno/test/support/faults';
+import { openSocket } from '@ripieno/test/support/socketClient';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { sessions } from '../src/db/schema/accounts';
 import { createDeliveryQueue } from '../src/realtime/delivery';
@@ -58,6 +59,14 @@ test('shutdown awaits a request whose client has disconnected', async () => {
   );
   await shutdown;
   expect((await group.manager.call(endpoints.getUser, {})).displayName).toBe('Ada Marsh');
+});
+
+test('shutdown terminates a socket that does not answer the close frame', async () => {
+  const socket = await openSocket(await start(), group.manager.token);
+  socket.pause();
+  const onClosed = vi.fn();
+  app.close(onClosed);
+  await expect.poll(() => onClosed).toHaveBeenCalled();
 });
 
 test('a broadcast delivery is among the tasks that shutdown awaits', async () => {

@@ -11,6 +11,8 @@ export interface SocketClient {
   /** Resolves to the close code. */
   closeCode: Promise<number>;
   sendPing(): void;
+  /** Stops reading, like a device that has lost its signal. */
+  pause(): void;
   close(): void;
 }
 
@@ -30,6 +32,7 @@ export async function openSocket(serverUrl: string, token: string): Promise<Sock
     messages,
     closeCode,
     sendPing: () => socket.send(JSON.stringify({ type: 'ping' })),
+    pause: () => socket.pause(),
     close: () => socket.close(),
   };
 }

@@ -22,6 +22,8 @@ const MAX_MESSAGES_PER_WINDOW = 60;
 const MESSAGE_WINDOW_MS = 60_000;
 const MAX_SOCKETS_PER_USER = 50;
 const IDLE_TIMEOUT_MS = 3 * HEARTBEAT_INTERVAL_MS;
+// A phone without signal never answers a close frame, and shutdown waits for every socket.
+const CLOSE_TIMEOUT_MS = 1000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
@@ -96,8 +98,10 @@ export async function mountSocket(
   });
   app.addHook('preClose', stopListening);
 
+  // Not inline, because the type declarations of ws lack `closeTimeout`.
+  const options = { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
   await app.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
+    options,
     // The default handler would log a client's oversized or malformed frame as a server error.
     errorHandler(error, socket, request) {
       request.log.info(`Socket terminated: ${error.message}`);
