@@ -17,7 +17,13 @@ export interface Socket {
   disconnect(): void;
 }
 
-export function createSocket(token: string, onMessage: (message: ServerMessage) => void): Socket {
+interface SocketHandlers {
+  onMessage: (message: ServerMessage) => void;
+  /** Called when a connection is lost, and when an attempt to connect fails. */
+  onFailure: () => void;
+}
+
+export function createSocket(token: string, { onMessage, onFailure }: SocketHandlers): Socket {
   let webSocket: WebSocket | null = null;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let heartbeatTimer: ReturnType<typeof setInterval> | undefined;
@@ -40,6 +46,7 @@ export function createSocket(token: string, onMessage: (message: ServerMessage) 
   function scheduleReconnect(): void {
     disconnect();
     reconnectTimer = setTimeout(connect, getBackoffDelayMs(failureCount++));
+    onFailure();
   }
 
   /**

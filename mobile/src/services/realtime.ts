@@ -54,7 +54,14 @@ function handleMessage(message: ServerMessage, pushGateway: PushGateway): void {
 
 /** Keeps the socket open while the app is active and has a network. Returns a stop function. */
 export function startRealtime(token: string, pushGateway: PushGateway): () => void {
-  const socket = createSocket(token, (message) => handleMessage(message, pushGateway));
+  let hasNetwork = true;
+  const socket = createSocket(token, {
+    onMessage: (message) => handleMessage(message, pushGateway),
+    onFailure() {
+      // A response that was handled just after the network was lost has marked the app online.
+      if (!hasNetwork) setOnline(false);
+    },
+  });
   socket.connect();
 
   // NetInfo would otherwise probe a third party's host.
@@ -62,12 +69,11 @@ export function startRealtime(token: string, pushGateway: PushGateway): () => vo
     reachabilityUrl: `${getServerUrl()}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
-  let wasConnected = true;
   const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) => {
-    const hasNetwork = isConnected !== false;
-    if (hasNetwork && !wasConnected) socket.connect();
-    if (!hasNetwork && wasConnected) setOnline(false);
-    wasConnected = hasNetwork;
+    const hadNetwork = hasNetwork;
+    hasNetwork = isConnected !== false;
+    if (hasNetwork && !hadNetwork) socket.connect();
+    if (!hasNetwork && hadNetwork) setOnline(false);
   });
 
   // A phone suspends timers in the background, so the heartbeat would stop. A browser tab runs on.
