@@ -9,7 +9,8 @@ export default function buildWebApp(): void {
   if (process.env.REUSE_WEB_BUILD) return;
   // On two cores, Metro would use one.
   const workerCount = String(Math.min(8, availableParallelism()));
-  runExpo('dev/app', ['export', '--platform', 'web', '--max-workers', workerCount], {
+  // Minifying is a quarter of a cold build, and makes a journey no faster.
+  runExpo('dev/app', ['export', '--platform', 'web', '--no-minify', '--max-workers', workerCount], {
     EXPO_PUBLIC_API_URL: undefined,
   });
 }
