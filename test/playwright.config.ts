@@ -1,8 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/browser';
+import type { JourneyOptions } from './support/journey';
 
-export default defineConfig({
+export default defineConfig<JourneyOptions>({
   globalSetup: ['./support/buildWebApp.ts', './support/templateDatabase.ts'],
   outputDir: '../.cache/playwright',
   reporter: 'list',
@@ -15,7 +16,7 @@ export default defineConfig({
   forbidOnly: true,
   use: { launchOptions, actionTimeout: 20_000 },
   projects: [
-    { name: 'journeys', testDir: './journeys' },
+    { name: 'journeys', testDir: './journeys', use: { isServerShared: true } },
     { name: 'corpus', testDir: './corpus' },
   ],
 });

@@ -17,6 +17,9 @@ import {
   test,
 } from '../support/journey';
 
+// These tests reuse addresses, and sign-in codes are throttled.
+test.use({ isServerShared: false });
+
 test('a new user signs in by mail, enters a profile and lands on Home', async ({
   server,
   openDevice,

@@ -17,6 +17,9 @@ import {
 } from '../support/journey';
 import type { TestServer } from '../support/testServer';
 
+// A search would find the groups of other tests.
+test.use({ isServerShared: false });
+
 const GROUP_SEARCH_LABEL = 'Name, town or music';
 
 /** Both groups play Dvořák and want an oboe, but only Riverside rehearses on Tuesdays. */

@@ -12,6 +12,9 @@ import {
   test,
 } from '../support/journey';
 
+// The public feed would show the posts of other tests.
+test.use({ isServerShared: false });
+
 async function choosePhoto(page, buffer) {
   await chooseFiles(page, 'Add photo', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }

@@ -30,13 +30,12 @@ async function createRoster(server, group, countsByPart) {
 }
 
 /** Counts every touch that the page receives, so a drag counts as a tap and nothing is left out. */
-async function startTapCounter(page) {
-  const counter = { tapCount: 0 };
-  await page.exposeFunction('countTap', () => counter.tapCount++);
-  await page.evaluate(() =>
-    document.addEventListener('pointerdown', () => window.countTap(), true),
-  );
-  return counter;
+function startTapCounter(page) {
+  return page.evaluateHandle(() => {
+    const counter = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => counter.tapCount++, true);
+    return counter;
+  });
 }
 
 async function openEmptyConcert(server, openDevice, group, viewport) {
@@ -154,8 +153,9 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
     await tapButton(page, 'Seat everyone');
     await swapSeats(page, members[0], members.at(-1));
     expect(listMissingNames(members, await printPdf(page, 'Print stage plan'))).toEqual([]);
-    console.log(`Orchestra on a ${deviceName}: ${counter.tapCount} taps`);
-    expect(counter.tapCount).toBeLessThan(TAP_LIMIT);
+    const { tapCount } = await counter.jsonValue();
+    console.log(`Orchestra on a ${deviceName}: ${tapCount} taps`);
+    expect(tapCount).toBeLessThan(TAP_LIMIT);
 
     await tapTab(page, 'Publish');
     await expect(findText(page, 'Everyone is seated')).toBeVisible();
@@ -197,7 +197,8 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
     await tapButton(page, 'Seat everyone');
     await swapSeats(page, members[0], members.at(-1));
     expect(listMissingNames(members, await printPdf(page, 'Print stage plan'))).toEqual([]);
-    console.log(`Choir on a ${deviceName}: ${counter.tapCount} taps`);
-    expect(counter.tapCount).toBeLessThan(TAP_LIMIT);
+    const { tapCount } = await counter.jsonValue();
+    console.log(`Choir on a ${deviceName}: ${tapCount} taps`);
+    expect(tapCount).toBeLessThan(TAP_LIMIT);
   });
 }

@@ -1,5 +1,7 @@
+import { getGroupDate } from '@ripieno/backend/services/shared/groupTime';
 import { endpoints } from '@ripieno/core';
-import { getWallDate, shiftDate } from '@ripieno/core/rules/wallClock';
+import { shiftDate } from '@ripieno/core/rules/wallClock';
+import { DEVICE_TIME_ZONE } from '../support/browser';
 import { createEditStamp, createEvent, createGroup, createUser } from '../support/factories';
 import { expect, fillField, findText, pressButton, test } from '../support/journey';
 import { waitForScorePage } from '../support/reader';
@@ -9,7 +11,7 @@ import { createWork } from '../support/works';
 const listEntries = async (user) => (await user.call(endpoints.listPracticeEntries, {})).items;
 
 async function logPractice(server, user, daysAgo) {
-  const date = shiftDate(getWallDate(server.clock.now().toISOString()), -daysAgo);
+  const date = shiftDate(getGroupDate(server.clock.now(), DEVICE_TIME_ZONE), -daysAgo);
   await user.call(endpoints.addPractice, {
     body: { date, minutes: 25, pieces: 'Scales', ...createEditStamp(server) },
   });
@@ -21,14 +23,14 @@ test('acceptance 10: three consecutive days and none today are a current streak 
 }) => {
   const user = await createUser(server);
   for (const daysAgo of [1, 2, 3]) await logPractice(server, user, daysAgo);
-  const phone = await openDevice({ user, path: '/practice', timezoneId: 'UTC' });
+  const phone = await openDevice({ user, path: '/practice' });
   await expect(findText(phone, 'Current streak').locator('..')).toContainText('3 days');
 });
 
 test('a usual day is logged offline in two taps', async ({ server, openDevice }) => {
   const { manager: user } = await createGroup(server);
   await logPractice(server, user, 1);
-  const phone = await openDevice({ user, timezoneId: 'UTC' });
+  const phone = await openDevice({ user });
   await pressButton(phone, /1 day\s*Practice streak/);
   await phone.setOffline(true);
   await pressButton(phone, 'Log practice');
@@ -44,7 +46,7 @@ test('a usual day is logged offline in two taps', async ({ server, openDevice })
 test('an entry is corrected and then deleted', async ({ server, openDevice }) => {
   const user = await createUser(server);
   await logPractice(server, user, 0);
-  const phone = await openDevice({ user, path: '/practice', timezoneId: 'UTC' });
+  const phone = await openDevice({ user, path: '/practice' });
   await pressButton(phone, /^Scales/);
   await fillField(phone, 'Minutes', '70');
   await pressButton(phone, 'Save');

@@ -6,6 +6,9 @@ import { applyToGroup, createNotice, decideApplication } from '../support/recrui
 import { uploadScore } from '../support/scores';
 import { createWork } from '../support/works';
 
+// A search would find the notices of other tests.
+test.use({ isServerShared: false });
+
 test('acceptance 12: a second application is refused, and acceptance makes an active member', async ({
   server,
   openDevice,

@@ -88,27 +88,32 @@ for (const [dataSetName, colorScheme] of [
   ['demo', 'light'],
   ['empty', 'dark'],
 ] as const) {
-  for (const login of LOGINS) {
-    test(`${login} screens with ${dataSetName} data have no console error, overflow or axe violation`, async ({
-      server,
-      openDevice,
-    }) => {
-      test.setTimeout(SCREEN_LIST_TIMEOUT_MS);
-      const dataSet = await DATA_SET_SEEDERS[dataSetName](server);
-      const user = dataSet.users[login];
-      const phone = await openDevice({ user, viewport: SMALL_PHONE_VIEWPORT, colorScheme });
-      const consoleErrors: string[] = [];
-      phone.on('console', (message) => {
-        if (message.type() === 'error') {
-          consoleErrors.push(`${message.text()} (${message.location().url})`);
+  test.describe(`with ${dataSetName} data`, () => {
+    // The demo is seeded once on a server, and the empty data must not follow it there.
+    test.use({ isServerShared: dataSetName === 'demo' });
+
+    for (const login of LOGINS) {
+      test(`${login} screens have no console error, overflow or axe violation`, async ({
+        server,
+        openDevice,
+      }) => {
+        test.setTimeout(SCREEN_LIST_TIMEOUT_MS);
+        const dataSet = await DATA_SET_SEEDERS[dataSetName](server);
+        const user = dataSet.users[login];
+        const phone = await openDevice({ user, viewport: SMALL_PHONE_VIEWPORT, colorScheme });
+        const consoleErrors: string[] = [];
+        phone.on('console', (message) => {
+          if (message.type() === 'error') {
+            consoleErrors.push(`${message.text()} (${message.location().url})`);
+          }
+        });
+
+        for await (const { name } of visitScreens(phone, SCREENS_BY_LOGIN[login], dataSet)) {
+          expect.soft(await listOverflowingElements(phone), `${name}: overflow`).toEqual([]);
+          expect.soft(await listSeriousViolations(phone), `${name}: axe`).toEqual([]);
+          expect.soft(consoleErrors.splice(0), `${name}: console`).toEqual([]);
         }
       });
-
-      for await (const { name } of visitScreens(phone, SCREENS_BY_LOGIN[login], dataSet)) {
-        expect.soft(await listOverflowingElements(phone), `${name}: overflow`).toEqual([]);
-        expect.soft(await listSeriousViolations(phone), `${name}: axe`).toEqual([]);
-        expect.soft(consoleErrors.splice(0), `${name}: console`).toEqual([]);
-      }
-    });
-  }
+    }
+  });
 }

@@ -11,6 +11,9 @@ import {
 } from '../support/journey';
 import { findWork, publishConcert } from '../support/works';
 
+// A work's page would list the concerts of other tests.
+test.use({ isServerShared: false });
+
 test('acceptance 11: an alert on a work gives exactly one push when a performance is published', async ({
   server,
   openDevice,

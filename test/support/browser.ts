@@ -8,7 +8,14 @@ import type {
 import { SOCKET_PATH } from '@ripieno/core/contracts/socket';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const CHROMIUM_COMMANDS = [
+  // Preferred, because it spends no CPU on a browser window.
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 // Chromium reads only the last --disable-features, so this list replaces Playwright's own.
 const DISABLED_FEATURES = [
@@ -36,6 +43,7 @@ const ENABLED_FEATURES = [
 ];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const DEVICE_TIME_ZONE = 'Europe/London';
 
 function findChromium(): string {
   const path =
@@ -103,7 +111,7 @@ export async function openDevice(
     viewport: PHONE_VIEWPORT,
     hasTouch: true,
     locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    timezoneId: DEVICE_TIME_ZONE,
     permissions: ['clipboard-read', 'clipboard-write'],
     ...contextOptions,
   });

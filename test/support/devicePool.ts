@@ -1,14 +1,24 @@
 import type { Browser } from '@playwright/test';
 import { type Device, type DeviceOptions, launchApp, openDevice, PHONE_VIEWPORT } from './browser';
 
+/** The events that tests listen for. Playwright has listeners of its own for some others. */
+const PAGE_EVENTS = [
+  'console',
+  'domcontentloaded',
+  'pageerror',
+  'request',
+  'requestfailed',
+  'response',
+];
+
 export type PoolOptions = DeviceOptions & {
-  /** Needed by a test that installs a clock or exposes a function, which cannot be undone. */
+  /** Needed by a test that installs a clock, which cannot be undone. */
   isSingleUse?: boolean;
 };
 
 /**
- * Reuses a worker's default phones between tests. Chromium keeps the compiled app when a page loads
- * it again from the same origin. A device with a browser context option is never reused.
+ * Reuses a worker's devices between tests. Chromium keeps the compiled app when a page loads it
+ * again from the same origin. A device with an option that a page cannot change is never reused.
  */
 export class DevicePool {
   private readonly reusableDevices = new Set<Device>();
@@ -21,10 +31,12 @@ export class DevicePool {
     serverUrl: string,
     { isSingleUse, ...options }: PoolOptions = {},
   ): Promise<Device> {
-    const { user, path, localStorage, ...contextOptions } = options;
-    const isReusable = !isSingleUse && Object.keys(contextOptions).length === 0;
+    const { user, path, localStorage, viewport, colorScheme, ...fixedOptions } = options;
+    const isReusable = !isSingleUse && Object.keys(fixedOptions).length === 0;
     const idleDevice = isReusable ? this.idleDevices.pop() : undefined;
     if (idleDevice) {
+      await idleDevice.setViewportSize(viewport ?? PHONE_VIEWPORT);
+      await idleDevice.emulateMedia({ colorScheme: colorScheme ?? 'light' });
       await idleDevice.setOffline(false);
       await idleDevice.clearPageErrors();
       await launchApp(idleDevice, { user, path, localStorage });
@@ -39,11 +51,11 @@ export class DevicePool {
     const context = device.context();
     const isOnlyPage = !device.isClosed() && context.pages().length === 1;
     if (!this.reusableDevices.has(device) || !isOnlyPage) return context.close();
-    // Its app keeps running, and must not reach the next test's server.
+    for (const event of PAGE_EVENTS) device.removeAllListeners(event);
+    // Its app keeps running, and must not reach the server during the next test.
     await device.setOffline(true);
     await device.unrouteAll({ behavior: 'ignoreErrors' });
     await context.unrouteAll({ behavior: 'ignoreErrors' });
-    await device.setViewportSize(PHONE_VIEWPORT);
     this.idleDevices.push(device);
   }
 }

@@ -6,30 +6,45 @@ import {
   test as baseTest,
 } from '@playwright/test';
 import type { Device } from './browser';
-import { WEB_DIRECTORY } from './buildWebApp';
 import { DevicePool, type PoolOptions } from './devicePool';
 import { readSignInCode } from './factories';
-import { startTestServer, type TestServer } from './testServer';
+import type { TestServer } from './testServer';
+import { WorkerServer } from './workerServer';
 
 export { expect };
+
+export interface JourneyOptions {
+  /** Whether a test may get the server and data of an earlier test in its file. */
+  isServerShared: boolean;
+}
 
 interface JourneyFixtures {
   openDevice: (options?: PoolOptions) => Promise<Device>;
   server: TestServer;
 }
 
-/** A worker's servers all take the port of its first, because its devices stay on one origin. */
-let workerPort = 0;
+interface WorkerFixtures {
+  devicePool: DevicePool;
+  workerServer: WorkerServer;
+}
 
-/** Each journey has its own server and database, and fails on an uncaught error in the app. */
-export const test = baseTest.extend<JourneyFixtures, { devicePool: DevicePool }>({
+/** A journey runs against the real server, and fails on an uncaught error in the app. */
+export const test = baseTest.extend<JourneyOptions & JourneyFixtures, WorkerFixtures>({
+  isServerShared: [false, { option: true }],
+
   devicePool: [({ browser }, use) => use(new DevicePool(browser)), { scope: 'worker' }],
 
-  async server({}, use) {
-    const server = await startTestServer({ WEB_DIR: WEB_DIRECTORY }, workerPort);
-    workerPort = Number(new URL(server.url).port);
-    await use(server);
-    await server.stop();
+  workerServer: [
+    async ({}, use) => {
+      const workerServer = new WorkerServer();
+      await use(workerServer);
+      await workerServer.stopServer();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ workerServer, isServerShared }, use, { file, testId }) {
+    await use(await workerServer.acquireServer(isServerShared ? file : testId));
   },
 
   async openDevice({ devicePool, server }, use, testInfo) {
