@@ -6,6 +6,7 @@ import {
   groupParams,
   idSchema,
   okSchema,
+  outputIdSchema,
   timestampSchema,
 } from './common';
 import { defineEndpoint } from './endpoint';
@@ -14,9 +15,9 @@ import { groupSchema, partNameSchema, roleSchema } from './groups';
 export const MEMBERSHIP_STATUSES = ['active', 'removed'] as const;
 
 const membershipSchema = z.object({
-  id: idSchema,
-  groupId: idSchema,
-  userId: idSchema,
+  id: outputIdSchema,
+  groupId: outputIdSchema,
+  userId: outputIdSchema,
   displayName: z.string(),
   avatarRef: z.string().nullable(),
   role: roleSchema,
