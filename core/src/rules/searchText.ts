@@ -49,7 +49,7 @@ export function listQueryTokens(word: string): string[] {
 /** An edit inserts, deletes, replaces or swaps letters. */
 function isWithinEdits(word: string, token: string, maxEdits: number, isPrefix: boolean): boolean {
   if (isPrefix ? token.startsWith(word) : token === word) return true;
-  if (maxEdits === 0) return false;
+  if (maxEdits === 0 || word.length - token.length > maxEdits) return false;
   let index = 0;
   while (word[index] === token[index]) index++;
   const [wordRest, tokenRest] = [word.slice(index), token.slice(index)];

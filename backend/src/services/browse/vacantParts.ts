@@ -1,6 +1,6 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { equalsAny } from '../../db/queries';
+import { definePreparedQuery } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { groupVacancies } from '../../db/schema/groupProfiles';
 import { groups, parts } from '../../db/schema/groups';
@@ -19,7 +19,7 @@ type VacantPartRow = {
  * The relation `vacant`: standing vacancies and the parts of open notices. `key` is the part's
  * instrument, so that a violinist finds both Violin I and Violin II.
  */
-export function selectVacantParts(now: string): SQL {
+export function selectVacantParts(now: Placeholder | string): SQL {
   return sql`(
     select source.*, ${parts.position}, coalesce(${parts.instrument}, ${parts.name}) as key
     from (
@@ -34,19 +34,30 @@ export function selectVacantParts(now: string): SQL {
   ) as vacant`;
 }
 
+const getVacantPartsQuery = definePreparedQuery((db) => {
+  const partOrder = sql`vacant.group_id, vacant.position, vacant.part`;
+  return db
+    .selectDistinctOn([partOrder], {
+      groupId: sql<string>`vacant.group_id`,
+      part: sql<string>`vacant.part`,
+      key: sql<string>`vacant.key`,
+      isGuest: sql<boolean>`vacant.is_guest`,
+      date: sql<
+        string | null
+      >`to_char(${events.startsAt} at time zone ${groups.timeZone}, 'YYYY-MM-DD')`,
+    })
+    .from(selectVacantParts(sql.placeholder('now')))
+    .leftJoin(events, sql`${events.id} = vacant.event_id and vacant.is_guest`)
+    .leftJoin(groups, eq(groups.id, events.groupId))
+    .where(sql`vacant.group_id = any(${sql.placeholder('groupIds')})`)
+    .orderBy(partOrder, sql`vacant.is_guest`, events.startsAt)
+    .prepare('list_vacant_parts');
+});
+
 /** Each part once, in score order. A lasting vacancy hides a guest notice for the same part. */
-export async function listVacantParts(
+export function listVacantParts(
   { db, clock }: Context,
   groupIds: string[],
 ): Promise<VacantPartRow[]> {
-  const { rows } = await db.execute<VacantPartRow>(sql`
-    select distinct on (vacant.group_id, vacant.position, vacant.part)
-      vacant.group_id as "groupId", vacant.part, vacant.key, vacant.is_guest as "isGuest",
-      (select to_char(${events.startsAt} at time zone ${groups.timeZone}, 'YYYY-MM-DD')
-        from ${events} join ${groups} on ${groups.id} = ${events.groupId}
-        where ${events.id} = vacant.event_id and vacant.is_guest) as date
-    from ${selectVacantParts(clock.now().toISOString())}
-    where ${equalsAny(sql`vacant.group_id`, groupIds)}
-    order by vacant.group_id, vacant.position, vacant.part, vacant.is_guest, date`);
-  return rows;
+  return getVacantPartsQuery(db).execute({ groupIds, now: clock.now().toISOString() });
 }

@@ -1,6 +1,18 @@
 import type { Page, PageQuery } from '@ripieno/core/contracts/common';
 import type { Notice, NoticeDetail } from '@ripieno/core/contracts/notices';
-import { and, desc, eq, exists, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  gt,
+  inArray,
+  not,
+  or,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Context } from '../../context';
 import { eventParts, events } from '../../db/schema/events';
 import { groups, parts } from '../../db/schema/groups';
@@ -46,7 +58,7 @@ export const noticeColumns = {
 };
 
 /** A condition on `notices`. */
-export function isNoticeOpen(now: string): SQL {
+export function isNoticeOpen(now: Placeholder | string): SQL {
   return sql`(${notices.status} = 'open' and ${notices.closesAt} > ${now})`;
 }
 
