@@ -87,6 +87,14 @@ function replaceStorage(values: Record<string, string>): void {
   for (const [key, value] of Object.entries(values)) localStorage.setItem(key, value);
 }
 
+/** NetInfo listens for this event, which the headless shell's offline mode does not dispatch. */
+function dispatchConnectionChanges(): void {
+  const { connection } = navigator as Navigator & { connection: EventTarget };
+  for (const type of ['online', 'offline']) {
+    addEventListener(type, () => connection.dispatchEvent(new Event('change')));
+  }
+}
+
 /** Starts the app on `device` as if it had just been installed. */
 export async function launchApp(
   device: Device,
@@ -115,6 +123,7 @@ export async function openDevice(
     permissions: ['clipboard-read', 'clipboard-write'],
     ...contextOptions,
   });
+  await context.addInitScript(dispatchConnectionChanges);
 
   // Chromium's offline mode leaves an established WebSocket connected.
   let isOffline = false;
