@@ -72,7 +72,11 @@ async function readScore(openDevice, group) {
 
 test('the reader offers to log the time spent with a part', async ({ server, openDevice }) => {
   const group = await createGroup(server);
-  await pressButton(await readScore(openDevice, group), 'Log as practice');
+  const phone = await readScore(openDevice, group);
+  await expect(findText(phone, 'Log as practice')).toBeVisible();
+  // Under the fake clock, a toast that is still sliding in can pass Playwright's stability check.
+  await phone.clock.runFor(1000);
+  await pressButton(phone, 'Log as practice');
   await expect
     .poll(() => listEntries(group.manager))
     .toMatchObject([{ minutes: 5, pieces: 'Obi, Elegy' }]);
