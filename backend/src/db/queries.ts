@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { type Database, getReusableHandle } from './database';
 
@@ -23,7 +23,7 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 }
 
 /** Like `inArray`, but with one array parameter however many `values` there are. */
-export function equalsAny(column: SQLWrapper, values: string[]): SQL {
+export function equalsAny(column: SQLWrapper, values: Placeholder | string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 

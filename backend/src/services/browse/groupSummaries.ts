@@ -2,7 +2,7 @@ import type { VacantPart } from '@ripieno/core/contracts/groupPages';
 import { subMonths } from 'date-fns/subMonths';
 import { eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { definePreparedQuery } from '../../db/queries';
+import { definePreparedQuery, equalsAny } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { groupProfiles } from '../../db/schema/groupProfiles';
 import { groups } from '../../db/schema/groups';
@@ -79,7 +79,7 @@ const getSummariesQuery = definePreparedQuery((db) =>
     })
     .from(groups)
     .leftJoin(groupProfiles, eq(groupProfiles.groupId, groups.id))
-    .where(sql`${groups.id} = any(${sql.placeholder('groupIds')})`)
+    .where(equalsAny(groups.id, sql.placeholder('groupIds')))
     .prepare('list_group_summaries'),
 );
 

@@ -1,7 +1,7 @@
 import type { WorkSummary } from '@ripieno/core/contracts/works';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { definePreparedQuery } from '../../db/queries';
+import { definePreparedQuery, equalsAny } from '../../db/queries';
 import { programItems } from '../../db/schema/performances';
 import { composers, works } from '../../db/schema/works';
 import { workSummaryColumns } from '../works/workColumns';
@@ -21,7 +21,7 @@ const getProgrammedWorksQuery = definePreparedQuery((db) =>
     })
     .from(programItems)
     .innerJoin(works, eq(works.id, programItems.workId))
-    .where(sql`${programItems.performanceId} = any(${sql.placeholder('performanceIds')})`)
+    .where(equalsAny(programItems.performanceId, sql.placeholder('performanceIds')))
     .orderBy(programItems.position)
     .prepare('list_programmed_works'),
 );

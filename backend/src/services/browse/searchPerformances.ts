@@ -8,7 +8,7 @@ import { getRegionKey } from '@ripieno/core/rules/regions';
 import { and, asc, desc, eq, gt, gte, lte, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context, UserCaller } from '../../context';
-import { definePreparedQuery } from '../../db/queries';
+import { definePreparedQuery, equalsAny } from '../../db/queries';
 import { groups } from '../../db/schema/groups';
 import { performances } from '../../db/schema/performances';
 import { performanceSearch } from '../../db/schema/search';
@@ -113,7 +113,7 @@ const getSummariesQuery = definePreparedQuery((db) =>
     .innerJoin(groups, eq(groups.id, performances.groupId))
     .where(
       // Visibility is checked again here, in case the index is stale.
-      sql`${performances.id} = any(${sql.placeholder('ids')}) and ${performances.isPublic}
+      sql`${equalsAny(performances.id, sql.placeholder('ids'))} and ${performances.isPublic}
         and (${isListedGroup} or ${groups.id} = ${sql.placeholder('groupId')})`,
     )
     .prepare('list_performance_summaries'),

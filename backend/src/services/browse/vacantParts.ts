@@ -1,6 +1,6 @@
 import { eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { definePreparedQuery } from '../../db/queries';
+import { definePreparedQuery, equalsAny } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { groupVacancies } from '../../db/schema/groupProfiles';
 import { groups, parts } from '../../db/schema/groups';
@@ -49,7 +49,7 @@ const getVacantPartsQuery = definePreparedQuery((db) => {
     .from(selectVacantParts(sql.placeholder('now')))
     .leftJoin(events, sql`${events.id} = vacant.event_id and vacant.is_guest`)
     .leftJoin(groups, eq(groups.id, events.groupId))
-    .where(sql`vacant.group_id = any(${sql.placeholder('groupIds')})`)
+    .where(equalsAny(sql`vacant.group_id`, sql.placeholder('groupIds')))
     .orderBy(partOrder, sql`vacant.is_guest`, events.startsAt)
     .prepare('list_vacant_parts');
 });

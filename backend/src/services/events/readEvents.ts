@@ -3,6 +3,7 @@ import { type EventQuery, type GroupEvent, MAX_EVENT_DAYS } from '@ripieno/core/
 import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Context, Member } from '../../context';
+import { equalsAny } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { NotFoundError } from '../../errors';
 import { buildPage, decodeCursor, MIN_UUID, timeCursorSchema } from '../shared/pagination';
@@ -26,7 +27,7 @@ const allGroupsReaders = {
 };
 const readEventsById = defineEventReader(
   'list_events_by_id',
-  sql`${events.id} = any(${sql.placeholder('eventIds')})`,
+  equalsAny(events.id, sql.placeholder('eventIds')),
 );
 
 /** Without `groupId`, merges the schedules of all of the user's groups. */
