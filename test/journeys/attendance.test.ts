@@ -14,6 +14,7 @@ import {
   selectTab,
   test,
 } from '../support/journey';
+import { startTapCounter } from '../support/pointers';
 
 let group, event, rollCallPath;
 test.beforeEach(async ({ server }) => {
@@ -72,10 +73,7 @@ test('acceptance 6: present, late, absent and excused give a rate of 66.7%', asy
 test('a roll call of 80 with five missing takes under 15 taps', async ({ server, openDevice }) => {
   const people = await insertMembers(server, group, 79);
   const phone = await openDevice({ user: group.manager, path: rollCallPath });
-  await phone.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('pointerdown', () => window.tapCount++, true);
-  });
+  const counter = await startTapCounter(phone);
 
   await pressButton(phone, 'Search');
   for (const { displayName } of people.slice(-5)) {
@@ -87,7 +85,7 @@ test('a roll call of 80 with five missing takes under 15 taps', async ({ server,
   await pressButton(phone, 'Mark the other 75 present');
 
   await expect.poll(() => listRecords(server)).toHaveLength(80);
-  expect(await phone.evaluate(() => window.tapCount)).toBeLessThan(15);
+  expect((await counter.jsonValue()).tapCount).toBeLessThan(15);
 });
 
 test('a roll call starts from the answers, including one that has just arrived', async ({

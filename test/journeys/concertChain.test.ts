@@ -5,7 +5,7 @@ import { createConcert } from '../support/concerts';
 import { createGroup, createMember } from '../support/factories';
 import { expect, findText, test } from '../support/journey';
 import { readPdfText } from '../support/pdfText';
-import { createPointers, slidePointer } from '../support/pointers';
+import { createPointers, slidePointer, startTapCounter } from '../support/pointers';
 
 const TAP_LIMIT = 25;
 const VIEWPORTS = { phone: PHONE_VIEWPORT, tablet: { width: 820, height: 1180 } };
@@ -27,15 +27,6 @@ async function createRoster(server, group, countsByPart) {
     );
   }
   return members;
-}
-
-/** Counts every touch that the page receives, so a drag counts as a tap and nothing is left out. */
-function startTapCounter(page) {
-  return page.evaluateHandle(() => {
-    const counter = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => counter.tapCount++, true);
-    return counter;
-  });
 }
 
 async function openEmptyConcert(server, openDevice, group, viewport) {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { JSHandle, Page } from '@playwright/test';
 import { interpolatePoint, type Point } from '@ripieno/core/ink/geometry';
 
 export interface TestPointer {
@@ -108,4 +108,13 @@ export async function pinchFingers(
   await secondFinger.move([x + radius * scale, y]);
   await finger.lift();
   await secondFinger.lift();
+}
+
+/** Counts every touch that the page receives, so a drag counts as a tap and nothing is left out. */
+export function startTapCounter(page: Page): Promise<JSHandle<{ tapCount: number }>> {
+  return page.evaluateHandle(() => {
+    const counter = { tapCount: 0 };
+    window.addEventListener('pointerdown', () => counter.tapCount++, true);
+    return counter;
+  });
 }
