@@ -23,17 +23,18 @@ let cachedTimeCount = 0;
  * Formats `instant` with the offset of `timeZone`, for example `2027-07-06T19:30:00+01:00`. Results
  * are cached, because an offset lookup goes through `Intl` and every member reads the same times.
  */
-export function formatGroupTime(instant: Date, timeZone: string): string {
-  const cachedText = cachedTimesByZone.get(timeZone)?.get(instant.getTime());
+export function formatGroupTime(instant: Date | number, timeZone: string): string {
+  const epochMs = instant.valueOf();
+  const cachedText = cachedTimesByZone.get(timeZone)?.get(epochMs);
   if (cachedText) return cachedText;
 
   if (cachedTimeCount >= MAX_CACHED_TIMES) {
     cachedTimesByZone.clear();
     cachedTimeCount = 0;
   }
-  const text = computeGroupTime(instant, timeZone);
+  const text = computeGroupTime(new Date(epochMs), timeZone);
   const cachedTimes = cachedTimesByZone.get(timeZone) ?? new Map<number, string>();
-  cachedTimesByZone.set(timeZone, cachedTimes.set(instant.getTime(), text));
+  cachedTimesByZone.set(timeZone, cachedTimes.set(epochMs, text));
   cachedTimeCount += 1;
   return text;
 }
