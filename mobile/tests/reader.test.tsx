@@ -8,7 +8,7 @@ import { AppState, BackHandler } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
-import { signOut } from '../src/services/session';
+import { completeSignIn, signOut } from '../src/services/session';
 import { expireSession } from '../src/stores/session';
 import { launchApp, restartApp, standIn } from './support/app';
 import { buildPage, user } from './support/records';
@@ -159,11 +159,13 @@ test('a line in progress is saved when the app leaves the foreground', async () 
   expect(await findPage('Page 1, 1 mark')).toBeOnTheScreen();
 });
 
-test('a session that expires during a stroke returns to sign-in', async () => {
+test('a line in progress when the session expires is sent after the next sign-in', async () => {
   sendStylusEvent('onTouchesDown', 80, 320);
   sendStylusEvent('onTouchesMove', 160, 320);
   expireSession('token');
-  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  await screen.findByLabelText('Email');
+  await completeSignIn({ token: 'new-token', user });
+  await waitFor(() => expect(standIn.listRequests(endpoints.saveInkEdit)).toHaveLength(1));
 });
 
 test('a skipped revision brings in the other device’s strokes', async () => {

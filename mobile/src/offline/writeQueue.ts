@@ -161,7 +161,7 @@ export function enqueueWrite<E extends JsonEndpoint>(
   input: EndpointInput<E>,
   description: string,
 ): void {
-  // A stroke in progress or a toast's action can outlive its session, and then has no account.
+  // A toast's action can outlive its session, and then has no account.
   if (!openQueue) return;
   const write: QueuedWrite = {
     version: 1,

@@ -63,8 +63,9 @@ function resetViewState(): void {
 /** Removes everything of the account from this device, except its unsent writes. */
 async function clearAccount({ token, userId }: Credentials): Promise<void> {
   if (useSessionStore.getState().credentials?.token !== token) return;
-  for (const stop of stopCallbacks) stop();
+  // Subscribers run synchronously, so they can still enqueue a write for this account.
   useSessionStore.setState({ credentials: null });
+  for (const stop of stopCallbacks) stop();
   resetViewState();
   queryClient.clear();
   await Promise.all([removeCredentials(token), clearFileCache()]);

@@ -7,6 +7,7 @@ import {
   type TouchData,
 } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
+import { useSessionStore } from '../../../stores/session';
 import { createGestureTracker, type GestureTargets, type Pointer } from './pointerGestures';
 import { useBrowserEvents, useStylusTest } from './pointerInput';
 
@@ -36,11 +37,13 @@ export function GestureSurface({
     framing.commit();
   });
 
-  // Saves a line in progress before the app is suspended or the reader closes.
+  // Saves a line in progress before the app is suspended, the session ends or the reader closes.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => tracker.cancelPointers());
+    const unsubscribeFromSession = useSessionStore.subscribe(() => tracker.cancelPointers());
     return () => {
       subscription.remove();
+      unsubscribeFromSession();
       tracker.cancelPointers();
     };
   }, [tracker]);
