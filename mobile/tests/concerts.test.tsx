@@ -4,6 +4,7 @@ import { endpoints } from '@ripieno/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
+import { deleteAbsence } from '../src/services/absences';
 import { launchApp, restartApp, standIn } from './support/app';
 import { buildPage, event, group, user } from './support/records';
 
@@ -89,6 +90,14 @@ test('Home omits a concert that has ended but is still in the upcoming list', as
   standIn.sendMessage({ type: 'invalidate', topics: ['events'] });
   await screen.findByText('Nothing coming up for you');
   expect(screen.queryByRole('heading', { name: 'Next concert' })).not.toBeOnTheScreen();
+});
+
+test('removing an absence refetches the open concert, whose players carry their answers', async () => {
+  standIn.setResponse(endpoints.deleteAbsence, { ok: true });
+  await openScreen('Concert');
+  standIn.setResponse(endpoints.getConcert, { ...concert, dress: 'All black' });
+  await deleteAbsence(randomUUID());
+  expect(await screen.findByText('All black')).toBeOnTheScreen();
 });
 
 test('dragging a work’s handle sends the new order', async () => {

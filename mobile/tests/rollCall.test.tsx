@@ -5,7 +5,7 @@ import { getEndpointKey } from '@ripieno/core/contracts/endpoint';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
 import { launchApp, restartApp, standIn } from './support/app';
-import { buildPage, event } from './support/records';
+import { buildPage, event, formatHoursFromNow } from './support/records';
 
 const [tom, hana] = ['Tom Ellis', 'Hana Novák'].map((displayName) => ({
   userId: randomUUID(),
@@ -17,8 +17,7 @@ const [tom, hana] = ['Tom Ellis', 'Hana Novák'].map((displayName) => ({
   hasJoinedLater: false,
 }));
 
-const formatHoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
-const endedEvent = { ...event, startsAt: formatHoursAgo(3), endsAt: formatHoursAgo(1) };
+const endedEvent = { ...event, startsAt: formatHoursFromNow(-3), endsAt: formatHoursFromNow(-1) };
 
 async function countStoredRollCalls() {
   const keys = await AsyncStorage.getAllKeys();
@@ -75,7 +74,7 @@ test('an older mark from the socket does not replace a newer one', async () => {
     standIn.sendMessage({
       type: 'marks',
       eventId: event.id,
-      marks: [{ userId, mark, clientId: mark, editedAt: formatHoursAgo(hoursAgo) }],
+      marks: [{ userId, mark, clientId: mark, editedAt: formatHoursFromNow(-hoursAgo) }],
     });
   sendMark(tom, 'late', 1);
   sendMark(tom, 'absent', 2);
@@ -86,8 +85,8 @@ test('an older mark from the socket does not replace a newer one', async () => {
 });
 
 test('a locked roll call is removed from the device', async () => {
-  const endsAt = formatHoursAgo(15 * 24);
-  setPastEvent({ ...event, startsAt: formatHoursAgo(15 * 24 + 2), endsAt });
+  const endsAt = formatHoursFromNow(-15 * 24);
+  setPastEvent({ ...event, startsAt: formatHoursFromNow(-15 * 24 - 2), endsAt });
   await openRollCall();
   standIn.sendMessage({ type: 'invalidate', topics: ['events'] });
   await screen.findByText(/Attendance closed/);

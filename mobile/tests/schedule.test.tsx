@@ -1,9 +1,10 @@
 import { endpoints } from '@ripieno/core';
 import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { rootNavigationRef } from '../src/navigation/rootNavigationRef';
 import { signOut } from '../src/services/session';
 import { launchApp, pushGateway, restartApp, standIn } from './support/app';
-import { buildPage, event } from './support/records';
+import { buildPage, event, formatHoursFromNow, group } from './support/records';
 
 const TWO_HOURS_MS = 7_200_000;
 const attendedEvent = { ...event, myAnswer: 'yes', address: 'Salisbury Road' };
@@ -74,4 +75,28 @@ test('after a restart with no signal, an event’s address opens the maps app', 
   expect(Linking.openURL).toHaveBeenCalledWith(
     `maps://?q=${encodeURIComponent('St Anne’s Hall, Salisbury Road')}`,
   );
+});
+
+describe('once the next event has started', () => {
+  const queryRollCallButton = () => screen.queryByRole('button', { name: 'Take attendance' });
+
+  beforeEach(async () => {
+    setEvent({ startsAt: formatHoursFromNow(-1) });
+    await waitFor(() => expect(queryRollCallButton()).toBeOnTheScreen());
+  });
+
+  test('a manager opens its roll call from Home', () => {
+    fireEvent.press(queryRollCallButton());
+    expect(rootNavigationRef.getCurrentRoute()).toMatchObject({
+      name: 'RollCall',
+      params: { eventId: event.id },
+    });
+  });
+
+  test('Home does not offer a member the roll call', async () => {
+    standIn.setResponse(endpoints.listMyGroups, buildPage({ ...group, role: 'member' }));
+    standIn.sendMessage({ type: 'invalidate', topics: ['groups'] });
+    await waitFor(() => expect(queryRollCallButton()).not.toBeOnTheScreen());
+    expect(screen.getByText('Tutti rehearsal')).toBeOnTheScreen();
+  });
 });

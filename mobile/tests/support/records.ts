@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 const HOUR_MS = 3_600_000;
 
-const formatHoursFromNow = (hours) =>
+export const formatHoursFromNow = (hours) =>
   `${new Date(Date.now() + hours * HOUR_MS).toISOString().slice(0, 19)}+00:00`;
 
 export const user = {
