@@ -37,6 +37,20 @@ async function openForMarking(openDevice, pageNumber = 1) {
 /** Leaves the app's own files reachable, so that it can start. */
 const blockApi = (phone) => phone.context().route('**/v1/**', (route) => route.abort());
 
+/** Runs in the page. Keeps a transaction open, so that no later write commits, as on a slow disk. */
+function blockIndexedDb() {
+  return new Promise((resolve) => {
+    indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+      const store = target.result.transaction('keyval', 'readwrite').objectStore('keyval');
+      function sendNextRequest() {
+        store.count().onsuccess = sendNextRequest;
+      }
+      sendNextRequest();
+      store.count().onsuccess = () => resolve();
+    };
+  });
+}
+
 test('acceptance 7: strokes on page 2 survive a restart and a new file', async ({ openDevice }) => {
   const { phone, finger } = await openForMarking(openDevice, 2);
   await drawLine(finger, 300);
@@ -56,6 +70,7 @@ test('a stroke survives closing the app right after it, with no connection', asy
 }) => {
   const { phone, stylus } = await openForMarking(openDevice);
   await blockApi(phone);
+  await phone.evaluate(blockIndexedDb);
   await drawLine(stylus);
   await phone.close();
 
@@ -66,6 +81,22 @@ test('a stroke survives closing the app right after it, with no connection', asy
   await phone.context().unrouteAll();
   await reopenedApp.reload();
   await expect.poll(() => listSavedStrokes(1)).toHaveLength(1);
+});
+
+test('an unsent stroke is stored although localStorage is full', async ({ openDevice }) => {
+  const { phone, stylus } = await openForMarking(openDevice);
+  await blockApi(phone);
+  await phone.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota has been exceeded', 'QuotaExceededError');
+    };
+  });
+  await drawLine(stylus);
+  await expect(findScorePage(phone, 1, 1)).toBeVisible();
+
+  const secondTab = await phone.context().newPage();
+  await secondTab.goto(`/scores/${score.id}`);
+  await expect(findScorePage(secondTab, 1, 1)).toBeVisible();
 });
 
 test('a recent score and its saved ink open without a connection', async ({

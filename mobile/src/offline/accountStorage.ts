@@ -1,4 +1,5 @@
 import { deviceStorage } from './deviceStorage';
+import { durableStorage } from './durableStorage';
 
 export interface AccountStorage {
   getItem(key: string): Promise<string | null>;
@@ -16,19 +17,20 @@ type Namespace = 'queue' | 'cache' | `cache/${string}`;
 
 /** The part of device storage that belongs to one account and one `namespace`. */
 export function createAccountStorage(userId: string, namespace: Namespace): AccountStorage {
+  const storage = namespace === 'queue' ? durableStorage : deviceStorage;
   const prefix = `account/${userId}/${namespace}/`;
-  const getItem = (key: string): Promise<string | null> => deviceStorage.getItem(prefix + key);
-  const removeItem = (key: string): Promise<void> => deviceStorage.removeItem(prefix + key);
+  const getItem = (key: string): Promise<string | null> => storage.getItem(prefix + key);
+  const removeItem = (key: string): Promise<void> => storage.removeItem(prefix + key);
 
   async function listKeys(): Promise<string[]> {
-    const allKeys = await deviceStorage.getAllKeys();
+    const allKeys = await storage.getAllKeys();
     return allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
   return {
     getItem,
     removeItem,
-    setItem: (key, value) => deviceStorage.setItem(prefix + key, value),
+    setItem: (key, value) => storage.setItem(prefix + key, value),
     async entries() {
       const keys = await listKeys();
       // Android stores a value over 2 MB but cannot read it. It must not hide the other entries.
