@@ -165,6 +165,8 @@ test('the notice of a shorter file stays dismissed until the next file', async (
   await replaceFile(4);
   const phone = await openDevice({ user: member, path: `/scores/${score.id}` });
   const notice = findText(phone, 'The new file is shorter');
+  await expect(notice).toBeVisible();
+  await phone.evaluate(blockIndexedDb);
   await pressButton(phone, 'Dismiss');
   await expect(notice).toBeHidden();
 

@@ -15,9 +15,16 @@ export interface AccountStorage {
  */
 type Namespace = 'queue' | 'cache' | `cache/${string}`;
 
-/** The part of device storage that belongs to one account and one `namespace`. */
-export function createAccountStorage(userId: string, namespace: Namespace): AccountStorage {
-  const storage = namespace === 'queue' ? durableStorage : deviceStorage;
+/**
+ * The part of device storage that belongs to one account and one `namespace`. A durable write
+ * blocks a browser's main thread, so large copies of server data turn `isDurable` off.
+ */
+export function createAccountStorage(
+  userId: string,
+  namespace: Namespace,
+  { isDurable = true }: { isDurable?: boolean } = {},
+): AccountStorage {
+  const storage = isDurable ? durableStorage : deviceStorage;
   const prefix = `account/${userId}/${namespace}/`;
   const getItem = (key: string): Promise<string | null> => storage.getItem(prefix + key);
   const removeItem = (key: string): Promise<void> => storage.removeItem(prefix + key);

@@ -1,4 +1,4 @@
 import { type DeviceStorage, deviceStorage } from './deviceStorage';
 
-/** For unsent work. A phone completes a write on a native thread, without the app's JavaScript. */
+/** Completes a write without the app's JavaScript. A phone does so on a native thread. */
 export const durableStorage: DeviceStorage = deviceStorage;

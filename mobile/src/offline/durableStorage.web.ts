@@ -10,14 +10,13 @@ export const durableStorage: DeviceStorage = {
 
   async setItem(key, value) {
     // A full localStorage must not prevent the write to IndexedDB.
-    await AsyncStorage.setItem(key, value).catch(() => undefined);
+    AsyncStorage.setItem(key, value).catch(() => undefined);
     await deviceStorage.setItem(key, value);
     await AsyncStorage.removeItem(key);
   },
 
   async removeItem(key) {
-    await AsyncStorage.removeItem(key);
-    await deviceStorage.removeItem(key);
+    await Promise.all([AsyncStorage.removeItem(key), deviceStorage.removeItem(key)]);
   },
 
   async getAllKeys() {

@@ -30,9 +30,9 @@ function sumRevisions(pages: InkPages): number {
 }
 
 function createInkStorage(userId: string): InkStorage {
-  const revisionStorage = createAccountStorage(userId, 'cache/inkRevisions');
+  const revisionStorage = createAccountStorage(userId, 'cache/inkRevisions', { isDurable: false });
   const getPageStorage = (partScoreId: string): AccountStorage =>
-    createAccountStorage(userId, `cache/ink/${partScoreId}`);
+    createAccountStorage(userId, `cache/ink/${partScoreId}`, { isDurable: false });
   const loadPromises = new Map<string, Promise<void>>();
 
   async function readPages(partScoreId: string): Promise<void> {

@@ -24,7 +24,7 @@ function parseStoredQuery(text: string): PersistedQuery {
 /** Loads an account's stored queries and stores each later change. Resolves to a stop function. */
 export async function startQueryStorage(userId: string): Promise<() => void> {
   const persister = experimental_createQueryPersister({
-    storage: createAccountStorage(userId, 'cache/queries'),
+    storage: createAccountStorage(userId, 'cache/queries', { isDurable: false }),
     maxAge: MAX_AGE_MS,
     deserialize: parseStoredQuery,
   });
