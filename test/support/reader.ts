@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Point } from '@ripieno/core/ink/geometry';
 
-interface Box {
+export interface Box {
   x: number;
   y: number;
   width: number;
