@@ -163,7 +163,7 @@ test('a line in progress when the session expires is sent after the next sign-in
   sendStylusEvent('onTouchesDown', 80, 320);
   sendStylusEvent('onTouchesMove', 160, 320);
   expireSession('token');
-  await screen.findByLabelText('Email');
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   await completeSignIn({ token: 'new-token', user });
   await waitFor(() => expect(standIn.listRequests(endpoints.saveInkEdit)).toHaveLength(1));
 });
